@@ -1,0 +1,73 @@
+import { addDays } from "./calendar.js";
+import { dateWords, hourWords } from "./dateWords.js";
+import { greetingOf } from "./greeting.js";
+import { LIMITS } from "./limits.js";
+import { paymentLink } from "./links.js";
+import { formatMoney } from "./money.js";
+import { buildPixCode } from "./pixCode.js";
+import { usesPlaceholder } from "./placeholders.js";
+import { fillTemplate } from "./template.js";
+import { cut, joinList } from "./text.js";
+import { dateIn, instantAt, toIso } from "./time.js";
+import { serviceWords, totalPrice } from "./visits.js";
+
+/** The txid comes from the visit, because WhatsApp would read the default "***" as bold marks. */
+export const pixCodeFor = (draft, business) =>
+    buildPixCode({
+        key: business.pixKey,
+        name: business.merchantName,
+        city: business.merchantCity,
+        amountCents: draft.amountCents,
+        txid: `HM${draft.visits[0].id}`,
+    });
+
+function pixValues(draft, { business, serverUrl }, body) {
+    if (!business.pixKey) return { pixcode: "(seu código Pix)", pixlink: "" };
+    const pixcode = pixCodeFor(draft, business);
+    const link = paymentLink(serverUrl, pixcode);
+    return { pixcode, pixlink: link || (usesPlaceholder(body, "pixcode") ? "" : pixcode) };
+}
+
+/**
+ * The words of a draft, for the chat and for every preview alike.
+ * `salon` is `{ business, templates, serverUrl }`; `body` stands in for the saved template in the editor.
+ */
+export function composeMessage(draft, salon, body = salon.templates[draft.kind]) {
+    const { business } = salon;
+    if (draft.isBareCode) return pixCodeFor(draft, business);
+    const starts = draft.visits.map((visit) => visit.start);
+    return fillTemplate(body, {
+        client: greetingOf(draft.client),
+        date: joinList(starts.map((start) => dateWords(dateIn(business.timezone, start)))),
+        time: joinList(starts.map((start) => hourWords(business.timezone, start))),
+        service: serviceWords(...draft.visits),
+        price: formatMoney(draft.amountCents ?? totalPrice(draft.visits)),
+        business: business.name,
+        reason: draft.reason,
+        ...(draft.kind === "pix" && pixValues(draft, salon, body)),
+    });
+}
+
+/** The log's row for a draft: opened with `text`, or skipped when there is none. */
+export const logEntry = (draft, text, now) => ({
+    kind: draft.kind,
+    clientId: draft.client.id ?? null,
+    about: draft.about,
+    text: cut(text ?? "", LIMITS.loggedText),
+    sentAt: toIso(now),
+    skipped: text === null,
+    ...(draft.kind === "pix" && { amountCents: draft.amountCents, priceCents: totalPrice(draft.visits) }),
+});
+
+/** What the editor's preview is filled from: a real visit where the book has one. */
+export function previewDraft(kind, realVisit, { zone, today }) {
+    const visit = realVisit ?? {
+        id: "exemplo",
+        client: { name: "Maria" },
+        start: instantAt(zone, addDays(today, 1), "14:00"),
+        serviceNames: ["Manicure"],
+        priceCents: 4000,
+    };
+    const reason = kind === "booking_reject" ? "Esse horário acabou de ser ocupado." : null;
+    return { kind, client: visit.client, visits: [visit], amountCents: visit.priceCents, reason };
+}

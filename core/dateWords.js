@@ -1,0 +1,36 @@
+import { addDays, partsOf, weekdayOf } from "./calendar.js";
+import { twoDigits } from "./text.js";
+import { dateIn, timeIn } from "./time.js";
+
+export const WEEKDAYS = ["domingo", "segunda", "terça", "quarta", "quinta", "sexta", "sábado"];
+export const MONTHS =
+    "janeiro fevereiro março abril maio junho julho agosto setembro outubro novembro dezembro".split(" ");
+
+export const dayAndMonth = ({ day, month }) => `${twoDigits(day)}/${twoDigits(month)}`;
+
+/** "terça, 14/05" */
+export const dateWords = (date) => `${WEEKDAYS[weekdayOf(date)]}, ${dayAndMonth(partsOf(date))}`;
+
+/** "terça, 14/05/2027" */
+export const fullDateWords = (date) => `${dateWords(date)}/${partsOf(date).year}`;
+
+/** "hoje", "amanhã", "ontem", or the date, with its year when that isn't this one. */
+export function nearDateWords(date, today) {
+    const near = { [today]: "hoje", [addDays(today, 1)]: "amanhã", [addDays(today, -1)]: "ontem" };
+    return near[date] ?? (partsOf(date).year === partsOf(today).year ? dateWords(date) : fullDateWords(date));
+}
+
+/** "maio de 2027" */
+export const monthWords = (date) => `${MONTHS[partsOf(date).month - 1]} de ${partsOf(date).year}`;
+
+/** "14h", "9h30" */
+export const timeWords = (time) => time.replace(/^0?(\d+):(?:00|(\d\d))$/, "$1h$2");
+
+export const hourWords = (zone, instant) => timeWords(timeIn(zone, instant));
+
+/** "amanhã, às 14h" */
+export const momentWords = (zone, instant, today) =>
+    `${nearDateWords(dateIn(zone, instant), today)}, às ${hourWords(zone, instant)}`;
+
+/** "às 18h05" for today, "ontem, às 18h05" otherwise. */
+export const stampWords = (zone, instant, today) => momentWords(zone, instant, today).replace(/^hoje, /, "");

@@ -1,0 +1,16 @@
+import * as z from "zod";
+import { LIMITS } from "../limits.js";
+import { instant, recordId } from "../records.js";
+import { phone, words } from "./fields.js";
+
+/** What a visitor sends from the booking page. */
+export const bookingRequestForm = (areaCode) =>
+    z.object({
+        name: words(LIMITS.name, { missing: "Digite o seu nome." }),
+        phone: phone(areaCode, { missing: "Digite o seu WhatsApp, com DDD." }),
+        serviceId: recordId,
+        start: instant,
+        id: recordId.optional(),
+    });
+
+export const rejectionForm = z.object({ reason: words(LIMITS.reason, { multiline: true }) });

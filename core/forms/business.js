@@ -1,0 +1,90 @@
+import * as z from "zod";
+import { LIMITS, SLOT_STEPS } from "../limits.js";
+import { formatPhone } from "../phone.js";
+import { pixText } from "../pixCode.js";
+import { normalizePixKey, PIX_KEY_TYPES } from "../pixKey.js";
+import { cut, oneLine } from "../text.js";
+import { phone, refuseField, time, wholeNumber, words } from "./fields.js";
+
+export const businessForm = z.object({
+    name: words(LIMITS.businessName, { missing: "Digite o nome do seu negócio." }),
+    whatsappPhone: phone(null, { missing: "Digite o seu WhatsApp, com DDD." }),
+    timezone: z.string(),
+});
+
+export const businessValues = ({ name = "", whatsappPhone = "", timezone }) => ({
+    name,
+    whatsappPhone: formatPhone(whatsappPhone),
+    timezone,
+});
+
+/** The code has room for few letters, so a long name or city is cut rather than refused. */
+const shortened = (length) => z.string().transform((text) => cut(oneLine(text), length).trim());
+
+export const pixForm = ({ keyRequired }) =>
+    z
+        .object({
+            pixKeyType: z.enum(Object.keys(PIX_KEY_TYPES)),
+            pixKey: z.string(),
+            merchantName: shortened(LIMITS.merchantName),
+            merchantCity: shortened(LIMITS.merchantCity),
+        })
+        .transform((form, context) => {
+            if (form.pixKey.trim() === "" && !keyRequired) return { ...form, pixKey: null };
+            const pixKey = normalizePixKey(form.pixKeyType, form.pixKey);
+            if (!pixKey) refuseField(context, "pixKey", PIX_KEY_TYPES[form.pixKeyType].problem);
+            if (!pixText(form.merchantName))
+                refuseField(context, "merchantName", "Digite o nome de quem recebe.");
+            if (!pixText(form.merchantCity)) refuseField(context, "merchantCity", "Digite a cidade.");
+            return { ...form, pixKey };
+        });
+
+export const pixValues = (business) => ({
+    pixKeyType: business.pixKeyType ?? "phone",
+    pixKey: formatPhone(business.pixKey ?? ""),
+    merchantName: business.merchantName || cut(business.name ?? "", LIMITS.merchantName),
+    merchantCity: business.merchantCity ?? "",
+});
+
+const workingDay = z
+    .object({
+        weekday: z.int(),
+        open: z.boolean(),
+        start: time,
+        end: time,
+        hasBreak: z.boolean(),
+        breakStart: time,
+        breakEnd: time,
+    })
+    .transform(({ weekday, open, start, end, hasBreak, breakStart, breakEnd }, context) => {
+        if (open && end <= start) return refuseField(context, "end", "Feche depois de abrir.");
+        if (open && hasBreak && !(start < breakStart && breakStart < breakEnd && breakEnd < end)) {
+            return refuseField(context, "breakEnd", "A pausa precisa caber dentro do expediente.");
+        }
+        const pause = hasBreak ? { breakStart, breakEnd } : { breakStart: null, breakEnd: null };
+        return { weekday, closed: !open, start, end, ...pause };
+    });
+
+export const hoursForm = z.object({ days: z.array(workingDay), slotStepMin: z.literal(SLOT_STEPS) });
+
+/** Monday first. A new salon starts open from Monday to Saturday, 9h to 18h. */
+export const hoursValues = (hours, slotStepMin = 30) => ({
+    slotStepMin,
+    days: [1, 2, 3, 4, 5, 6, 0].map((weekday) => {
+        const saved = hours.find((day) => day.weekday === weekday);
+        return {
+            weekday,
+            open: saved ? !saved.closed : hours.length === 0 && weekday !== 0,
+            start: saved?.start ?? "09:00",
+            end: saved?.end ?? "18:00",
+            hasBreak: Boolean(saved?.breakStart),
+            breakStart: saved?.breakStart ?? "12:00",
+            breakEnd: saved?.breakEnd ?? "13:00",
+        };
+    }),
+});
+
+export const bookingRulesForm = z.object({
+    minNoticeHours: wholeNumber(LIMITS.minNoticeHours, "horas"),
+    maxDaysAhead: wholeNumber(LIMITS.maxDaysAhead, "dias"),
+});

@@ -1,0 +1,39 @@
+import * as z from "zod";
+import { formatBirthday, NO_BIRTHDAY, parseBirthday } from "../birthday.js";
+import { greetingName, greetingOf } from "../greeting.js";
+import { LIMITS } from "../limits.js";
+import { formatPhone } from "../phone.js";
+import { filledIn, phone, words } from "./fields.js";
+
+export const clientName = words(LIMITS.name, { missing: "Digite o nome." });
+
+/** A greeting equal to the usual one isn't stored, so it goes on following the name. */
+export const clientForm = ({ areaCode, today }) =>
+    z
+        .object({
+            name: clientName,
+            greeting: words(LIMITS.name),
+            phone: phone(areaCode),
+            birthday: filledIn(
+                { blank: NO_BIRTHDAY },
+                (text, refuse) =>
+                    parseBirthday(text, today) ?? refuse("Data inválida. Use dia/mês ou dia/mês/ano: 14/05."),
+            ),
+            notes: words(LIMITS.notes, { multiline: true }),
+        })
+        .transform(({ birthday, greeting, ...client }) => ({
+            ...client,
+            ...birthday,
+            greeting: greeting && greeting !== greetingName(client.name) ? greeting : null,
+        }));
+
+export const clientValues = (client = { name: "" }) => ({
+    name: client.name,
+    greeting: greetingOf(client),
+    phone: formatPhone(client.phone ?? ""),
+    birthday: formatBirthday(client),
+    notes: client.notes ?? "",
+});
+
+export const missingPhoneForm = (areaCode) =>
+    z.object({ phone: phone(areaCode, { missing: "Digite o telefone." }) });

@@ -1,0 +1,30 @@
+/** Sizes shared by the forms, the phone's database and the server. Text is counted in UTF-16 units. */
+export const LIMITS = {
+    id: 64,
+    businessName: 60,
+    merchantName: 25,
+    merchantCity: 15,
+    pixKey: 77,
+    name: 80,
+    label: 40,
+    description: 200,
+    reason: 300,
+    notes: 2000,
+    template: 1000,
+    loggedText: 8000,
+    servicesPerVisit: 20,
+    durationMin: [5, 480],
+    minNoticeHours: [0, 72],
+    maxDaysAhead: [1, 90],
+    password: [8, 200],
+    quantity: 1_000_000,
+};
+
+export const SYNC_LIMITS = {
+    recordsUp: 200,
+    bytesUp: 512 * 1024,
+    recordsDown: 500,
+    recordLength: 100_000,
+};
+
+export const SLOT_STEPS = [15, 30, 60];

@@ -1,0 +1,17 @@
+export const sum = (items, pick) => items.reduce((total, item) => total + pick(item), 0);
+
+export const range = (length) => Array.from({ length }, (_, index) => index);
+
+/** A Map from each key to its items, in their first order. */
+export function groupBy(items, keyOf) {
+    const groups = new Map();
+    for (const item of items) {
+        const key = keyOf(item);
+        if (!groups.has(key)) groups.set(key, []);
+        groups.get(key).push(item);
+    }
+    return groups;
+}
+
+/** A comparator on one string or number of each item. */
+export const ascending = (pick) => (a, b) => Number(pick(a) > pick(b)) - Number(pick(a) < pick(b));

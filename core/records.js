@@ -1,0 +1,157 @@
+// The shape of every record. The phone checks it on each write and the server on each upload.
+import * as z from "zod";
+import { isDate, isTime } from "./calendar.js";
+import { LIMITS, SLOT_STEPS, SYNC_LIMITS } from "./limits.js";
+import { MESSAGE_KINDS } from "./messageKinds.js";
+import { MAX_CENTS } from "./money.js";
+import { MOVEMENT_REASONS } from "./stock.js";
+import { hasHalfEmoji } from "./text.js";
+import { isZone, toIso } from "./time.js";
+import { PAYMENT_METHODS, STATUS_LABELS } from "./visits.js";
+
+export const recordId = z
+    .string()
+    .min(1)
+    .max(LIMITS.id)
+    .refine((id) => !/\p{Cc}/u.test(id) && !hasHalfEmoji(id), "must be printable text");
+export const instant = z.iso
+    .datetime({ offset: true })
+    .transform(toIso)
+    .refine((iso) => /^\d{4}-/.test(iso), "must have a four-digit year");
+
+const text = (max) => z.string().max(max);
+const filled = (max) => text(max).min(1);
+const between = ([min, max]) => z.int().min(min).max(max);
+const oneOf = (labels) => z.enum(Object.keys(labels));
+const cents = between([0, MAX_CENTS]);
+const phone = z.string().regex(/^\+[1-9]\d{6,14}$/, "must be an E.164 number");
+const time = z.string().refine(isTime, "must be HH:mm");
+const quantity = z.number().min(0).max(LIMITS.quantity);
+
+/** Flat fields that this release doesn't know are kept, so a newer phone loses nothing through it. */
+const shape = (fields) =>
+    z.object(fields).catchall(z.union([text(LIMITS.notes), z.number(), z.boolean(), z.null()]));
+
+export const RECORD_SHAPES = {
+    business: shape({
+        name: filled(LIMITS.businessName),
+        whatsappPhone: phone,
+        pixKeyType: z.enum(["cpf", "cnpj", "email", "phone", "random"]).nullish(),
+        pixKey: text(LIMITS.pixKey).nullish(),
+        merchantName: text(LIMITS.merchantName).nullish(),
+        merchantCity: text(LIMITS.merchantCity).nullish(),
+        slotStepMin: z.literal(SLOT_STEPS),
+        bookingSlug: text(LIMITS.name).nullish(),
+        bookingEnabled: z.boolean().default(true),
+        minNoticeHours: between(LIMITS.minNoticeHours).default(2),
+        maxDaysAhead: between(LIMITS.maxDaysAhead).default(30),
+        timezone: text(LIMITS.id).refine(isZone, "must be an IANA time zone"),
+        currency: z.literal("BRL").default("BRL"),
+    }),
+    workingHours: shape({
+        weekday: between([0, 6]),
+        start: time,
+        end: time,
+        closed: z.boolean().nullish(),
+        breakStart: time.nullish(),
+        breakEnd: time.nullish(),
+    }),
+    client: shape({
+        name: filled(LIMITS.name),
+        greeting: text(LIMITS.name).nullish(),
+        phone: phone.nullish(),
+        birthDay: between([1, 31]).nullish(),
+        birthMonth: between([1, 12]).nullish(),
+        birthYear: between([1, 9999]).nullish(),
+        notes: text(LIMITS.notes).nullish(),
+        source: z.enum(["manual", "contacts", "booking"]).optional(),
+        createdAt: instant.optional(),
+        deletedAt: instant.nullish(),
+    }),
+    service: shape({
+        name: filled(LIMITS.name),
+        durationMin: between(LIMITS.durationMin),
+        priceCents: cents,
+        bookable: z.boolean().default(true),
+        active: z.boolean().default(true),
+    }),
+    appointment: shape({
+        clientId: recordId,
+        start: instant,
+        end: instant,
+        serviceIds: z.array(recordId).max(LIMITS.servicesPerVisit),
+        priceCents: cents,
+        status: oneOf(STATUS_LABELS),
+        paymentStatus: z.enum(["unpaid", "paid"]),
+        paidAt: instant.nullish(),
+        paymentMethod: oneOf(PAYMENT_METHODS).nullish(),
+        notes: text(LIMITS.notes).nullish(),
+        bookingRequestId: recordId.nullish(),
+    }).refine(({ start, end }) => start < end, { path: ["end"], error: "must be after start" }),
+    bookingRequest: shape({
+        serviceId: recordId,
+        start: instant,
+        end: instant.optional(),
+        clientName: filled(LIMITS.name),
+        clientPhone: phone,
+        status: z.enum(["pending", "accepted", "rejected", "expired"]),
+        rejectReason: text(LIMITS.reason).nullish(),
+        createdAt: instant,
+        decidedAt: instant.nullish(),
+        appointmentId: recordId.nullish(),
+    }),
+    messageTemplate: shape({ kind: oneOf(MESSAGE_KINDS), body: filled(LIMITS.template) }),
+    messageLog: shape({
+        kind: oneOf(MESSAGE_KINDS),
+        clientId: recordId.nullish(),
+        about: z.array(z.object({ id: recordId, when: text(LIMITS.id).nullish() })).max(1000),
+        text: text(LIMITS.loggedText),
+        sentAt: instant,
+        skipped: z.boolean().nullish(),
+        amountCents: z.int().min(0).nullish(),
+        priceCents: z.int().min(0).nullish(),
+    }),
+    expense: shape({
+        date: z.string().refine(isDate, "must be YYYY-MM-DD"),
+        category: filled(LIMITS.label),
+        description: text(LIMITS.description).nullish(),
+        amountCents: cents.min(1),
+    }),
+    product: shape({
+        name: filled(LIMITS.name),
+        unit: text(LIMITS.label),
+        minQuantity: quantity,
+        unitCostCents: cents,
+    }),
+    stockMovement: shape({
+        productId: recordId,
+        delta: z.number().min(-LIMITS.quantity).max(LIMITS.quantity),
+        reason: oneOf(MOVEMENT_REASONS),
+        createdAt: instant,
+    }),
+    deviceToken: shape({ token: filled(LIMITS.notes), platform: filled(LIMITS.label) }),
+};
+
+const envelope = z.object({
+    type: z.enum(Object.keys(RECORD_SHAPES), "unknown record type"),
+    id: recordId,
+    updatedAt: z.int().min(0),
+    rev: recordId,
+    deleted: z.boolean().default(false),
+});
+
+export const issueWords = ({ issues: [{ path, message }] }) =>
+    path.length > 0 ? `${path.join(".").slice(0, LIMITS.name)}: ${message}` : message;
+
+/** `{ record }` in its stored form, with instants in UTC and a tombstone emptied, or `{ reason }`. */
+export function checkRecord(input) {
+    const head = envelope.safeParse(input);
+    if (!head.success) return { reason: issueWords(head.error) };
+    if (head.data.deleted) return { record: { ...head.data, data: {} } };
+    const body = RECORD_SHAPES[head.data.type].safeParse(input.data);
+    if (!body.success) return { reason: `data: ${issueWords(body.error)}` };
+    if (JSON.stringify(body.data).length > SYNC_LIMITS.recordLength) {
+        return { reason: `data: longer than ${SYNC_LIMITS.recordLength} characters` };
+    }
+    return { record: { ...head.data, data: body.data } };
+}

@@ -1,0 +1,43 @@
+const EMOJI_PARTS =
+    /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\uFE0F|\u20E3|\u200D/gu;
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+export const withoutAccents = (text) => text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "");
+
+export const withoutEmoji = (text) => text.replace(EMOJI_PARTS, " ");
+
+/** Drops the direction marks and zero-width characters that come along with pasted text. */
+export const withoutInvisibles = (text) => text.replace(/\p{Cf}/gu, "");
+
+/** Drops lone surrogates, which no link or database can carry. */
+export const withoutHalfEmoji = (text) =>
+    text.replace(SURROGATES, (found) => (found.length === 2 ? found : ""));
+
+export const hasHalfEmoji = (text) => withoutHalfEmoji(text) !== text;
+
+export const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, " ").trim();
+
+/** The form in which two spellings of the same words are equal. */
+export const fold = (text) =>
+    oneLine(withoutInvisibles(withoutAccents(text.replace(/['’‘`´]/g, "")))).toLowerCase();
+
+/** What a search looks for: each word of a name, or the digits of a phone however it is spaced. */
+export function searchWords(typed) {
+    const text = fold(withoutEmoji(typed.slice(0, 200)));
+    const isPhone = /^[\d ()+.-]+$/.test(text);
+    return (isPhone ? [text.replace(/^\W*0|\D/g, "")] : text.split(" ")).filter(Boolean);
+}
+
+export const cut = (text, length) => withoutHalfEmoji(text.slice(0, length));
+
+export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "Manicure, Pedicure e Escova", each item once. */
+export function joinList(items) {
+    const unique = [...new Set(items)];
+    return unique.length < 2 ? unique.join("") : `${unique.slice(0, -1).join(", ")} e ${unique.at(-1)}`;
+}
+
+export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+export const twoDigits = (number) => String(number).padStart(2, "0");
