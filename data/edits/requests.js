@@ -1,0 +1,54 @@
+import { Refusal } from "../../core/refusal.js";
+import { REQUEST_LABELS, requestStatus } from "../../core/requests.js";
+import { addMinutes, toIso } from "../../core/time.js";
+import { mustFind, patch, putBorn } from "../writes.js";
+import { NEW_APPOINTMENT, refuseClash } from "./appointments.js";
+import { newClient } from "./clients.js";
+
+async function mustBePending(tx, id) {
+    const request = await mustFind(tx, "bookingRequest", id);
+    const status = requestStatus(request, tx.now);
+    if (status !== "pending")
+        throw new Refusal(`Este pedido já está ${REQUEST_LABELS[status].toLowerCase()}.`);
+    return request;
+}
+
+/**
+ * Books the request for the client `clientId`, or for a new one. The appointment and the new client take the
+ * request's id, so two phones that both accept make one of each.
+ */
+export async function acceptRequest(tx, id, clientId) {
+    const request = await mustBePending(tx, id);
+    const service = await mustFind(tx, "service", request.serviceId);
+    const appointment = {
+        ...NEW_APPOINTMENT,
+        id,
+        clientId: clientId ?? id,
+        start: request.start,
+        end: addMinutes(request.start, service.durationMin),
+        serviceIds: [service.id],
+        priceCents: service.priceCents,
+        bookingRequestId: id,
+    };
+    await refuseClash(tx, appointment, "Horário não está mais livre");
+    if (!clientId) {
+        await putBorn(tx, "client", [
+            newClient(tx, "booking", { id, name: request.clientName, phone: request.clientPhone }),
+        ]);
+    }
+    await putBorn(tx, "appointment", [appointment]);
+    await patch(tx, "bookingRequest", id, {
+        status: "accepted",
+        decidedAt: toIso(tx.now),
+        appointmentId: id,
+    });
+}
+
+export async function rejectRequest(tx, id, reason) {
+    await mustBePending(tx, id);
+    await patch(tx, "bookingRequest", id, {
+        status: "rejected",
+        decidedAt: toIso(tx.now),
+        rejectReason: reason || null,
+    });
+}

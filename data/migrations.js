@@ -1,0 +1,98 @@
+// The phone's schema. A released step never changes: add one to the end, and `user_version` records it.
+import { Refusal } from "../core/refusal.js";
+
+/** A table of live records: the record's JSON, and as columns the fields that queries filter or sort by. */
+function recordTable(type, fields = {}) {
+    const columns = Object.entries(fields).map(
+        ([name, affinity]) => `, "${name}" ${affinity} GENERATED ALWAYS AS (data ->> '${name}') STORED`,
+    );
+    return `CREATE TABLE ${type} (id TEXT PRIMARY KEY, data TEXT NOT NULL, searchKey TEXT ${columns.join("")});`;
+}
+
+const STEPS = [
+    `
+    CREATE TABLE syncState (
+        ownerId TEXT,
+        cursor INTEGER NOT NULL DEFAULT 0,
+        syncCount INTEGER NOT NULL DEFAULT 0,
+        clockOffset INTEGER NOT NULL DEFAULT 0,
+        syncedAt TEXT
+    );
+    INSERT INTO syncState DEFAULT VALUES;
+
+    CREATE TABLE ledger (
+        type TEXT NOT NULL,
+        id TEXT NOT NULL,
+        updatedAt INTEGER NOT NULL,
+        rev TEXT NOT NULL,
+        rank INTEGER NOT NULL,
+        deleted INTEGER NOT NULL,
+        queued INTEGER NOT NULL,
+        refusal TEXT,
+        PRIMARY KEY (type, id)
+    ) WITHOUT ROWID;
+    CREATE INDEX ledgerQueued ON ledger (updatedAt) WHERE queued = 1;
+    CREATE INDEX ledgerRefused ON ledger (updatedAt) WHERE refusal IS NOT NULL;
+
+    ${recordTable("business")}
+    ${recordTable("workingHours")}
+    ${recordTable("messageTemplate")}
+    ${recordTable("service")}
+    ${recordTable("product")}
+    ${recordTable("deviceToken")}
+
+    ${recordTable("client", { phone: "TEXT", birthMonth: "INTEGER", birthDay: "INTEGER", deletedAt: "TEXT" })}
+    CREATE INDEX clientByName ON client (searchKey) WHERE deletedAt IS NULL;
+    CREATE INDEX clientByPhone ON client (phone) WHERE deletedAt IS NULL;
+    CREATE INDEX clientByBirthday ON client (birthMonth, birthDay) WHERE deletedAt IS NULL;
+
+    ${recordTable("appointment", { clientId: "TEXT", start: "TEXT", end: "TEXT", status: "TEXT", paymentStatus: "TEXT", priceCents: "INTEGER" })}
+    CREATE INDEX appointmentByStart ON appointment (start);
+    CREATE INDEX appointmentByClient ON appointment (clientId, start);
+    CREATE INDEX appointmentOwing ON appointment (start)
+        WHERE status = 'completed' AND paymentStatus = 'unpaid' AND priceCents > 0;
+    CREATE INDEX appointmentEarned ON appointment (start, priceCents)
+        WHERE status = 'completed' AND paymentStatus = 'paid';
+
+    ${recordTable("bookingRequest", { start: "TEXT", createdAt: "TEXT" })}
+    CREATE INDEX requestByStart ON bookingRequest (start);
+    CREATE INDEX requestByCreation ON bookingRequest (createdAt);
+
+    ${recordTable("messageLog", { clientId: "TEXT", sentAt: "TEXT" })}
+    CREATE INDEX messageByClient ON messageLog (clientId, sentAt);
+    CREATE TABLE messageSubject (
+        subjectId TEXT NOT NULL,
+        messageId TEXT NOT NULL,
+        PRIMARY KEY (subjectId, messageId)
+    ) WITHOUT ROWID;
+    CREATE TRIGGER messageAdded AFTER INSERT ON messageLog BEGIN
+        INSERT INTO messageSubject SELECT DISTINCT value ->> 'id', NEW.id FROM json_each(NEW.data, '$.about');
+    END;
+    CREATE TRIGGER messageRemoved AFTER DELETE ON messageLog BEGIN
+        DELETE FROM messageSubject
+        WHERE messageId = OLD.id AND subjectId IN (SELECT value ->> 'id' FROM json_each(OLD.data, '$.about'));
+    END;
+
+    ${recordTable("expense", { date: "TEXT", category: "TEXT", amountCents: "INTEGER" })}
+    CREATE INDEX expenseByDate ON expense (date, amountCents);
+    CREATE INDEX expenseByCategory ON expense (category);
+
+    ${recordTable("stockMovement", { productId: "TEXT", createdAt: "TEXT", delta: "REAL" })}
+    CREATE INDEX movementByProduct ON stockMovement (productId, createdAt, id, delta);
+    CREATE TABLE lowStockAlert (productId TEXT PRIMARY KEY, sentAt TEXT NOT NULL);
+    `,
+];
+
+export async function migrate(database) {
+    const [{ user_version: version }] = await database.getAllAsync("PRAGMA user_version", []);
+    if (version > STEPS.length) {
+        throw new Refusal(
+            "Seus dados são de uma versão mais nova do aplicativo. Atualize-o para abri-los; nada foi alterado.",
+        );
+    }
+    for (let done = version; done < STEPS.length; done++) {
+        await database.withTransactionAsync(() =>
+            database.execAsync(`${STEPS[done]} PRAGMA user_version = ${done + 1};`),
+        );
+    }
+}

@@ -1,0 +1,55 @@
+import { birthdayIn, birthdaysKeptOn } from "../../core/birthday.js";
+import { partsOf } from "../../core/calendar.js";
+import { searchWords } from "../../core/text.js";
+import { messagesAbout } from "./messages.js";
+
+const WITH_MESSAGES = `SELECT json_set(c.data, '$.messages', ${messagesAbout("c.id")}) AS data FROM client c`;
+
+/** Clients whose name or phone holds every typed word, ignoring accents and case, by name. */
+export function searchClients(sql, typed, limit) {
+    const words = searchWords(typed);
+    const filters = words.map(() => "AND instr(searchKey, ?)").join(" ");
+    return sql.records(
+        `SELECT data FROM client WHERE deletedAt IS NULL ${filters} ORDER BY searchKey LIMIT ?`,
+        ...words,
+        limit,
+    );
+}
+
+/** With her birthday messages, what she has paid, and how many visits are still scheduled. */
+export async function clientById(sql, id) {
+    const client = await sql.record(`${WITH_MESSAGES} WHERE c.id = ? AND c.deletedAt IS NULL`, id);
+    if (!client) return null;
+    const totals = await sql.row(
+        `SELECT total(priceCents) FILTER (WHERE status = 'completed' AND paymentStatus = 'paid') AS spentCents,
+                count(*) FILTER (WHERE status = 'scheduled') AS scheduledCount
+         FROM appointment WHERE clientId = ?`,
+        id,
+    );
+    return { ...client, ...totals };
+}
+
+export const clientsWithPhone = (sql, phone) =>
+    sql.records("SELECT data FROM client WHERE phone = ? AND deletedAt IS NULL", phone);
+
+export async function knownPhones(sql) {
+    const rows = await sql.rows("SELECT phone FROM client WHERE phone IS NOT NULL AND deletedAt IS NULL");
+    return new Set(rows.map((row) => row.phone));
+}
+
+/** The clients whose birthday is kept on one of `dates`, each with that date as `birthdayOn`, in date order. */
+export async function celebratingOn(sql, dates) {
+    const clients = await sql.records(
+        `${WITH_MESSAGES} WHERE c.deletedAt IS NULL
+         AND (c.birthMonth, c.birthDay) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?)) ORDER BY +c.searchKey`,
+        dates.flatMap(birthdaysKeptOn),
+    );
+    return dates.flatMap((date) =>
+        clients
+            .filter((client) => birthdayIn(partsOf(date).year, client) === date)
+            .map((client) => ({ ...client, birthdayOn: date })),
+    );
+}
+
+export const clientsWithBirthday = (sql) =>
+    sql.records("SELECT data FROM client WHERE deletedAt IS NULL AND birthMonth > 0 AND birthDay > 0");

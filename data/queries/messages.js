@@ -1,0 +1,11 @@
+/** SQL for the log's rows about one id, as a JSON array. */
+export const messagesAbout = (idColumn) => `json((
+    SELECT json_group_array(json(m.data)) FROM messageSubject s CROSS JOIN messageLog m ON m.id = s.messageId
+    WHERE s.subjectId = ${idColumn}))`;
+
+export const clientMessages = (sql, clientId, limit) =>
+    sql.records(
+        "SELECT data FROM messageLog WHERE clientId = ? AND data ->> 'skipped' IS NOT 1 ORDER BY sentAt DESC LIMIT ?",
+        clientId,
+        limit,
+    );

@@ -1,0 +1,79 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { addDays, dateOf } from "../../core/calendar.js";
+import { range, sum } from "../../core/lists.js";
+import { markPaid, setStatus } from "../../data/edits/appointments.js";
+import { deleteClient } from "../../data/edits/clients.js";
+import { saveExpense } from "../../data/edits/expenses.js";
+import { moveStock, saveProduct, takeLowStockAlerts } from "../../data/edits/stock.js";
+import { readReport } from "../../data/queries/finance.js";
+import { productById } from "../../data/queries/stock.js";
+import { visitById } from "../../data/queries/visits.js";
+import { seededRandom } from "../../scripts/random.js";
+import { bookAt, onboard, openPhone } from "../support/phone.js";
+import { ZONE } from "../support/samples.js";
+
+async function earn(book, wallClock, priceCents) {
+    const id = await bookAt(book, wallClock, { priceCents });
+    await book.write(setStatus, id, "completed", { method: "pix" });
+    return id;
+}
+
+test("revenue is completed and paid, in the salon's month, whoever has been deleted since", async () => {
+    const book = await openPhone();
+    await onboard(book);
+    const late = await earn(book, "2027-05-31 23:30", 10000);
+    await book.write(deleteClient, (await book.read(visitById, late)).clientId);
+    await book.write(setStatus, await bookAt(book, "2027-05-10 10:00"), "completed");
+    await book.write(markPaid, [await bookAt(book, "2027-05-11 10:00")], { method: "cash" });
+    await book.write(saveExpense, { date: "2027-06-01", category: "Aluguel", amountCents: 3000 });
+    const totalOf = async (date) => (await book.read(readReport, ZONE, date, "month")).total;
+    assert.deepEqual(await totalOf("2027-05-15"), { revenue: 10000, expenses: 0, profit: 10000 });
+    assert.deepEqual(await totalOf("2027-06-15"), { revenue: 0, expenses: 3000, profit: -3000 });
+});
+
+test("a year's twelve months add up to its totals, and each equals its own report", async () => {
+    const book = await openPhone();
+    await onboard(book);
+    const random = seededRandom(7);
+    const expected = { revenue: 0, expenses: 0 };
+    for (const date of range(124).map((index) => addDays("2026-12-31", index * 3))) {
+        const [revenue, expenses] = [random.between(0, 20000), random.between(1, 20000)];
+        await earn(book, `${date} ${random.pick(["00:00", "23:30"])}`, revenue);
+        await book.write(saveExpense, { date, category: "Materiais", amountCents: expenses });
+        if (!date.startsWith("2027")) continue;
+        expected.revenue += revenue;
+        expected.expenses += expenses;
+    }
+    const { months, total } = await book.read(readReport, ZONE, "2027-07-04", "year");
+    assert.deepEqual(total, { ...expected, profit: sum(months, (month) => month.profit) });
+    for (const index of range(12)) {
+        assert.deepEqual(
+            [months[index]],
+            (await book.read(readReport, ZONE, dateOf(2027, index + 1, 9), "month")).months,
+        );
+    }
+});
+
+test("stock never goes below zero, and its alert fires once until it is armed again", async () => {
+    let now = Date.now();
+    const book = await openPhone({ now: () => (now -= 1000) });
+    const id = await book.write(saveProduct, {
+        name: "Acetona",
+        unit: "l",
+        quantity: 3,
+        minQuantity: 2,
+        unitCostCents: 0,
+    });
+    const alertsAfter = async (delta) => {
+        await book.write(moveStock, id, { delta, reason: "adjust" });
+        return (await book.write(takeLowStockAlerts)).length;
+    };
+    assert.deepEqual(
+        [await alertsAfter(-1), await alertsAfter(-1), await alertsAfter(1.1), await alertsAfter(-0.6)],
+        [1, 0, 0, 1],
+    );
+    await assert.rejects(alertsAfter(-2), { message: "Só há 1,5 l no estoque." });
+    await book.write(saveProduct, { id, quantity: 0.3 });
+    assert.equal((await book.read(productById, id)).quantity, 0.3);
+});
