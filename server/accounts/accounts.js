@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+import { Refusal } from "../../core/refusal.js";
+import { MINUTE } from "../../core/time.js";
+import { dropDeletedPages } from "../database.js";
+import { hashPassword, passwordMatches } from "../secrets.js";
+import { countAttempt, forgetAttempt, forgetSubjects } from "../throttle.js";
+import { accountGone, startSession } from "./sessions.js";
+
+const TOO_MANY = "Muitas tentativas. Espere 15 minutos ou redefina a senha.";
+
+export const findAccount = (db, email) =>
+    db.selectFrom("accounts").selectAll().where("email", "=", email).executeTakeFirst();
+
+/**
+ * Runs `work(trx, account)` in a transaction that first updates the account's row. That lock puts one owner's
+ * writes in a line across server processes: it keeps the cursor in order and stops double bookings.
+ */
+export const withAccountLock = (db, ownerId, work) =>
+    db.transaction().execute(async (trx) => {
+        const account = await trx
+            .updateTable("accounts")
+            .set((row) => ({ cursor: row.ref("cursor") }))
+            .where("id", "=", ownerId)
+            .returningAll()
+            .executeTakeFirst();
+        if (!account) throw accountGone();
+        return work(trx, account);
+    });
+
+export async function signUp(db, { email, password }) {
+    const account = await db
+        .insertInto("accounts")
+        .values({ id: randomUUID(), email, password_hash: await hashPassword(password), cursor: 0 })
+        .onConflict((conflict) => conflict.column("email").doNothing())
+        .returning("id")
+        .executeTakeFirst();
+    if (!account) throw new Refusal("Já existe uma conta com este e-mail.", { field: "email", status: 409 });
+    return startSession(db, account.id);
+}
+
+export async function signIn(db, { email, password }, address) {
+    const attempt = await countAttempt(db, {
+        subject: email,
+        windowMs: 15 * MINUTE,
+        limits: [
+            { key: `signin ${email} ${address}`, max: 10, message: TOO_MANY },
+            { key: `signin ${email}`, max: 50, message: TOO_MANY },
+            { key: `signin ${address}`, max: 100, message: TOO_MANY },
+        ],
+    });
+    const account = await findAccount(db, email);
+    if (!(await passwordMatches(password, account?.password_hash))) {
+        throw new Refusal("E-mail ou senha incorretos.", { field: "password", status: 401 });
+    }
+    await forgetAttempt(db, attempt);
+    return startSession(db, account.id);
+}
+
+/** Records, sessions and reset codes go by cascade. Only ownerless hashes of the tokens stay. */
+export async function deleteAccount(db, ownerId) {
+    await withAccountLock(db, ownerId, async (trx, account) => {
+        const tokens = trx.selectFrom("sessions").select("token_hash").where("owner_id", "=", ownerId);
+        await trx.insertInto("retired_tokens").columns(["token_hash"]).expression(tokens).execute();
+        await forgetSubjects(trx, [ownerId, account.email]);
+        await trx.deleteFrom("accounts").where("id", "=", ownerId).execute();
+    });
+    await dropDeletedPages(db);
+}

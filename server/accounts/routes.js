@@ -1,0 +1,35 @@
+import { resetForm, resetRequestForm, signInForm, signUpForm } from "../../core/forms/account.js";
+import { loggable, parseInput } from "../errors.js";
+import { deleteAccount, signIn, signUp } from "./accounts.js";
+import { completeReset, countResetRequest, issueResetCode } from "./reset.js";
+import { endSession, requireSession } from "./sessions.js";
+
+export async function accountRoutes(app, { db, mailCode }) {
+    const signedIn = { onRequest: requireSession(db) };
+
+    app.post("/auth/signup", (request) => signUp(db, parseInput(signUpForm, request.body)));
+
+    app.post("/auth/signin", (request) => signIn(db, parseInput(signInForm, request.body), request.ip));
+
+    app.post("/auth/reset", async (request) => {
+        if (request.body?.code !== undefined) return completeReset(db, parseInput(resetForm, request.body));
+        const { email } = parseInput(resetRequestForm, request.body);
+        if (!mailCode) return { mail: false };
+        await countResetRequest(db, email, request.ip);
+        // Not awaited: neither the answer nor its timing tells whether the e-mail has an account.
+        issueResetCode(db, email)
+            .then((code) => code && mailCode(email, code))
+            .catch((error) => request.log.error({ failure: loggable(error) }, "reset mail failed"));
+        return { mail: true };
+    });
+
+    app.post("/auth/signout", signedIn, async (request, reply) => {
+        await endSession(db, request.session);
+        return reply.code(204).send();
+    });
+
+    app.delete("/account", signedIn, async (request, reply) => {
+        await deleteAccount(db, request.session.owner_id);
+        return reply.code(204).send();
+    });
+}

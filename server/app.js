@@ -1,0 +1,56 @@
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import Fastify from "fastify";
+import { Refusal } from "../core/refusal.js";
+import { resetMailer } from "./accounts/mail.js";
+import { accountRoutes } from "./accounts/routes.js";
+import { bookingRoutes } from "./booking/routes.js";
+import { answerError } from "./errors.js";
+import { fileRoutes } from "./files.js";
+import { syncRoutes } from "./sync/routes.js";
+
+const FORM_BYTES = 16 * 1024;
+
+const CONTENT_POLICY = {
+    "script-src": ["'self'", "'wasm-unsafe-eval'"],
+    "connect-src": ["'self'", "https://*.sentry.io"],
+    "font-src": ["'self'"],
+    "style-src": ["'self'", "'unsafe-inline'"],
+    // A phone on the same Wi-Fi reaches a trial server over plain http.
+    "upgrade-insecure-requests": null,
+};
+
+export async function buildApp(db, settings) {
+    const app = Fastify({
+        // Only failures are logged, and by route: a URL may hold a salon's name.
+        logger: { level: "warn", serializers: { req: (request) => ({ route: request.routeOptions?.url }) } },
+        trustProxy: settings.TRUST_PROXY,
+        bodyLimit: FORM_BYTES,
+        requestTimeout: 60_000,
+        routerOptions: { ignoreTrailingSlash: true },
+    });
+    app.decorateRequest("session", null);
+    app.setErrorHandler(answerError);
+    app.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: "Endereço não encontrado." }));
+
+    await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+    // Any origin may call: sessions are bearer tokens, never cookies.
+    await app.register(cors, { methods: ["GET", "POST", "DELETE"], maxAge: 7200 });
+    await app.register(compress, { globalDecompression: false });
+    if (settings.RATE_LIMIT > 0) {
+        await app.register(rateLimit, {
+            max: settings.RATE_LIMIT,
+            timeWindow: "1 minute",
+            errorResponseBuilder: () =>
+                new Refusal("Muitos acessos seguidos. Espere um minuto.", { status: 429 }),
+        });
+    }
+
+    await app.register(accountRoutes, { db, mailCode: resetMailer(settings) });
+    await app.register(syncRoutes, { db });
+    await app.register(bookingRoutes, { db });
+    await app.register(fileRoutes);
+    return app;
+}

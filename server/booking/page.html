@@ -1,0 +1,60 @@
+<!doctype html>
+<html lang="pt-BR">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="theme-color" content="#F79489" />
+        <meta property="og:title" content="{{name}}" />
+        <meta property="og:description" content="Escolha um horário e faça o seu pedido." />
+        <title>{{name}} · Agendar horário</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/paginas/style.css" />
+        <script type="module" src="/paginas/booking.js"></script>
+    </head>
+    <body>
+        <header>
+            <p>Agende seu horário</p>
+            <h1>{{name}}</h1>
+        </header>
+        <main data-offer="{{offer}}">
+            <h2 id="notice" tabindex="-1">{{notice}}</h2>
+            <p id="receipt" class="centered"></p>
+            <noscript>Ative o JavaScript para ver os horários.</noscript>
+            <form hidden novalidate>
+                <fieldset>
+                    <legend>Serviço</legend>
+                    <div id="services" class="stack"></div>
+                    <p id="serviceId-error" class="error" role="alert"></p>
+                </fieldset>
+                <fieldset id="when" hidden>
+                    <legend>Dia</legend>
+                    <div id="days" class="strip"></div>
+                </fieldset>
+                <fieldset>
+                    <legend>Horário</legend>
+                    <div id="slots" class="grid"></div>
+                    <p id="slots-hint" class="hint" role="status"></p>
+                    <p id="start-error" class="error" role="alert"></p>
+                </fieldset>
+                <div>
+                    <label for="name">Seu nome</label>
+                    <input id="name" name="name" autocomplete="name" aria-describedby="name-error" />
+                    <p id="name-error" class="error" role="alert"></p>
+                </div>
+                <div>
+                    <label for="phone">Seu WhatsApp, com DDD</label>
+                    <input
+                        id="phone"
+                        name="phone"
+                        type="tel"
+                        autocomplete="tel"
+                        aria-describedby="phone-error"
+                    />
+                    <p id="phone-error" class="error" role="alert"></p>
+                </div>
+                <p id="form-error" class="error" role="alert"></p>
+                <button>Pedir horário</button>
+            </form>
+        </main>
+    </body>
+</html>

@@ -1,0 +1,31 @@
+import { readFileSync } from "node:fs";
+import escapeHtml from "escape-html";
+import { durationWords } from "../../core/duration.js";
+import { formatMoney } from "../../core/money.js";
+import { Refusal } from "../../core/refusal.js";
+import { accountBySlug, CLOSED, readOffer } from "./offer.js";
+
+const PAGE = readFileSync(new URL("page.html", import.meta.url), "utf8");
+
+const render = (values) => PAGE.replace(/\{\{(\w+)\}\}/g, (_, name) => escapeHtml(values[name] ?? ""));
+
+/** The page comes with its offer, and with the free times when there is only one service to choose. */
+export async function bookingPage(db, slug) {
+    try {
+        const { id } = await accountBySlug(db, slug);
+        const { name, timezone, services } = await readOffer(db, id, {});
+        if (services.length === 0) return { status: 200, html: render({ name, notice: CLOSED }) };
+        const { days } = services.length === 1 ? await readOffer(db, id, { serviceId: services[0].id }) : {};
+        const choices = services.map((service) => ({
+            ...service,
+            details: `${durationWords(service.durationMin)} · ${formatMoney(service.priceCents)}`,
+        }));
+        return {
+            status: 200,
+            html: render({ name, offer: JSON.stringify({ slug, timezone, services: choices, days }) }),
+        };
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return { status: error.status, html: render({ name: "Hora Marcada", notice: error.message }) };
+    }
+}

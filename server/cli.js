@@ -1,0 +1,50 @@
+#!/usr/bin/env node
+import { readFileSync } from "node:fs";
+import { resetRequestForm } from "../core/forms/account.js";
+import { CODE_MINUTES, issueResetCode } from "./accounts/reset.js";
+import { openDatabase } from "./database.js";
+import { readSettings, SetupError } from "./settings.js";
+import { startServer } from "./start.js";
+
+const HELP = `Usage:
+  salon-booking-finance                   serve the web app, the API and the public pages
+  salon-booking-finance reset-code EMAIL  print a password reset code for an account
+  salon-booking-finance --help | --version
+
+Settings, as environment variables:
+  PORT          default 3000
+  HOST          default 127.0.0.1; 0.0.0.0 lets other devices in
+  DATA_DIR      where the SQLite file lives; default ~/.salon-booking-finance
+  DATABASE_URL  postgres://… to use PostgreSQL instead
+  SMTP_URL      smtp://… or smtps://… to mail reset codes
+  MAIL_FROM     the sender of that mail; default the SMTP user
+  TRUST_PROXY   true for a reverse proxy on this machine or a private network, or its addresses
+  RATE_LIMIT    requests a minute per address; default 1200, 0 for none`;
+
+async function serve() {
+    const { url, stop } = await startServer(readSettings(process.env));
+    console.log(`Salon Booking Finance is at ${url}`);
+    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, stop);
+}
+
+async function printResetCode(typedEmail) {
+    const { data } = resetRequestForm.safeParse({ email: typedEmail });
+    if (!data) throw new SetupError("reset-code needs the account's e-mail.");
+    const db = await openDatabase(readSettings(process.env));
+    const code = await issueResetCode(db, data.email).finally(() => db.destroy());
+    if (!code) throw new SetupError("No account has that e-mail.");
+    console.log(`${code} (valid for ${CODE_MINUTES} minutes)`);
+}
+
+async function run([command, argument]) {
+    if (command === undefined) return serve();
+    if (command === "reset-code") return printResetCode(argument);
+    if (["--help", "-h", "help"].includes(command)) return console.log(HELP);
+    if (command !== "--version") throw new SetupError(`Unknown command "${command}". See --help.`);
+    return console.log(JSON.parse(readFileSync(new URL("../package.json", import.meta.url))).version);
+}
+
+await run(process.argv.slice(2)).catch((error) => {
+    console.error(error instanceof SetupError ? error.message : error);
+    process.exitCode = 1;
+});

@@ -1,0 +1,65 @@
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import Sqlite from "better-sqlite3";
+import { Kysely, Migrator, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from "kysely";
+import pg from "pg";
+import { MIGRATIONS } from "./migrations.js";
+import { SetupError } from "./settings.js";
+
+// Every bigint here is milliseconds or a counter, well inside a JavaScript number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+function sqliteDialect(folder) {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    const database = new Sqlite(join(folder, "salon.sqlite"));
+    // An acknowledged write survives a power cut, and a deleted account leaves no bytes behind.
+    database.exec("PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON");
+    return new SqliteDialect({ database });
+}
+
+function postgresDialect(connectionString) {
+    const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+    // The pool replaces an idle connection that the database drops; unheard, the event would end the process.
+    pool.on("error", () => {});
+    return new PostgresDialect({ pool });
+}
+
+const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+async function refuseNewer(db) {
+    const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+    if (!tables.some((table) => table.name === "kysely_migration")) return;
+    const applied = await db.selectFrom("kysely_migration").select("name").execute();
+    if (applied.some(({ name }) => !MIGRATIONS[name])) {
+        throw new Error("it was written by a newer release, and was left untouched. Upgrade this server");
+    }
+}
+
+async function migrate(db) {
+    const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+    // Kysely wraps migrations in a transaction only on PostgreSQL.
+    if (isSqlite(db)) await sql`BEGIN IMMEDIATE`.execute(db);
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+    if (isSqlite(db)) await sql`COMMIT`.execute(db);
+}
+
+export async function openDatabase({ DATABASE_URL, DATA_DIR }) {
+    let db;
+    try {
+        db = new Kysely({ dialect: DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR) });
+        await refuseNewer(db);
+        if (isSqlite(db)) await sql`PRAGMA journal_mode = WAL`.execute(db);
+        await migrate(db);
+        return db;
+    } catch (error) {
+        await db?.destroy();
+        const place = DATABASE_URL ? "at DATABASE_URL" : `in DATA_DIR (${DATA_DIR})`;
+        throw new SetupError(`Can't open the database ${place}: ${error.message || error.code}.`);
+    }
+}
+
+/** Empties SQLite's write-ahead log, which would otherwise keep old copies of deleted rows. */
+export async function dropDeletedPages(db) {
+    if (isSqlite(db)) await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+}

@@ -1,0 +1,135 @@
+// The booking page. Everything that comes from the salon is written as text, never as HTML.
+const LOST_CONNECTION = "Sem conexão. Confira a internet e tente de novo.";
+
+const byId = (id) => document.getElementById(id);
+const form = document.querySelector("form");
+const offer = JSON.parse(document.querySelector("main").dataset.offer || "null");
+const chosen = (name) => new FormData(form).get(name);
+const words = (value, timeZone, options) => new Date(value).toLocaleString("pt-BR", { timeZone, ...options });
+const DAY_AND_MONTH = { day: "2-digit", month: "2-digit" };
+const CLOCK = { hour: "2-digit", minute: "2-digit" };
+
+let days = [];
+/** The last request sent. Sending the same again repeats its id, so a lost answer can't make two. */
+let attempt = {};
+
+function choice(name, value, title, detail, checked) {
+    const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
+    const face = element("span", { textContent: `${title} ` });
+    if (detail) face.append(element("small", { textContent: detail }));
+    const label = element("label", { className: "choice" });
+    label.append(element("input", { type: "radio", name, value, checked }), face);
+    return label;
+}
+
+function showError(field, message) {
+    for (const error of form.querySelectorAll(".error")) error.textContent = "";
+    if (!message) return;
+    const place = byId(`${field}-error`) ?? byId("form-error");
+    place.textContent = message;
+    place.scrollIntoView({ block: "center" });
+    byId(field)?.focus();
+}
+
+function showSlots() {
+    const slots = days.find((day) => day.date === chosen("date"))?.slots ?? [];
+    byId("slots").replaceChildren(
+        ...slots.map((start) => choice("start", start, words(start, offer.timezone, CLOCK))),
+    );
+}
+
+function showDays(offered, hint) {
+    days = offered.filter((day) => day.slots.length > 0);
+    const selected = days.find((day) => day.date === chosen("date")) ?? days[0];
+    const dayChoice = ({ date }) =>
+        choice(
+            "date",
+            date,
+            words(date, "UTC", { weekday: "short" }),
+            words(date, "UTC", DAY_AND_MONTH),
+            date === selected.date,
+        );
+    byId("days").replaceChildren(...days.map(dayChoice));
+    byId("when").hidden = days.length === 0;
+    byId("slots-hint").textContent =
+        hint ?? (days.length > 0 ? "" : "Não há horários livres nos próximos dias.");
+    byId("days").querySelector(":checked")?.scrollIntoView({ block: "nearest", inline: "center" });
+    showSlots();
+}
+
+/** The server's answer with its `status`; a lost connection reads as an `error` too. */
+async function call(path, options) {
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), 20_000);
+    try {
+        const response = await fetch(`/public/${offer.slug}${path}`, {
+            ...options,
+            signal: controller.signal,
+        });
+        return { ...(await response.json()), status: response.status };
+    } catch {
+        return { error: LOST_CONNECTION };
+    }
+}
+
+async function loadDays() {
+    const serviceId = chosen("serviceId");
+    byId("slots").replaceChildren();
+    byId("slots-hint").textContent = "Buscando horários…";
+    const answer = await call(`?serviceId=${encodeURIComponent(serviceId)}`);
+    if (serviceId === chosen("serviceId")) showDays(answer.days ?? [], answer.error);
+}
+
+function showReceipt(request, phone) {
+    const service = offer.services.find(({ id }) => id === request.serviceId);
+    const when = words(request.start, offer.timezone, { weekday: "long", ...DAY_AND_MONTH, ...CLOCK });
+    form.hidden = true;
+    byId("notice").textContent = "Pedido enviado! Aguarde a confirmação.";
+    byId("receipt").textContent = `${service.name}, ${when}. A resposta chega no WhatsApp ${phone}.`;
+    byId("notice").focus();
+}
+
+async function send() {
+    const request = Object.fromEntries(
+        ["name", "phone", "serviceId", "start"].map((name) => [name, chosen(name)]),
+    );
+    if (!request.serviceId) return showError("serviceId", "Escolha um serviço.");
+    if (days.length === 0) return loadDays();
+    if (!request.start) return showError("start", "Escolha um horário.");
+
+    const content = JSON.stringify(request);
+    if (attempt.content !== content)
+        attempt = { content, id: crypto.getRandomValues(new Uint32Array(4)).join("-") };
+    const answer = await call("/requests", {
+        method: "POST",
+        headers: { "content-type": "application/json" },
+        body: JSON.stringify({ ...request, id: attempt.id }),
+    });
+    if (answer.status === 201) return showReceipt(request, answer.phone);
+    if (answer.status === 409) await loadDays();
+    return showError(answer.field, answer.error);
+}
+
+function start() {
+    const isOnly = offer.services.length === 1;
+    byId("services").append(
+        ...offer.services.map(({ id, name, details }) => choice("serviceId", id, name, details, isOnly)),
+    );
+    form.hidden = false;
+    showDays(offer.days ?? [], isOnly ? undefined : "Escolha um serviço para ver os horários.");
+
+    form.addEventListener("change", ({ target }) => {
+        if (target.type === "radio") showError();
+        if (target.name === "serviceId") loadDays();
+        if (target.name === "date") showSlots();
+    });
+    form.addEventListener("submit", async (event) => {
+        event.preventDefault();
+        const button = form.querySelector("button");
+        button.disabled = true;
+        await send();
+        button.disabled = false;
+    });
+}
+
+if (offer) start();

@@ -1,0 +1,25 @@
+import { createHash, randomBytes, scrypt, timingSafeEqual } from "node:crypto";
+import { promisify } from "node:util";
+
+/** One of OWASP's scrypt settings, the one that needs 16 MB. Each hash records its own, so it can be raised. */
+const COST = { N: 2 ** 14, r: 8, p: 5 };
+
+const derive = (password, salt, cost) => promisify(scrypt)(password.normalize("NFKC"), salt, 32, cost);
+
+export const digest = (text) => createHash("sha256").update(text).digest("base64url");
+
+export const newToken = () => randomBytes(32).toString("base64url");
+
+export async function hashPassword(password) {
+    const salt = randomBytes(16).toString("base64url");
+    const hash = await derive(password, salt, COST);
+    return ["scrypt", COST.N, COST.r, COST.p, salt, hash.toString("base64url")].join("$");
+}
+
+/** Takes as long when there is no `stored` hash, so timing doesn't tell which e-mails have accounts. */
+export async function passwordMatches(password, stored) {
+    if (!stored) return hashPassword(password).then(() => false);
+    const [, N, r, p, salt, hash] = stored.split("$");
+    const derived = await derive(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
+    return timingSafeEqual(derived, Buffer.from(hash, "base64url"));
+}

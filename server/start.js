@@ -1,0 +1,26 @@
+import { isIPv6 } from "node:net";
+import { buildApp } from "./app.js";
+import { openDatabase } from "./database.js";
+import { SetupError } from "./settings.js";
+
+/** Opens the database and listens. Returns the server's `url` and a `stop` function. */
+export async function startServer(settings) {
+    const { HOST: host, PORT: port } = settings;
+    const db = await openDatabase(settings);
+    try {
+        const app = await buildApp(db, settings);
+        await app.listen({ host, port });
+        const shownHost = ["0.0.0.0", "::"].includes(host) ? "localhost" : host;
+        return {
+            url: `http://${isIPv6(shownHost) ? `[${shownHost}]` : shownHost}:${app.server.address().port}`,
+            stop: () => app.close().then(() => db.destroy()),
+        };
+    } catch (error) {
+        await db.destroy();
+        if (error.code === "EADDRINUSE")
+            throw new SetupError(`Port ${port} is taken. Set PORT to another one.`);
+        if (error.syscall)
+            throw new SetupError(`Can't listen on HOST ${host}, PORT ${port} (${error.code}).`);
+        throw error;
+    }
+}

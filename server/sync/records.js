@@ -1,0 +1,71 @@
+// The `records` table: every owner's book, one row a record, in the order of the account's cursor.
+import { groupBy } from "../../core/lists.js";
+import { keyOf } from "../../core/merge.js";
+import { toMs } from "../../core/time.js";
+import { holdsTime } from "../../core/visits.js";
+
+const FREE = { busy_from: null, busy_until: null, released_by: null };
+const REPLACED = ["updated_at", "rev", "deleted", "data", "seq", ...Object.keys(FREE)];
+
+/** The time that a record keeps off the booking page. An accepted request keeps it until its appointment arrives. */
+function busyColumns({ type, deleted, data }) {
+    const isHeldRequest = type === "bookingRequest" && ["pending", "accepted"].includes(data.status);
+    if (deleted || !(isHeldRequest || (type === "appointment" && holdsTime(data)))) return FREE;
+    return {
+        busy_from: toMs(data.start),
+        busy_until: data.end ? toMs(data.end) : toMs(data.start) + 1,
+        released_by: data.status === "accepted" ? (data.appointmentId ?? null) : null,
+    };
+}
+
+export const ownRecords = (db, ownerId) => db.selectFrom("records").where("owner_id", "=", ownerId);
+
+export const fromRow = ({ type, id, updated_at, rev, deleted, data }) => ({
+    type,
+    id,
+    updatedAt: updated_at,
+    rev,
+    deleted: deleted === 1,
+    data: JSON.parse(data),
+});
+
+/** The stored versions of these `{ type, id }`, by `keyOf`. */
+export async function findRecords(db, ownerId, keys) {
+    const found = new Map();
+    for (const [type, ofType] of groupBy(keys, (key) => key.type)) {
+        const ids = ofType.map((key) => key.id);
+        const rows = await ownRecords(db, ownerId)
+            .selectAll()
+            .where("type", "=", type)
+            .where("id", "in", ids)
+            .execute();
+        for (const row of rows) found.set(keyOf(row), fromRow(row));
+    }
+    return found;
+}
+
+/** Stores records under the account's lock, each at the next cursor value. Returns the new cursor. */
+export async function storeRecords(trx, account, records) {
+    if (records.length === 0) return account.cursor;
+    const rows = records.map((record, index) => ({
+        owner_id: account.id,
+        type: record.type,
+        id: record.id,
+        updated_at: record.updatedAt,
+        rev: record.rev,
+        deleted: Number(record.deleted),
+        data: JSON.stringify(record.data),
+        seq: account.cursor + index + 1,
+        ...busyColumns(record),
+    }));
+    const replace = (row) =>
+        Object.fromEntries(REPLACED.map((column) => [column, row.ref(`excluded.${column}`)]));
+    await trx
+        .insertInto("records")
+        .values(rows)
+        .onConflict((conflict) => conflict.columns(["owner_id", "type", "id"]).doUpdateSet(replace))
+        .execute();
+    const cursor = account.cursor + records.length;
+    await trx.updateTable("accounts").set({ cursor }).where("id", "=", account.id).execute();
+    return cursor;
+}

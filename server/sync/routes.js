@@ -1,0 +1,57 @@
+import * as z from "zod";
+import { SYNC_LIMITS } from "../../core/limits.js";
+import { withAccountLock } from "../accounts/accounts.js";
+import { requireSession } from "../accounts/sessions.js";
+import { parseInput } from "../errors.js";
+import { fromRow, ownRecords } from "./records.js";
+import { takeUploads } from "./upload.js";
+
+const syncRequest = z.object({
+    cursor: z.int().min(0).default(0),
+    syncCount: z.int().min(0).default(0),
+    records: z.array(z.unknown()).max(SYNC_LIMITS.recordsUp).default([]),
+});
+
+async function sync(trx, account, session, request) {
+    // A phone that has seen more than this database remembers means that it came from an older backup.
+    // The count then stands still, so that a phone which misses this reply is told again.
+    const restored = request.syncCount > session.sync_count || request.cursor > account.cursor;
+    const syncCount = session.sync_count + (restored ? 0 : 1);
+    await trx
+        .updateTable("sessions")
+        .set({ sync_count: syncCount })
+        .where("token_hash", "=", session.token_hash)
+        .execute();
+
+    const { latest, refused } = await takeUploads(trx, account, request.records);
+    const rows = await ownRecords(trx, account.id)
+        .selectAll()
+        .where("seq", ">", restored ? 0 : request.cursor)
+        .orderBy("seq")
+        .limit(SYNC_LIMITS.recordsDown)
+        .execute();
+    const cursor = rows.at(-1)?.seq ?? latest;
+    return {
+        cursor,
+        more: cursor < latest,
+        latest,
+        syncCount,
+        restored,
+        serverTime: Date.now(),
+        records: rows.map(fromRow),
+        refused,
+    };
+}
+
+export async function syncRoutes(app, { db }) {
+    app.post(
+        "/sync",
+        { onRequest: requireSession(db), bodyLimit: SYNC_LIMITS.bytesUp },
+        ({ session, body }) => {
+            const request = parseInput(syncRequest, body);
+            return withAccountLock(db, session.owner_id, (trx, account) =>
+                sync(trx, account, session, request),
+            );
+        },
+    );
+}
