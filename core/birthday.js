@@ -50,6 +50,7 @@ export function birthdayIn(year, { birthDay, birthMonth }) {
 
 /** The birthday nearest to today, so that one greeted on 1 January for 31 December counts for the old year. */
 export function nearestBirthday(client, today) {
+    if (!client.birthDay || !client.birthMonth) return today;
     const { year } = partsOf(today);
     const gap = (date) => Math.abs(Date.parse(date) - Date.parse(today));
     return [year - 1, year, year + 1]

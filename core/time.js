@@ -7,21 +7,17 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 export const BRAZIL_ZONES = {
-    "America/Sao_Paulo": "Brasília",
-    "America/Manaus": "Amazonas",
-    "America/Rio_Branco": "Acre",
-    "America/Noronha": "Fernando de Noronha",
+    "America/Sao_Paulo": "Horário de Brasília",
+    "America/Manaus": "Amazonas (−1h)",
+    "America/Rio_Branco": "Acre (−2h)",
+    "America/Noronha": "Noronha (+1h)",
 };
 
 export const isZone = (zone) => moment.tz.zone(zone) !== null;
 
 export const guessZone = () => moment.tz.guess();
 
-export const zoneLabel = (zone, now) =>
-    `${BRAZIL_ZONES[zone] ?? zone.split("/").at(-1).replace(/_/g, " ")} (UTC${moment
-        .tz(now, zone)
-        .format("Z")
-        .replace(/0(\d):00/, "$1")})`;
+export const zoneLabel = (zone) => BRAZIL_ZONES[zone] ?? zone.split("/").at(-1).replace(/_/g, " ");
 
 export const toMs = (instant) => new Date(instant).getTime();
 

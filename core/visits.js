@@ -2,6 +2,7 @@
 import { sum } from "./lists.js";
 import { overlaps } from "./slots.js";
 import { joinList } from "./text.js";
+import { minutesBetween } from "./time.js";
 
 export const STATUS_LABELS = {
     scheduled: "Agendado",
@@ -31,11 +32,13 @@ export const totalPrice = (items) => sum(items, (item) => item.priceCents);
 
 export const serviceWords = (...visits) => joinList(visits.flatMap((visit) => visit.serviceNames));
 
-export const sameServices = (a, b) => a.length === b.length && a.every((id) => b.includes(id));
+const sameServices = (a, b) => a.length === b.length && a.every((id) => b.includes(id));
 
 /** Price and length follow the services only when the services change; otherwise the `saved` ones stand. */
 export function visitTotals(serviceIds, services, saved) {
-    if (saved && sameServices(serviceIds, saved.serviceIds)) return saved;
+    if (saved && sameServices(serviceIds, saved.serviceIds)) {
+        return { priceCents: saved.priceCents, durationMin: minutesBetween(saved.start, saved.end) };
+    }
     const chosen = services.filter((service) => serviceIds.includes(service.id));
     return { priceCents: totalPrice(chosen), durationMin: sum(chosen, (service) => service.durationMin) };
 }

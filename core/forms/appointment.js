@@ -48,4 +48,4 @@ export const appointmentValues = ({ client, start, serviceIds = [], priceCents =
     notes: notes ?? "",
 });
 
-export const chargeForm = z.object({ amount: money({ missing: "Digite o valor.", min: 1 }) });
+export const chargeAmount = money({ missing: "Digite o valor.", min: 1 });

@@ -88,3 +88,8 @@ export const bookingRulesForm = z.object({
     minNoticeHours: wholeNumber(LIMITS.minNoticeHours, "horas"),
     maxDaysAhead: wholeNumber(LIMITS.maxDaysAhead, "dias"),
 });
+
+export const bookingRulesValues = ({ minNoticeHours, maxDaysAhead }) => ({
+    minNoticeHours: String(minNoticeHours),
+    maxDaysAhead: String(maxDaysAhead),
+});

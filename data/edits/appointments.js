@@ -1,6 +1,6 @@
 import { hourWords } from "../../core/dateWords.js";
 import { Refusal } from "../../core/refusal.js";
-import { addMinutes, minutesBetween, toIso } from "../../core/time.js";
+import { addMinutes, toIso } from "../../core/time.js";
 import { findClash, holdsTime, visitTotals } from "../../core/visits.js";
 import { visitsDuring } from "../queries/visits.js";
 import { mustFind, patch, put, remove } from "../writes.js";
@@ -26,7 +26,7 @@ export async function saveAppointment(tx, { id, client, ...fields }) {
     const { durationMin } = visitTotals(
         fields.serviceIds,
         await tx.records("SELECT data FROM service"),
-        saved && { ...saved, durationMin: minutesBetween(saved.start, saved.end) },
+        saved,
     );
     const changes = {
         ...fields,

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { parsePix } from "pix-utils";
 import { composeMessage, pixCodeFor } from "../../core/compose.js";
 import { bareCodeDraft, chargeDraft } from "../../core/drafts.js";

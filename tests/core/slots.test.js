@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { agendaDay } from "../../core/agenda.js";
 import { bookableDays } from "../../core/slots.js";
 import { twoDigits } from "../../core/text.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { greetingName } from "../../core/greeting.js";
 import { chatLinks, isLocalAddress } from "../../core/links.js";
 import { MESSAGE_KINDS } from "../../core/messageKinds.js";

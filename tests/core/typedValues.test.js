@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { parseBirthday } from "../../core/birthday.js";
 import { parseDuration } from "../../core/duration.js";
 import { formatMoney, parseMoney } from "../../core/money.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { weekOf } from "../../core/calendar.js";
 import { NO_BIRTHDAY } from "../../core/birthday.js";
+import { weekOf } from "../../core/calendar.js";
 import { deleteAppointment, saveAppointment, setStatus } from "../../data/edits/appointments.js";
 import { deleteClient, mergeClient, saveClient } from "../../data/edits/clients.js";
 import { removeService, saveService } from "../../data/edits/setup.js";

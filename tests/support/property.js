@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 /** Holds `predicate` over generated inputs. `SEED` tries other inputs than the usual ones. */
 export const holds = (arbitraries, predicate, numRuns = 300) =>

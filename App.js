@@ -1,0 +1,40 @@
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import SheetHost from "./components/sheets/SheetHost";
+import Toast from "./components/Toast";
+import SessionGate from "./navigation/SessionGate";
+import CrashBoundary from "./screens/account/CrashBoundary";
+import { launch } from "./store/session";
+import { colors, fontFiles } from "./theme";
+
+export default function App() {
+    const [hasFonts, fontError] = useFonts(fontFiles);
+
+    useEffect(() => {
+        launch();
+    }, []);
+
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar style="dark" />
+                {(hasFonts || fontError) && (
+                    <CrashBoundary>
+                        <SheetHost>
+                            <SessionGate />
+                        </SheetHost>
+                    </CrashBoundary>
+                )}
+                <Toast />
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1, overflow: "hidden", backgroundColor: colors.ground },
+});

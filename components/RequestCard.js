@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { momentWords } from "../core/dateWords";
+import { replyDraft } from "../core/drafts";
+import { formatPhone } from "../core/phone";
+import { REQUEST_LABELS, requestStatus } from "../core/requests";
+import { capitalize } from "../core/text";
+import { serviceWords } from "../core/visits";
+import { useSalonClock } from "../store/clock";
+import { explain } from "../store/errors";
+import { acceptRequest, rejectRequest } from "../store/requests";
+import { statusTones, tones } from "../theme";
+import AppText from "./AppText";
+import Button from "./Button";
+import ItemCard from "./ItemCard";
+import Row, { inRow } from "./layout/Row";
+import SendOrStamp from "./messages/SendOrStamp";
+import Note from "./Note";
+import Notice from "./Notice";
+import Tag from "./Tag";
+
+function Decision({ request, onDecided }) {
+    const [{ isAccepting, problem }, setState] = useState({});
+
+    async function accept() {
+        setState({ isAccepting: true });
+        try {
+            if (await acceptRequest(request)) onDecided();
+            setState({});
+        } catch (error) {
+            setState({ problem: explain(error).message });
+        }
+    }
+
+    return (
+        <>
+            <Notice tone="danger" text={problem} />
+            <Row wrap>
+                <Button
+                    title="Recusar"
+                    style={inRow.grow}
+                    onPress={async () => (await rejectRequest(request)) && onDecided()}
+                />
+                <Button
+                    title="Aceitar"
+                    kind="primary"
+                    busy={isAccepting}
+                    style={inRow.grow}
+                    onPress={accept}
+                />
+            </Row>
+        </>
+    );
+}
+
+export default function RequestCard({ request, onDecided }) {
+    const { zone, today, now } = useSalonClock();
+    const status = requestStatus(request, now);
+    const reply = replyDraft(request);
+    return (
+        <ItemCard
+            title={request.clientName}
+            detail={`${formatPhone(request.clientPhone)} · pediu ${momentWords(zone, request.createdAt, today)}`}
+            tone={tones[statusTones[status]]}
+            action={<Tag tone={statusTones[status]}>{REQUEST_LABELS[status]}</Tag>}
+        >
+            <AppText variant="strong">
+                {capitalize(momentWords(zone, request.start, today))} · {serviceWords(request)}
+            </AppText>
+            {Boolean(request.rejectReason) && <Note>Motivo: {request.rejectReason}</Note>}
+            {status === "pending" && <Decision request={request} onDecided={onDecided} />}
+            {reply && <SendOrStamp draft={reply} />}
+        </ItemCard>
+    );
+}

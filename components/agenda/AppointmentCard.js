@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { hourWords } from "../../core/dateWords";
+import { dayReminderDraft, isUpcoming, openedMessage, reminderDraft } from "../../core/drafts";
+import { formatMoney } from "../../core/money";
+import { serviceWords } from "../../core/visits";
+import { useSalonClock } from "../../store/clock";
+import { statusTones, tones } from "../../theme";
+import ItemCard from "../ItemCard";
+import SendButton from "../messages/SendButton";
+import StampText from "../messages/StampText";
+import VisitTags from "./VisitTags";
+
+export default function AppointmentCard({ visit, clash, sameDay }) {
+    const navigation = useNavigation();
+    const clock = useSalonClock();
+    const [from, to] = [visit.start, visit.end].map((instant) => hourWords(clock.zone, instant));
+    const isRemindable = isUpcoming(visit, clock.now) && !visit.client.deletedAt;
+    const reminded = isRemindable && openedMessage(reminderDraft([visit]));
+    const verb = reminded ? "Reenviar" : "Lembrar";
+    return (
+        <ItemCard
+            title={`${from} · ${visit.client.name}`}
+            detail={`${serviceWords(visit)} · até ${to} · ${formatMoney(visit.priceCents)}`}
+            tags={<VisitTags visit={visit} clash={clash} />}
+            tone={tones[statusTones[visit.status]]}
+            action={
+                isRemindable && (
+                    <SendButton
+                        round
+                        draft={dayReminderDraft(visit, sameDay, clock)}
+                        title={verb}
+                        label={`${verb}: ${visit.client.name}, ${from}`}
+                    />
+                )
+            }
+            onPress={() => navigation.navigate("Appointment", { id: visit.id })}
+        >
+            {reminded && <StampText message={reminded} />}
+        </ItemCard>
+    );
+}

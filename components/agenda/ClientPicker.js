@@ -1,0 +1,83 @@
+import { useFormContext, useWatch } from "react-hook-form";
+import { formatPhone } from "../../core/phone";
+import { oneLine } from "../../core/text";
+import { useAreaCode } from "../../store/book";
+import { useClientMatches } from "../../store/clients";
+import Button from "../Button";
+import Chip from "../inputs/Chip";
+import FieldFrame from "../inputs/FieldFrame";
+import PhoneField from "../inputs/PhoneField";
+import TextField from "../inputs/TextField";
+import ItemCard from "../ItemCard";
+import Column from "../layout/Column";
+import Row from "../layout/Row";
+
+const MATCHES_SHOWN = 5;
+
+function Matches({ typed, onPick, onAdd }) {
+    const matches = useClientMatches(typed, MATCHES_SHOWN) ?? [];
+    const isNamesake = (client) => matches.some((other) => other !== client && other.name === client.name);
+    return (
+        <Row wrap>
+            {matches.map((client) => (
+                <Chip
+                    key={client.id}
+                    icon="person-outline"
+                    title={
+                        client.phone && isNamesake(client)
+                            ? `${client.name} ${formatPhone(client.phone)}`
+                            : client.name
+                    }
+                    onPress={() => onPick(client)}
+                />
+            ))}
+            {oneLine(typed) !== "" && (
+                <Chip icon="add" title={`Adicionar “${oneLine(typed)}”`} onPress={onAdd} />
+            )}
+        </Row>
+    );
+}
+
+/** The appointment form's client: search the book, or quick-add the name typed, with a phone if she has it. */
+export default function ClientPicker() {
+    const { setValue, clearErrors } = useFormContext();
+    const [clientId, isNewClient, clientName] = useWatch({ name: ["clientId", "isNewClient", "clientName"] });
+    const areaCode = useAreaCode();
+
+    function set(changes) {
+        const values = { clientId: "", isNewClient: false, clientName: "", clientPhone: "", ...changes };
+        for (const [name, value] of Object.entries(values)) setValue(name, value, { shouldDirty: true });
+        clearErrors(["clientName", "clientPhone"]);
+    }
+
+    const swap = <Button title="Trocar" label="Trocar cliente" kind="plain" small onPress={() => set({})} />;
+    if (clientId) {
+        return (
+            <FieldFrame label="Cliente">
+                <ItemCard icon="person-outline" title={clientName} action={swap} />
+            </FieldFrame>
+        );
+    }
+    return (
+        <Column gap="sm">
+            <TextField
+                name="clientName"
+                label="Cliente"
+                icon={isNewClient ? "person-add-outline" : "search"}
+                placeholder="Buscar ou adicionar"
+                autoCapitalize="words"
+                autoCorrect={false}
+                trailing={isNewClient && swap}
+            />
+            {isNewClient ? (
+                <PhoneField name="clientPhone" areaCode={areaCode} placeholder="Opcional" autoFocus />
+            ) : (
+                <Matches
+                    typed={clientName}
+                    onPick={({ id, name }) => set({ clientId: id, clientName: name })}
+                    onAdd={() => set({ isNewClient: true, clientName })}
+                />
+            )}
+        </Column>
+    );
+}

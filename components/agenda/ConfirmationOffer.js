@@ -1,0 +1,13 @@
+import { confirmationDraft, isUpcoming } from "../../core/drafts";
+import { useVisit } from "../../store/appointments";
+import { useSalonClock } from "../../store/clock";
+import MessageOffer from "../messages/MessageOffer";
+
+export default function ConfirmationOffer({ visitId, ...offer }) {
+    const { visit } = useVisit(visitId);
+    const { now } = useSalonClock();
+    return (
+        visit?.id === visitId &&
+        isUpcoming(visit, now) && <MessageOffer draft={confirmationDraft(visit)} {...offer} />
+    );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useController } from "react-hook-form";
+import Chip from "../inputs/Chip";
+import FieldFrame from "../inputs/FieldFrame";
+import Row from "../layout/Row";
+
+export default function ServicePicker({ services, onChange }) {
+    const navigation = useNavigation();
+    const { field, fieldState } = useController({ name: "serviceIds" });
+    const chosen = field.value;
+    const toggle = (id) =>
+        onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
+    return (
+        <FieldFrame label="Serviços" error={fieldState.error}>
+            <Row wrap>
+                {services.map(({ id, name }) => (
+                    <Chip
+                        key={id}
+                        role="checkbox"
+                        title={name}
+                        isOn={chosen.includes(id)}
+                        onPress={() => toggle(id)}
+                    />
+                ))}
+                <Chip
+                    icon="add"
+                    title="Novo serviço"
+                    onPress={() => navigation.navigate("ServiceForm", { forAppointment: true })}
+                />
+            </Row>
+        </FieldFrame>
+    );
+}

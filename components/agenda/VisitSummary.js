@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { hourWords, momentWords } from "../../core/dateWords";
+import { formatMoney } from "../../core/money";
+import { formatPhone } from "../../core/phone";
+import { capitalize } from "../../core/text";
+import { isOwing, isPaid, paymentWords, serviceWords } from "../../core/visits";
+import { useSalonClock } from "../../store/clock";
+import { statusTones, tones } from "../../theme";
+import AppText from "../AppText";
+import IconButton from "../IconButton";
+import ItemCard from "../ItemCard";
+import Row from "../layout/Row";
+import Note from "../Note";
+import Tag from "../Tag";
+import VisitTags from "./VisitTags";
+
+export default function VisitSummary({ visit, clash }) {
+    const navigation = useNavigation();
+    const { zone, today } = useSalonClock();
+    const { id, name, phone, deletedAt } = visit.client;
+    return (
+        <ItemCard
+            title={name}
+            detail={deletedAt ? "Cadastro excluído" : phone ? formatPhone(phone) : "Sem telefone"}
+            tone={tones[statusTones[visit.status]]}
+            action={
+                !deletedAt && (
+                    <IconButton
+                        icon="person-circle-outline"
+                        label="Ver cliente"
+                        onPress={() => navigation.navigate("Client", { id })}
+                    />
+                )
+            }
+        >
+            <AppText variant="heading">
+                {capitalize(momentWords(zone, visit.start, today))} – {hourWords(zone, visit.end)}
+            </AppText>
+            <AppText>
+                {serviceWords(visit)} · {formatMoney(visit.priceCents)}
+            </AppText>
+            <Row wrap>
+                <VisitTags visit={visit} clash={clash} />
+                {!isPaid(visit) && !isOwing(visit) && <Tag tone="neutral">{paymentWords(visit)}</Tag>}
+            </Row>
+            {Boolean(visit.notes) && <Note>{visit.notes}</Note>}
+        </ItemCard>
+    );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+import { partsOf, weekdayOf, weekOf } from "../../core/calendar";
+import { dateWords, WEEKDAYS } from "../../core/dateWords";
+import { holdsTime } from "../../core/visits";
+import { colors, radius, space } from "../../theme";
+import AppText from "../AppText";
+import Tappable from "../Tappable";
+
+/** Monday to Sunday, with a dot under the days that have someone booked. */
+export default function WeekStrip({ date, today, week, onPick }) {
+    const isBooked = (day) => week?.some((each) => each.date === day && each.visits.some(holdsTime));
+    return (
+        <View style={styles.strip} role="tablist">
+            {weekOf(date).map((day) => (
+                <Tappable
+                    key={day}
+                    role="tab"
+                    label={dateWords(day)}
+                    aria-selected={day === date}
+                    style={[styles.day, day === today && styles.today, day === date && styles.picked]}
+                    onPress={() => onPick(day)}
+                >
+                    <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+                        {WEEKDAYS[weekdayOf(day)].slice(0, 3)}
+                    </AppText>
+                    <AppText variant="strong" maxFontSizeMultiplier={1.3}>
+                        {partsOf(day).day}
+                    </AppText>
+                    <View style={[styles.dot, isBooked(day) && styles.booked]} />
+                </Tappable>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    strip: { flexDirection: "row" },
+    day: {
+        flex: 1,
+        alignItems: "center",
+        paddingVertical: space.xs,
+        borderRadius: radius.card,
+        borderWidth: 1,
+        borderColor: "transparent",
+    },
+    today: { borderColor: colors.primaryDeep },
+    picked: { backgroundColor: colors.primary },
+    dot: { width: 5, height: 5, borderRadius: 3 },
+    booked: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { updateBusiness } from "../../store/setup";
+import { useTypedForm } from "../inputs/useTypedForm";
+import FormScreen from "../layout/FormScreen";
+
+/** A screen that saves one part of the business, then goes back. */
+export default function SetupForm({ title, schema, values, onSave = updateBusiness, children }) {
+    const navigation = useNavigation();
+    const form = useTypedForm({
+        schema,
+        values,
+        onSubmit: (fields) => onSave(fields).then(navigation.goBack),
+    });
+    return (
+        <FormScreen title={title} form={form}>
+            {children}
+        </FormScreen>
+    );
+}

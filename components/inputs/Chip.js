@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+import { colors, radius, space } from "../../theme";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import Tappable from "../Tappable";
+
+/** A small button or, with the role "radio" or "checkbox", one option among several. */
+export default function Chip({ title, icon, isOn, style, ...props }) {
+    const shownIcon = isOn ? "checkmark" : icon;
+    return (
+        <Tappable aria-checked={isOn} style={[styles.chip, isOn && styles.on, style]} {...props}>
+            {shownIcon && <Icon name={shownIcon} size={16} color={isOn ? colors.text : colors.accent} />}
+            <AppText variant="label" color={isOn ? colors.text : colors.accent} style={styles.title}>
+                {title}
+            </AppText>
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    chip: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.xs,
+        maxWidth: "100%",
+        paddingHorizontal: space.md,
+        paddingVertical: space.xs,
+        borderWidth: 1,
+        borderRadius: radius.pill,
+        borderColor: colors.primarySoft,
+        backgroundColor: colors.surface,
+    },
+    on: { borderColor: colors.primary, backgroundColor: colors.primary },
+    title: { flexShrink: 1 },
+});

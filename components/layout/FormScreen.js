@@ -1,0 +1,42 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useFormState } from "react-hook-form";
+import { confirm } from "../../store/sheets";
+import Button from "../Button";
+import Form from "../inputs/Form";
+import SubmitButton from "../inputs/SubmitButton";
+import Scroll from "./Scroll";
+import StackScreen from "./StackScreen";
+
+/**
+ * A form from `useTypedForm` as a whole screen. Leaving with unsaved changes asks first.
+ * `removal` is `{ title, action }`; its action resolves to whether the record is gone.
+ */
+export default function FormScreen({ title, form, removal, children }) {
+    const navigation = useNavigation();
+    const { isDirty } = useFormState({ control: form.control });
+
+    usePreventRemove(isDirty, async ({ data }) => {
+        const question = [
+            "Sair sem salvar?",
+            "O que você mudou será perdido.",
+            "Descartar",
+            "Continuar editando",
+        ];
+        if (form.isWorking() || (await confirm(...question))) navigation.dispatch(data.action);
+    });
+
+    const remove = () => form.perform(async () => (await removal.action()) && navigation.goBack());
+
+    return (
+        <Form form={form}>
+            <StackScreen title={title} footer={<SubmitButton title="Salvar" />}>
+                <Scroll>
+                    {children}
+                    {removal && (
+                        <Button title={removal.title} kind="danger" icon="trash-outline" onPress={remove} />
+                    )}
+                </Scroll>
+            </StackScreen>
+        </Form>
+    );
+}

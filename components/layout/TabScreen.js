@@ -1,0 +1,46 @@
+import { DrawerActions, useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { countOf } from "../../core/text";
+import { usePendingRequests } from "../../store/requests";
+import { shadow, space } from "../../theme";
+import Button from "../Button";
+import IconButton from "../IconButton";
+import Wordmark from "../Wordmark";
+import Ground from "./Ground";
+import OfflineBanner from "./OfflineBanner";
+import { inRow } from "./Row";
+import TopBar from "./TopBar";
+
+/** The frame of the four tabs. `add` is the floating button's props. */
+export default function TabScreen({ add, children }) {
+    const navigation = useNavigation();
+    const count = usePendingRequests()?.length;
+    return (
+        <Ground>
+            <TopBar>
+                <Wordmark />
+                <View style={inRow.fill} />
+                <IconButton
+                    icon="notifications"
+                    count={count}
+                    label={count ? `Pedidos, ${countOf(count, "pendente")}` : "Pedidos"}
+                    onPress={() => navigation.navigate("Requests")}
+                />
+                <IconButton
+                    icon="ellipsis-horizontal"
+                    label="Menu"
+                    onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+                />
+            </TopBar>
+            <OfflineBanner />
+            <View style={inRow.fill}>
+                {children}
+                {add && <Button kind="primary" icon="add" style={styles.floating} {...add} />}
+            </View>
+        </Ground>
+    );
+}
+
+const styles = StyleSheet.create({
+    floating: { position: "absolute", right: space.lg, bottom: space.lg, ...shadow.raised },
+});

@@ -1,0 +1,18 @@
+import { tones } from "../../theme";
+import IconButton from "../IconButton";
+import ItemCard from "../ItemCard";
+import SendOrStamp from "./SendOrStamp";
+
+/** Right after she books, moves, accepts or rejects: the message that follows from it, one tap away. */
+export default function MessageOffer({ title, draft, onDismiss }) {
+    return (
+        <ItemCard
+            title={title}
+            detail={draft.client.name}
+            tone={tones.good}
+            action={<IconButton icon="close" label="Dispensar" onPress={onDismiss} />}
+        >
+            <SendOrStamp draft={draft} />
+        </ItemCard>
+    );
+}

@@ -1,0 +1,12 @@
+import { openedMessage } from "../../core/drafts";
+import SendButton from "./SendButton";
+import Stamp from "./Stamp";
+
+export default function SendOrStamp({ draft, title = "Avisar pelo WhatsApp" }) {
+    const message = openedMessage(draft);
+    return message ? (
+        <Stamp message={message} resend={draft} />
+    ) : (
+        <SendButton draft={draft} title={title} small />
+    );
+}

@@ -1,0 +1,79 @@
+import { useEffect, useRef } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Modalize } from "react-native-modalize";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { dismissSheets, useSheets } from "../../store/sheets";
+import { colors, radius, space } from "../../theme";
+import ChargeSheet from "./ChargeSheet";
+import ChoiceSheet from "./ChoiceSheet";
+import PhoneSheet from "./PhoneSheet";
+import PixKeySheet from "./PixKeySheet";
+import RejectionSheet from "./RejectionSheet";
+import StockSheet from "./StockSheet";
+
+const SHEETS = {
+    charge: ChargeSheet,
+    choice: ChoiceSheet,
+    phone: PhoneSheet,
+    pixKey: PixKeySheet,
+    rejection: RejectionSheet,
+    stock: StockSheet,
+};
+
+/** Draws the open sheets over its children, header and tabs included. Those under the top one keep their state. */
+export default function SheetHost({ children }) {
+    const { sheets } = useSheets();
+    const { top, bottom } = useSafeAreaInsets();
+    const modal = useRef(null);
+    const isOpen = sheets.length > 0;
+
+    useEffect(() => {
+        if (!isOpen) return;
+        Keyboard.dismiss();
+        modal.current.open();
+    }, [isOpen]);
+
+    return (
+        <>
+            <View style={styles.app} aria-hidden={isOpen} inert={isOpen}>
+                {children}
+            </View>
+            {isOpen && (
+                <Modalize
+                    ref={modal}
+                    adjustToContentHeight
+                    avoidKeyboardLikeIOS
+                    disableScrollIfPossible={false}
+                    modalTopOffset={top + space.lg}
+                    modalStyle={styles.sheet}
+                    overlayStyle={styles.scrim}
+                    openAnimationConfig={{ timing: { duration: 160 } }}
+                    scrollViewProps={{ keyboardShouldPersistTaps: "handled" }}
+                    onClosed={dismissSheets}
+                >
+                    {sheets.map(({ name, props, answer }, index) => {
+                        const Sheet = SHEETS[name];
+                        return (
+                            <View
+                                key={name}
+                                style={[
+                                    { paddingBottom: bottom },
+                                    index < sheets.length - 1 && styles.covered,
+                                ]}
+                            >
+                                <Sheet {...props} answer={answer} />
+                            </View>
+                        );
+                    })}
+                </Modalize>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    app: { flex: 1 },
+    sheet: { borderTopLeftRadius: radius.bar, borderTopRightRadius: radius.bar },
+    scrim: { backgroundColor: colors.scrim },
+    covered: { display: "none" },
+});

@@ -1,0 +1,3 @@
+export const readAddressBook = async () => ({ access: "absent", entries: [] });
+
+export async function shareMoreContacts() {}

@@ -1,0 +1,2 @@
+export { randomUUID as newId } from "expo-crypto";
+export { deleteDatabaseAsync as deleteBookFile, openDatabaseAsync as openBookFile } from "expo-sqlite";

@@ -1,0 +1,2 @@
+/** On a phone the app's files are its own. */
+export async function claimStorage() {}

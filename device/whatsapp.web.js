@@ -1,0 +1,10 @@
+import { chatLinks } from "../core/links";
+
+/** A browser allows a new tab only inside the tap, so nothing is awaited first. */
+export async function openChat(phone, text) {
+    const tab = window.open(chatLinks(phone, text).browser, "_blank");
+    if (tab) tab.opener = null;
+    return Boolean(tab);
+}
+
+export const CHAT_FAILURE = "O navegador bloqueou a abertura do WhatsApp.";

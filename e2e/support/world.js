@@ -1,0 +1,51 @@
+import { after } from "node:test";
+import { openSalon, tomorrowAt } from "../../tests/support/salon.js";
+import { anAppointment, wire } from "../../tests/support/samples.js";
+import { startTestServer } from "../../tests/support/server.js";
+import { launchBrowser } from "./browser.js";
+import { newUser } from "./user.js";
+
+export const client = (id, name, phone, more) => wire("client", id, { name, phone, ...more });
+
+export const appointment = (id, clientId, start, more) =>
+    wire("appointment", id, anAppointment(start, { clientId, ...more }));
+
+/** Conceição, booked for tomorrow at 14:00. */
+export const booked = () => [
+    client("conceicao", "Conceição D'Ávila", "+5521987654321"),
+    appointment("visit", "conceicao", tomorrowAt("14:00")),
+];
+
+/** The real server and Chromium, for the tests of one file. */
+export async function startWorld(settings) {
+    const [server, browser] = await Promise.all([startTestServer(settings), launchBrowser()]);
+    after(() => Promise.all([server.stop(), browser.close()]));
+
+    async function visitor(t, path = "/", options = {}) {
+        const user = await newUser(t, browser, options);
+        await user.page.goto(server.url + path);
+        return user;
+    }
+
+    /** A salon that is already set up, with its owner signed in. */
+    async function owner(t, { browser: options, ...book } = {}) {
+        const salon = await openSalon(server, book);
+        const her = await visitor(t, "/", options);
+        await her.signIn(salon);
+        return { her, salon };
+    }
+
+    return { server, browser, visitor, owner };
+}
+
+/** Resolves once `check` stops throwing: for what a background sync brings about. */
+export async function eventually(check) {
+    for (let tries = 150; ; tries--) {
+        try {
+            return await check();
+        } catch (error) {
+            if (tries === 0) throw error;
+            await new Promise((resolve) => setTimeout(resolve, 100));
+        }
+    }
+}

@@ -1,0 +1,87 @@
+import { useState } from "react";
+import BusinessFields from "../../components/business/BusinessFields";
+import HoursFields from "../../components/business/HoursFields";
+import PixFields from "../../components/business/PixFields";
+import Button from "../../components/Button";
+import Form from "../../components/inputs/Form";
+import SubmitButton from "../../components/inputs/SubmitButton";
+import { useTypedForm } from "../../components/inputs/useTypedForm";
+import HeroScreen from "../../components/layout/HeroScreen";
+import {
+    businessForm,
+    businessValues,
+    hoursForm,
+    hoursValues,
+    pixForm,
+    pixValues,
+} from "../../core/forms/business";
+import { guessZone } from "../../core/time";
+import { signOut } from "../../store/session";
+import { openBusiness } from "../../store/setup";
+
+/** Three forms in a row. All stay alive, so going back loses nothing. */
+export default function OnboardingScreen() {
+    const [step, setStep] = useState(0);
+    const [answers, setAnswers] = useState({});
+
+    function goOn(values) {
+        setAnswers({ ...answers, ...values });
+        setStep(step + 1);
+    }
+
+    const pix = useTypedForm({
+        schema: pixForm({ keyRequired: false }),
+        values: pixValues({}),
+        onSubmit: (values) => openBusiness({ ...answers, ...values }),
+    });
+    const hours = useTypedForm({ schema: hoursForm, values: hoursValues([]), onSubmit: goOn });
+    const business = useTypedForm({
+        schema: businessForm,
+        values: businessValues({ timezone: guessZone() }),
+        onSubmit(values) {
+            if (!pix.getValues("merchantName")) pix.setValue("merchantName", pixValues(values).merchantName);
+            goOn(values);
+        },
+    });
+
+    const steps = [
+        {
+            form: business,
+            Fields: BusinessFields,
+            title: "Seu negócio",
+            text: "É assim que você aparece nas mensagens.",
+        },
+        {
+            form: hours,
+            Fields: HoursFields,
+            title: "Seus horários",
+            text: "Dá para mudar depois, em Ajustes.",
+        },
+        {
+            form: pix,
+            Fields: PixFields,
+            title: "Seu Pix",
+            text: "A chave pode ficar para a primeira cobrança.",
+        },
+    ];
+    const { form, Fields, title, text } = steps[step];
+
+    return (
+        <Form key={step} form={form}>
+            <HeroScreen
+                title={title}
+                subtitle={`Passo ${step + 1} de ${steps.length}. ${text}`}
+                compact
+                footer={<SubmitButton title={step < steps.length - 1 ? "Continuar" : "Abrir minha agenda"} />}
+            >
+                <Fields />
+                <Button
+                    title={step > 0 ? "Voltar" : "Sair"}
+                    kind="plain"
+                    small
+                    onPress={step > 0 ? () => setStep(step - 1) : signOut}
+                />
+            </HeroScreen>
+        </Form>
+    );
+}

@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent } from "react";
+import { useWatch } from "react-hook-form";
+import ClientPicker from "../../components/agenda/ClientPicker";
+import ServicePicker from "../../components/agenda/ServicePicker";
+import ClockField from "../../components/inputs/ClockField";
+import MoneyField from "../../components/inputs/MoneyField";
+import TextField from "../../components/inputs/TextField";
+import { useTypedForm } from "../../components/inputs/useTypedForm";
+import Column from "../../components/layout/Column";
+import FormScreen from "../../components/layout/FormScreen";
+import Row from "../../components/layout/Row";
+import Note from "../../components/Note";
+import { isDate, isTime } from "../../core/calendar";
+import { hourWords } from "../../core/dateWords";
+import { durationWords } from "../../core/duration";
+import { appointmentForm, appointmentValues } from "../../core/forms/appointment";
+import { formatAmount } from "../../core/money";
+import { addMinutes, dateIn, instantAt } from "../../core/time";
+import { visitTotals } from "../../core/visits";
+import { saveAppointment } from "../../store/appointments";
+import { useAreaCode, useSetup } from "../../store/book";
+import { useSalonClock } from "../../store/clock";
+
+/** Edits `visit`, or books a new one at `start`, perhaps for a known `client`. */
+export default function AppointmentFormScreen({ navigation, route }) {
+    const { visit, start, client, addedServiceId } = route.params;
+    const { services } = useSetup();
+    const { zone, today } = useSalonClock();
+
+    const form = useTypedForm({
+        schema: appointmentForm({ areaCode: useAreaCode(), zone }),
+        values: appointmentValues(visit ?? { start, client }, zone),
+        async onSubmit(fields) {
+            const saved = await saveAppointment({ ...fields, id: visit?.id });
+            if (!saved) return;
+            if (visit) navigation.popTo("Appointment", { id: saved.id, wasMoved: saved.isNewTime });
+            else
+                navigation.popTo("Tabs", {
+                    screen: "Agenda",
+                    params: { date: dateIn(zone, fields.start), view: "day", bookedId: saved.id },
+                });
+        },
+    });
+    const [serviceIds, date, time] = useWatch({
+        control: form.control,
+        name: ["serviceIds", "date", "time"],
+    });
+    const { durationMin } = visitTotals(serviceIds, services, visit);
+
+    function chooseServices(ids) {
+        form.setValue("serviceIds", ids, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+        form.setValue("price", formatAmount(visitTotals(ids, services, visit).priceCents));
+    }
+
+    const chooseAdded = useEffectEvent((id) => chooseServices([...new Set([...serviceIds, id])]));
+    useEffect(() => {
+        if (addedServiceId) chooseAdded(addedServiceId);
+    }, [addedServiceId]);
+
+    return (
+        <FormScreen title={visit ? "Editar agendamento" : "Novo agendamento"} form={form}>
+            <ClientPicker />
+            <ServicePicker
+                services={services.filter(({ id, active }) => active || visit?.serviceIds.includes(id))}
+                onChange={chooseServices}
+            />
+            <Column gap="xs">
+                <Row wrap style={{ alignItems: "flex-start" }}>
+                    <ClockField
+                        name="date"
+                        mode="date"
+                        label="Data"
+                        today={today}
+                        style={{ flexGrow: 3, flexBasis: 172 }}
+                    />
+                    <ClockField
+                        name="time"
+                        mode="time"
+                        label="Início"
+                        style={{ flexGrow: 1, flexBasis: 106 }}
+                    />
+                </Row>
+                {durationMin > 0 && isDate(date) && isTime(time) && (
+                    <Note>
+                        Termina às {hourWords(zone, addMinutes(instantAt(zone, date, time), durationMin))} (
+                        {durationWords(durationMin)})
+                    </Note>
+                )}
+            </Column>
+            <MoneyField name="price" label="Valor" />
+            <TextField name="notes" label="Observações" multiline />
+        </FormScreen>
+    );
+}

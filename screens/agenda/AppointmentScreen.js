@@ -1,0 +1,83 @@
+import ConfirmationOffer from "../../components/agenda/ConfirmationOffer";
+import VisitMessages from "../../components/agenda/VisitMessages";
+import VisitSummary from "../../components/agenda/VisitSummary";
+import Button from "../../components/Button";
+import IconButton from "../../components/IconButton";
+import GoneScreen from "../../components/layout/GoneScreen";
+import Row, { inRow } from "../../components/layout/Row";
+import Scroll from "../../components/layout/Scroll";
+import StackScreen from "../../components/layout/StackScreen";
+import SendButton from "../../components/messages/SendButton";
+import { openedMessage, thanksDraft } from "../../core/drafts";
+import { findClash, isChargeable, isPaid } from "../../core/visits";
+import { cancelVisit, completeVisit, deleteVisit, setStatus, useVisit } from "../../store/appointments";
+import { chargeWithPix, markPaid, undoPayment } from "../../store/payments";
+
+/** The next thing to do: finish the visit, then thank the client. */
+function nextStep(visit) {
+    if (visit.status === "scheduled")
+        return (
+            <Button title="Concluir" kind="primary" icon="checkmark" onPress={() => completeVisit(visit)} />
+        );
+    const thanks = thanksDraft([visit]);
+    return (
+        visit.status === "completed" &&
+        !openedMessage(thanks) && <SendButton draft={thanks} title="Agradecer pelo WhatsApp" />
+    );
+}
+
+export default function AppointmentScreen({ navigation, route }) {
+    const { id, wasMoved } = route.params;
+    const { visit, sameDay } = useVisit(id);
+    if (!visit) return <GoneScreen title="Agendamento" record={visit} />;
+
+    const isScheduled = visit.status === "scheduled";
+    const actions = [
+        isChargeable(visit) && {
+            title: "Cobrar com Pix",
+            icon: "qr-code-outline",
+            onPress: () => chargeWithPix(visit),
+        },
+        !isPaid(visit) && { title: "Marcar como pago", onPress: () => markPaid([visit]) },
+        isPaid(visit) && { title: "Desfazer pagamento", onPress: () => undoPayment(id) },
+        isScheduled && { title: "Faltou", onPress: () => setStatus(visit, "no_show") },
+        isScheduled && { title: "Cancelar horário", onPress: () => cancelVisit(visit) },
+        !isScheduled && { title: "Voltar para agendado", onPress: () => setStatus(visit, "scheduled") },
+        {
+            title: "Excluir",
+            kind: "danger",
+            onPress: async () => (await deleteVisit(visit)) && navigation.goBack(),
+        },
+    ].filter(Boolean);
+
+    return (
+        <StackScreen
+            title="Agendamento"
+            action={
+                <IconButton
+                    icon="create-outline"
+                    label="Editar"
+                    onPress={() => navigation.navigate("AppointmentForm", { visit })}
+                />
+            }
+            footer={nextStep(visit)}
+        >
+            <Scroll>
+                {wasMoved && (
+                    <ConfirmationOffer
+                        visitId={id}
+                        title="Horário alterado"
+                        onDismiss={() => navigation.setParams({ wasMoved: false })}
+                    />
+                )}
+                <VisitSummary visit={visit} clash={findClash(visit, sameDay)} />
+                <VisitMessages visit={visit} sameDay={sameDay} />
+                <Row wrap>
+                    {actions.map((action) => (
+                        <Button key={action.title} small style={inRow.grow} {...action} />
+                    ))}
+                </Row>
+            </Scroll>
+        </StackScreen>
+    );
+}

@@ -1,0 +1,99 @@
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import SwitchRow from "../../components/inputs/SwitchRow";
+import ItemCard from "../../components/ItemCard";
+import Row, { inRow } from "../../components/layout/Row";
+import Scroll from "../../components/layout/Scroll";
+import SectionTitle from "../../components/layout/SectionTitle";
+import StackScreen from "../../components/layout/StackScreen";
+import Notice from "../../components/Notice";
+import { countOf } from "../../core/text";
+import { useSetup } from "../../store/book";
+import { copy, share } from "../../store/clipboard";
+import { saveService, updateBusiness, useActiveServices, useBookingLink } from "../../store/setup";
+
+const COPIED = "Link copiado.";
+
+export default function BookingLinkScreen({ navigation }) {
+    const { business } = useSetup();
+    const { link, isLocal } = useBookingLink();
+    const services = useActiveServices();
+    return (
+        <StackScreen title="Link de agendamento">
+            <Scroll>
+                <Card>
+                    <SwitchRow
+                        title="Receber pedidos"
+                        detail={
+                            business.bookingEnabled
+                                ? "Você aceita ou recusa cada um."
+                                : "O link mostra a agenda fechada."
+                        }
+                        value={business.bookingEnabled}
+                        onChange={(bookingEnabled) => updateBusiness({ bookingEnabled })}
+                    />
+                    {link ? (
+                        <>
+                            <AppText selectable>{link}</AppText>
+                            <Row wrap>
+                                <Button
+                                    title="Copiar"
+                                    icon="copy-outline"
+                                    small
+                                    style={inRow.grow}
+                                    onPress={() => copy(link, COPIED)}
+                                />
+                                <Button
+                                    title="Compartilhar"
+                                    kind="primary"
+                                    icon="share-social-outline"
+                                    small
+                                    style={inRow.grow}
+                                    onPress={() => share(link, COPIED)}
+                                />
+                            </Row>
+                        </>
+                    ) : (
+                        <Notice text="Seu link aparece aqui assim que o aparelho se conectar." />
+                    )}
+                    <Notice
+                        text={
+                            isLocal &&
+                            "Este endereço só funciona na sua rede: clientes ainda não conseguem abrir o link. Para isso, o servidor precisa estar na internet."
+                        }
+                    />
+                </Card>
+                <ItemCard
+                    icon="time-outline"
+                    title="Prazos"
+                    detail={`Com ${countOf(business.minNoticeHours, "hora")} de antecedência, até ${countOf(business.maxDaysAhead, "dia")} à frente`}
+                    onPress={() => navigation.navigate("BookingRules")}
+                />
+                <Card>
+                    <SectionTitle>Serviços no link</SectionTitle>
+                    {services.map(({ id, name, bookable }) => (
+                        <SwitchRow
+                            key={id}
+                            title={name}
+                            value={bookable}
+                            onChange={(value) => saveService({ id, bookable: value })}
+                        />
+                    ))}
+                    <Notice
+                        text={
+                            !services.some((service) => service.bookable) &&
+                            "Sem nenhum serviço no link, ele mostra a agenda fechada."
+                        }
+                    />
+                    <Button
+                        title="Novo serviço"
+                        icon="add"
+                        small
+                        onPress={() => navigation.navigate("ServiceForm", {})}
+                    />
+                </Card>
+            </Scroll>
+        </StackScreen>
+    );
+}

@@ -1,0 +1,65 @@
+import { useState } from "react";
+import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
+import Segments from "../../components/inputs/Segments";
+import Column from "../../components/layout/Column";
+import List from "../../components/layout/List";
+import OfflineBanner from "../../components/layout/OfflineBanner";
+import StackScreen from "../../components/layout/StackScreen";
+import { usePullToSync } from "../../components/layout/usePullToSync";
+import MessageOffer from "../../components/messages/MessageOffer";
+import RequestCard from "../../components/RequestCard";
+import { replyDraft } from "../../core/drafts";
+import { REQUEST_LABELS } from "../../core/requests";
+import { usePendingRequests, useRequest, useRequestHistory } from "../../store/requests";
+
+const TABS = { pending: "Pendentes", history: "Histórico" };
+
+export default function RequestsScreen({ navigation }) {
+    const [tab, setTab] = useState("pending");
+    const [decidedId, setDecidedId] = useState(null);
+    const pending = usePendingRequests();
+    const [history, moreHistory] = useRequestHistory();
+    const decided = useRequest(decidedId);
+    const reply = tab === "pending" && decided && replyDraft(decided);
+
+    return (
+        <StackScreen title="Pedidos">
+            <OfflineBanner text="Sem conexão. Novos pedidos aparecem quando a internet voltar." />
+            <List
+                key={decidedId}
+                data={tab === "pending" ? pending : history}
+                onEndReached={() => tab === "history" && moreHistory()}
+                renderItem={({ item }) => (
+                    <RequestCard request={item} onDecided={() => setDecidedId(item.id)} />
+                )}
+                ListHeaderComponent={
+                    <Column>
+                        <Segments options={TABS} value={tab} onChange={setTab} />
+                        {reply && (
+                            <MessageOffer
+                                title={`Pedido ${REQUEST_LABELS[decided.status].toLowerCase()}`}
+                                draft={reply}
+                                onDismiss={() => setDecidedId(null)}
+                            />
+                        )}
+                    </Column>
+                }
+                empty={
+                    <EmptyState
+                        icon="notifications-outline"
+                        title={tab === "pending" ? "Nenhum pedido pendente" : "Nenhum pedido ainda"}
+                        text="Os pedidos chegam pelo seu link de agendamento."
+                    >
+                        <Button
+                            title="Ver meu link"
+                            icon="link-outline"
+                            onPress={() => navigation.navigate("BookingLink")}
+                        />
+                    </EmptyState>
+                }
+                {...usePullToSync()}
+            />
+        </StackScreen>
+    );
+}

@@ -1,0 +1,84 @@
+import { useWatch } from "react-hook-form";
+import Icon from "../../components/Icon";
+import ClockPicker from "../../components/inputs/ClockPicker";
+import PhoneField from "../../components/inputs/PhoneField";
+import TextField from "../../components/inputs/TextField";
+import { useTypedForm } from "../../components/inputs/useTypedForm";
+import FormScreen from "../../components/layout/FormScreen";
+import { birthdayIn, parseBirthday } from "../../core/birthday";
+import { clientForm, clientValues } from "../../core/forms/client";
+import { greetingName } from "../../core/greeting";
+import { useAreaCode } from "../../store/book";
+import { saveClient } from "../../store/clients";
+import { useSalonClock } from "../../store/clock";
+
+const PICKER_YEAR = 1992;
+
+/** Edits `client`, or adds one, starting from a `name` that she searched for. */
+export default function ClientFormScreen({ navigation, route }) {
+    const { client, name = "" } = route.params;
+    const areaCode = useAreaCode();
+    const { today } = useSalonClock();
+
+    const form = useTypedForm({
+        schema: clientForm({ areaCode, today }),
+        values: clientValues(client ?? { name }),
+        async onSubmit(fields) {
+            const id = await saveClient(fields, client);
+            if (id) navigation.popTo("Client", { id });
+        },
+    });
+    const birthday = parseBirthday(useWatch({ control: form.control, name: "birthday" }), today) ?? {
+        birthDay: 1,
+        birthMonth: 1,
+    };
+
+    /** The greeting follows the name until she writes her own. */
+    function followName(typed, before) {
+        if (form.getValues("greeting") === greetingName(before))
+            form.setValue("greeting", greetingName(typed));
+    }
+
+    const calendar = (
+        <ClockPicker
+            mode="date"
+            label="Escolher no calendário"
+            value={birthdayIn(birthday.birthYear ?? PICKER_YEAR, birthday)}
+            onChange={(date) =>
+                form.setValue("birthday", date.split("-").reverse().join("/"), { shouldDirty: true })
+            }
+        >
+            <Icon name="calendar-outline" />
+        </ClockPicker>
+    );
+
+    return (
+        <FormScreen title={client ? "Editar cliente" : "Adicionar cliente"} form={form}>
+            <TextField
+                name="name"
+                label="Nome"
+                icon="person-outline"
+                autoCapitalize="words"
+                autoFocus={!client}
+                onTyped={followName}
+            />
+            <PhoneField name="phone" areaCode={areaCode} />
+            <TextField
+                name="greeting"
+                label="Chamar de"
+                icon="happy-outline"
+                autoCapitalize="words"
+                hint="É o nome que vai nas mensagens."
+            />
+            <TextField
+                name="birthday"
+                label="Aniversário"
+                icon="gift-outline"
+                inputMode="numeric"
+                hint="Dia e mês, como 14/05 ou 1405. O ano é opcional."
+                trailing={calendar}
+            />
+            <TextField name="notes" label="Observações" multiline />
+        </FormScreen>
+    );
+}

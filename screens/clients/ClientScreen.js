@@ -1,0 +1,129 @@
+import { useState } from "react";
+import VisitTags from "../../components/agenda/VisitTags";
+import AppText from "../../components/AppText";
+import Card from "../../components/Card";
+import EmptyState from "../../components/EmptyState";
+import Figure from "../../components/finance/Figure";
+import IconButton from "../../components/IconButton";
+import Segments from "../../components/inputs/Segments";
+import ItemCard from "../../components/ItemCard";
+import Column from "../../components/layout/Column";
+import GoneScreen from "../../components/layout/GoneScreen";
+import List from "../../components/layout/List";
+import Row from "../../components/layout/Row";
+import StackScreen from "../../components/layout/StackScreen";
+import ChatBubble from "../../components/messages/ChatBubble";
+import SendButton from "../../components/messages/SendButton";
+import StampCard from "../../components/messages/StampCard";
+import StampText from "../../components/messages/StampText";
+import Note from "../../components/Note";
+import Shortcut from "../../components/Shortcut";
+import { formatBirthday } from "../../core/birthday";
+import { addDays } from "../../core/calendar";
+import { momentWords } from "../../core/dateWords";
+import { birthdayDraft } from "../../core/drafts";
+import { greetingOf } from "../../core/greeting";
+import { MESSAGE_KINDS } from "../../core/messageKinds";
+import { formatMoney } from "../../core/money";
+import { formatPhone } from "../../core/phone";
+import { capitalize } from "../../core/text";
+import { instantAt } from "../../core/time";
+import { serviceWords } from "../../core/visits";
+import { deleteClient, useClient, useClientMessages, useClientVisits } from "../../store/clients";
+import { useSalonClock } from "../../store/clock";
+
+const TABS = { visits: "Atendimentos", messages: "Mensagens" };
+
+const renderMessage = ({ item: message }) => (
+    <Card>
+        <AppText variant="strong">{MESSAGE_KINDS[message.kind].label}</AppText>
+        <ChatBubble text={message.text} />
+        <StampText message={message} />
+    </Card>
+);
+
+export default function ClientScreen({ navigation, route }) {
+    const { id } = route.params;
+    const { zone, today } = useSalonClock();
+    const client = useClient(id);
+    const [visits, moreVisits] = useClientVisits(id);
+    const [messages, moreMessages] = useClientMessages(id);
+    const [tab, setTab] = useState("visits");
+    if (!client) return <GoneScreen title="Cliente" record={client} />;
+
+    const birthday = birthdayDraft(client, today);
+    const book = () =>
+        navigation.navigate("AppointmentForm", {
+            client,
+            start: instantAt(zone, addDays(today, 1), "09:00"),
+        });
+
+    const renderVisit = ({ item: visit }) => (
+        <ItemCard
+            title={capitalize(momentWords(zone, visit.start, today))}
+            detail={`${serviceWords(visit)} · ${formatMoney(visit.priceCents)}`}
+            tags={<VisitTags visit={visit} />}
+            onPress={() => navigation.push("Appointment", { id: visit.id })}
+        />
+    );
+
+    const profile = (
+        <Column gap="lg">
+            <Card>
+                <AppText variant="heading">{client.name}</AppText>
+                <AppText>{client.phone ? formatPhone(client.phone) : "Sem telefone"}</AppText>
+                <Note>Chamar de: {greetingOf(client)}</Note>
+                {formatBirthday(client) !== "" && <Note>Aniversário: {formatBirthday(client)}</Note>}
+                {Boolean(client.notes) && <Note>{client.notes}</Note>}
+                <Figure name="Total gasto" cents={client.spentCents} />
+            </Card>
+            <Row wrap style={{ justifyContent: "space-around" }}>
+                <Shortcut icon="calendar-outline" title="Agendar" onPress={book} />
+                <SendButton
+                    round
+                    icon="gift-outline"
+                    title="Parabéns"
+                    label="Enviar parabéns"
+                    draft={birthday}
+                />
+                <Shortcut
+                    icon="trash-outline"
+                    title="Excluir"
+                    onPress={async () => (await deleteClient(client)) && navigation.goBack()}
+                />
+            </Row>
+            <StampCard draft={birthday} />
+            <Segments options={TABS} value={tab} onChange={setTab} />
+        </Column>
+    );
+
+    const history = {
+        visits: {
+            data: visits,
+            renderItem: renderVisit,
+            onEndReached: moreVisits,
+            empty: <EmptyState icon="calendar-clear-outline" title="Nenhum atendimento ainda" />,
+        },
+        messages: {
+            data: messages,
+            renderItem: renderMessage,
+            onEndReached: moreMessages,
+            empty: <EmptyState icon="chatbubbles-outline" title="Nenhuma mensagem ainda" />,
+        },
+    };
+
+    return (
+        <StackScreen
+            title="Cliente"
+            action={
+                <IconButton
+                    icon="create-outline"
+                    label="Editar"
+                    onPress={() => navigation.navigate("ClientForm", { client })}
+                />
+            }
+        >
+            <List ListHeaderComponent={profile} {...history[tab]} />
+        </StackScreen>
+    );
+}

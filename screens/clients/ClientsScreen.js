@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
+import SearchBox from "../../components/inputs/SearchBox";
+import ItemCard from "../../components/ItemCard";
+import { page } from "../../components/layout/page";
+import Row from "../../components/layout/Row";
+import TabScreen from "../../components/layout/TabScreen";
+import { usePullToSync } from "../../components/layout/usePullToSync";
+import SwipeToDeleteList from "../../components/SwipeToDeleteList";
+import { greetingOf } from "../../core/greeting";
+import { formatPhone } from "../../core/phone";
+import { joinList } from "../../core/text";
+import { deleteClient, useClientList, useWeekBirthdays } from "../../store/clients";
+
+const renderClient = (client, open) => (
+    <ItemCard
+        icon="person-outline"
+        title={client.name}
+        detail={client.phone ? formatPhone(client.phone) : "Sem telefone"}
+        onPress={open}
+    />
+);
+
+export default function ClientsScreen({ navigation }) {
+    const [typed, setTyped] = useState("");
+    const [clients, loadMore] = useClientList(typed);
+    const celebrating = useWeekBirthdays() ?? [];
+    const pull = usePullToSync();
+
+    const add = () => navigation.navigate("ClientForm", { name: clients?.length === 0 ? typed : "" });
+    const importContacts = () => navigation.navigate("ImportContacts");
+
+    const empty = typed ? (
+        <EmptyState icon="search" title="Ninguém com esse nome ou telefone" />
+    ) : (
+        <EmptyState
+            icon="people-outline"
+            title="Sua lista ainda está vazia"
+            text="Traga quem já está nos contatos do celular, ou adicione à mão."
+        >
+            <Button title="Importar" icon="download-outline" onPress={importContacts} />
+            <Button title="Adicionar" icon="add" onPress={add} />
+        </EmptyState>
+    );
+
+    return (
+        <TabScreen add={{ title: "Cliente", label: "Adicionar cliente", onPress: add }}>
+            <View style={page.heading}>
+                <Row spread wrap>
+                    <AppText variant="title">Clientes</AppText>
+                    <Button title="Importar contatos" kind="plain" small onPress={importContacts} />
+                </Row>
+                <SearchBox label="Buscar cliente" value={typed} onChangeText={setTyped} />
+            </View>
+            <SwipeToDeleteList
+                data={clients ?? []}
+                renderRow={renderClient}
+                onOpen={({ id }) => navigation.navigate("Client", { id })}
+                onDelete={deleteClient}
+                onEndReached={loadMore}
+                ListHeaderComponent={
+                    !typed &&
+                    clients?.length > 0 && (
+                        <ItemCard
+                            icon="gift-outline"
+                            title="Aniversariantes da semana"
+                            detail={joinList(celebrating.map(greetingOf)) || "Ninguém por enquanto"}
+                            onPress={() => navigation.navigate("Birthdays")}
+                        />
+                    )
+                }
+                ListEmptyComponent={clients && empty}
+                {...pull}
+            />
+        </TabScreen>
+    );
+}

@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import ExpenseList from "../../components/finance/ExpenseList";
+import ProfitReport from "../../components/finance/ProfitReport";
+import Segments from "../../components/inputs/Segments";
+import { page } from "../../components/layout/page";
+import TabScreen from "../../components/layout/TabScreen";
+import { firstOf } from "../../core/calendar";
+import { useSalonClock } from "../../store/clock";
+
+const TABS = { expenses: "Despesas", reports: "Relatórios" };
+
+export default function FinanceScreen({ navigation, route }) {
+    const { today } = useSalonClock();
+    const { date = today } = route.params ?? {};
+    const [tab, setTab] = useState("expenses");
+    const Content = tab === "expenses" ? ExpenseList : ProfitReport;
+
+    function addExpense() {
+        const month = firstOf(date, "month");
+        navigation.navigate("ExpenseForm", {
+            expense: { date: month === firstOf(today, "month") ? today : month },
+        });
+    }
+
+    return (
+        <TabScreen
+            add={tab === "expenses" && { title: "Despesa", label: "Adicionar despesa", onPress: addExpense }}
+        >
+            <View style={page.heading}>
+                <AppText variant="title">Finanças</AppText>
+                <Segments options={TABS} value={tab} onChange={setTab} />
+            </View>
+            <Content date={date} onDateChange={(chosen) => navigation.setParams({ date: chosen })} />
+        </TabScreen>
+    );
+}

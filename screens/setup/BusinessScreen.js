@@ -1,0 +1,16 @@
+import BusinessFields from "../../components/business/BusinessFields";
+import SetupForm from "../../components/business/SetupForm";
+import { businessForm, businessValues } from "../../core/forms/business";
+import { useSetup } from "../../store/book";
+
+export default function BusinessScreen() {
+    return (
+        <SetupForm
+            title="Dados do negócio"
+            schema={businessForm}
+            values={businessValues(useSetup().business)}
+        >
+            <BusinessFields />
+        </SetupForm>
+    );
+}

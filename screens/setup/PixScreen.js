@@ -1,0 +1,16 @@
+import PixFields from "../../components/business/PixFields";
+import SetupForm from "../../components/business/SetupForm";
+import { pixForm, pixValues } from "../../core/forms/business";
+import { useSetup } from "../../store/book";
+
+export default function PixScreen() {
+    return (
+        <SetupForm
+            title="Chave Pix"
+            schema={pixForm({ keyRequired: false })}
+            values={pixValues(useSetup().business)}
+        >
+            <PixFields />
+        </SetupForm>
+    );
+}

@@ -1,0 +1,50 @@
+import AlertSettings from "../../components/business/AlertSettings";
+import SyncStatus from "../../components/business/SyncStatus";
+import Button from "../../components/Button";
+import ItemCard from "../../components/ItemCard";
+import Scroll from "../../components/layout/Scroll";
+import StackScreen from "../../components/layout/StackScreen";
+import Note from "../../components/Note";
+import { durationWords } from "../../core/duration";
+import { formatPhone } from "../../core/phone";
+import { useSetup } from "../../store/book";
+import { deleteAccount, signOut, useSession } from "../../store/session";
+
+export default function SettingsScreen({ navigation }) {
+    const { business } = useSetup();
+    const email = useSession((state) => state.email);
+    const entries = [
+        {
+            screen: "Business",
+            icon: "storefront-outline",
+            title: "Dados do negócio",
+            detail: `${business.name} · ${formatPhone(business.whatsappPhone)}`,
+        },
+        {
+            screen: "Hours",
+            icon: "time-outline",
+            title: "Horários",
+            detail: `Dias, pausas e horários a cada ${durationWords(business.slotStepMin)}`,
+        },
+        {
+            screen: "Pix",
+            icon: "key-outline",
+            title: "Chave Pix",
+            detail: formatPhone(business.pixKey || "Ainda não cadastrada"),
+        },
+    ];
+    return (
+        <StackScreen title="Ajustes">
+            <Scroll>
+                {entries.map(({ screen, ...entry }) => (
+                    <ItemCard key={screen} {...entry} onPress={() => navigation.navigate(screen)} />
+                ))}
+                <AlertSettings />
+                <SyncStatus />
+                <Note centered>{email}</Note>
+                <Button title="Sair" icon="log-out-outline" onPress={signOut} />
+                <Button title="Excluir conta e dados" kind="danger" onPress={deleteAccount} />
+            </Scroll>
+        </StackScreen>
+    );
+}

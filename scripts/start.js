@@ -1,0 +1,4 @@
+import { ensureWebBuild } from "./checkout.js";
+
+ensureWebBuild();
+await import("./server.js");

@@ -1,0 +1,65 @@
+// The open book, as the rest of the app sees it.
+import { create } from "zustand";
+import { areaCodeOf } from "../core/phone";
+import { openBook } from "../data/book";
+import { readSetup, SETUP_TYPES } from "../data/queries/setup";
+import { newId, openBookFile } from "../device/bookFile";
+
+/** `revision` rises with every change; `setup` is the business, its hours, services and templates. */
+export const useBook = create(() => ({ book: null, revision: 0, setup: null }));
+
+const listeners = new Set();
+
+export const currentBook = () => useBook.getState().book;
+
+export const currentSetup = () => useBook.getState().setup;
+
+export const readBook = (query, ...args) => currentBook().read(query, ...args);
+
+export const writeBook = (edit, ...args) => currentBook().write(edit, ...args);
+
+/** An edit of the data layer, as an action on the open book. */
+export const actionOf =
+    (edit) =>
+    (...args) =>
+        writeBook(edit, ...args);
+
+/** Calls `listener({ types, isLocal })` after each change. Returns a function that stops it. */
+export function onBookChange(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+}
+
+const publish = (changes) => useBook.setState(({ revision }) => ({ ...changes, revision: revision + 1 }));
+
+export async function loadBook(fileName, ownerId) {
+    const database = await openBookFile(fileName);
+    try {
+        const book = await openBook(database, {
+            ownerId,
+            newId,
+            async onChange(change) {
+                const touchesSetup = SETUP_TYPES.some((type) => change.types.has(type));
+                publish(touchesSetup && { setup: await book.read(readSetup) });
+                for (const listener of listeners) listener(change);
+            },
+        });
+        publish({ book, setup: await book.read(readSetup) });
+    } catch (error) {
+        await database.closeAsync();
+        throw error;
+    }
+}
+
+/** `setup` stays until the next book replaces it, for the screens that are still leaving. */
+export async function unloadBook() {
+    const book = currentBook();
+    publish({ book: null });
+    await book?.close();
+}
+
+export const useSetup = () => useBook((state) => state.setup);
+
+export const useZone = () => useBook((state) => state.setup.business.timezone);
+
+export const useAreaCode = () => useBook((state) => areaCodeOf(state.setup.business.whatsappPhone));

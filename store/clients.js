@@ -1,0 +1,65 @@
+import { daysFrom, weekOf } from "../core/calendar";
+import { formatPhone } from "../core/phone";
+import { countOf } from "../core/text";
+import * as edits from "../data/edits/clients";
+import { celebratingOn, clientById, clientsWithPhone, searchClients } from "../data/queries/clients";
+import { clientMessages } from "../data/queries/messages";
+import { clientVisits } from "../data/queries/visits";
+import { readBook, writeBook } from "./book";
+import { useSalonClock } from "./clock";
+import { choose, confirmThen } from "./sheets";
+import { usePagedQuery, useQuery } from "./useQuery";
+
+export const useClientList = (typed) => usePagedQuery(searchClients, typed);
+
+export const useClientMatches = (typed, limit) => useQuery(searchClients, typed, limit);
+
+export const useClient = (id) => useQuery(clientById, id);
+
+export const useClientVisits = (id) => usePagedQuery(clientVisits, id);
+
+export const useClientMessages = (id) => usePagedQuery(clientMessages, id);
+
+export const usePhoneOwners = (phone) => useQuery(clientsWithPhone, phone) ?? [];
+
+/** Birthdays from this Monday to six days from today, so that on a Saturday she sees next week's too. */
+export function useWeekBirthdays() {
+    const { today } = useSalonClock();
+    return useQuery(celebratingOn, [...new Set([...weekOf(today), ...daysFrom(today, 7)])]);
+}
+
+/**
+ * When other clients have this phone, asks whether she is one of them.
+ * Resolves to that client, to null for someone else, or to undefined when she backs out.
+ */
+export async function askSamePerson({ id, name, phone }, { isObvious = () => false } = {}) {
+    const others = phone
+        ? (await readBook(clientsWithPhone, phone)).filter((client) => client.id !== id)
+        : [];
+    if (others.length === 0) return null;
+    return (
+        others.find(isObvious) ??
+        choose("É a mesma pessoa?", `O telefone ${formatPhone(phone)}, de ${name}, já está na sua lista.`, [
+            ...others.map((client) => ({ label: `Sim, é ${client.name}`, value: client })),
+            { label: "Não, é outra pessoa", value: null },
+        ])
+    );
+}
+
+/** Resolves to the id of the client that stands, or to undefined when she backs out. */
+export async function saveClient(fields, saved) {
+    const client = { ...fields, id: saved?.id };
+    const sameAs = saved?.phone === client.phone ? null : await askSamePerson(client);
+    if (sameAs === undefined) return undefined;
+    return sameAs ? writeBook(edits.mergeClient, sameAs.id, client) : writeBook(edits.saveClient, client);
+}
+
+export async function deleteClient({ id, name }) {
+    const { scheduledCount } = await readBook(clientById, id);
+    const stillBooked =
+        scheduledCount > 0 ? ` Na agenda ainda há ${countOf(scheduledCount, "horário")} em seu nome.` : "";
+    return confirmThen(
+        [`Excluir ${name}?`, `Os atendimentos já feitos continuam nos relatórios.${stillBooked}`, "Excluir"],
+        () => writeBook(edits.deleteClient, id),
+    );
+}

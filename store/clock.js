@@ -1,0 +1,31 @@
+import { useMemo } from "react";
+import { create } from "zustand";
+import { dateIn, MINUTE } from "../core/time";
+import { onForeground } from "../device/signals";
+import { useZone } from "./book";
+
+const useClock = create(() => ({ now: Date.now() }));
+
+/** Ticks as each minute turns, so that every list is right after midnight. Returns a function that stops it. */
+export function startClock() {
+    let timer;
+    function tick() {
+        const now = Date.now();
+        useClock.setState({ now });
+        clearTimeout(timer);
+        timer = setTimeout(tick, MINUTE - (now % MINUTE));
+    }
+    tick();
+    const stopListening = onForeground(tick);
+    return () => {
+        clearTimeout(timer);
+        stopListening();
+    };
+}
+
+/** The time in the salon: `{ now, zone, today }`. */
+export function useSalonClock() {
+    const now = useClock((state) => state.now);
+    const zone = useZone();
+    return useMemo(() => ({ now, zone, today: dateIn(zone, now) }), [now, zone]);
+}

@@ -1,0 +1,49 @@
+import { useCallback, useEffect, useState } from "react";
+import { importCandidates } from "../core/contacts";
+import { countOf } from "../core/text";
+import { importClients } from "../data/edits/clients";
+import { knownPhones } from "../data/queries/clients";
+import { readAddressBook, shareMoreContacts } from "../device/addressBook";
+import { onForeground } from "../device/signals";
+import { readBook, useAreaCode, writeBook } from "./book";
+import { useSalonClock } from "./clock";
+import { explain } from "./errors";
+import { showToast } from "./toast";
+
+/**
+ * The phone's contacts as import candidates: `{ access, candidates, skipped }`, or `{ failure }`.
+ * They are read again when she comes back from the phone's settings.
+ */
+export function useAddressBook() {
+    const areaCode = useAreaCode();
+    const { today } = useSalonClock();
+    const [found, setFound] = useState({});
+
+    const load = useCallback(
+        (mayAsk) =>
+            Promise.all([readAddressBook({ mayAsk }), readBook(knownPhones)])
+                .then(([{ access, entries }, known]) => ({
+                    access,
+                    ...importCandidates(entries, { areaCode, today, knownPhones: known }),
+                }))
+                .catch((error) => ({ failure: explain(error) }))
+                .then(setFound),
+        [areaCode, today],
+    );
+
+    useEffect(() => {
+        load(true);
+        return onForeground(() => load(false));
+    }, [load]);
+
+    return {
+        ...found,
+        retry: () => load(true),
+        shareMore: () => shareMoreContacts().then(() => load(false)),
+    };
+}
+
+export async function importContacts(candidates) {
+    const added = await writeBook(importClients, candidates);
+    showToast(`${countOf(added, "contato importado", "contatos importados")}.`);
+}

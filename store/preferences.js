@@ -1,0 +1,36 @@
+// Light settings that belong to this phone and are never synced.
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { keyValueStorage } from "../device/system";
+
+const DEFAULTS = {
+    remindersOn: true,
+    reminderTime: "18:00",
+    birthdaysOn: true,
+    lowStockOn: true,
+    hasAskedToNotify: false,
+    /** The furthest day that she has reached for in Para enviar. */
+    remindThrough: null,
+    /** Failed syncs in a row, from which the next retry's delay follows. */
+    syncFailures: 0,
+};
+
+/** `bookFiles` maps an e-mail to its database file, which outlives a session that the server forgot. */
+export const usePreferences = create(
+    persist(() => ({ ...DEFAULTS, bookFiles: {} }), {
+        name: "preferences",
+        storage: createJSONStorage(() => keyValueStorage),
+        skipHydration: true,
+    }),
+);
+
+export const loadPreferences = () => usePreferences.persist.rehydrate();
+
+export const preferences = usePreferences.getState;
+
+export const setPreferences = (changes) => usePreferences.setState(changes);
+
+export function forgetPreferencesOf(email) {
+    const { [email]: _forgotten, ...bookFiles } = preferences().bookFiles;
+    return setPreferences({ ...DEFAULTS, bookFiles });
+}

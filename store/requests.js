@@ -1,0 +1,33 @@
+import { firstNamesMatch } from "../core/greeting";
+import { toIso } from "../core/time";
+import * as edits from "../data/edits/requests";
+import { pendingRequests, requestById, requestHistory } from "../data/queries/requests";
+import { writeBook } from "./book";
+import { askSamePerson } from "./clients";
+import { useSalonClock } from "./clock";
+import { ask } from "./sheets";
+import { syncNow, useSync } from "./sync";
+import { usePagedQuery, useQuery } from "./useQuery";
+
+const SYNC_PATIENCE_MS = 4000;
+
+export const usePendingRequests = () => useQuery(pendingRequests, toIso(useSalonClock().now));
+
+export const useRequestHistory = () => usePagedQuery(requestHistory, toIso(useSalonClock().now));
+
+export const useRequest = (id) => useQuery(requestById, id);
+
+/** Syncs first, in case another phone took the time. Each of these resolves to whether she decided. */
+export async function acceptRequest({ id, clientName: name, clientPhone: phone }) {
+    if (!useSync.getState().isOffline) await syncNow(SYNC_PATIENCE_MS);
+    const client = await askSamePerson(
+        { name, phone },
+        { isObvious: (known) => firstNamesMatch(known.name, name) },
+    );
+    if (client === undefined) return false;
+    await writeBook(edits.acceptRequest, id, client?.id);
+    return true;
+}
+
+export const rejectRequest = (request) =>
+    ask("rejection", { request, onSave: ({ reason }) => writeBook(edits.rejectRequest, request.id, reason) });

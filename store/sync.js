@@ -1,0 +1,95 @@
+// When the book syncs. No screen waits for it.
+import { create } from "zustand";
+import { MINUTE } from "../core/time";
+import { queueStatus, retryRefused } from "../data/queue";
+import { syncBook } from "../data/syncClient";
+import { readSyncState } from "../data/writes";
+import { reportFailure } from "../device/crashReports";
+import { pushGateway } from "../device/pushGateway";
+import { onConnection, onForeground } from "../device/signals";
+import { currentBook, onBookChange, writeBook } from "./book";
+import { coalesce } from "./coalesce";
+import { preferences, setPreferences } from "./preferences";
+import { useQuery } from "./useQuery";
+
+const AFTER_CHANGE_MS = 500;
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 5 * MINUTE;
+
+/**
+ * `hasPulled` is whether the whole book has ever reached this phone, `progress` runs from 0 to 1 through a
+ * pull, and `rounds` counts the syncs that have ended.
+ */
+export const useSync = create(() => ({ isOffline: false, hasPulled: false, progress: 0, rounds: 0 }));
+
+let running = null;
+
+const delayAfter = (failures) =>
+    failures === 0 ? MINUTE : Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+
+/** Keeps the open book in step until the returned function is called. `onRejected` gets a 401 or a 410. */
+export async function startSync(api, onRejected) {
+    const book = currentBook();
+    const { syncedAt } = await book.read(readSyncState);
+    let timer;
+
+    function runIn(delay) {
+        clearTimeout(timer);
+        timer = setTimeout(run, delay);
+    }
+
+    const run = coalesce(async () => {
+        if (running !== run) return;
+        clearTimeout(timer);
+        const error = await syncBook(book, api.sync, (progress) => useSync.setState({ progress })).catch(
+            (failure) => failure,
+        );
+        if (running !== run) return;
+        const status = error?.response?.status;
+        if (status === 401 || status === 410) return void onRejected(status);
+
+        const { syncFailures } = preferences();
+        if (error && syncFailures === 0) reportFailure(error);
+        if (error || syncFailures > 0) setPreferences({ syncFailures: error ? syncFailures + 1 : 0 });
+        useSync.setState(({ rounds, hasPulled }) => ({
+            isOffline: Boolean(error),
+            hasPulled: hasPulled || !error,
+            rounds: rounds + 1,
+        }));
+        runIn(delayAfter(preferences().syncFailures));
+    });
+
+    running = run;
+    useSync.setState({ isOffline: false, hasPulled: Boolean(syncedAt), progress: 0 });
+    const stops = [
+        onBookChange(({ isLocal }) => isLocal && !useSync.getState().isOffline && runIn(AFTER_CHANGE_MS)),
+        onForeground(run),
+        onConnection((isConnected) => (isConnected ? run() : useSync.setState({ isOffline: true }))),
+        pushGateway.onMessage(run),
+    ];
+    run();
+    return () => {
+        running = null;
+        clearTimeout(timer);
+        stops.forEach((stop) => stop());
+    };
+}
+
+/** Syncs now, but waits for it no longer than `patienceMs`: a slow network mustn't hold her up. */
+export async function syncNow(patienceMs = 10_000) {
+    let timer;
+    await Promise.race([running?.(), new Promise((resolve) => (timer = setTimeout(resolve, patienceMs)))]);
+    clearTimeout(timer);
+}
+
+export async function resendRefused() {
+    await writeBook(retryRefused);
+    await syncNow();
+}
+
+/** `{ syncedAt, unsent, refused }`, read again after each sync. */
+export const useQueueStatus = () =>
+    useQuery(
+        queueStatus,
+        useSync((state) => state.rounds),
+    );
