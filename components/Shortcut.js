@@ -17,7 +17,7 @@ export default function Shortcut({ icon, title, isChat, ...props }) {
 }
 
 const styles = StyleSheet.create({
-    shortcut: { alignItems: "center", gap: space.xs, minWidth: 60 },
+    shortcut: { alignItems: "center", gap: space.xs },
     circle: {
         width: size.control,
         height: size.control,

@@ -25,13 +25,13 @@ export default function VisitMessages({ visit, sameDay }) {
             own: reminderDraft([visit]),
         },
         isScheduled && {
-            title: "Confirmar",
+            title: "Confirmação",
             label: "Enviar confirmação",
             icon: "checkmark-done",
             draft: confirmationDraft(visit),
         },
         holdsTime(visit) && {
-            title: "Agradecer",
+            title: "Agradecimento",
             label: "Enviar agradecimento",
             icon: "heart-outline",
             draft: thanksDraft([visit]),
@@ -59,5 +59,5 @@ export default function VisitMessages({ visit, sameDay }) {
 }
 
 const styles = StyleSheet.create({
-    shortcuts: { justifyContent: "space-around" },
+    shortcuts: { justifyContent: "space-around", columnGap: 0 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { partsOf, weekdayOf, weekOf } from "../../core/calendar";
-import { dateWords, WEEKDAYS } from "../../core/dateWords";
+import { WEEKDAYS } from "../../core/dateWords";
 import { holdsTime } from "../../core/visits";
 import { colors, radius, space } from "../../theme";
 import AppText from "../AppText";
@@ -15,7 +15,7 @@ export default function WeekStrip({ date, today, week, onPick }) {
                 <Tappable
                     key={day}
                     role="tab"
-                    label={dateWords(day)}
+
                     aria-selected={day === date}
                     style={[styles.day, day === today && styles.today, day === date && styles.picked]}
                     onPress={() => onPick(day)}

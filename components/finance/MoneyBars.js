@@ -25,17 +25,17 @@ export default function MoneyBars({ bars, label }) {
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
             {width > 0 && (
-                <View aria-hidden inert>
+                <View aria-hidden inert style={{ paddingLeft: slot * 0.2 }}>
                     <BarChart
                         data={bars.map((bar) => ({
                             value: bar.cents,
                             label: bar.label,
                             frontColor: bar.color,
                         }))}
-                        width={width}
+                        width={width - slot * 0.4}
                         barWidth={slot * 0.6}
                         spacing={slot * 0.4}
-                        initialSpacing={slot * 0.2}
+                        initialSpacing={0}
                         endSpacing={0}
                         maxValue={above * step}
                         stepValue={step}

@@ -6,8 +6,8 @@ import TextField from "../inputs/TextField";
 import FormSheet from "./FormSheet";
 
 const SIGNS = [
-    [-1, "− Saída"],
-    [1, "+ Entrada"],
+    [-1, "Saída (−)"],
+    [1, "Entrada (+)"],
 ];
 const SIGN_OF_REASON = { use: -1, purchase: 1 };
 

@@ -33,11 +33,12 @@ export default function AppointmentFormScreen({ navigation, route }) {
         async onSubmit(fields) {
             const saved = await saveAppointment({ ...fields, id: visit?.id });
             if (!saved) return;
+            const day = dateIn(zone, fields.start);
             if (visit) navigation.popTo("Appointment", { id: saved.id, wasMoved: saved.isNewTime });
             else
                 navigation.popTo("Tabs", {
                     screen: "Agenda",
-                    params: { date: dateIn(zone, fields.start), view: "day", bookedId: saved.id },
+                    params: { date: day === today ? undefined : day, view: "day", bookedId: saved.id },
                 });
         },
     });

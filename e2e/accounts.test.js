@@ -1,0 +1,143 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { startMailbox } from "../tests/support/mailbox.js";
+import { tomorrowAt } from "../tests/support/salon.js";
+import { dumpDatabase, PASSWORD, withDatabase } from "../tests/support/server.js";
+import { addAndBookConceicao, showTomorrow, signUpAndOnboard } from "./support/journeys.js";
+import { booked, eventually, startWorld } from "./support/world.js";
+
+const mailbox = await startMailbox();
+after(() => mailbox.stop());
+const { server, owner, visitor } = await startWorld({ SMTP_URL: mailbox.url });
+
+async function bookOffline(her) {
+    await her.context.setOffline(true);
+    await her.sees(/^Sem conexão/);
+    await showTomorrow(her);
+    await her.tap("Agendar às 9h");
+    await her.tap("Conceição D'Ávila");
+    await her.tap("Manicure", "checkbox");
+    await her.tap("Salvar");
+    await her.sees("9h · Conceição D'Ávila");
+}
+
+const reachesServer = (salon) =>
+    eventually(async () =>
+        assert.ok((await salon.stored("appointment")).some(({ data }) => data.start === tomorrowAt("09:00"))),
+    );
+
+/** Everything that the site keeps in this browser, as text. */
+const deviceContents = ({ page }) =>
+    page.evaluate(async () => {
+        async function read(handle) {
+            if (handle.kind === "file") return (await handle.getFile()).text();
+            return (await Promise.all((await Array.fromAsync(handle.values())).map(read))).join();
+        }
+        return JSON.stringify(localStorage) + (await read(await navigator.storage.getDirectory()));
+    });
+
+test("acceptance check 12: an appointment made offline reaches the server on reconnecting", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await bookOffline(her);
+    await her.menu("Ajustes");
+    await her.sees("1 alteração por enviar");
+    assert.equal((await salon.stored("appointment")).length, 1);
+    await her.context.setOffline(false);
+    await reachesServer(salon);
+    await her.sees("Tudo enviado");
+});
+
+test("a second browser skips onboarding and shows the same book, edited templates and sent marks", async (t) => {
+    const first = await visitor(t);
+    const account = await signUpAndOnboard(first);
+    await addAndBookConceicao(first);
+    await first.send(/^Lembrar: /);
+    await first.menu("Modelos de mensagem");
+    await first.tap(/^Lembrete/);
+    await first.fill({ Mensagem: "Até amanhã, {cliente}!" });
+    await first.tap("Salvar");
+    await eventually(async () => assert.match(JSON.stringify(await dumpDatabase(server.env)), /Até amanhã/));
+
+    const second = await visitor(t);
+    await second.signIn({ email: ` ${account.email.toUpperCase()} ` });
+    await showTomorrow(second);
+    await second.sees(/^Aberto no WhatsApp/);
+    assert.deepEqual(await second.send(/^Reenviar: /), {
+        phone: "5521987654321",
+        text: "Até amanhã, Conceição!",
+    });
+});
+
+test("a token that the server doesn't know asks for sign-in and wipes nothing", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await bookOffline(her);
+    const { token } = await her.page.evaluate(() => JSON.parse(localStorage.session));
+    await server.call("POST /auth/signout", {}, { token });
+    await her.context.setOffline(false);
+    await her.sees(/^Entre de novo/);
+    await her.signIn(salon);
+    await reachesServer(salon);
+});
+
+test("a server that lost the account gets the whole book back when she signs up again", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await withDatabase(server.env, (db) =>
+        db.deleteFrom("accounts").where("id", "=", salon.ownerId).execute(),
+    );
+    await her.page.reload();
+    await her.sees(/^Entre de novo/);
+    await her.tap("Criar uma conta");
+    await her.fill({ Senha: PASSWORD });
+    await her.tap("Criar conta");
+    await her.find("button", "Menu").waitFor();
+    const { token } = (await server.call("POST /auth/signin", { email: salon.email, password: PASSWORD }))
+        .body;
+    await eventually(async () =>
+        assert.match(JSON.stringify(await server.call("POST /sync", {}, { token })), /Conceição/),
+    );
+});
+
+test("signing out with unsent changes says how many and asks; once they are sent it wipes", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await bookOffline(her);
+    await her.menu("Ajustes");
+    await her.tap("Sair");
+    await her.sees(/^Há 1 alteração só neste aparelho/);
+    await her.tap("Voltar");
+    await her.context.setOffline(false);
+    await her.tap("Sair");
+    await her.sees("Que bom te ver!");
+    await reachesServer(salon);
+    assert.doesNotMatch(await deviceContents(her), /Conceição/);
+});
+
+test("deleting the account empties this device, and her other one at its next sync", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    const other = await visitor(t);
+    await other.signIn(salon);
+    assert.match(await deviceContents(other), /Conceição/);
+
+    await her.menu("Ajustes");
+    await her.tap("Excluir conta e dados");
+    await her.tap("Excluir tudo");
+    await her.sees("Sua conta e seus dados foram excluídos.");
+    await other.page.reload();
+    await other.sees("Esta conta foi excluída.");
+    const traces = new RegExp(`${salon.ownerId}|${salon.email}`);
+    for (const device of [her, other])
+        assert.doesNotMatch(await deviceContents(device), new RegExp(`Conceição|${traces.source}`));
+    assert.doesNotMatch(JSON.stringify(await dumpDatabase(server.env)), traces);
+});
+
+test("a wrong password is named, and a mailed code sets a new one", async (t) => {
+    const { email } = await server.signUp();
+    const her = await visitor(t);
+    await her.fill({ "E-mail": email, Senha: "esquecida" });
+    await her.tap("Entrar");
+    await her.sees("E-mail ou senha incorretos.");
+    await her.tap("Esqueci a senha");
+    const [{ code }] = await Promise.all([mailbox.next(), her.tap("Pedir código")]);
+    await her.fill({ Código: code, "Nova senha": "outra senha boa" });
+    await her.tap("Salvar senha e entrar");
+    await her.sees("Seu negócio");
+});

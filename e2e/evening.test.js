@@ -1,0 +1,170 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { parsePix } from "pix-utils";
+import { partsOf } from "../core/calendar.js";
+import { dayFromNow, tomorrowAt } from "../tests/support/salon.js";
+import { at } from "../tests/support/samples.js";
+import { openTomorrows, reminderText, showTomorrow } from "./support/journeys.js";
+import { appointment, booked, client, startWorld } from "./support/world.js";
+
+const { owner } = await startWorld();
+
+const NAMES = ["Alice", "Bruna", "Carla", "Dora", "Eva", "Flávia", "Gina", "Helô", "Íris", "Júlia"];
+const phoneOf = (index) => `551198765000${index}`;
+const hourOf = (index) => 8 + index;
+const nextSend = (her) => her.find("button", /^Enviar para /).first();
+
+/** Ten clients tomorrow: Alice comes twice and Júlia has no phone. A cancelled visit, a birthday and a debt. */
+function eveningBook() {
+    const { day, month } = partsOf(dayFromNow(0));
+    return [
+        ...NAMES.flatMap((name, index) => [
+            client(name, `${name} Lima`, name === "Júlia" ? null : `+${phoneOf(index)}`),
+            appointment(name, name, tomorrowAt(`${String(hourOf(index)).padStart(2, "0")}:00`)),
+        ]),
+        appointment("again", "Alice", tomorrowAt("19:30")),
+        client("off", "Cancelada Reis", "+5511987651111"),
+        appointment("off", "off", tomorrowAt("07:00"), { status: "cancelled" }),
+        client("party", "DONA CIDA vizinha", "+5511987652222", { birthDay: day, birthMonth: month }),
+        client("owes", "Rita 💅 Unha", "+5511987653333"),
+        ...[5, 6, 7].map((days) =>
+            appointment(`owed-${days}`, "owes", at(`${dayFromNow(-days)} 10:00`), { status: "completed" }),
+        ),
+    ];
+}
+
+test("an evening with the API unreachable: ten reminders in eleven taps, a birthday and a debt", async (t) => {
+    const { her } = await owner(t, { records: eveningBook() });
+    await her.context.route("**/sync", (route) => route.abort());
+    await her.page.reload();
+    await her.sees(/^Sem conexão/);
+
+    her.taps = 0;
+    await her.tap("Mensagens, 12 para enviar", "tab");
+    await her.sees("0 de 12");
+    const thumb = await nextSend(her).boundingBox();
+    for (const [index, name] of NAMES.entries()) {
+        if (index === 5) {
+            await her.page.reload();
+            await her.find("tab", "Mensagens, 7 para enviar").click();
+            await her.sees(/^Sem conexão/);
+        }
+        await her.sees(`${index} de 12`);
+        assert.deepEqual(await nextSend(her).boundingBox(), thumb, "the next row is under her thumb");
+        if (name === "Júlia") {
+            await her.tap(nextSend(her));
+            assert.equal(her.taps, 11);
+            await her.fill({ "Telefone (WhatsApp)": "98765-0009" });
+        }
+        const chat = await her.send(name === "Júlia" ? "Salvar e abrir o WhatsApp" : nextSend(her));
+        assert.deepEqual(chat, {
+            phone: phoneOf(index),
+            text: reminderText(name, index === 0 ? "8h e 19h30" : `${hourOf(index)}h`),
+        });
+    }
+
+    await her.sees("10 de 12");
+    assert.deepEqual(await her.send(nextSend(her)), {
+        phone: "5511987652222",
+        text: "Feliz aniversário, Dona Cida! 🎉 Muita saúde, alegria e um ano lindo para você!\nCom carinho, Studio Bela",
+    });
+    await her.sees("11 de 12");
+    const charge = await her.send(nextSend(her));
+    assert.equal(charge.phone, "5511987653333");
+    assert.match(charge.text, /^Oi, Rita! Tudo bem\? Ficou R\$ 240,00 \(Manicure – .+, .+ e .+\)\./);
+    assert.equal(parsePix(charge.text.split("\n").at(-1)).transactionAmount, 240);
+    await her.sees("12 de 12");
+    assert.deepEqual([her.chats.length, her.taps], [12, 14]);
+
+    await her.sees("Aguardando pagamento");
+    await her.tap("Marcar como pago");
+    await her.tap("Pix");
+    await her.seesNo("Aguardando pagamento");
+});
+
+test("a double tap opens one chat, and never the next person's", async (t) => {
+    const { her } = await owner(t, { records: eveningBook() });
+    await her.tab("Mensagens");
+    const { x, y } = await nextSend(her).boundingBox();
+    await her.page.mouse.click(x + 20, y + 20);
+    await her.sees("1 de 12");
+    await her.page.mouse.click(x + 20, y + 20);
+    await nextSend(her).click({ trial: true });
+    assert.deepEqual(
+        her.chats.map((chat) => chat.phone),
+        [phoneOf(0)],
+    );
+});
+
+test("Pular, Não enviei and Reenviar keep the record honest, and the client's screen lists it", async (t) => {
+    const { her } = await owner(t, { records: booked() });
+    await her.tab("Mensagens");
+    await her.tap(/^Pular/);
+    await her.sees(/^Pulada às/);
+    await her.tap("Voltar para a lista");
+    await her.send(nextSend(her));
+    await her.sees("1 de 1");
+    await her.tap("Não enviei");
+    await her.sees("0 de 1");
+    await her.send(nextSend(her));
+    assert.equal((await her.send("Reenviar")).text, reminderText("Conceição"));
+
+    await her.tab("Clientes");
+    await her.tap(/^Conceição/);
+    await her.tap("Mensagens", "tab");
+    await her.sees(/^Aberto no WhatsApp às/);
+    assert.equal(await her.text(/^Aberto no WhatsApp às/).count(), 2);
+});
+
+test("a moved appointment offers a confirmation, and its reminder is due again", async (t) => {
+    const { her } = await owner(t, { records: booked() });
+    await openTomorrows(her);
+    await her.send("Enviar lembrete");
+    await her.tap("Editar");
+    await her.fill({ Início: "15:30" });
+    await her.tap("Salvar");
+    await her.seesNo(/^Aberto no WhatsApp/);
+    assert.match(
+        (await her.send("Avisar pelo WhatsApp")).text,
+        /^Oi, Conceição! Seu horário está confirmado: .*, às 15h30/,
+    );
+    await her.tap("Voltar");
+    await her.tap("Mensagens, 1 para enviar", "tab");
+    assert.equal((await her.send(nextSend(her))).text, reminderText("Conceição", "15h30"));
+});
+
+test("the list turns at the salon's midnight without a restart, and can reach further days", async (t) => {
+    const records = [
+        ...booked(),
+        appointment("later", "conceicao", at(`${dayFromNow(2)} 10:00`)),
+        appointment("far", "conceicao", at(`${dayFromNow(5)} 11:00`)),
+    ];
+    const { her } = await owner(t, { records, browser: { timezoneId: "Europe/Lisbon" } });
+    await her.page.clock.install({ time: new Date(at(`${dayFromNow(0)} 23:58`)) });
+    await her.page.reload();
+    await her.tap("Mensagens, 1 para enviar", "tab");
+    await her.sees("Amanhã, às 14h");
+
+    await her.page.clock.fastForward("02:00");
+    await her.sees("Hoje, às 14h");
+    await her.sees("Amanhã, às 10h");
+    await her.tap(/^Incluir lembretes de /);
+    await her.sees("0 de 3");
+    await her.tab("Agenda");
+    await her.sees("14h · Conceição D'Ávila");
+});
+
+test("after she books, the confirmation is one tap away", async (t) => {
+    const { her } = await owner(t, { records: booked() });
+    await showTomorrow(her);
+    her.taps = 0;
+    await her.tap("Agendar às 9h");
+    await her.tap("Conceição D'Ávila");
+    await her.tap("Manicure", "checkbox");
+    await her.tap("Salvar");
+    assert.match(
+        (await her.send("Avisar pelo WhatsApp")).text,
+        /Seu horário está confirmado: .*, às 9h \(Manicure\)/,
+    );
+    assert.equal(her.taps, 5);
+});

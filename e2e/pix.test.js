@@ -1,0 +1,148 @@
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
+import { test } from "node:test";
+import { parsePix } from "pix-utils";
+import { buildPixCode } from "../core/pixCode.js";
+import { openSalon } from "../tests/support/salon.js";
+import { tempFolder } from "../tests/support/storage.js";
+import { audit } from "./support/audit.js";
+import { openTomorrows, tomorrowWords } from "./support/journeys.js";
+import { newUser } from "./support/user.js";
+import { booked, startWorld } from "./support/world.js";
+
+const { server, browser, owner, visitor } = await startWorld();
+const PUBLIC_URL = "https://agenda.example";
+const opening = (price) =>
+    `Oi, Conceição! Tudo bem? Ficou ${price} (Manicure – ${tomorrowWords}). Se já pagou, pode desconsiderar 😊\nSegue o Pix:`;
+const clipboardOf = ({ page }) => page.evaluate(() => navigator.clipboard.readText());
+
+/** Reads the QR off a screenshot of the whole screen, as a bank's app would. */
+async function scan(user) {
+    await user.find("img", "QR Code do Pix").click({ trial: true });
+    const path = join(tempFolder(), "screen.png");
+    await user.page.screenshot({ path });
+    return execFileSync("zbarimg", ["--quiet", "--raw", "--nodbus", "-Sdisable", "-Sqrcode.enable", path], {
+        encoding: "utf8",
+    }).trim();
+}
+
+function assertCharges(code, amount) {
+    const { pixKey, transactionAmount, merchantCity } = parsePix(code);
+    assert.deepEqual(
+        [pixKey, transactionAmount, merchantCity],
+        ["studio.bela@example.com", amount, "Sao Paulo"],
+    );
+}
+
+test("acceptance check 8: the sheet's code and QR charge R$ 80,00, and an http server adds no link", async (t) => {
+    const { her } = await owner(t, { records: booked() });
+    await openTomorrows(her);
+    await her.tap("Cobrar com Pix");
+    await her.tap("Copiar");
+    await her.sees("Código Pix copiado.");
+    const code = await clipboardOf(her);
+    assert.match(code, /br\.gov\.bcb\.pix.*540580\.00/);
+    assertCharges(code, 80);
+    assert.equal(await scan(her), code);
+    assert.equal((await her.send("Enviar pelo WhatsApp")).text, `${opening("R$ 80,00")}\n${code}`);
+    assert.equal(
+        (await her.send(her.find("dialog", /^Pix de/).getByRole("button", { name: "Enviar só o código" })))
+            .text,
+        code,
+    );
+    await her.tap("Fechar");
+    await her.sees("Não pago");
+});
+
+test("with an https address the message links to a payment page with the same code and QR", async (t) => {
+    const salon = await openSalon(server, { records: booked() });
+    const her = await newUser(t, browser);
+    // Stands in for the reverse proxy: the browser never looks this name up.
+    await her.context.route(`${PUBLIC_URL}/**`, async (route) => {
+        const url = route.request().url().replace(PUBLIC_URL, server.url);
+        await route
+            .fetch({ url })
+            .then((response) => route.fulfill({ response }))
+            .catch(() => {});
+    });
+    await her.page.goto(PUBLIC_URL);
+    await her.signIn(salon);
+    await openTomorrows(her);
+    const { text } = await her.send("Enviar cobrança");
+    const [link, code] = text.split("\n").slice(-2);
+    assert.equal(text, `${opening("R$ 80,00")}\n${PUBLIC_URL}/pix#${encodeURIComponent(code)}\n${code}`);
+
+    const client = await visitor(t, link.replace(PUBLIC_URL, ""));
+    await client.sees("R$ 80,00");
+    await client.sees("Para Studio Bela");
+    assertCharges(await scan(client), 80);
+    await client.tap("Copiar código");
+    await client.sees("Código copiado!");
+    assert.equal(await clipboardOf(client), code);
+    assert.deepEqual(await audit(client.page, "public-pix"), []);
+});
+
+test("the payment page writes the link as text, and shows no QR for a damaged one", async (t) => {
+    const code = buildPixCode({
+        key: "a@example.com",
+        name: "<img src=x>",
+        city: "Recife",
+        amountCents: 100,
+    });
+    const client = await visitor(t, `/pix#${encodeURIComponent(code)}`);
+    await client.sees("Para <img src=x>");
+    for (const damaged of [
+        encodeURIComponent(code.replace("1.00", "9.00")),
+        encodeURIComponent(code.slice(0, -9)),
+        "%E0%A4%A",
+        "",
+    ]) {
+        await client.page.goto("about:blank");
+        await client.page.goto(`${server.url}/pix#${damaged}`);
+        await client.sees(/incompleto ou danificado/);
+        assert.equal(await client.page.getByRole("img").count(), 0);
+    }
+});
+
+test("an edited amount changes the code and the message but not the visit, and paying later asks which is final", async (t) => {
+    const { her } = await owner(t, { records: booked() });
+    await openTomorrows(her);
+    await her.tap("Cobrar com Pix");
+    await her.fill({ "Valor da cobrança (R$)": "70,505" });
+    await her.sees(/^Valor inválido/);
+    assert.equal(await her.find("img", "QR Code do Pix").count(), 0);
+    await her.fill({ "Valor da cobrança (R$)": "r$ 70,5" });
+    const code = await scan(her);
+    assertCharges(code, 70.5);
+    assert.equal((await her.send("Enviar pelo WhatsApp")).text, `${opening("R$ 70,50")}\n${code}`);
+
+    await her.page.reload();
+    await openTomorrows(her);
+    await her.sees("Manicure · R$ 80,00");
+    await her.tap("Marcar como pago");
+    await her.tap("Pix");
+    await her.tap("R$ 70,50 (cobrado)");
+    await her.sees("Manicure · R$ 70,50");
+    await her.sees("Pago · Pix");
+});
+
+test("charging is blocked until a valid key is set, then goes on", async (t) => {
+    const { her } = await owner(t, { records: booked(), business: { pixKey: null } });
+    await openTomorrows(her);
+    await her.tap("Cobrar com Pix");
+    await her.sees("Falta a sua chave Pix");
+    await her.tap("Fechar");
+    await her.tap("Enviar cobrança");
+    await her.tap("CPF", "radio");
+    await her.fill({ "Chave Pix": "246.813.579-29" });
+    await her.tap("Salvar e continuar");
+    await her.sees(/CPF não é válido/);
+    await her.fill({ "Chave Pix": "246.813.579-28" });
+    const { text } = await her.send("Salvar e continuar");
+    assert.equal(parsePix(text.split("\n").at(-1)).pixKey, "24681357928");
+
+    await her.tap("Cobrar com Pix");
+    await her.tap(her.find("dialog", /^Pix de/).getByRole("button", { name: "Marcar como pago" }));
+    await her.sees("Pago · Pix");
+});

@@ -1,0 +1,81 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { tomorrowAt } from "../tests/support/salon.js";
+import { reminderText, showTomorrow } from "./support/journeys.js";
+import { appointment, booked, client, startWorld } from "./support/world.js";
+
+const { owner } = await startWorld();
+const preview = (her) => her.find("group", "Prévia");
+
+async function editing(t, entry, records = booked()) {
+    const { her, salon } = await owner(t, { records });
+    await her.menu("Modelos de mensagem");
+    await her.tap(entry);
+    return { her, salon };
+}
+
+test("the preview equals the text in the link, whatever she types", async (t) => {
+    const records = [
+        client("lu", "Lu", "+5521987654321", { greeting: `Lu $& "Bia" {valor}` }),
+        appointment("a", "lu", tomorrowAt("14:00")),
+    ];
+    const { her } = await editing(t, /^Lembrete/, records);
+    await her.fill({ Mensagem: "Oi, { CLIENTE }!\n\nUnha & pé #1: 100% + brinde? <b>'só'</b> {{valor}} 👩🏽‍🦱" });
+    const expected = `Oi, Lu $& "Bia" {valor}!\n\nUnha & pé #1: 100% + brinde? <b>'só'</b> R$ 80,00 👩🏽‍🦱`;
+    assert.equal(await preview(her).textContent(), expected);
+
+    assert.deepEqual(await her.send("Testar comigo"), { phone: "5511912345678", text: expected });
+    await her.tap("Salvar");
+    await her.sees("Modelos de mensagem");
+    await her.tap("Voltar");
+    await showTomorrow(her);
+    assert.deepEqual(await her.send(/^Lembrar: /), { phone: "5521987654321", text: expected });
+});
+
+test("chips insert at the cursor, marks are drawn, and the counter follows", async (t) => {
+    const { her } = await editing(t, /^Aniversário/);
+    assert.deepEqual(await her.find("button", /^Inserir/).allTextContents(), ["Cliente", "Salão"]);
+    await her.fill({ Mensagem: "*Oi* !" });
+    await her.page.keyboard.press("ArrowLeft");
+    await her.tap("Inserir Cliente");
+    await her.page.keyboard.type(", do ");
+    await her.tap("Inserir Salão");
+    assert.equal(await her.field("Mensagem").inputValue(), "*Oi* {cliente}, do {salão}!");
+    await her.sees("27/1000");
+    assert.equal(await preview(her).textContent(), "Oi Conceição, do Studio Bela!");
+    assert.equal(
+        await preview(her)
+            .getByText("Oi", { exact: true })
+            .evaluate((word) => getComputedStyle(word).fontWeight),
+        "700",
+    );
+});
+
+test("a mistake is named and blocks saving and testing; leaving and resetting ask first", async (t) => {
+    const { her } = await editing(t, /^Lembrete/);
+    await her.fill({ Mensagem: "Oi, {clinte}" });
+    await her.sees("O campo {clinte} não existe. Você quis dizer {cliente}?");
+    await her.tap("Testar comigo");
+    await her.tap("Salvar");
+    await her.tap("Voltar");
+    await her.tap("Continuar editando");
+    assert.deepEqual([await her.field("Mensagem").inputValue(), her.chats], ["Oi, {clinte}", []]);
+
+    await her.fill({ Mensagem: "Outro texto" });
+    await her.tap("Salvar");
+    await her.tap(/^Lembrete Outro texto/);
+    await her.tap("Restaurar padrão");
+    await her.tap("Restaurar");
+    await her.sees(/^Oi, Conceição!/);
+    assert.equal(await preview(her).textContent(), reminderText("Conceição"));
+    await her.tap("Voltar");
+    await her.find("button", /^Lembrete Oi, \{cliente\}/).waitFor();
+});
+
+test("the booking reply holds both bodies, and saves only the one that she changed", async (t) => {
+    const { her } = await editing(t, /^Resposta a pedido/);
+    await her.fill({ "Mensagem de recusa": "Não dá. {motivo}" });
+    await her.tap("Salvar");
+    await her.tap(/^Resposta a pedido Oi, \{cliente\}! Seu horário está confirmado/);
+    assert.equal(await her.field("Mensagem de recusa").inputValue(), "Não dá. {motivo}");
+});
