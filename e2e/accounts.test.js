@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startMailbox } from "../tests/support/mailbox.js";
-import { tomorrowAt } from "../tests/support/salon.js";
+import { booked, tomorrowAt } from "../tests/support/salon.js";
 import { dumpDatabase, PASSWORD, withDatabase } from "../tests/support/server.js";
 import { addAndBookConceicao, showTomorrow, signUpAndOnboard } from "./support/journeys.js";
-import { booked, eventually, startWorld } from "./support/world.js";
+import { eventually, startWorld } from "./support/world.js";
 
 const mailbox = await startMailbox();
 after(() => mailbox.stop());

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { dayFromNow, tomorrowAt } from "../tests/support/salon.js";
+import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at, wire } from "../tests/support/samples.js";
 import { audit } from "./support/audit.js";
 import { openTomorrows, showTomorrow } from "./support/journeys.js";
-import { appointment, booked, client, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 const figure = (her, words) => her.find("group", words).waitFor();

@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "../core/lists.js";
-import { dayFromNow, openSalon, tomorrowAt } from "../tests/support/salon.js";
+import { appointment, client, dayFromNow, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { at, wire } from "../tests/support/samples.js";
 import { audit } from "./support/audit.js";
 import { showTomorrow, signUpAndOnboard, tomorrowWords } from "./support/journeys.js";
 import { newUser } from "./support/user.js";
-import { appointment, client, eventually, startWorld } from "./support/world.js";
+import { eventually, startWorld } from "./support/world.js";
 
 const { server, browser, owner, visitor } = await startWorld();
 const SENT = "Pedido enviado! Aguarde a confirmação.";

@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { parsePix } from "pix-utils";
 import { partsOf } from "../core/calendar.js";
-import { dayFromNow, tomorrowAt } from "../tests/support/salon.js";
+import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at } from "../tests/support/samples.js";
 import { openTomorrows, reminderText, showTomorrow } from "./support/journeys.js";
-import { appointment, booked, client, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 

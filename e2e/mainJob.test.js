@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { tomorrowAt } from "../tests/support/salon.js";
+import { appointment, booked, client, tomorrowAt } from "../tests/support/salon.js";
 import {
     addAndBookConceicao,
     openTomorrows,
@@ -9,7 +9,7 @@ import {
     signUpAndOnboard,
     tomorrowWords,
 } from "./support/journeys.js";
-import { appointment, booked, client, eventually, startWorld } from "./support/world.js";
+import { eventually, startWorld } from "./support/world.js";
 
 const { visitor, owner } = await startWorld();
 const STAMP = /^Aberto no WhatsApp às \d+h/;

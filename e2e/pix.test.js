@@ -4,12 +4,12 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { parsePix } from "pix-utils";
 import { buildPixCode } from "../core/pixCode.js";
-import { openSalon } from "../tests/support/salon.js";
+import { booked, openSalon } from "../tests/support/salon.js";
 import { tempFolder } from "../tests/support/storage.js";
 import { audit } from "./support/audit.js";
 import { openTomorrows, tomorrowWords } from "./support/journeys.js";
 import { newUser } from "./support/user.js";
-import { booked, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { server, browser, owner, visitor } = await startWorld();
 const PUBLIC_URL = "https://agenda.example";

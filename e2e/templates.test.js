@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { tomorrowAt } from "../tests/support/salon.js";
+import { appointment, booked, client, tomorrowAt } from "../tests/support/salon.js";
 import { reminderText, showTomorrow } from "./support/journeys.js";
-import { appointment, booked, client, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 const preview = (her) => her.find("group", "Prévia");

@@ -13,6 +13,8 @@ const DEFAULTS = {
     remindThrough: null,
     /** Failed syncs in a row, from which the next retry's delay follows. */
     syncFailures: 0,
+    /** A row of the message log on its way into the book. */
+    waitingRow: null,
 };
 
 /** `bookFiles` maps an e-mail to its database file, which outlives a session that the server forgot. */

@@ -2,13 +2,14 @@
 import { create } from "zustand";
 import { composeMessage } from "../core/compose";
 import { saveClient } from "../data/edits/clients";
-import { logMessage, retractMessage } from "../data/edits/messages";
+import { retractMessage } from "../data/edits/messages";
 import { updateBusiness } from "../data/edits/setup";
 import { serverUrl } from "../device/serverAddress";
 import { copyText } from "../device/system";
 import { CHAT_FAILURE, openChat } from "../device/whatsapp";
 import { actionOf, currentSetup, useSetup, writeBook } from "./book";
-import { attempt, explain } from "./errors";
+import { attempt } from "./errors";
+import { recordMessage } from "./messageLog";
 import { ask } from "./sheets";
 import { showToast } from "./toast";
 
@@ -34,14 +35,6 @@ async function openOrCopy(phone, text, recorded) {
     return false;
 }
 
-/** A log that can't be written doesn't keep her from the chat. */
-function record(draft, text) {
-    return writeBook(logMessage, draft, text).catch((error) => {
-        explain(error);
-        showToast("Não deu para registrar este envio. Veja se há espaço no aparelho.");
-    });
-}
-
 /** A sheet's `onSave`: it saves and goes on in the same tap, since a browser opens no tab after a wait. */
 const savingThen = (save, goOn) => (values) => {
     const saving = save(values);
@@ -63,7 +56,7 @@ export function sendMessage(draft, business = currentSetup().business) {
     }
     return oneAtATime(async () => {
         const text = composeMessage(draft, { business, templates: currentSetup().templates, serverUrl });
-        const recorded = record(draft, text);
+        const recorded = recordMessage(draft, text);
         const isOpened = await openOrCopy(client.phone, text, recorded);
         const messageId = await recorded;
         if (!isOpened && messageId) await writeBook(retractMessage, messageId);
@@ -74,7 +67,7 @@ export function sendMessage(draft, business = currentSetup().business) {
 export const sendToMyself = (text) =>
     oneAtATime(() => openOrCopy(currentSetup().business.whatsappPhone, text));
 
-export const skipMessage = (draft) => oneAtATime(() => writeBook(logMessage, draft));
+export const skipMessage = (draft) => oneAtATime(() => recordMessage(draft));
 
 /** "Não enviei", and the undoing of a skip. */
 export const takeBackMessage = (message) => oneAtATime(() => writeBook(retractMessage, message.id));

@@ -12,6 +12,7 @@ import { refillAlerts, startAlerts } from "./alerts";
 import { loadBook, readBook, unloadBook, writeBook } from "./book";
 import { startClock } from "./clock";
 import { attempt, explain } from "./errors";
+import { writeWaitingRow } from "./messageLog";
 import { forgetPreferencesOf, loadPreferences, preferences, setPreferences } from "./preferences";
 import { confirm, dismissSheets } from "./sheets";
 import { startSync, syncNow } from "./sync";
@@ -65,7 +66,7 @@ async function open(session, prepare) {
     const fileName = fileOf(session);
     await setPreferences({ bookFiles: { ...preferences().bookFiles, [session.email]: fileName } });
     await loadBook(fileName, session.ownerId);
-    await prepare?.();
+    await prepare();
     api = createApi(serverUrl, session.token);
     stops = [startClock(), startAlerts(), await startSync(api, onRejected)];
     useSession.setState({ phase: "open", email: session.email, notice: null });
@@ -75,7 +76,7 @@ export async function launch() {
     try {
         await Promise.all([claimStorage(), loadPreferences()]);
         const session = JSON.parse(await readVault());
-        if (session) await open(session);
+        if (session) await open(session, writeWaitingRow);
         else useSession.setState({ phase: "signedOut" });
     } catch (error) {
         useSession.setState({ phase: "blocked", notice: explain(error).message });

@@ -13,15 +13,16 @@ function findChromium() {
 }
 
 /** No host name resolves in this browser, so nothing that a test misses can leave the machine. */
-export const launchBrowser = () =>
-    chromium.launch({
-        executablePath: findChromium(),
-        args: [
-            "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
-            "--disable-quic",
-            "--no-proxy-server",
-        ],
-    });
+const launchOptions = () => ({
+    executablePath: findChromium(),
+    args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1", "--disable-quic", "--no-proxy-server"],
+});
+
+export const launchBrowser = () => chromium.launch(launchOptions());
+
+/** A browser that keeps its storage on disk, as a user's does. */
+export const launchProfile = (folder) =>
+    chromium.launchPersistentContext(folder, { ...launchOptions(), ...PHONE });
 
 export const PHONE = {
     viewport: { width: 390, height: 844 },

@@ -1,20 +1,8 @@
 import { after } from "node:test";
-import { openSalon, tomorrowAt } from "../../tests/support/salon.js";
-import { anAppointment, wire } from "../../tests/support/samples.js";
+import { openSalon } from "../../tests/support/salon.js";
 import { startTestServer } from "../../tests/support/server.js";
 import { launchBrowser } from "./browser.js";
 import { newUser } from "./user.js";
-
-export const client = (id, name, phone, more) => wire("client", id, { name, phone, ...more });
-
-export const appointment = (id, clientId, start, more) =>
-    wire("appointment", id, anAppointment(start, { clientId, ...more }));
-
-/** Conceição, booked for tomorrow at 14:00. */
-export const booked = () => [
-    client("conceicao", "Conceição D'Ávila", "+5521987654321"),
-    appointment("visit", "conceicao", tomorrowAt("14:00")),
-];
 
 /** The real server and Chromium, for the tests of one file. */
 export async function startWorld(settings) {

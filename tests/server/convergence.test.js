@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { join } from "node:path";
 import { after, test } from "node:test";
 import { addDays } from "../../core/calendar.js";
+import { logEntry } from "../../core/compose.js";
 import { reminderDraft } from "../../core/drafts.js";
 import { range } from "../../core/lists.js";
 import { DAY } from "../../core/time.js";
@@ -73,9 +74,8 @@ function editsOf(random, expected) {
             book.write(setStatus, id, "cancelled").then(() => expected.cancelled.add(id)),
         ),
         on("appointment", async ({ book }, id) => {
-            expected.messages.push(
-                await book.write(logMessage, reminderDraft([await book.read(visitById, id)]), "Oi"),
-            );
+            const entry = logEntry(reminderDraft([await book.read(visitById, id)]), "Oi", Date.now());
+            expected.messages.push(await book.write(logMessage, entry));
         }),
         (phone) => setMonday(phone, random.chance(50)),
     ];

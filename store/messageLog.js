@@ -1,0 +1,31 @@
+import { logEntry } from "../core/compose";
+import { logMessage } from "../data/edits/messages";
+import { newId } from "../device/bookFile";
+import { reportFailure } from "../device/crashReports";
+import { writeBook } from "./book";
+import { preferences, setPreferences } from "./preferences";
+import { showToast } from "./toast";
+
+/** Writes the row that is waiting, if any, and resolves to its id. It never rejects: the chat matters more. */
+export async function writeWaitingRow() {
+    const { waitingRow } = preferences();
+    if (!waitingRow) return undefined;
+    try {
+        return await writeBook(logMessage, waitingRow);
+    } catch (error) {
+        reportFailure(error);
+        showToast("Não deu para registrar esta mensagem. Veja se há espaço no aparelho.");
+        return undefined;
+    } finally {
+        setPreferences({ waitingRow: null });
+    }
+}
+
+/**
+ * Logs a draft as opened with `text`, or as skipped. A browser can't wait for its database before it opens
+ * the chat, and may then close this page, so the row is first kept where the next launch will find it.
+ */
+export function recordMessage(draft, text = null) {
+    setPreferences({ waitingRow: { id: newId(), ...logEntry(draft, text, Date.now()) } });
+    return writeWaitingRow();
+}

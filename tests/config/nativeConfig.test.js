@@ -1,0 +1,32 @@
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { test } from "node:test";
+import { EXPO, ROOT } from "../../scripts/checkout.js";
+
+const introspected = execFileSync(process.execPath, [EXPO, "config", "--type", "introspect", "--json"], {
+    cwd: ROOT,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+});
+const { ios, android } = JSON.parse(introspected)._internal.modResults;
+const { manifest } = android.manifest;
+
+test("both platforms declare WhatsApp's scheme, and Android names no package", () => {
+    assert.deepEqual(ios.infoPlist.LSApplicationQueriesSchemes, ["whatsapp"]);
+    const intents = manifest.queries.flatMap((query) => query.intent);
+    const whatsapp = intents.filter(({ data }) => data[0].$["android:scheme"] === "whatsapp");
+    assert.deepEqual(
+        whatsapp.map(({ action }) => action[0].$["android:name"]),
+        ["android.intent.action.VIEW"],
+    );
+    assert.ok(manifest.queries.every((query) => !query.package));
+});
+
+test("contacts are only read, and the reason is given in Portuguese", () => {
+    const permission = (name) =>
+        manifest["uses-permission"].find(({ $ }) => $["android:name"] === `android.permission.${name}`).$;
+    assert.deepEqual(
+        [permission("READ_CONTACTS")["tools:node"], permission("WRITE_CONTACTS")["tools:node"]],
+        [undefined, "remove"],
+    );
+    assert.match(ios.infoPlist.NSContactsUsageDescription, /contatos/);
+});

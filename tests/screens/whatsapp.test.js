@@ -1,0 +1,61 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { Linking } from "react-native";
+import { booked } from "../support/salon.js";
+import { find, openApp, sees, tap } from "./support/app";
+import { disk, secrets } from "./support/fakeFiles";
+
+const REMINDER = /^Oi, Conceição! Tudo bem\? .* às 14h \(Manicure\)\.\nPosso confirmar\? .* 😊$/;
+const STAMP = /^Aberto no WhatsApp às/;
+
+const openedLinks = () => Linking.openURL.mock.calls.map(([link]) => link);
+const textOf = (link) => decodeURIComponent(link.split("text=")[1]);
+const loggedRows = () =>
+    require("../../store/book").readBook((sql) => sql.records("SELECT data FROM messageLog"));
+
+async function readyToRemind() {
+    await openApp(booked());
+    await tap("Mensagens, 1 para enviar", "tab");
+    await find("Enviar para Conceição D'Ávila");
+}
+
+test("one tap opens the wa.me link, with the row already in the log", async () => {
+    let rowsAtOpening;
+    Linking.openURL.mockImplementation(async () => (rowsAtOpening = await loggedRows()));
+    await readyToRemind();
+    expect(JSON.parse(secrets.get("session")).token).toMatch(/^[\w-]{43}$/);
+    await tap(/^Enviar para/);
+    await sees(STAMP);
+    expect(Linking.canOpenURL).toHaveBeenCalledWith("whatsapp://send");
+    expect(openedLinks()).toEqual([expect.stringMatching(/^https:\/\/wa\.me\/5521987654321\?text=[^ ]+$/)]);
+    expect(textOf(openedLinks()[0])).toMatch(REMINDER);
+    expect(rowsAtOpening).toMatchObject([{ kind: "reminder", text: textOf(openedLinks()[0]) }]);
+});
+
+test("a false no from canOpenURL still opens WhatsApp, by its own scheme", async () => {
+    Linking.canOpenURL.mockResolvedValue(false);
+    await readyToRemind();
+    await tap(/^Enviar para/);
+    await sees(STAMP);
+    expect(openedLinks()).toEqual([expect.stringMatching(/^whatsapp:\/\/send\?phone=5521987654321&text=/)]);
+    expect(setStringAsync).not.toHaveBeenCalled();
+});
+
+test("with WhatsApp missing the text is copied, a toast says so, and nothing is stamped", async () => {
+    Linking.canOpenURL.mockResolvedValue(false);
+    Linking.openURL.mockImplementation((link) => Promise.reject(new Error(`Unable to open URL: ${link}`)));
+    await readyToRemind();
+    await tap(/^Enviar para/);
+    await sees("WhatsApp não encontrado neste aparelho. A mensagem foi copiada.");
+    expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(REMINDER));
+    await find(/^Enviar para/);
+    expect([await loggedRows(), screen.queryByText(STAMP)]).toEqual([[], null]);
+});
+
+test("a full disk doesn't keep her from the chat", async () => {
+    await readyToRemind();
+    disk.isFull = true;
+    await tap(/^Enviar para/);
+    await sees(/^Não deu para registrar/);
+    await waitFor(() => expect(openedLinks()).toHaveLength(1));
+});
