@@ -38,6 +38,7 @@ module.exports = defineConfig([
     {
         files: ["*.config.js", "{server,scripts,tests,e2e,bench,plugins}/**"],
         languageOptions: { globals: globals.node },
+        rules: { "expo/no-env-var-destructuring": "off" },
     },
     // The public pages import by URL; server/files.js maps those to files.
     { files: ["server/public/**"], rules: { "import/no-unresolved": "off" } },

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors, radius, shadow, size, space } from "../theme";
 import AppText from "./AppText";
@@ -12,11 +13,23 @@ const KINDS = {
     plain: { ink: colors.accent, face: { paddingHorizontal: space.sm } },
 };
 
-/** A pill. `label`, when given, is read aloud in place of the title. */
-export default function Button({ title, kind = "outline", icon, small, busy, style, ...props }) {
+/** A pill. `label`, when given, is read aloud in place of the title. With `isSlow` it spins while its action runs. */
+export default function Button({ title, kind = "outline", icon, small, isSlow, onPress, style, ...props }) {
     const { ink, face } = KINDS[kind];
+    const [busy, setBusy] = useState(false);
+
+    function pressAndSpin() {
+        setBusy(true);
+        return onPress().finally(() => setBusy(false));
+    }
+
     return (
-        <Tappable aria-busy={busy} style={[styles.pill, small && styles.small, face, style]} {...props}>
+        <Tappable
+            aria-busy={busy}
+            onPress={isSlow ? pressAndSpin : onPress}
+            style={[styles.pill, small && styles.small, face, style]}
+            {...props}
+        >
             {busy ? (
                 <ActivityIndicator color={ink} aria-hidden />
             ) : (

@@ -19,15 +19,13 @@ import Notice from "./Notice";
 import Tag from "./Tag";
 
 function Decision({ request, onDecided }) {
-    const [{ isAccepting, problem }, setState] = useState({});
+    const [problem, setProblem] = useState(null);
 
     async function accept() {
-        setState({ isAccepting: true });
         try {
             if (await acceptRequest(request)) onDecided();
-            setState({});
         } catch (error) {
-            setState({ problem: explain(error).message });
+            setProblem(explain(error).message);
         }
     }
 
@@ -40,13 +38,7 @@ function Decision({ request, onDecided }) {
                     style={inRow.grow}
                     onPress={async () => (await rejectRequest(request)) && onDecided()}
                 />
-                <Button
-                    title="Aceitar"
-                    kind="primary"
-                    busy={isAccepting}
-                    style={inRow.grow}
-                    onPress={accept}
-                />
+                <Button title="Aceitar" kind="primary" isSlow style={inRow.grow} onPress={accept} />
             </Row>
         </>
     );

@@ -15,8 +15,8 @@ import { serviceWords, totalPrice } from "./visits.js";
 export const pixCodeFor = (draft, business) =>
     buildPixCode({
         key: business.pixKey,
-        name: business.merchantName,
-        city: business.merchantCity,
+        name: business.merchantName || business.name,
+        city: business.merchantCity || "Brasil",
         amountCents: draft.amountCents,
         txid: `HM${draft.visits[0].id}`,
     });

@@ -24,7 +24,7 @@ export function nearDateWords(date, today) {
 export const monthWords = (date) => `${MONTHS[partsOf(date).month - 1]} de ${partsOf(date).year}`;
 
 /** "14h", "9h30" */
-export const timeWords = (time) => time.replace(/^0?(\d+):(?:00|(\d\d))$/, "$1h$2");
+const timeWords = (time) => time.replace(/^0?(\d+):(?:00|(\d\d))$/, "$1h$2");
 
 export const hourWords = (zone, instant) => timeWords(timeIn(zone, instant));
 

@@ -12,7 +12,7 @@ import {
     thanksDraft,
 } from "./drafts.js";
 import { groupBy } from "./lists.js";
-import { dateIn, instantAt, spanOfDays, toIso } from "./time.js";
+import { dateIn, instantAt, toIso } from "./time.js";
 import { isOwing } from "./visits.js";
 
 const DAYS_BETWEEN_CHARGES = 3;
@@ -34,10 +34,9 @@ export const reminderItems = (visits, { zone, now }) =>
     ).map((group) => item(reminderDraft(group)));
 
 function thanksItems(visits, { zone, today }) {
-    const { from, to } = spanOfDays(zone, addDays(today, -1), today);
+    const since = instantAt(zone, addDays(today, -1));
     const done = visits.filter(
-        (visit) =>
-            visit.status === "completed" && visit.start >= from && visit.start < to && isReachable(visit),
+        (visit) => visit.status === "completed" && visit.start >= since && isReachable(visit),
     );
     return perClientDay(done, zone)
         .map(thanksDraft)

@@ -39,8 +39,7 @@ export function freeSlots({ business, hours, busy, date, durationMin, notBefore 
 }
 
 /** Today and each of the days ahead that the booking link offers. */
-export const bookableDates = (business, now) =>
-    daysFrom(dateIn(business.timezone, now), business.maxDaysAhead + 1);
+const bookableDates = (business, now) => daysFrom(dateIn(business.timezone, now), business.maxDaysAhead + 1);
 
 /** What the booking link offers for one service: `[{ date, slots }]`, for every day ahead or for `onlyDate`. */
 export function bookableDays({ business, hours, busy, durationMin, now, onlyDate }) {

@@ -22,6 +22,8 @@ async function claim(tx, ownerId) {
  */
 export async function openBook(database, { ownerId, newId, now = Date.now, onChange = () => {} }) {
     const sql = sqlOver(database);
+    // A long pull is told once, at its end: half a book would show wrong totals and raise false alerts.
+    const untold = new Set();
     let lastTurn = Promise.resolve();
 
     function takeTurn(work) {
@@ -36,7 +38,7 @@ export async function openBook(database, { ownerId, newId, now = Date.now, onCha
         await database.withTransactionAsync(async () => {
             result = await edit(tx, ...args);
         });
-        return { result, change: { types: tx.changed, isLocal: tx.hasQueued } };
+        return { result, tx };
     }
 
     await migrate(database);
@@ -44,8 +46,13 @@ export async function openBook(database, { ownerId, newId, now = Date.now, onCha
     return {
         read: (query, ...args) => takeTurn(() => query(sql, ...args)),
         async write(edit, ...args) {
-            const { result, change } = await takeTurn(() => transact(edit, ...args));
-            if (change.types.size > 0) await onChange(change);
+            const { result, tx } = await takeTurn(() => transact(edit, ...args));
+            for (const type of tx.changed) untold.add(type);
+            if (untold.size > 0 && !tx.isPartOfPull) {
+                const types = new Set(untold);
+                untold.clear();
+                await onChange({ types, isLocal: tx.hasQueued });
+            }
             return result;
         },
         close: () => takeTurn(() => database.closeAsync()),

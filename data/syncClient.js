@@ -40,6 +40,7 @@ async function applyReply(tx, sent, reply) {
     );
     if (reply.restored) await startOver(tx);
     await takeIncoming(tx, reply.records);
+    tx.isPartOfPull = reply.more;
     await tx.run(
         "UPDATE syncState SET cursor = ?, syncCount = ?, clockOffset = ?, syncedAt = coalesce(?, syncedAt)",
         reply.cursor,

@@ -81,7 +81,21 @@ test("acceptance check 6: accepting makes the appointment and the client, and of
     });
 });
 
-test("acceptance check 7: when another phone took the time, accepting says so and the request stays pending", async (t) => {
+test("acceptance check 7: when she filled the time by hand, accepting says so and the request stays pending", async (t) => {
+    const { her } = await withRequest(t, [client("ana", "Ana")]);
+    await her.tap("Voltar");
+    await her.tap("Agendar");
+    await her.tap("Ana");
+    await her.tap("Manicure", "checkbox");
+    await her.fill({ Data: dayFromNow(1), Início: "09:00" });
+    await her.tap("Salvar");
+    await her.tap("Pedidos, 1 pendente");
+    await her.tap("Aceitar");
+    await her.sees(/^Horário não está mais livre/);
+    await her.sees("Pendente");
+});
+
+test("accepting syncs first: when another phone took the time, accepting says so and the request stays pending", async (t) => {
     const { her, salon } = await withRequest(t);
     await salon.sync([client("ana", "Ana"), appointment("a", "ana", tomorrowAt("09:30"))]);
     await her.tap("Aceitar");

@@ -1,8 +1,8 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
+import helmet from "helmet";
 import { Refusal } from "../core/refusal.js";
 import { resetMailer } from "./accounts/mail.js";
 import { accountRoutes } from "./accounts/routes.js";
@@ -35,7 +35,9 @@ export async function buildApp(db, settings) {
     app.setErrorHandler(answerError);
     app.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: "Endereço não encontrado." }));
 
-    await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+    // Fastify's helmet plugin builds this again for each request, which costs time and makes the heap climb.
+    const secure = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
+    app.addHook("onRequest", (request, reply, done) => secure(request.raw, reply.raw, done));
     // Any origin may call: sessions are bearer tokens, never cookies.
     await app.register(cors, { methods: ["GET", "POST", "DELETE"], maxAge: 7200 });
     await app.register(compress, { globalDecompression: false });

@@ -2,6 +2,7 @@ import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { Kysely, Migrator, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from "kysely";
+import { LRUCache } from "lru-cache";
 import pg from "pg";
 import { MIGRATIONS } from "./migrations.js";
 import { SetupError } from "./settings.js";
@@ -14,7 +15,11 @@ function sqliteDialect(folder) {
     const database = new Sqlite(join(folder, "salon.sqlite"));
     // An acknowledged write survives a power cut, and a deleted account leaves no bytes behind.
     database.exec("PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON");
-    return new SqliteDialect({ database });
+    // Kysely prepares every query anew, and a statement's native memory is freed only at a full garbage collection.
+    const statements = new LRUCache({ max: 100, memoMethod: (text) => database.prepare(text) });
+    return new SqliteDialect({
+        database: { prepare: (text) => statements.memo(text), close: () => database.close() },
+    });
 }
 
 function postgresDialect(connectionString) {

@@ -4,33 +4,41 @@ import { useBook } from "./book";
 /** Each query's latest run, so that two components that ask the same (a tab's count and its list) read once. */
 const latestRuns = new WeakMap();
 
-function run(book, query, args, revision) {
+function run(query, args, { book, revision }) {
     const key = `${revision} ${args}`;
-    if (latestRuns.get(query)?.key !== key)
-        latestRuns.set(query, { key, answer: book.read(query, ...JSON.parse(args)) });
-    return latestRuns.get(query).answer;
+    if (latestRuns.get(query)?.key !== key) {
+        const outcome = book.read(query, ...JSON.parse(args)).then(
+            (data) => ({ data, text: JSON.stringify(data) }),
+            (error) => ({ error }),
+        );
+        latestRuns.set(query, { key, outcome });
+    }
+    return latestRuns.get(query).outcome;
 }
 
 /**
  * The answer of `query(sql, ...args)`, read again whenever the book or the arguments change.
  * It is undefined until the first answer, and keeps the last one while the next is on its way.
+ * An answer equal to the last one draws nothing again.
  */
 export function useQuery(query, ...args) {
-    const { book, revision } = useBook();
     const [{ data, error }, setOutcome] = useState({});
     const argsText = JSON.stringify(args);
 
     useEffect(() => {
-        if (!book) return undefined;
         let isWanted = true;
-        run(book, query, argsText, revision).then(
-            (answer) => isWanted && setOutcome({ data: answer }),
-            (failure) => isWanted && setOutcome({ error: failure }),
-        );
+        async function refresh(state) {
+            if (!state.book) return;
+            const next = await run(query, argsText, state);
+            if (isWanted) setOutcome((last) => (next.error || next.text !== last.text ? next : last));
+        }
+        refresh(useBook.getState());
+        const unsubscribe = useBook.subscribe(refresh);
         return () => {
             isWanted = false;
+            unsubscribe();
         };
-    }, [book, query, argsText, revision]);
+    }, [query, argsText]);
 
     if (error) throw error;
     return data;

@@ -49,7 +49,7 @@ export default function SyncStatus() {
                     text={`O servidor recusou: ${TYPE_LABELS[type]} ${data.name ?? ""} (${refusal}). Continua guardado neste aparelho.`}
                 />
             ))}
-            <Button title="Sincronizar agora" icon="sync-outline" small onPress={resendRefused} />
+            <Button title="Sincronizar agora" icon="sync-outline" small isSlow onPress={resendRefused} />
         </Card>
     );
 }

@@ -7,7 +7,7 @@ import { SubmitContext } from "./Form";
 /** Submits the form around it, and says above itself why that failed. */
 export default function SubmitButton(props) {
     const submit = useContext(SubmitContext);
-    const { errors, isSubmitting, isSubmitted } = useFormState();
+    const { errors, isSubmitted } = useFormState();
     const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
     return (
         <>
@@ -15,7 +15,7 @@ export default function SubmitButton(props) {
                 tone="danger"
                 text={errors.root?.message ?? (hasFieldErrors && "Confira o que está em vermelho.")}
             />
-            <Button kind="primary" busy={isSubmitting} onPress={submit} {...props} />
+            <Button kind="primary" isSlow onPress={submit} {...props} />
         </>
     );
 }

@@ -17,8 +17,8 @@ export default function FirstPullScreen() {
             {isOffline && (
                 <>
                     <Notice text="Sem conexão. Continuamos de onde parou quando a internet voltar." />
-                    <Button title="Tentar de novo" kind="primary" onPress={() => syncNow()} />
-                    <Button title="Sair" kind="plain" onPress={signOut} />
+                    <Button title="Tentar de novo" kind="primary" isSlow onPress={() => syncNow()} />
+                    <Button title="Sair" kind="plain" isSlow onPress={signOut} />
                 </>
             )}
         </HeroScreen>

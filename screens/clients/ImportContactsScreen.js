@@ -69,6 +69,7 @@ export default function ImportContactsScreen({ navigation }) {
                     title={`Importar ${countOf(chosen.length, "contato")}`}
                     kind="primary"
                     disabled={chosen.length === 0}
+                    isSlow
                     onPress={finish}
                 />
             }

@@ -42,8 +42,8 @@ export default function SettingsScreen({ navigation }) {
                 <AlertSettings />
                 <SyncStatus />
                 <Note centered>{email}</Note>
-                <Button title="Sair" icon="log-out-outline" onPress={signOut} />
-                <Button title="Excluir conta e dados" kind="danger" onPress={deleteAccount} />
+                <Button title="Sair" icon="log-out-outline" isSlow onPress={signOut} />
+                <Button title="Excluir conta e dados" kind="danger" isSlow onPress={deleteAccount} />
             </Scroll>
         </StackScreen>
     );

@@ -98,6 +98,16 @@ test("500 birthdays stay within 64 notifications, and deleting the account leave
     expect(await AsyncStorage.getItem("preferences")).not.toMatch(/@|book-/);
 });
 
+test("half a pull raises no alert", async () => {
+    const movement = (id, delta) =>
+        wire("stockMovement", id, { ...acetone[1].data, delta, createdAt: at(`2026-01-0${id} 10:00`) });
+    const pageOfClients = range(500).map((index) => client(`c${index}`, "Ana"));
+    await openApp([...acetone, movement("2", -3), ...pageOfClients, movement("3", 9)]);
+    await menu("Estoque");
+    await sees("9 un · mínimo 2");
+    expect(tray.shown).toEqual([]);
+});
+
 test("a push makes the app sync", async () => {
     const api = await openApp();
     await api.sync({ records: [bornIn(0, "Ana")] });

@@ -41,6 +41,8 @@ test("the public side shows the name, bookable services and free times, and noth
     const page = (await server.call(`GET /agendar/${salon.slug}`)).body;
     assert.doesNotMatch(page, new RegExp(`${salon.ownerId}|example.com|912345678`));
     assert.equal((await salon.ask({ serviceId: "private" })).status, 400);
+    const { headers } = await fetch(`${server.url}/agendar/${salon.slug}`);
+    assert.match(headers.get("content-security-policy"), /script-src 'self' 'wasm-unsafe-eval';/);
 });
 
 test("a request takes its slot at once, and arrives in the owner's sync", async () => {
