@@ -1,7 +1,7 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import SheetHost from "./components/sheets/SheetHost";
@@ -36,5 +36,6 @@ export default function App() {
 }
 
 const styles = StyleSheet.create({
-    root: { flex: 1, overflow: "hidden", backgroundColor: colors.ground },
+    // In a browser the closed drawer lies beside the page, and only "clip" keeps it from being scrolled to.
+    root: { flex: 1, backgroundColor: colors.ground, ...Platform.select({ web: { overflow: "clip" } }) },
 });

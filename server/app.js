@@ -2,25 +2,16 @@ import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
-import helmet from "helmet";
 import { Refusal } from "../core/refusal.js";
 import { resetMailer } from "./accounts/mail.js";
 import { accountRoutes } from "./accounts/routes.js";
 import { bookingRoutes } from "./booking/routes.js";
 import { answerError } from "./errors.js";
 import { fileRoutes } from "./files.js";
+import { SECURITY_HEADERS } from "./securityHeaders.js";
 import { syncRoutes } from "./sync/routes.js";
 
 const FORM_BYTES = 16 * 1024;
-
-const CONTENT_POLICY = {
-    "script-src": ["'self'", "'wasm-unsafe-eval'"],
-    "connect-src": ["'self'", "https://*.sentry.io"],
-    "font-src": ["'self'"],
-    "style-src": ["'self'", "'unsafe-inline'"],
-    // A phone on the same Wi-Fi reaches a trial server over plain http.
-    "upgrade-insecure-requests": null,
-};
 
 export async function buildApp(db, settings) {
     const app = Fastify({
@@ -35,9 +26,9 @@ export async function buildApp(db, settings) {
     app.setErrorHandler(answerError);
     app.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: "Endereço não encontrado." }));
 
-    // Fastify's helmet plugin builds this again for each request, which costs time and makes the heap climb.
-    const secure = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
-    app.addHook("onRequest", (request, reply, done) => secure(request.raw, reply.raw, done));
+    app.addHook("onRequest", async (_request, reply) => {
+        reply.headers(SECURITY_HEADERS);
+    });
     // Any origin may call: sessions are bearer tokens, never cookies.
     await app.register(cors, { methods: ["GET", "POST", "DELETE"], maxAge: 7200 });
     await app.register(compress, { globalDecompression: false });
