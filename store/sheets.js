@@ -3,6 +3,8 @@ import { create } from "zustand";
 
 export const useSheets = create(() => ({ sheets: [] }));
 
+let opened = 0;
+
 /** Opens the sheet `name` over any other, and resolves to its answer, or to undefined when she closes it. */
 export function ask(name, props) {
     if (useSheets.getState().sheets.some((sheet) => sheet.name === name)) return Promise.resolve(undefined);
@@ -11,7 +13,7 @@ export function ask(name, props) {
             useSheets.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.name !== name) }));
             resolve(value);
         }
-        useSheets.setState(({ sheets }) => ({ sheets: [...sheets, { name, props, answer }] }));
+        useSheets.setState(({ sheets }) => ({ sheets: [...sheets, { key: ++opened, name, props, answer }] }));
     });
 }
 

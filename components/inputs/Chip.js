@@ -10,7 +10,12 @@ export default function Chip({ title, icon, isOn, style, ...props }) {
     return (
         <Tappable aria-checked={isOn} style={[styles.chip, isOn && styles.on, style]} {...props}>
             {shownIcon && <Icon name={shownIcon} size={16} color={isOn ? colors.text : colors.accent} />}
-            <AppText variant="label" color={isOn ? colors.text : colors.accent} style={styles.title}>
+            <AppText
+                variant="label"
+                color={isOn ? colors.text : colors.accent}
+                numberOfLines={2}
+                style={styles.title}
+            >
                 {title}
             </AppText>
         </Tappable>

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
         justifyContent: "center",
         borderRadius: radius.pill,
     },
-    focused: { boxShadow: `0px 0px 0px 1px ${colors.accent}` },
+    focused: { outlineStyle: "solid", outlineWidth: 1, outlineOffset: 3, outlineColor: colors.accent },
 });

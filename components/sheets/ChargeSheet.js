@@ -4,6 +4,7 @@ import QRCode from "react-native-qrcode-svg";
 import { pixCodeFor } from "../../core/compose";
 import { bareCodeDraft, chargeDraft, openedMessage } from "../../core/drafts";
 import { chargeAmount } from "../../core/forms/appointment";
+import { greetingOf } from "../../core/greeting";
 import { formatAmount } from "../../core/money";
 import { useVisit } from "../../store/appointments";
 import { useSetup } from "../../store/book";
@@ -55,7 +56,7 @@ export default function ChargeSheet({ visitId, answer }) {
     const typed = edited ?? formatAmount(chargeDraft([visit]).amountCents);
     const { data: amountCents, error } = chargeAmount.safeParse(typed);
     return (
-        <SheetFrame title={`Pix de ${visit.client.name}`} answer={answer}>
+        <SheetFrame title={`Pix de ${greetingOf(visit.client)}`} answer={answer}>
             <FieldFrame label={AMOUNT_LABEL} error={error?.issues[0]}>
                 <PillInput
                     label={AMOUNT_LABEL}

@@ -5,7 +5,8 @@ import FormSheet from "./FormSheet";
 export default function RejectionSheet({ request, ...sheet }) {
     return (
         <FormSheet
-            title={`Recusar o pedido de ${request.clientName}?`}
+            title="Recusar este pedido?"
+            message={request.clientName}
             schema={rejectionForm}
             values={{ reason: "" }}
             submit={{ title: "Recusar pedido" }}

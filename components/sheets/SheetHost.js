@@ -51,11 +51,11 @@ export default function SheetHost({ children }) {
                     scrollViewProps={{ keyboardShouldPersistTaps: "handled" }}
                     onClosed={dismissSheets}
                 >
-                    {sheets.map(({ name, props, answer }, index) => {
+                    {sheets.map(({ key, name, props, answer }, index) => {
                         const Sheet = SHEETS[name];
                         return (
                             <View
-                                key={name}
+                                key={key}
                                 style={[
                                     { paddingBottom: bottom },
                                     index < sheets.length - 1 && styles.covered,

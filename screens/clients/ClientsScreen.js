@@ -42,12 +42,20 @@ export default function ClientsScreen({ navigation }) {
             text="Traga quem já está nos contatos do celular, ou adicione à mão."
         >
             <Button title="Importar" icon="download-outline" onPress={importContacts} />
-            <Button title="Adicionar" icon="add" onPress={add} />
+            <Button title="Adicionar" label="Adicionar cliente" icon="add" onPress={add} />
         </EmptyState>
     );
 
     return (
-        <TabScreen add={{ title: "Cliente", label: "Adicionar cliente", onPress: add }}>
+        <TabScreen
+            add={
+                (typed !== "" || clients?.length > 0) && {
+                    title: "Cliente",
+                    label: "Adicionar cliente",
+                    onPress: add,
+                }
+            }
+        >
             <View style={page.heading}>
                 <Row spread wrap>
                     <AppText variant="title">Clientes</AppText>
