@@ -86,10 +86,15 @@ test("a double tap opens one chat, and never the next person's", async (t) => {
     const { her } = await owner(t, { records: eveningBook() });
     await her.tab("Mensagens");
     const { x, y } = await nextSend(her).boundingBox();
+    // With the clock held, the second tap comes at once however slow this machine is.
+    await her.page.clock.install();
+    await her.page.clock.pauseAt(Date.now() + 5000);
     await her.page.mouse.click(x + 20, y + 20);
     await her.sees("1 de 12");
     await her.page.mouse.click(x + 20, y + 20);
+    await her.page.clock.resume();
     await nextSend(her).click({ trial: true });
+    await her.sees("1 de 12");
     assert.deepEqual(
         her.chats.map((chat) => chat.phone),
         [phoneOf(0)],

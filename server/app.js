@@ -31,7 +31,8 @@ export async function buildApp(db, settings) {
     });
     // Any origin may call: sessions are bearer tokens, never cookies.
     await app.register(cors, { methods: ["GET", "POST", "DELETE"], maxAge: 7200 });
-    await app.register(compress, { globalDecompression: false });
+    // Brotli saves little here, and holds megabytes for each reply under way.
+    await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
     if (settings.RATE_LIMIT > 0) {
         await app.register(rateLimit, {
             max: settings.RATE_LIMIT,

@@ -3,12 +3,8 @@ import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { Kysely, Migrator, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
-import pg from "pg";
 import { MIGRATIONS } from "./migrations.js";
 import { SetupError } from "./settings.js";
-
-// Every bigint here is milliseconds or a counter, well inside a JavaScript number.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 function sqliteDialect(folder) {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
@@ -16,13 +12,16 @@ function sqliteDialect(folder) {
     // An acknowledged write survives a power cut, and a deleted account leaves no bytes behind.
     database.exec("PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON");
     // Kysely prepares every query anew, and a statement's native memory is freed only at a full garbage collection.
-    const statements = new LRUCache({ max: 100, memoMethod: (text) => database.prepare(text) });
+    const statements = new LRUCache({ max: 40, memoMethod: (text) => database.prepare(text) });
     return new SqliteDialect({
         database: { prepare: (text) => statements.memo(text), close: () => database.close() },
     });
 }
 
-function postgresDialect(connectionString) {
+async function postgresDialect(connectionString) {
+    const { default: pg } = await import("pg");
+    // Every bigint here is milliseconds or a counter, well inside a JavaScript number.
+    pg.types.setTypeParser(pg.types.builtins.INT8, Number);
     const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
     // The pool replaces an idle connection that the database drops; unheard, the event would end the process.
     pool.on("error", () => {});
@@ -52,7 +51,9 @@ async function migrate(db) {
 export async function openDatabase({ DATABASE_URL, DATA_DIR }) {
     let db;
     try {
-        db = new Kysely({ dialect: DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR) });
+        db = new Kysely({
+            dialect: DATABASE_URL ? await postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR),
+        });
         await refuseNewer(db);
         if (isSqlite(db)) await sql`PRAGMA journal_mode = WAL`.execute(db);
         await migrate(db);
