@@ -16,6 +16,10 @@ jest.mock("@sentry/react-native", () => {
     return { ...sentry, init: jest.fn((options) => sentry.init({ ...options, transport })) };
 });
 
+// The SDK's clean-up timer would keep Jest waiting after the last test.
+const startInterval = setInterval;
+jest.spyOn(globalThis, "setInterval").mockImplementation((...args) => startInterval(...args).unref());
+
 const reports = () =>
     mockEnvelopes.map(([, [[, event]]]) => [event.exception.values.at(-1).type, event.tags.status]);
 
