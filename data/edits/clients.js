@@ -1,6 +1,6 @@
 import { NO_BIRTHDAY } from "../../core/birthday.js";
 import { LIMITS } from "../../core/limits.js";
-import { cut } from "../../core/text.js";
+import { Refusal } from "../../core/refusal.js";
 import { toIso } from "../../core/time.js";
 import { knownPhones } from "../queries/clients.js";
 import { mustFind, patch, put, putAll, remove } from "../writes.js";
@@ -37,12 +37,19 @@ export async function deleteClient(tx, id) {
 export async function mergeClient(tx, keptId, twin) {
     const kept = await mustFind(tx, "client", keptId);
     const { birthDay, birthMonth, birthYear } = kept.birthDay ? kept : twin;
+    const notes = [...new Set([kept.notes, twin.notes])].filter(Boolean).join("\n");
+    if (notes.length > LIMITS.notes) {
+        throw new Refusal(
+            `Juntas, as observações dos dois cadastros passam de ${LIMITS.notes} caracteres. Encurte-as.`,
+            { field: "notes" },
+        );
+    }
     await patch(tx, "client", keptId, {
         birthDay,
         birthMonth,
         birthYear,
         greeting: kept.greeting ?? twin.greeting,
-        notes: cut([...new Set([kept.notes, twin.notes])].filter(Boolean).join("\n"), LIMITS.notes),
+        notes,
     });
     if (twin.id) {
         for (const type of ["appointment", "messageLog"]) {

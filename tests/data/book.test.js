@@ -117,6 +117,16 @@ test("two records of one person become one, with her visits and both notes", asy
     );
 });
 
+test("joining two records never cuts their notes", async () => {
+    const { book } = await newBook();
+    const kept = await book.write(saveClient, { name: "Ana", notes: "a".repeat(1500) });
+    const twin = { name: "Ana Unha", ...NO_BIRTHDAY, notes: "b".repeat(1500) };
+    const id = await book.write(saveClient, twin);
+    const before = await contentsOf(book);
+    await assert.rejects(book.write(mergeClient, kept, { ...twin, id }), { field: "notes" });
+    assert.deepEqual(await contentsOf(book), before);
+});
+
 test("the week's birthdays cross New Year, and 29 February falls on the 28th in other years", async () => {
     const { book } = await newBook();
     for (const [name, birthDay, birthMonth] of [
