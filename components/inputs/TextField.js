@@ -1,12 +1,17 @@
+import { useImperativeHandle, useRef } from "react";
 import { useController } from "react-hook-form";
 import FieldFrame from "./FieldFrame";
 import PillInput from "./PillInput";
 
-export default function TextField({ name, label, hint, onTyped, frameStyle, ...props }) {
+export default function TextField({ name, label, hint, onTyped, inputRef, ...props }) {
     const {
         field: { ref, value, onChange, onBlur },
         fieldState: { error },
     } = useController({ name });
+
+    const input = useRef(null);
+    useImperativeHandle(ref, () => input.current, []);
+    useImperativeHandle(inputRef, () => input.current, []);
 
     function change(text) {
         onChange(text);
@@ -14,9 +19,9 @@ export default function TextField({ name, label, hint, onTyped, frameStyle, ...p
     }
 
     return (
-        <FieldFrame label={label} error={error} hint={hint} style={frameStyle}>
+        <FieldFrame label={label} error={error} hint={hint}>
             <PillInput
-                ref={ref}
+                ref={input}
                 label={label}
                 value={value}
                 isInvalid={Boolean(error)}

@@ -20,10 +20,11 @@ const PREVIEWED_LENGTH = 2 * LIMITS.template;
 
 /** One body of a template, in a form whose field is named after its `kind`. */
 export default function TemplateBodyEditor({ kind, label }) {
-    const { setValue, setFocus, resetField, trigger } = useFormContext();
+    const { setValue, resetField, trigger } = useFormContext();
     const body = useWatch({ name: kind });
     const preview = useMessageText(usePreviewDraft(kind), body.slice(0, PREVIEWED_LENGTH));
     const isSending = useIsSending();
+    const input = useRef(null);
     const cursor = useRef(null);
     // Set only to move the cursor after a chip: a selection that is always controlled fights Android's keyboard.
     const [movedTo, setMovedTo] = useState();
@@ -36,7 +37,8 @@ export default function TemplateBodyEditor({ kind, label }) {
         });
         cursor.current = { start: start + tag.length, end: start + tag.length };
         setMovedTo(cursor.current);
-        setFocus(kind);
+        // The form's own setFocus waits for a timer, and a space typed before then would press the chip again.
+        input.current.focus();
     }
 
     function followCursor({ nativeEvent }) {
@@ -57,6 +59,7 @@ export default function TemplateBodyEditor({ kind, label }) {
                 label={label}
                 multiline
                 style={styles.input}
+                inputRef={input}
                 selection={movedTo}
                 onSelectionChange={followCursor}
             />
