@@ -61,15 +61,17 @@ export function settlingMessage(draft) {
 export const openedMessage = (draft) =>
     settlingMessage({ ...draft, history: draft.history.filter((message) => !message.skipped) });
 
-/** The last charge that named this visit alone, whose amount she may have edited. */
-export const lastOwnCharge = (visit) =>
-    messagesFor(ofVisits("pix", [visit], whenever)).findLast(
+/** For a single visit, the last charge that named it alone, whose amount she may have edited. */
+export function lastOwnCharge(visits) {
+    if (visits.length !== 1) return undefined;
+    return messagesFor(ofVisits("pix", visits, whenever)).findLast(
         (message) => !message.skipped && message.about.length === 1,
     );
+}
 
 /** A charge repeats an edited amount until the visit's own price changes. */
 function amountToCharge(visits) {
-    const last = visits.length === 1 ? lastOwnCharge(visits[0]) : undefined;
+    const last = lastOwnCharge(visits);
     return last?.priceCents === totalPrice(visits) ? last.amountCents : totalPrice(visits);
 }
 

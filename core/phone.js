@@ -73,3 +73,5 @@ export const isMobile = (phone) => parsePhoneNumberFromString(phone).getType() !
 export const areaCodeOf = (phone) => phone?.match(/^\+55(\d\d)/)?.[1];
 
 export const formatPhone = (phone) => phone.replace(/^\+55(\d\d)(\d{4,5})(\d{4})$/, "($1) $2-$3");
+
+export const phoneWords = (phone) => (phone ? formatPhone(phone) : "Sem telefone");

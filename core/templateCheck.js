@@ -2,7 +2,7 @@ import { distance } from "fastest-levenshtein";
 import { LIMITS } from "./limits.js";
 import { MESSAGE_KINDS } from "./messageKinds.js";
 import { PLACEHOLDERS, SPELLINGS, spellingOf, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
-import { hasHalfEmoji, withoutInvisibles } from "./text.js";
+import { HALF_EMOJI_PROBLEM, hasHalfEmoji, withoutInvisibles } from "./text.js";
 
 /** The allowed placeholder that `written` most resembles, if it resembles any. */
 function likelyPlaceholder(written, allowed) {
@@ -35,7 +35,7 @@ export function templateProblem(kind, body) {
     if (body.length > LIMITS.template) {
         return `A mensagem tem ${body.length} caracteres; o limite é ${LIMITS.template}.`;
     }
-    if (hasHalfEmoji(body)) return "Há um emoji pela metade (�). Apague-o e digite de novo.";
+    if (hasHalfEmoji(body)) return HALF_EMOJI_PROBLEM;
     const problem = splitPlaceholders(body)
         .map((part) => partProblem(part, MESSAGE_KINDS[kind].placeholders))
         .find(Boolean);

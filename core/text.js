@@ -15,6 +15,8 @@ export const withoutHalfEmoji = (text) =>
 
 export const hasHalfEmoji = (text) => withoutHalfEmoji(text) !== text;
 
+export const HALF_EMOJI_PROBLEM = "Há um emoji pela metade (�). Apague-o e digite de novo.";
+
 export const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, " ").trim();
 
 /** The form in which two spellings of the same words are equal. */

@@ -8,13 +8,14 @@ import { ask, choose } from "./sheets";
 
 export const STILL_OWING = "owing";
 
-const chargedAmount = (visits) => (visits.length === 1 ? lastOwnCharge(visits[0])?.amountCents : undefined);
-
 /**
  * Asks what a payment needs: its method, unless given, and which amount is final when the one charged isn't
  * the price. Resolves to the payment, to STILL_OWING if `mayOwe`, or to undefined when she backs out.
  */
-export async function askPayment(visits, { method, amountCents = chargedAmount(visits), mayOwe } = {}) {
+export async function askPayment(
+    visits,
+    { method, amountCents = lastOwnCharge(visits)?.amountCents, mayOwe } = {},
+) {
     const price = totalPrice(visits);
     const options = Object.entries(PAYMENT_METHODS).map(([value, label]) => ({ value, label }));
     if (mayOwe) options.push({ value: STILL_OWING, label: "Ainda não pagou", kind: "plain" });

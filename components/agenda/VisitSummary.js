@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { hourWords, momentWords } from "../../core/dateWords";
 import { formatMoney } from "../../core/money";
-import { formatPhone } from "../../core/phone";
+import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
 import { isOwing, isPaid, paymentWords, serviceWords } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
@@ -21,7 +21,7 @@ export default function VisitSummary({ visit, clash }) {
     return (
         <ItemCard
             title={name}
-            detail={deletedAt ? "Cadastro excluído" : phone ? formatPhone(phone) : "Sem telefone"}
+            detail={deletedAt ? "Cadastro excluído" : phoneWords(phone)}
             tone={tones[statusTones[visit.status]]}
             action={
                 !deletedAt && (

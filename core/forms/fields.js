@@ -3,7 +3,7 @@ import * as z from "zod";
 import { isDate, isTime } from "../calendar.js";
 import { formatMoney, MAX_CENTS, parseMoney } from "../money.js";
 import { normalizePhone } from "../phone.js";
-import { hasHalfEmoji, oneLine, withoutInvisibles } from "../text.js";
+import { HALF_EMOJI_PROBLEM, hasHalfEmoji, oneLine, withoutInvisibles } from "../text.js";
 
 const isBlank = (text) => withoutInvisibles(text).trim() === "";
 
@@ -27,7 +27,7 @@ export const words = (max, { missing, multiline } = {}) =>
     filledIn({ missing, blank: "" }, (text, refuse) => {
         const tidy = multiline ? text.trim() : oneLine(text);
         if (tidy.length > max) return refuse(`Use até ${max} caracteres (há ${tidy.length}).`);
-        return hasHalfEmoji(tidy) ? refuse("Há um emoji pela metade (�). Apague-o e digite de novo.") : tidy;
+        return hasHalfEmoji(tidy) ? refuse(HALF_EMOJI_PROBLEM) : tidy;
     });
 
 export const phone = (areaCode, { missing } = {}) =>

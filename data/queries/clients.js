@@ -2,6 +2,7 @@ import { birthdayIn, birthdaysKeptOn } from "../../core/birthday.js";
 import { partsOf } from "../../core/calendar.js";
 import { searchWords } from "../../core/text.js";
 import { messagesAbout } from "./messages.js";
+import { IS_EARNED } from "./visits.js";
 
 const WITH_MESSAGES = `SELECT json_set(c.data, '$.messages', ${messagesAbout("c.id")}) AS data FROM client c`;
 
@@ -21,7 +22,7 @@ export async function clientById(sql, id) {
     const client = await sql.record(`${WITH_MESSAGES} WHERE c.id = ? AND c.deletedAt IS NULL`, id);
     if (!client) return null;
     const totals = await sql.row(
-        `SELECT total(priceCents) FILTER (WHERE status = 'completed' AND paymentStatus = 'paid') AS spentCents,
+        `SELECT total(priceCents) FILTER (WHERE ${IS_EARNED}) AS spentCents,
                 count(*) FILTER (WHERE status = 'scheduled') AS scheduledCount
          FROM appointment WHERE clientId = ?`,
         id,

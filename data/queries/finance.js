@@ -1,4 +1,5 @@
 import { EXPENSE_CATEGORIES, monthSpan, profitReport, reportSpans } from "../../core/finance.js";
+import { IS_EARNED } from "./visits.js";
 
 export function expensesOfMonth(sql, zone, date) {
     const { month, nextMonth } = monthSpan(zone, date);
@@ -19,7 +20,7 @@ export async function expenseCategories(sql) {
 export async function readReport(sql, zone, date, period) {
     const months = await sql.rows(
         `SELECT value ->> 'month' AS month,
-            (SELECT total(priceCents) FROM appointment WHERE status = 'completed' AND paymentStatus = 'paid'
+            (SELECT total(priceCents) FROM appointment WHERE ${IS_EARNED}
                 AND start >= value ->> 'from' AND start < value ->> 'to') AS revenue,
             (SELECT total(amountCents) FROM expense
                 WHERE date >= value ->> 'month' AND date < value ->> 'nextMonth') AS expenses

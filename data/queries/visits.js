@@ -14,6 +14,9 @@ export const VISIT = `json_set(a.data,
         CROSS JOIN service s ON s.id = chosen.value)),
     '$.messages', ${messagesAbout("a.id")})`;
 
+/** SQL for an appointment that counts as revenue. */
+export const IS_EARNED = "status = 'completed' AND paymentStatus = 'paid'";
+
 const VISITS = `SELECT ${VISIT} AS data FROM appointment a`;
 
 /** Every visit that touches the span, in order. */

@@ -25,7 +25,7 @@ import { birthdayDraft } from "../../core/drafts";
 import { greetingOf } from "../../core/greeting";
 import { MESSAGE_KINDS } from "../../core/messageKinds";
 import { formatMoney } from "../../core/money";
-import { formatPhone } from "../../core/phone";
+import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
 import { instantAt } from "../../core/time";
 import { serviceWords } from "../../core/visits";
@@ -71,7 +71,7 @@ export default function ClientScreen({ navigation, route }) {
         <Column gap="lg">
             <Card>
                 <AppText variant="heading">{client.name}</AppText>
-                <AppText>{client.phone ? formatPhone(client.phone) : "Sem telefone"}</AppText>
+                <AppText>{phoneWords(client.phone)}</AppText>
                 <Note>Chamar de: {greetingOf(client)}</Note>
                 {formatBirthday(client) !== "" && <Note>Aniversário: {formatBirthday(client)}</Note>}
                 {Boolean(client.notes) && <Note>{client.notes}</Note>}

@@ -11,17 +11,12 @@ import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import SwipeToDeleteList from "../../components/SwipeToDeleteList";
 import { greetingOf } from "../../core/greeting";
-import { formatPhone } from "../../core/phone";
+import { phoneWords } from "../../core/phone";
 import { joinList } from "../../core/text";
 import { deleteClient, useClientList, useWeekBirthdays } from "../../store/clients";
 
 const renderClient = (client, open) => (
-    <ItemCard
-        icon="person-outline"
-        title={client.name}
-        detail={client.phone ? formatPhone(client.phone) : "Sem telefone"}
-        onPress={open}
-    />
+    <ItemCard icon="person-outline" title={client.name} detail={phoneWords(client.phone)} onPress={open} />
 );
 
 export default function ClientsScreen({ navigation }) {

@@ -3,7 +3,7 @@ import escapeHtml from "escape-html";
 import { durationWords } from "../../core/duration.js";
 import { formatMoney } from "../../core/money.js";
 import { Refusal } from "../../core/refusal.js";
-import { accountBySlug, CLOSED, readOffer } from "./offer.js";
+import { accountBySlug, CLOSED, freeDays, readSalon } from "./offer.js";
 
 const PAGE = readFileSync(new URL("page.html", import.meta.url), "utf8");
 
@@ -13,11 +13,14 @@ const render = (values) => PAGE.replace(/\{\{(\w+)\}\}/g, (_, name) => escapeHtm
 export async function bookingPage(db, slug) {
     try {
         const { id } = await accountBySlug(db, slug);
-        const { name, timezone, services } = await readOffer(db, id, {});
+        const salon = await readSalon(db, id);
+        const { services } = salon;
+        const { name, timezone } = salon.business;
         if (services.length === 0) return { status: 200, html: render({ name, notice: CLOSED }) };
-        const { days } = services.length === 1 ? await readOffer(db, id, { serviceId: services[0].id }) : {};
+        const days = services.length === 1 ? await freeDays(db, salon, services[0]) : undefined;
         const choices = services.map((service) => ({
-            ...service,
+            id: service.id,
+            name: service.name,
             details: `${durationWords(service.durationMin)} · ${formatMoney(service.priceCents)}`,
         }));
         return {
