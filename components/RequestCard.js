@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { momentWords } from "../core/dateWords";
-import { replyDraft } from "../core/drafts";
+import { replyDraft } from "../core/messaging/drafts";
 import { formatPhone } from "../core/phone";
 import { REQUEST_LABELS, requestStatus } from "../core/requests";
 import { capitalize } from "../core/text";

@@ -2,9 +2,9 @@
 // plan is made again at launch and after each change.
 import { birthdayIn } from "./birthday.js";
 import { addDays, partsOf } from "./calendar.js";
-import { reminderItems } from "./due.js";
-import { greetingOf } from "./greeting.js";
 import { ascending, groupBy } from "./lists.js";
+import { reminderItems } from "./messaging/due.js";
+import { greetingOf } from "./messaging/greeting.js";
 import { countOf, joinList } from "./text.js";
 import { dateIn, instantAt, toIso } from "./time.js";
 

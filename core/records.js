@@ -2,7 +2,7 @@
 import * as z from "zod";
 import { isDate, isTime } from "./calendar.js";
 import { LIMITS, SLOT_STEPS, SYNC_LIMITS } from "./limits.js";
-import { MESSAGE_KINDS } from "./messageKinds.js";
+import { MESSAGE_KINDS } from "./messaging/kinds.js";
 import { MAX_CENTS } from "./money.js";
 import { MOVEMENT_REASONS } from "./stock.js";
 import { hasHalfEmoji } from "./text.js";

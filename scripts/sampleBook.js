@@ -1,10 +1,10 @@
 // A believable salon of any size, for the demo and the benchmark. Everyone in it is invented.
 import { addDays, partsOf } from "../core/calendar.js";
-import { composeMessage, logEntry } from "../core/compose.js";
-import { reminderDraft, thanksDraft } from "../core/drafts.js";
 import { SYNC_LIMITS } from "../core/limits.js";
 import { range } from "../core/lists.js";
-import { MESSAGE_KINDS } from "../core/messageKinds.js";
+import { composeMessage, logEntry } from "../core/messaging/compose.js";
+import { reminderDraft, thanksDraft } from "../core/messaging/drafts.js";
+import { MESSAGE_KINDS } from "../core/messaging/kinds.js";
 import { addMinutes, DAY, dateIn, instantAt, toIso, toMs } from "../core/time.js";
 import { visitTotals } from "../core/visits.js";
 import { seededRandom } from "./random.js";

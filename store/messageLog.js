@@ -1,4 +1,4 @@
-import { logEntry } from "../core/compose";
+import { logEntry } from "../core/messaging/compose";
 import { logMessage } from "../data/edits/messages";
 import { newId } from "../device/bookFile";
 import { reportFailure } from "../device/crashReports";

@@ -1,4 +1,4 @@
-import { lastOwnCharge } from "../core/drafts";
+import { lastOwnCharge } from "../core/messaging/drafts";
 import { formatMoney } from "../core/money";
 import { PAYMENT_METHODS, totalPrice } from "../core/visits";
 import * as edits from "../data/edits/appointments";

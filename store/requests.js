@@ -1,4 +1,4 @@
-import { firstNamesMatch } from "../core/greeting";
+import { firstNamesMatch } from "../core/messaging/greeting";
 import { toIso } from "../core/time";
 import * as edits from "../data/edits/requests";
 import { pendingRequests, requestById, requestHistory } from "../data/queries/requests";

@@ -1,6 +1,6 @@
 // The one send path: every WhatsApp message, from any screen, goes through sendMessage.
 import { create } from "zustand";
-import { composeMessage } from "../core/compose";
+import { composeMessage } from "../core/messaging/compose";
 import { saveClient } from "../data/edits/clients";
 import { retractMessage } from "../data/edits/messages";
 import { updateBusiness } from "../data/edits/setup";

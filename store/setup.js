@@ -1,6 +1,6 @@
-import { previewDraft } from "../core/compose";
 import { bookingLink, isLocalAddress } from "../core/links";
-import { MESSAGE_KINDS } from "../core/messageKinds";
+import { previewDraft } from "../core/messaging/compose";
+import { MESSAGE_KINDS } from "../core/messaging/kinds";
 import { toIso } from "../core/time";
 import * as edits from "../data/edits/setup";
 import { exampleVisit } from "../data/queries/visits";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { hourWords } from "../../core/dateWords";
-import { dayReminderDraft, isUpcoming, openedMessage, reminderDraft } from "../../core/drafts";
+import { dayReminderDraft, isUpcoming, openedMessage, reminderDraft } from "../../core/messaging/drafts";
 import { formatMoney } from "../../core/money";
 import { serviceWords } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";

@@ -1,4 +1,4 @@
-import { confirmationDraft, isUpcoming } from "../../core/drafts";
+import { confirmationDraft, isUpcoming } from "../../core/messaging/drafts";
 import { useVisit } from "../../store/appointments";
 import { useSalonClock } from "../../store/clock";
 import MessageOffer from "../messages/MessageOffer";

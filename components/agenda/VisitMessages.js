@@ -5,7 +5,7 @@ import {
     dayReminderDraft,
     reminderDraft,
     thanksDraft,
-} from "../../core/drafts";
+} from "../../core/messaging/drafts";
 import { holdsTime, isChargeable } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
 import Row from "../layout/Row";

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from "react-native";
-import { styledRuns } from "../../core/whatsappMarks";
+import { styledRuns } from "../../core/messaging/whatsappMarks";
 import { colors, radius, space } from "../../theme";
 
 /** A message as WhatsApp will draw it, in the phone's own typeface. */

@@ -1,4 +1,4 @@
-import { openedMessage } from "../../core/drafts";
+import { openedMessage } from "../../core/messaging/drafts";
 import SendButton from "./SendButton";
 import Stamp from "./Stamp";
 

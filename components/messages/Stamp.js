@@ -1,4 +1,4 @@
-import { bareCodeDraft } from "../../core/drafts";
+import { bareCodeDraft } from "../../core/messaging/drafts";
 import { takeBackMessage, useIsSending } from "../../store/send";
 import Button from "../Button";
 import Column from "../layout/Column";

@@ -1,5 +1,5 @@
-import { openedMessage } from "../../core/drafts";
-import { MESSAGE_KINDS } from "../../core/messageKinds";
+import { openedMessage } from "../../core/messaging/drafts";
+import { MESSAGE_KINDS } from "../../core/messaging/kinds";
 import AppText from "../AppText";
 import Card from "../Card";
 import Stamp from "./Stamp";

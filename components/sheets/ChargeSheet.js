@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { pixCodeFor } from "../../core/compose";
-import { bareCodeDraft, chargeDraft, openedMessage } from "../../core/drafts";
 import { chargeAmount } from "../../core/forms/appointment";
-import { greetingOf } from "../../core/greeting";
+import { pixCodeFor } from "../../core/messaging/compose";
+import { bareCodeDraft, chargeDraft, openedMessage } from "../../core/messaging/drafts";
+import { greetingOf } from "../../core/messaging/greeting";
 import { formatAmount } from "../../core/money";
 import { useVisit } from "../../store/appointments";
 import { useSetup } from "../../store/book";

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { formatBirthday, NO_BIRTHDAY, parseBirthday } from "../birthday.js";
-import { greetingName, greetingOf } from "../greeting.js";
 import { LIMITS } from "../limits.js";
+import { greetingName, greetingOf } from "../messaging/greeting.js";
 import { formatPhone } from "../phone.js";
 import { filledIn, phone, words } from "./fields.js";
 

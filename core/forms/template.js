@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { templateProblem } from "../templateCheck.js";
+import { templateProblem } from "../messaging/templateCheck.js";
 import { typed } from "./fields.js";
 
 const body = (kind) =>

@@ -1,4 +1,4 @@
-import { MESSAGE_KINDS } from "../../core/messageKinds.js";
+import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
 import { patch, put, putBorn, save } from "../writes.js";
 
 // These ids come from the kind or the weekday, so that two phones make one record.

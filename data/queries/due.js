@@ -1,6 +1,6 @@
 import { birthdayAlerts, REMINDER_ALERT_DAYS, reminderAlerts } from "../../core/alerts.js";
 import { addDays } from "../../core/calendar.js";
-import { dueList } from "../../core/due.js";
+import { dueList } from "../../core/messaging/due.js";
 import { dateIn, spanOfDays, toIso } from "../../core/time.js";
 import { celebratingOn, clientsWithBirthday } from "./clients.js";
 import { requestsAhead } from "./requests.js";

@@ -1,4 +1,4 @@
-import { MESSAGE_KINDS } from "../../core/messageKinds.js";
+import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
 
 export const SETUP_TYPES = ["business", "workingHours", "messageTemplate", "service"];
 

@@ -8,7 +8,7 @@ import Row, { inRow } from "../../components/layout/Row";
 import Scroll from "../../components/layout/Scroll";
 import StackScreen from "../../components/layout/StackScreen";
 import SendButton from "../../components/messages/SendButton";
-import { openedMessage, thanksDraft } from "../../core/drafts";
+import { openedMessage, thanksDraft } from "../../core/messaging/drafts";
 import { findClash, isChargeable, isPaid } from "../../core/visits";
 import { cancelVisit, completeVisit, deleteVisit, setStatus, useVisit } from "../../store/appointments";
 import { chargeWithPix, markPaid, undoPayment } from "../../store/payments";

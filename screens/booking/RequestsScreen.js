@@ -9,7 +9,7 @@ import StackScreen from "../../components/layout/StackScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import MessageOffer from "../../components/messages/MessageOffer";
 import RequestCard from "../../components/RequestCard";
-import { replyDraft } from "../../core/drafts";
+import { replyDraft } from "../../core/messaging/drafts";
 import { REQUEST_LABELS } from "../../core/requests";
 import { usePendingRequests, useRequest, useRequestHistory } from "../../store/requests";
 

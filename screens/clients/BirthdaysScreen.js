@@ -4,7 +4,7 @@ import List from "../../components/layout/List";
 import StackScreen from "../../components/layout/StackScreen";
 import SendOrStamp from "../../components/messages/SendOrStamp";
 import { nearDateWords } from "../../core/dateWords";
-import { birthdayDraft } from "../../core/drafts";
+import { birthdayDraft } from "../../core/messaging/drafts";
 import { capitalize } from "../../core/text";
 import { useWeekBirthdays } from "../../store/clients";
 import { useSalonClock } from "../../store/clock";

@@ -7,7 +7,7 @@ import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import { birthdayIn, parseBirthday } from "../../core/birthday";
 import { clientForm, clientValues } from "../../core/forms/client";
-import { greetingName } from "../../core/greeting";
+import { greetingName } from "../../core/messaging/greeting";
 import { useAreaCode } from "../../store/book";
 import { saveClient } from "../../store/clients";
 import { useSalonClock } from "../../store/clock";

@@ -10,7 +10,7 @@ import Row from "../../components/layout/Row";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import SwipeToDeleteList from "../../components/SwipeToDeleteList";
-import { greetingOf } from "../../core/greeting";
+import { greetingOf } from "../../core/messaging/greeting";
 import { phoneWords } from "../../core/phone";
 import { joinList } from "../../core/text";
 import { deleteClient, useClientList, useWeekBirthdays } from "../../store/clients";

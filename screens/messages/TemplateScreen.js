@@ -2,8 +2,8 @@ import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import TemplateBodyEditor from "../../components/messages/TemplateBodyEditor";
 import { templateForm } from "../../core/forms/template";
-import { MESSAGE_KINDS } from "../../core/messageKinds";
-import { inPortuguese } from "../../core/placeholders";
+import { MESSAGE_KINDS } from "../../core/messaging/kinds";
+import { inPortuguese } from "../../core/messaging/placeholders";
 import { useSetup } from "../../store/book";
 import { saveTemplates } from "../../store/setup";
 

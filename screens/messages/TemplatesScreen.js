@@ -2,8 +2,8 @@ import ItemCard from "../../components/ItemCard";
 import Scroll from "../../components/layout/Scroll";
 import StackScreen from "../../components/layout/StackScreen";
 import Note from "../../components/Note";
-import { TEMPLATE_ENTRIES } from "../../core/messageKinds";
-import { inPortuguese } from "../../core/placeholders";
+import { TEMPLATE_ENTRIES } from "../../core/messaging/kinds";
+import { inPortuguese } from "../../core/messaging/placeholders";
 import { oneLine } from "../../core/text";
 import { useSetup } from "../../store/book";
 

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { birthdayAlerts, reminderAlerts } from "../../core/alerts.js";
 import { daysFrom, partsOf } from "../../core/calendar.js";
-import { logEntry } from "../../core/compose.js";
-import { reminderDraft } from "../../core/drafts.js";
 import { range } from "../../core/lists.js";
+import { logEntry } from "../../core/messaging/compose.js";
+import { reminderDraft } from "../../core/messaging/drafts.js";
 import { at, aVisit, clockAt, ZONE } from "../support/samples.js";
 
 const born = (name, birthDay, birthMonth) => ({ name, birthDay, birthMonth });

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { composeMessage, logEntry } from "../../core/compose.js";
-import { chargeDraft, dayReminderDraft, openedMessage, reminderDraft } from "../../core/drafts.js";
-import { dueList } from "../../core/due.js";
+import { composeMessage, logEntry } from "../../core/messaging/compose.js";
+import { chargeDraft, dayReminderDraft, openedMessage, reminderDraft } from "../../core/messaging/drafts.js";
+import { dueList } from "../../core/messaging/due.js";
 import { aBusiness, aSalon, at, aVisit, clockAt, ZONE } from "../support/samples.js";
 
 const bia = { id: "bia", name: "Bia Lima" };

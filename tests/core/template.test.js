@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { greetingName } from "../../core/greeting.js";
 import { chatLinks, isLocalAddress } from "../../core/links.js";
-import { MESSAGE_KINDS } from "../../core/messageKinds.js";
-import { fillTemplate } from "../../core/template.js";
-import { templateProblem } from "../../core/templateCheck.js";
-import { styledRuns } from "../../core/whatsappMarks.js";
+import { greetingName } from "../../core/messaging/greeting.js";
+import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
+import { fillTemplate } from "../../core/messaging/template.js";
+import { templateProblem } from "../../core/messaging/templateCheck.js";
+import { styledRuns } from "../../core/messaging/whatsappMarks.js";
 import { readCases } from "../support/cases.js";
 import { holds } from "../support/property.js";
 

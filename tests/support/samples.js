@@ -1,5 +1,5 @@
 // Small, valid pieces of a book, for tests to vary.
-import { MESSAGE_KINDS } from "../../core/messageKinds.js";
+import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
 import { addMinutes, instantAt, toMs } from "../../core/time.js";
 
 export const ZONE = "America/Sao_Paulo";

@@ -1,15 +1,15 @@
-import { addDays } from "./calendar.js";
-import { dateWords, hourWords } from "./dateWords.js";
+import { addDays } from "../calendar.js";
+import { dateWords, hourWords } from "../dateWords.js";
+import { LIMITS } from "../limits.js";
+import { paymentLink } from "../links.js";
+import { formatMoney } from "../money.js";
+import { buildPixCode } from "../pixCode.js";
+import { cut, joinList } from "../text.js";
+import { dateIn, instantAt, toIso } from "../time.js";
+import { serviceWords, totalPrice } from "../visits.js";
 import { greetingOf } from "./greeting.js";
-import { LIMITS } from "./limits.js";
-import { paymentLink } from "./links.js";
-import { formatMoney } from "./money.js";
-import { buildPixCode } from "./pixCode.js";
 import { usesPlaceholder } from "./placeholders.js";
 import { fillTemplate } from "./template.js";
-import { cut, joinList } from "./text.js";
-import { dateIn, instantAt, toIso } from "./time.js";
-import { serviceWords, totalPrice } from "./visits.js";
 
 /** The txid comes from the visit, because WhatsApp would read the default "***" as bold marks. */
 export const pixCodeFor = (draft, business) =>

@@ -1,4 +1,4 @@
-import { fold } from "./text.js";
+import { fold } from "../text.js";
 
 /** `tag` is what a chip inserts; the key and each of `also` are read as the same placeholder. */
 export const PLACEHOLDERS = {

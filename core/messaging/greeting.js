@@ -1,4 +1,4 @@
-import { fold, oneLine, withoutEmoji, withoutInvisibles } from "./text.js";
+import { fold, oneLine, withoutEmoji, withoutInvisibles } from "../text.js";
 
 const words = (list) => new Set(list.split(" "));
 

@@ -1,5 +1,8 @@
 // Para enviar: which messages are due, worked out from the book and the log.
-import { addDays } from "./calendar.js";
+import { addDays } from "../calendar.js";
+import { groupBy } from "../lists.js";
+import { dateIn, instantAt, toIso } from "../time.js";
+import { isOwing } from "../visits.js";
 import {
     birthdayDraft,
     chargeDraft,
@@ -11,9 +14,6 @@ import {
     settlingMessage,
     thanksDraft,
 } from "./drafts.js";
-import { groupBy } from "./lists.js";
-import { dateIn, instantAt, toIso } from "./time.js";
-import { isOwing } from "./visits.js";
 
 const DAYS_BETWEEN_CHARGES = 3;
 

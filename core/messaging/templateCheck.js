@@ -1,8 +1,8 @@
 import { distance } from "fastest-levenshtein";
-import { LIMITS } from "./limits.js";
-import { MESSAGE_KINDS } from "./messageKinds.js";
+import { LIMITS } from "../limits.js";
+import { HALF_EMOJI_PROBLEM, hasHalfEmoji, withoutInvisibles } from "../text.js";
+import { MESSAGE_KINDS } from "./kinds.js";
 import { PLACEHOLDERS, SPELLINGS, spellingOf, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
-import { HALF_EMOJI_PROBLEM, hasHalfEmoji, withoutInvisibles } from "./text.js";
 
 /** The allowed placeholder that `written` most resembles, if it resembles any. */
 function likelyPlaceholder(written, allowed) {

@@ -1,10 +1,10 @@
 // A draft is a message before it has words: its kind, who gets it, the visits that it names, and `about`,
 // the subjects under which the log will keep it. A subject's `when` ties it to one start or one year.
-import { nearestBirthday } from "./birthday.js";
-import { partsOf } from "./calendar.js";
-import { ascending } from "./lists.js";
-import { dateIn, toIso } from "./time.js";
-import { totalPrice } from "./visits.js";
+import { nearestBirthday } from "../birthday.js";
+import { partsOf } from "../calendar.js";
+import { ascending } from "../lists.js";
+import { dateIn, toIso } from "../time.js";
+import { totalPrice } from "../visits.js";
 
 function ofVisits(kind, visits, subjectOf) {
     return {
