@@ -13,7 +13,7 @@ import AppText from "./AppText";
 import Button from "./Button";
 import ItemCard from "./ItemCard";
 import Row, { inRow } from "./layout/Row";
-import SendOrStamp from "./messages/SendOrStamp";
+import { SendOrStamp } from "./messages/Stamp";
 import Note from "./Note";
 import Notice from "./Notice";
 import Tag from "./Tag";

@@ -3,8 +3,10 @@
 import { birthdayIn } from "./birthday.js";
 import { addDays, partsOf } from "./calendar.js";
 import { ascending, groupBy } from "./lists.js";
+import { birthdayDraft } from "./messaging/drafts.js";
 import { reminderItems } from "./messaging/due.js";
 import { greetingOf } from "./messaging/greeting.js";
+import { settlingStamp } from "./messaging/stamps.js";
 import { countOf, joinList } from "./text.js";
 import { dateIn, instantAt, toIso } from "./time.js";
 
@@ -15,7 +17,7 @@ const NAMES_SHOWN = 6;
 
 /** One alert on the evening before each day that has reminders waiting. */
 export function reminderAlerts(visits, { zone, now, time }) {
-    const waiting = reminderItems(visits, { zone, now }).filter(({ message }) => !message);
+    const waiting = reminderItems(visits, { zone, now }).filter(({ stamp }) => !stamp);
     return [...groupBy(waiting, ({ draft }) => dateIn(zone, draft.visits[0].start))]
         .map(([date, items]) => ({
             id: `reminders-${date}`,
@@ -29,7 +31,7 @@ export function reminderAlerts(visits, { zone, now, time }) {
 }
 
 function namesOf(clients) {
-    const greetings = clients.map(greetingOf);
+    const greetings = clients.map((client) => greetingOf(client) || client.name);
     const isShared = (greeting) => greetings.indexOf(greeting) !== greetings.lastIndexOf(greeting);
     const names = clients.map((client, index) =>
         isShared(greetings[index]) ? client.name : greetings[index],
@@ -38,14 +40,16 @@ function namesOf(clients) {
     return joinList(others > 0 ? [...names.slice(0, NAMES_SHOWN), `mais ${others}`] : names);
 }
 
-/** One alert for each of the next days on which someone has a birthday. */
+/** One alert for each of the next days with a birthday that she hasn't dealt with yet. */
 export function birthdayAlerts(clients, { zone, now }) {
     const today = dateIn(zone, now);
     const firstDay = instantAt(zone, today, BIRTHDAY_TIME) > toIso(now) ? today : addDays(today, 1);
     const { year } = partsOf(firstDay);
     const nextBirthday = (client) =>
         [year, year + 1].map((each) => birthdayIn(each, client)).find((date) => date >= firstDay);
-    return [...groupBy(clients, nextBirthday)]
+    const isWaiting = (client) =>
+        client.messages.length === 0 || !settlingStamp(birthdayDraft(client, nextBirthday(client), zone));
+    return [...groupBy(clients.filter(isWaiting), nextBirthday)]
         .sort(ascending(([date]) => date))
         .slice(0, BIRTHDAY_ALERTS)
         .map(([date, celebrating]) => ({

@@ -48,15 +48,8 @@ export function birthdayIn(year, { birthDay, birthMonth }) {
     return dateOf(year, birthMonth, isMissingDay ? 28 : birthDay);
 }
 
-/** The birthday nearest to today, so that one greeted on 1 January for 31 December counts for the old year. */
-export function nearestBirthday(client, today) {
-    if (!client.birthDay || !client.birthMonth) return today;
-    const { year } = partsOf(today);
-    const gap = (date) => Math.abs(Date.parse(date) - Date.parse(today));
-    return [year - 1, year, year + 1]
-        .map((each) => birthdayIn(each, client))
-        .sort((a, b) => gap(a) - gap(b))[0];
-}
+/** A missed birthday stays on her lists this many days, which covers a salon's Sunday and Monday off. */
+export const LATE_WISH_DAYS = 3;
 
 /** The `[month, day]` pairs of the birthdays that are kept on `date`. */
 export function birthdaysKeptOn(date) {

@@ -24,11 +24,10 @@ export const reportSpans = (zone, date, period) =>
 
 const withProfit = (figures) => ({ ...figures, profit: figures.revenue - figures.expenses });
 
-/** Adds profit and totals to `[{ month, revenue, expenses }]`. */
+const FIGURES = ["revenue", "expenses", "owed", "held"];
+
+/** Adds profit and totals to `[{ month, revenue, expenses, owed, held }]`. */
 export const profitReport = (months) => ({
     months: months.map(withProfit),
-    total: withProfit({
-        revenue: sum(months, (each) => each.revenue),
-        expenses: sum(months, (each) => each.expenses),
-    }),
+    total: withProfit(Object.fromEntries(FIGURES.map((name) => [name, sum(months, (each) => each[name])]))),
 });

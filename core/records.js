@@ -4,10 +4,11 @@ import { isDate, isTime } from "./calendar.js";
 import { LIMITS, SLOT_STEPS, SYNC_LIMITS } from "./limits.js";
 import { MESSAGE_KINDS } from "./messaging/kinds.js";
 import { MAX_CENTS } from "./money.js";
+import { PAYMENT_METHODS } from "./payments.js";
 import { MOVEMENT_REASONS } from "./stock.js";
 import { hasHalfEmoji } from "./text.js";
 import { isZone, toIso } from "./time.js";
-import { PAYMENT_METHODS, STATUS_LABELS } from "./visits.js";
+import { STATUS_LABELS } from "./visits.js";
 
 export const recordId = z
     .string()
@@ -26,6 +27,7 @@ const oneOf = (labels) => z.enum(Object.keys(labels));
 const cents = between([0, MAX_CENTS]);
 const phone = z.string().regex(/^\+[1-9]\d{6,14}$/, "must be an E.164 number");
 const time = z.string().refine(isTime, "must be HH:mm");
+const EARLIER_PAYMENTS = /^(?:\d{1,8},(?:pix|cash|card|other|),(?:[\d-]{10}T[\d:.]{12}Z)?(?:\n|$))+$/;
 const quantity = z.number().min(0).max(LIMITS.quantity);
 
 /** Flat fields that this release doesn't know are kept, so a newer phone loses nothing through it. */
@@ -83,8 +85,10 @@ export const RECORD_SHAPES = {
         priceCents: cents,
         status: oneOf(STATUS_LABELS),
         paymentStatus: z.enum(["unpaid", "paid"]),
+        receivedCents: cents.nullish(),
         paidAt: instant.nullish(),
         paymentMethod: oneOf(PAYMENT_METHODS).nullish(),
+        earlierPayments: text(LIMITS.notes).regex(EARLIER_PAYMENTS).nullish(),
         notes: text(LIMITS.notes).nullish(),
         bookingRequestId: recordId.nullish(),
     }).refine(({ start, end }) => start < end, { path: ["end"], error: "must be after start" }),
@@ -104,12 +108,14 @@ export const RECORD_SHAPES = {
     messageLog: shape({
         kind: oneOf(MESSAGE_KINDS),
         clientId: recordId.nullish(),
+        phone: phone.nullish(),
         about: z.array(z.object({ id: recordId, when: text(LIMITS.id).nullish() })).max(1000),
         text: text(LIMITS.loggedText),
         sentAt: instant,
         skipped: z.boolean().nullish(),
         amountCents: z.int().min(0).nullish(),
         priceCents: z.int().min(0).nullish(),
+        owedCents: z.int().min(0).nullish(),
     }),
     expense: shape({
         date: z.string().refine(isDate, "must be YYYY-MM-DD"),

@@ -1,8 +1,9 @@
 // A visit is an appointment with its `client`, `serviceNames` and the `messages` about it.
 import { sum } from "./lists.js";
+import { totalPrice } from "./payments.js";
 import { overlaps } from "./slots.js";
 import { joinList } from "./text.js";
-import { minutesBetween } from "./time.js";
+import { minutesBetween, toIso } from "./time.js";
 
 export const STATUS_LABELS = {
     scheduled: "Agendado",
@@ -11,24 +12,15 @@ export const STATUS_LABELS = {
     cancelled: "Cancelado",
 };
 
-export const PAYMENT_METHODS = { pix: "Pix", cash: "Dinheiro", card: "Cartão", other: "Outro" };
-
 /** Cancelled and missed appointments free their time. */
 export const holdsTime = ({ status }) => status === "scheduled" || status === "completed";
 
-export const isPaid = (visit) => visit.paymentStatus === "paid";
-
-/** A free visit is never charged. */
-export const isChargeable = (visit) => !isPaid(visit) && visit.priceCents > 0;
-
-export const isOwing = (visit) => visit.status === "completed" && isChargeable(visit);
+export const isUpcoming = (visit, now) => visit.status === "scheduled" && visit.start > toIso(now);
 
 export const findClash = (visit, others) =>
     holdsTime(visit)
         ? others.find((other) => other.id !== visit.id && holdsTime(other) && overlaps(visit, other))
         : undefined;
-
-export const totalPrice = (items) => sum(items, (item) => item.priceCents);
 
 export const serviceWords = (...visits) => joinList(visits.flatMap((visit) => visit.serviceNames));
 
@@ -41,10 +33,4 @@ export function visitTotals(serviceIds, services, saved) {
     }
     const chosen = services.filter((service) => serviceIds.includes(service.id));
     return { priceCents: totalPrice(chosen), durationMin: sum(chosen, (service) => service.durationMin) };
-}
-
-export function paymentWords(visit) {
-    if (isPaid(visit)) return visit.paymentMethod ? `Pago · ${PAYMENT_METHODS[visit.paymentMethod]}` : "Pago";
-    if (visit.priceCents === 0) return "Sem cobrança";
-    return isOwing(visit) ? "A receber" : "Não pago";
 }

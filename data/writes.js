@@ -54,14 +54,17 @@ export async function mustFind(sql, type, id) {
     return record;
 }
 
-/** Changes some fields. Changing nothing writes nothing, so it can't undo another phone's edit. */
-export async function patch(tx, type, id, changes) {
+/** Replaces a record with `edit(record)`. Changing nothing writes nothing, so it can't undo another phone's edit. */
+export async function change(tx, type, id, edit) {
     const current = await mustFind(tx, type, id);
-    const differs = ([name, value]) =>
-        JSON.stringify(value ?? null) !== JSON.stringify(current[name] ?? null);
-    if (Object.entries(changes).some(differs)) await put(tx, type, { ...current, ...changes });
+    const next = edit(current);
+    const differs = (name) => JSON.stringify(next[name] ?? null) !== JSON.stringify(current[name] ?? null);
+    if (Object.keys({ ...current, ...next }).some(differs)) await put(tx, type, next);
     return id;
 }
+
+export const patch = (tx, type, id, changes) =>
+    change(tx, type, id, (current) => ({ ...current, ...changes }));
 
 /** What a form does: patches the record with this id or, without one, creates it. */
 export const save = (tx, type, { id, ...fields }) =>

@@ -61,7 +61,7 @@ test("a second browser skips onboarding and shows the same book, edited template
     const second = await visitor(t);
     await second.signIn({ email: ` ${account.email.toUpperCase()} ` });
     await showTomorrow(second);
-    await second.sees(/^Aberto no WhatsApp/);
+    await second.sees(/^Você abriu o WhatsApp/);
     assert.deepEqual(await second.send(/^Reenviar: /), {
         phone: "5521987654321",
         text: "Até amanhã, Conceição!",

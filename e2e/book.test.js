@@ -24,7 +24,10 @@ test("a visit is completed, left owing, paid, and thanked; paid ones ask before 
 
     await her.tap("Voltar para agendado");
     await her.tap("Cancelar horário");
-    await her.sees(/já foi pago \(R\$ 80,00\)/);
+    await her.sees(/já recebeu R\$ 80,00/);
+    await her.tap("Fechar");
+    await her.tap("Faltou");
+    await her.sees(/já recebeu R\$ 80,00/);
     await her.tap("Fechar");
     await her.tap("Concluir");
     await her.sees("Concluído");

@@ -12,7 +12,7 @@ import {
 import { eventually, startWorld } from "./support/world.js";
 
 const { visitor, owner } = await startWorld();
-const STAMP = /^Aberto no WhatsApp às \d+h/;
+const STAMP = /^Você abriu o WhatsApp às \d+h/;
 
 for (const [where, timezoneId, isOffline] of [
     ["in the salon's zone", "America/Sao_Paulo"],
@@ -82,7 +82,10 @@ test("acceptance check 3: Send reminder opens her chat with name, date and time,
 
 test("acceptance check 4: without a phone she is asked for one, and WhatsApp stays shut until she saves it", async (t) => {
     const { her } = await owner(t, {
-        records: [client("ana", "Ana Souza"), appointment("a", "ana", tomorrowAt("14:00"))],
+        records: [
+            client("ana", "Ana Souza"),
+            appointment("a", "ana", tomorrowAt("14:00"), { status: "completed" }),
+        ],
     });
     await openTomorrows(her);
     await her.tap("Enviar agradecimento");

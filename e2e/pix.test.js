@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { parsePix } from "pix-utils";
 import { buildPixCode } from "../core/pixCode.js";
-import { booked, openSalon } from "../tests/support/salon.js";
+import { appointment, booked, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { tempFolder } from "../tests/support/storage.js";
 import { audit } from "./support/audit.js";
 import { openTomorrows, tomorrowWords } from "./support/journeys.js";
@@ -105,26 +105,72 @@ test("the payment page writes the link as text, and shows no QR for a damaged on
     }
 });
 
-test("an edited amount changes the code and the message but not the visit, and paying later asks which is final", async (t) => {
+test("a deposit waits for its payment, and the rest is owed once the visit is completed", async (t) => {
     const { her } = await owner(t, { records: booked() });
     await openTomorrows(her);
     await her.tap("Cobrar com Pix");
-    await her.fill({ "Valor da cobrança (R$)": "70,505" });
+    await her.fill({ "Valor da cobrança (R$)": "30,505" });
     await her.sees(/^Valor inválido/);
     assert.equal(await her.find("img", "QR Code do Pix").count(), 0);
-    await her.fill({ "Valor da cobrança (R$)": "r$ 70,5" });
+    await her.fill({ "Valor da cobrança (R$)": "r$ 30,5" });
+    await her.sees("Ainda faltam R$ 49,50.");
+    assert.deepEqual(await audit(her.page, "deposit"), []);
     const code = await scan(her);
-    assertCharges(code, 70.5);
-    assert.equal((await her.send("Enviar pelo WhatsApp")).text, `${opening("R$ 70,50")}\n${code}`);
+    assertCharges(code, 30.5);
+    assert.equal((await her.send("Enviar pelo WhatsApp")).text, `${opening("R$ 30,50")}\n${code}`);
 
     await her.page.reload();
-    await openTomorrows(her);
-    await her.sees("Manicure · R$ 80,00");
-    await her.tap("Marcar como pago");
+    await her.tab("Mensagens");
+    await her.sees("Aguardando pagamento");
+    assert.equal((await her.send("Enviar só o código")).text, code);
+    await her.tap("Marcar como pago (R$ 30,50)");
     await her.tap("Pix");
-    await her.tap("R$ 70,50 (cobrado)");
-    await her.sees("Manicure · R$ 70,50");
-    await her.sees("Pago · Pix");
+    await her.tab("Agenda");
+    await openTomorrows(her);
+    await her.sees("Sinal de R$ 30,50");
+    await her.tap("Concluir");
+    await her.tap("Ainda não pagou");
+    await her.sees("Faltam R$ 49,50");
+    await her.tap("Ver cliente");
+    await her.find("group", "Deve: R$ 49,50").waitFor();
+    await her.tap("Excluir");
+    await her.sees(/^Ainda há R\$ 49,50 a receber/);
+});
+
+test("a discount changes the price only once she copies or sends it, and a debt is marked paid from its row", async (t) => {
+    const debt = appointment("visit", "conceicao", tomorrowAt("14:00"), { status: "completed" });
+    const { her } = await owner(t, { records: [booked()[0], debt] });
+    await openTomorrows(her);
+    for (const [last, price] of [
+        ["Fechar", "80"],
+        ["Copiar", "60"],
+    ]) {
+        await her.tap("Cobrar com Pix");
+        await her.fill({ "Valor da cobrança (R$)": "60" });
+        await her.tap("Desconto", "radio");
+        await her.sees("O preço passa de R$ 80,00 para R$ 60,00.");
+        await her.tap(last);
+        await her.sees(`Manicure · R$ ${price},00`);
+    }
+    await her.tap("Fechar");
+    await her.tap("Voltar");
+    await her.tab("Mensagens");
+    await her.tap("Marcar como pago");
+    assert.equal(await her.field("Valor recebido (R$)").inputValue(), "60,00");
+    assert.deepEqual(await audit(her.page, "payment"), []);
+    await her.tap("Dinheiro");
+    await her.sees("Tudo em dia");
+});
+
+test("clearing the key on another phone leaves an open PIX sheet asking for one", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await openTomorrows(her);
+    await her.tap("Cobrar com Pix");
+    await salon.edit("business", salon.ownerId, { pixKey: null });
+    await her.context.setOffline(true);
+    await her.context.setOffline(false);
+    await her.sees("Falta a sua chave Pix.");
+    assert.equal(await her.find("img", "QR Code do Pix").count(), 0);
 });
 
 test("charging is blocked until a valid key is set, then goes on", async (t) => {

@@ -2,10 +2,11 @@
 import { addDays, partsOf } from "../core/calendar.js";
 import { SYNC_LIMITS } from "../core/limits.js";
 import { range } from "../core/lists.js";
-import { composeMessage, logEntry } from "../core/messaging/compose.js";
+import { composeMessage } from "../core/messaging/compose.js";
 import { reminderDraft, thanksDraft } from "../core/messaging/drafts.js";
 import { MESSAGE_KINDS } from "../core/messaging/kinds.js";
-import { addMinutes, DAY, dateIn, instantAt, toIso, toMs } from "../core/time.js";
+import { logEntry } from "../core/messaging/logEntry.js";
+import { addMinutes, dateIn, DAY, instantAt, toIso, toMs } from "../core/time.js";
 import { visitTotals } from "../core/visits.js";
 import { seededRandom } from "./random.js";
 
@@ -103,7 +104,7 @@ function* visitWithMessages(random, { id, start, daysAgo, client }) {
 
     const visit = { ...appointment, client, serviceNames: [service.name], messages: [] };
     const drafts = [
-        daysAgo >= 0 && [reminderDraft([visit]), toMs(start) - DAY],
+        daysAgo >= 0 && [reminderDraft([visit], { zone: ZONE, now: start }), toMs(start) - DAY],
         daysAgo > 0 &&
             visit.status === "completed" &&
             random.chance(daysAgo > 1 ? 50 : 80) && [thanksDraft([visit]), toMs(visit.end)],

@@ -2,16 +2,16 @@ import { useMemo } from "react";
 import { agendaDay } from "../core/agenda";
 import { weekOf } from "../core/calendar";
 import { formatMoney } from "../core/money";
+import { isChargeable, receivedOf } from "../core/payments";
 import { spanOfDays } from "../core/time";
-import { isChargeable, isPaid } from "../core/visits";
 import * as edits from "../data/edits/appointments";
-import { visitInItsDay, visitsDuring } from "../data/queries/visits";
+import { visitInContext, visitsByIds, visitsDuring } from "../data/queries/visits";
 import { useSetup, useZone, writeBook } from "./book";
 import { askSamePerson } from "./clients";
 import { useSalonClock } from "./clock";
-import { askPayment, STILL_OWING } from "./payments";
+import { askAboutMoney } from "./payments";
 import { usePendingRequests } from "./requests";
-import { confirm, confirmThen } from "./sheets";
+import { ask, confirmThen } from "./sheets";
 import { useQuery } from "./useQuery";
 
 const readWeek = async (sql, zone, dates) => ({
@@ -35,38 +35,46 @@ export function useAgendaWeek(date) {
     );
 }
 
-/** `{ visit, sameDay }`; `visit` is null once it is deleted. */
-export const useVisit = (id) => useQuery(visitInItsDay, id, useZone()) ?? {};
+/** `{ visit, sameDay, namedWith }`; `visit` is null once it is deleted. */
+export const useVisit = (id) => useQuery(visitInContext, id, useZone()) ?? {};
 
-/** Resolves to `{ id, isNewTime }`, or to undefined when she backs out of "É a mesma pessoa?". */
-export async function saveAppointment(appointment) {
-    const sameAs = appointment.client.id ? null : await askSamePerson(appointment.client);
+export const useVisits = (ids) => useQuery(visitsByIds, ids);
+
+/** Books, or edits the visit `saved`. Resolves to `{ id, isNewTime }`, or to undefined when she backs out. */
+export async function saveAppointment(fields, saved) {
+    const sameAs = fields.client.id ? null : await askSamePerson(fields.client);
     if (sameAs === undefined) return undefined;
-    return writeBook(edits.saveAppointment, { ...appointment, client: sameAs ?? appointment.client });
+    const client = sameAs ?? fields.client;
+    const isGivenAway = saved && saved.clientId !== client.id;
+    const money = isGivenAway ? await askAboutMoney(saved, "Passar o horário para outra pessoa?") : {};
+    return money && writeBook(edits.saveAppointment, { ...fields, ...money, client, id: saved?.id });
 }
 
-export const setStatus = (visit, status, payment) => writeBook(edits.setStatus, visit.id, status, payment);
+export const setStatus = (visit, status, money) => writeBook(edits.setStatus, visit.id, status, money);
 
-export async function completeVisit(visit) {
-    if (!isChargeable(visit)) return setStatus(visit, "completed");
-    const payment = await askPayment([visit], { mayOwe: true });
-    return payment && setStatus(visit, "completed", payment === STILL_OWING ? undefined : payment);
+export function completeVisit(visit) {
+    const complete = (payment) => setStatus(visit, "completed", { payment });
+    return isChargeable(visit)
+        ? ask("payment", { ids: [visit.id], onPaid: complete, onOwing: complete })
+        : complete();
 }
 
-const paidWarning = (visit) =>
-    `Ele já foi pago (${formatMoney(visit.priceCents)}), e o valor não entrará nos relatórios.`;
+const callingOff = (status, question) => async (visit) => {
+    const money = await askAboutMoney(visit, question);
+    if (money) await setStatus(visit, status, money);
+};
 
-export async function cancelVisit(visit) {
-    if (isPaid(visit) && !(await confirm("Cancelar este horário?", paidWarning(visit), "Cancelar horário")))
-        return;
-    await setStatus(visit, "cancelled");
-}
+export const cancelVisit = callingOff("cancelled", "Cancelar este horário?");
+
+export const markMissed = callingOff("no_show", "Marcar a falta?");
 
 export const deleteVisit = (visit) =>
     confirmThen(
         [
             "Excluir este agendamento?",
-            isPaid(visit) ? paidWarning(visit) : "Não dá para desfazer.",
+            receivedOf(visit) > 0
+                ? `Você já recebeu ${formatMoney(receivedOf(visit))} por ele, e o valor sai dos relatórios.`
+                : "Não dá para desfazer.",
             "Excluir",
         ],
         () => writeBook(edits.deleteAppointment, visit.id),

@@ -1,4 +1,6 @@
-import { daysFrom, weekOf } from "../core/calendar";
+import { LATE_WISH_DAYS } from "../core/birthday";
+import { addDays, daysFrom, weekOf } from "../core/calendar";
+import { formatMoney } from "../core/money";
 import { formatPhone } from "../core/phone";
 import { countOf } from "../core/text";
 import * as edits from "../data/edits/clients";
@@ -6,15 +8,15 @@ import { celebratingOn, clientById, clientsWithPhone, searchClients } from "../d
 import { clientMessages } from "../data/queries/messages";
 import { clientVisits } from "../data/queries/visits";
 import { readBook, writeBook } from "./book";
-import { useSalonClock } from "./clock";
-import { choose, confirmThen } from "./sheets";
+import { salonClock, useSalonClock } from "./clock";
+import { ask, choose, confirmThen } from "./sheets";
 import { usePagedQuery, useQuery } from "./useQuery";
 
 export const useClientList = (typed) => usePagedQuery(searchClients, typed);
 
 export const useClientMatches = (typed, limit) => useQuery(searchClients, typed, limit);
 
-export const useClient = (id) => useQuery(clientById, id);
+export const useClient = (id) => useQuery(clientById, id, useSalonClock().today);
 
 export const useClientVisits = (id) => usePagedQuery(clientVisits, id);
 
@@ -22,10 +24,15 @@ export const useClientMessages = (id) => usePagedQuery(clientMessages, id);
 
 export const usePhoneOwners = (phone) => useQuery(clientsWithPhone, phone) ?? [];
 
-/** Birthdays from this Monday to six days from today, so that on a Saturday she sees next week's too. */
+/** Birthdays from this Monday, or the ones just missed, to six days from today. */
 export function useWeekBirthdays() {
     const { today } = useSalonClock();
-    return useQuery(celebratingOn, [...new Set([...weekOf(today), ...daysFrom(today, 7)])]);
+    return useQuery(
+        celebratingOn,
+        [
+            ...new Set([...weekOf(today), ...daysFrom(addDays(today, -LATE_WISH_DAYS), LATE_WISH_DAYS + 7)]),
+        ].sort(),
+    );
 }
 
 /**
@@ -54,12 +61,20 @@ export async function saveClient(fields, saved) {
     return sameAs ? writeBook(edits.mergeClient, sameAs.id, client) : writeBook(edits.saveClient, client);
 }
 
+export const askGreeting = (client) =>
+    ask("greeting", {
+        client,
+        onSave: ({ greeting }) => writeBook(edits.saveClient, { id: client.id, greeting }),
+    });
+
 export async function deleteClient({ id, name }) {
-    const { scheduledCount } = await readBook(clientById, id);
-    const stillBooked =
-        scheduledCount > 0 ? ` Na agenda ainda há ${countOf(scheduledCount, "horário")} em seu nome.` : "";
-    return confirmThen(
-        [`Excluir ${name}?`, `Os atendimentos já feitos continuam nos relatórios.${stillBooked}`, "Excluir"],
-        () => writeBook(edits.deleteClient, id),
+    const { scheduledCount, owedCents } = await readBook(clientById, id, salonClock().today);
+    const warning = [
+        owedCents > 0 && `Ainda há ${formatMoney(owedCents)} a receber, e a cobrança sai da sua lista.`,
+        scheduledCount > 0 && `Na agenda ainda há ${countOf(scheduledCount, "horário")} em seu nome.`,
+        "Os atendimentos já feitos continuam nos relatórios.",
+    ];
+    return confirmThen([`Excluir ${name}?`, warning.filter(Boolean).join(" "), "Excluir"], () =>
+        writeBook(edits.deleteClient, id),
     );
 }

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { create } from "zustand";
 import { dateIn, MINUTE } from "../core/time";
 import { onForeground } from "../device/signals";
-import { useZone } from "./book";
+import { currentSetup, useZone } from "./book";
 
 const useClock = create(() => ({ now: Date.now() }));
 
@@ -23,9 +23,13 @@ export function startClock() {
     };
 }
 
+const clockIn = (zone, now) => ({ now, zone, today: dateIn(zone, now) });
+
 /** The time in the salon: `{ now, zone, today }`. */
+export const salonClock = () => clockIn(currentSetup().business.timezone, Date.now());
+
 export function useSalonClock() {
     const now = useClock((state) => state.now);
     const zone = useZone();
-    return useMemo(() => ({ now, zone, today: dateIn(zone, now) }), [now, zone]);
+    return useMemo(() => clockIn(zone, now), [now, zone]);
 }

@@ -1,4 +1,4 @@
-import { logEntry } from "../core/messaging/compose";
+import { logEntry } from "../core/messaging/logEntry";
 import { logMessage } from "../data/edits/messages";
 import { newId } from "../device/bookFile";
 import { reportFailure } from "../device/crashReports";
@@ -26,6 +26,8 @@ export async function writeWaitingRow() {
  * the chat, and may then close this page, so the row is first kept where the next launch will find it.
  */
 export function recordMessage(draft, text = null) {
-    setPreferences({ waitingRow: { id: newId(), ...logEntry(draft, text, Date.now()) } });
+    setPreferences({
+        waitingRow: { id: newId(), ...logEntry(draft, text, Date.now()), prices: draft.prices },
+    });
     return writeWaitingRow();
 }

@@ -2,7 +2,7 @@
 import { create } from "zustand";
 import { composeMessage } from "../core/messaging/compose";
 import { saveClient } from "../data/edits/clients";
-import { retractMessage } from "../data/edits/messages";
+import { retractMessages } from "../data/edits/messages";
 import { updateBusiness } from "../data/edits/setup";
 import { serverUrl } from "../device/serverAddress";
 import { copyText } from "../device/system";
@@ -13,20 +13,10 @@ import { recordMessage } from "./messageLog";
 import { ask } from "./sheets";
 import { showToast } from "./toast";
 
-/** Longer than a double tap, whose second half would otherwise land on the next person's row. */
-const SETTLE_MS = 500;
+/** Her last send or skip, `{ draft, ids, skipped }`, which she can undo on the spot. */
+export const useLastHandled = create(() => null);
 
-export const useIsSending = create(() => false);
-
-async function oneAtATime(work) {
-    if (useIsSending.getState()) return;
-    useIsSending.setState(true, true);
-    try {
-        await work();
-    } finally {
-        setTimeout(() => useIsSending.setState(false, true), SETTLE_MS);
-    }
-}
+export const forgetLastHandled = () => useLastHandled.setState(null, true);
 
 async function openOrCopy(phone, text, recorded) {
     if (await openChat(phone, text, recorded)) return true;
@@ -43,7 +33,7 @@ const savingThen = (save, goOn) => (values) => {
 };
 
 /** Opens the client's chat with the draft's words, asking first only for a missing PIX key or phone. */
-export function sendMessage(draft, business = currentSetup().business) {
+export async function sendMessage(draft, business = currentSetup().business) {
     const { client } = draft;
     if (draft.kind === "pix" && !business.pixKey) {
         const goOn = (pix) => sendMessage(draft, { ...business, ...pix });
@@ -54,23 +44,28 @@ export function sendMessage(draft, business = currentSetup().business) {
         const goOn = ({ phone }) => sendMessage({ ...draft, client: { ...client, phone } }, business);
         return ask("phone", { client, onSave: savingThen(save, goOn) });
     }
-    return oneAtATime(async () => {
-        const text = composeMessage(draft, { business, templates: currentSetup().templates, serverUrl });
-        const recorded = recordMessage(draft, text);
-        const isOpened = await openOrCopy(client.phone, text, recorded);
-        const messageId = await recorded;
-        if (!isOpened && messageId) await writeBook(retractMessage, messageId);
-    });
+    const text = composeMessage(draft, { business, templates: currentSetup().templates, serverUrl });
+    const recorded = recordMessage(draft, text);
+    const isOpened = await openOrCopy(client.phone, text, recorded);
+    const id = await recorded;
+    if (!id) return undefined;
+    if (!isOpened) return writeBook(retractMessages, [id]);
+    return useLastHandled.setState({ draft, ids: [id], skipped: false }, true);
 }
 
 /** "Testar comigo": her own chat, and no stamp. */
-export const sendToMyself = (text) =>
-    oneAtATime(() => openOrCopy(currentSetup().business.whatsappPhone, text));
+export const sendToMyself = (text) => openOrCopy(currentSetup().business.whatsappPhone, text);
 
-export const skipMessage = (draft) => oneAtATime(() => recordMessage(draft));
+export async function skipMessage(draft) {
+    const id = await recordMessage(draft);
+    if (id) useLastHandled.setState({ draft, ids: [id], skipped: true }, true);
+}
 
 /** "Não enviei", and the undoing of a skip. */
-export const takeBackMessage = (message) => oneAtATime(() => writeBook(retractMessage, message.id));
+export async function takeBack({ ids }) {
+    forgetLastHandled();
+    await writeBook(retractMessages, ids);
+}
 
 /** The words that `sendMessage` would send for a draft, or would with another `body`. */
 export function useMessageText(draft, body) {

@@ -31,7 +31,7 @@ export const resetTemplate = (kind) =>
 
 export function usePreviewDraft(kind) {
     const clock = useSalonClock();
-    return previewDraft(kind, useQuery(exampleVisit, toIso(clock.now)), clock);
+    return previewDraft(kind, useQuery(exampleVisit, toIso(clock.now), clock.zone), clock);
 }
 
 /** `link` is null until the server has given the business its slug. */

@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { hourWords } from "../../core/dateWords";
-import { dayReminderDraft, isUpcoming, openedMessage, reminderDraft } from "../../core/messaging/drafts";
+import { dayReminderDraft, reminderDraft } from "../../core/messaging/drafts";
+import { openedStamp } from "../../core/messaging/stamps";
 import { formatMoney } from "../../core/money";
-import { serviceWords } from "../../core/visits";
+import { isUpcoming, serviceWords } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
 import { statusTones, tones } from "../../theme";
 import ItemCard from "../ItemCard";
 import SendButton from "../messages/SendButton";
-import StampText from "../messages/StampText";
+import { StampText } from "../messages/Stamp";
 import VisitTags from "./VisitTags";
 
 export default function AppointmentCard({ visit, clash, sameDay }) {
@@ -15,7 +16,7 @@ export default function AppointmentCard({ visit, clash, sameDay }) {
     const clock = useSalonClock();
     const [from, to] = [visit.start, visit.end].map((instant) => hourWords(clock.zone, instant));
     const isRemindable = isUpcoming(visit, clock.now) && !visit.client.deletedAt;
-    const reminded = isRemindable && openedMessage(reminderDraft([visit]));
+    const reminded = isRemindable && openedStamp(reminderDraft([visit], clock));
     const verb = reminded ? "Reenviar" : "Lembrar";
     return (
         <ItemCard

@@ -1,4 +1,5 @@
-import { confirmationDraft, isUpcoming } from "../../core/messaging/drafts";
+import { confirmationDraft } from "../../core/messaging/drafts";
+import { isUpcoming } from "../../core/visits";
 import { useVisit } from "../../store/appointments";
 import { useSalonClock } from "../../store/clock";
 import MessageOffer from "../messages/MessageOffer";

@@ -1,19 +1,15 @@
 import { StyleSheet } from "react-native";
-import {
-    chargeDraft,
-    confirmationDraft,
-    dayReminderDraft,
-    reminderDraft,
-    thanksDraft,
-} from "../../core/messaging/drafts";
-import { holdsTime, isChargeable } from "../../core/visits";
+import { chargeDraft } from "../../core/messaging/charges";
+import { confirmationDraft, dayReminderDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts";
+import { isChargeable } from "../../core/payments";
+import { holdsTime, isUpcoming } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
 import Row from "../layout/Row";
 import SendButton from "../messages/SendButton";
-import StampCard from "../messages/StampCard";
+import { StampCard } from "../messages/Stamp";
 
 /** The messages that an appointment can send, and the stamps of those already opened. */
-export default function VisitMessages({ visit, sameDay }) {
+export default function VisitMessages({ visit, sameDay, charge }) {
     const clock = useSalonClock();
     const isScheduled = visit.status === "scheduled";
     const messages = [
@@ -22,7 +18,7 @@ export default function VisitMessages({ visit, sameDay }) {
             label: "Enviar lembrete",
             icon: "alarm-outline",
             draft: dayReminderDraft(visit, sameDay, clock),
-            own: reminderDraft([visit]),
+            own: reminderDraft([visit], clock),
         },
         isScheduled && {
             title: "Confirmação",
@@ -30,12 +26,13 @@ export default function VisitMessages({ visit, sameDay }) {
             icon: "checkmark-done",
             draft: confirmationDraft(visit),
         },
-        holdsTime(visit) && {
-            title: "Agradecimento",
-            label: "Enviar agradecimento",
-            icon: "heart-outline",
-            draft: thanksDraft([visit]),
-        },
+        holdsTime(visit) &&
+            !isUpcoming(visit, clock.now) && {
+                title: "Agradecimento",
+                label: "Enviar agradecimento",
+                icon: "heart-outline",
+                draft: thanksDraft([visit]),
+            },
         isChargeable(visit) && {
             title: "Cobrança",
             label: "Enviar cobrança",
@@ -43,7 +40,7 @@ export default function VisitMessages({ visit, sameDay }) {
             draft: chargeDraft([visit]),
         },
     ].filter(Boolean);
-    if (messages.length === 0) return null;
+    if (messages.length === 0 || visit.client.deletedAt) return null;
     return (
         <>
             <Row wrap style={styles.shortcuts}>
@@ -54,6 +51,7 @@ export default function VisitMessages({ visit, sameDay }) {
             {messages.map(({ label, draft, own = draft }) => (
                 <StampCard key={label} draft={own} resend={draft} />
             ))}
+            {charge && <StampCard draft={charge} />}
         </>
     );
 }

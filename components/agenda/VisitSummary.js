@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { hourWords, momentWords } from "../../core/dateWords";
 import { formatMoney } from "../../core/money";
+import { isOwing, isPaid, paymentWords, receivedOf } from "../../core/payments";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
-import { isOwing, isPaid, paymentWords, serviceWords } from "../../core/visits";
+import { serviceWords } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
 import { statusTones, tones } from "../../theme";
 import AppText from "../AppText";
@@ -41,7 +42,9 @@ export default function VisitSummary({ visit, clash }) {
             </AppText>
             <Row wrap>
                 <VisitTags visit={visit} clash={clash} />
-                {!isPaid(visit) && !isOwing(visit) && <Tag tone="neutral">{paymentWords(visit)}</Tag>}
+                {!isPaid(visit) && !isOwing(visit) && receivedOf(visit) === 0 && (
+                    <Tag tone="neutral">{paymentWords(visit)}</Tag>
+                )}
             </Row>
             {Boolean(visit.notes) && <Note>{visit.notes}</Note>}
         </ItemCard>

@@ -1,4 +1,5 @@
-import { isOwing, isPaid, paymentWords, STATUS_LABELS } from "../../core/visits";
+import { isOwing, isPaid, paymentWords, receivedOf } from "../../core/payments";
+import { STATUS_LABELS } from "../../core/visits";
 import { statusTones } from "../../theme";
 import Tag from "../Tag";
 
@@ -6,8 +7,8 @@ export default function VisitTags({ visit, clash }) {
     return (
         <>
             <Tag tone={statusTones[visit.status]}>{STATUS_LABELS[visit.status]}</Tag>
-            {(isPaid(visit) || isOwing(visit)) && (
-                <Tag tone={isPaid(visit) ? "good" : "warning"}>{paymentWords(visit)}</Tag>
+            {(isPaid(visit) || isOwing(visit) || receivedOf(visit) > 0) && (
+                <Tag tone={isOwing(visit) ? "warning" : "good"}>{paymentWords(visit)}</Tag>
             )}
             {clash && <Tag tone="danger">Conflito com {clash.client.name}</Tag>}
         </>

@@ -35,6 +35,13 @@ function Report({ months, total }) {
                 <Figure name="Lucro" cents={total.profit} variant="strong" />
                 <Note>A receita soma os atendimentos concluídos e pagos.</Note>
             </Card>
+            {(total.owed > 0 || total.held > 0) && (
+                <Card>
+                    <Figure name="A receber" cents={total.owed} />
+                    <Figure name="Recebido fora da receita" cents={total.held} />
+                    <Note>Sinais, pagamentos parciais e o que ficou de faltas e cancelamentos.</Note>
+                </Card>
+            )}
             <Card>
                 {(isEmpty || isYear) && (
                     <Note>{isEmpty ? "Nada recebido nem gasto neste período." : "Lucro de cada mês"}</Note>

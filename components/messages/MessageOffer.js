@@ -1,7 +1,7 @@
 import { tones } from "../../theme";
 import IconButton from "../IconButton";
 import ItemCard from "../ItemCard";
-import SendOrStamp from "./SendOrStamp";
+import { SendOrStamp } from "./Stamp";
 
 /** Right after she books, moves, accepts or rejects: the message that follows from it, one tap away. */
 export default function MessageOffer({ title, draft, onDismiss }) {

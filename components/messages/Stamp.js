@@ -1,30 +1,74 @@
-import { bareCodeDraft } from "../../core/messaging/drafts";
-import { takeBackMessage, useIsSending } from "../../store/send";
+// How the log shows under a message. The app can't know that she pressed send: only that she opened the chat.
+import { stampWords } from "../../core/dateWords";
+import { bareCodeDraft } from "../../core/messaging/charges";
+import { MESSAGE_KINDS } from "../../core/messaging/kinds";
+import { openedStamp } from "../../core/messaging/stamps";
+import { formatMoney } from "../../core/money";
+import { useSalonClock } from "../../store/clock";
+import { markPaid } from "../../store/payments";
+import { takeBack } from "../../store/send";
+import { colors } from "../../theme";
+import AppText from "../AppText";
 import Button from "../Button";
+import Card from "../Card";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
+import Note from "../Note";
 import SendButton from "./SendButton";
-import StampText from "./StampText";
 
-/** The log's `message` for a draft, with the ways to correct or repeat it. `resend` is the draft to send again. */
-export default function Stamp({ message, resend }) {
-    const isSending = useIsSending();
+export function StampText({ message }) {
+    const { zone, today } = useSalonClock();
+    return (
+        <Note color={message.skipped ? colors.quiet : colors.chatInk}>
+            {message.skipped ? "Você pulou" : "Você abriu o WhatsApp"}{" "}
+            {stampWords(zone, message.sentAt, today)}
+        </Note>
+    );
+}
+
+/** A draft's `stamp`, with the ways to correct or repeat it. What stands under a charge agrees with that charge. */
+export default function Stamp({ stamp, draft }) {
+    const isCharge = draft.kind === "pix";
     return (
         <Column gap="xs">
-            <StampText message={message} />
+            <StampText message={stamp} />
             <Row wrap>
-                {!message.skipped && <SendButton draft={resend} title="Reenviar" small />}
-                {!message.skipped && resend.kind === "pix" && (
-                    <SendButton draft={bareCodeDraft(resend)} title="Enviar só o código" small />
+                {isCharge && (
+                    <Button
+                        title={`Marcar como pago (${formatMoney(draft.amountCents)})`}
+                        small
+                        onPress={() => markPaid(draft.visits, draft.amountCents)}
+                    />
+                )}
+                {!stamp.skipped && <SendButton draft={draft} title="Reenviar" small />}
+                {!stamp.skipped && isCharge && (
+                    <SendButton draft={bareCodeDraft(draft)} title="Enviar só o código" small />
                 )}
                 <Button
-                    title={message.skipped ? "Voltar para a lista" : "Não enviei"}
+                    title={stamp.skipped ? "Voltar para a lista" : "Não enviei"}
                     kind="plain"
                     small
-                    disabled={isSending}
-                    onPress={() => takeBackMessage(message)}
+                    onPress={() => takeBack(stamp)}
                 />
             </Row>
         </Column>
     );
+}
+
+/** The stamp under its kind's name; nothing until the chat has been opened. `resend` may name more than `draft`. */
+export function StampCard({ draft, resend = draft }) {
+    const stamp = openedStamp(draft);
+    if (!stamp) return null;
+    const { label } = MESSAGE_KINDS[draft.kind];
+    return (
+        <Card role="group" aria-label={label}>
+            <AppText variant="strong">{label}</AppText>
+            <Stamp stamp={stamp} draft={resend} />
+        </Card>
+    );
+}
+
+export function SendOrStamp({ draft, title = "Avisar pelo WhatsApp" }) {
+    const stamp = openedStamp(draft);
+    return stamp ? <Stamp stamp={stamp} draft={draft} /> : <SendButton draft={draft} title={title} small />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { LIMITS } from "../../core/limits";
 import { MESSAGE_KINDS } from "../../core/messaging/kinds";
 import { inPortuguese, PLACEHOLDERS } from "../../core/messaging/placeholders";
-import { sendToMyself, useIsSending, useMessageText } from "../../store/send";
+import { sendToMyself, useMessageText } from "../../store/send";
 import { resetTemplate, usePreviewDraft } from "../../store/setup";
 import { colors, radius, space } from "../../theme";
 import Button from "../Button";
@@ -23,7 +23,6 @@ export default function TemplateBodyEditor({ kind, label }) {
     const { setValue, resetField, trigger } = useFormContext();
     const body = useWatch({ name: kind });
     const preview = useMessageText(usePreviewDraft(kind), body.slice(0, PREVIEWED_LENGTH));
-    const isSending = useIsSending();
     const input = useRef(null);
     const cursor = useRef(null);
     // Set only to move the cursor after a chip: a selection that is always controlled fights Android's keyboard.
@@ -95,7 +94,6 @@ export default function TemplateBodyEditor({ kind, label }) {
                     kind="chat"
                     icon="logo-whatsapp"
                     small
-                    disabled={isSending}
                     style={inRow.grow}
                     onPress={async () =>
                         (await trigger(kind, { shouldFocus: true })) && sendToMyself(preview)

@@ -1,30 +1,33 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { chargeAmount } from "../../core/forms/appointment";
+import { bareCodeDraft, chargeDraft, standingCharge } from "../../core/messaging/charges";
 import { pixCodeFor } from "../../core/messaging/compose";
-import { bareCodeDraft, chargeDraft, openedMessage } from "../../core/messaging/drafts";
 import { greetingOf } from "../../core/messaging/greeting";
-import { formatAmount } from "../../core/money";
+import { isChargeable } from "../../core/payments";
 import { useVisit } from "../../store/appointments";
 import { useSetup } from "../../store/book";
-import { copy } from "../../store/clipboard";
-import { markPaid } from "../../store/payments";
+import { askForPixKey, copyCharge, receivePayment } from "../../store/payments";
 import Button from "../Button";
-import FieldFrame from "../inputs/FieldFrame";
-import PillInput from "../inputs/PillInput";
 import Row, { inRow } from "../layout/Row";
 import SendButton from "../messages/SendButton";
 import Note from "../Note";
+import Notice from "../Notice";
+import AmountField, { useAmount } from "./AmountField";
 import SheetFrame from "./SheetFrame";
 
-const AMOUNT_LABEL = "Valor da cobrança (R$)";
-
 /** The QR, the code and the message all come from one draft, so they can't disagree on the amount. */
-function ChargeActions({ draft, answer }) {
-    const code = pixCodeFor(draft, useSetup().business);
-    const settle = async () =>
-        (await markPaid(draft.visits, { method: "pix", amountCents: draft.amountCents })) && answer(true);
+function ChargeActions({ visit, amount, sent, answer }) {
+    const { business } = useSetup();
+    if (!business.pixKey) {
+        return (
+            <Notice text="Falta a sua chave Pix.">
+                <Button title="Cadastrar chave" small onPress={askForPixKey} />
+            </Notice>
+        );
+    }
+    const draft = chargeDraft([visit], amount);
+    const code = pixCodeFor(draft, business);
+    const settle = () => receivePayment([visit], { method: "pix", ...amount }).then(() => answer(true));
     return (
         <>
             <View style={styles.qr} accessible role="img" aria-label="QR Code do Pix">
@@ -34,15 +37,12 @@ function ChargeActions({ draft, answer }) {
                 <Note variant="caption" selectable style={[inRow.fill, styles.code]}>
                     {code}
                 </Note>
-                <Button
-                    title="Copiar"
-                    icon="copy-outline"
-                    small
-                    onPress={() => copy(code, "Código Pix copiado.")}
-                />
+                <Button title="Copiar" icon="copy-outline" small onPress={() => copyCharge(draft, code)} />
             </Row>
             <SendButton draft={draft} title="Enviar pelo WhatsApp" />
-            {openedMessage(draft) && <SendButton draft={bareCodeDraft(draft)} title="Enviar só o código" />}
+            {sent?.amountCents === draft.amountCents && (
+                <SendButton draft={bareCodeDraft(draft)} title="Enviar só o código" />
+            )}
             <Button title="Marcar como pago" kind="primary" onPress={settle} />
         </>
     );
@@ -50,25 +50,15 @@ function ChargeActions({ draft, answer }) {
 
 export default function ChargeSheet({ visitId, answer }) {
     const { visit } = useVisit(visitId);
-    const [edited, setEdited] = useState(null);
-    if (!visit) return null;
-
-    const typed = edited ?? formatAmount(chargeDraft([visit]).amountCents);
-    const { data: amountCents, error } = chargeAmount.safeParse(typed);
+    const sent = visit && standingCharge(visit, []);
+    const { amount, field } = useAmount(visit ? [visit] : [], sent?.amountCents);
+    if (visit === undefined) return null;
+    if (!visit || !isChargeable(visit))
+        return <SheetFrame title="Não há mais nada a cobrar" answer={answer} />;
     return (
-        <SheetFrame title={`Pix de ${greetingOf(visit.client)}`} answer={answer}>
-            <FieldFrame label={AMOUNT_LABEL} error={error?.issues[0]}>
-                <PillInput
-                    label={AMOUNT_LABEL}
-                    icon="cash-outline"
-                    inputMode="decimal"
-                    selectTextOnFocus
-                    value={typed}
-                    isInvalid={Boolean(error)}
-                    onChangeText={setEdited}
-                />
-            </FieldFrame>
-            {!error && <ChargeActions draft={chargeDraft([visit], amountCents)} answer={answer} />}
+        <SheetFrame title={`Pix de ${greetingOf(visit.client) || visit.client.name}`} answer={answer}>
+            <AmountField label="Valor da cobrança (R$)" {...field} />
+            {amount && <ChargeActions visit={visit} amount={amount} sent={sent} answer={answer} />}
         </SheetFrame>
     );
 }

@@ -6,6 +6,8 @@ import { dismissSheets, useSheets } from "../../store/sheets";
 import { colors, radius, space } from "../../theme";
 import ChargeSheet from "./ChargeSheet";
 import ChoiceSheet from "./ChoiceSheet";
+import GreetingSheet from "./GreetingSheet";
+import PaymentSheet from "./PaymentSheet";
 import PhoneSheet from "./PhoneSheet";
 import PixKeySheet from "./PixKeySheet";
 import RejectionSheet from "./RejectionSheet";
@@ -14,6 +16,8 @@ import StockSheet from "./StockSheet";
 const SHEETS = {
     charge: ChargeSheet,
     choice: ChoiceSheet,
+    greeting: GreetingSheet,
+    payment: PaymentSheet,
     phone: PhoneSheet,
     pixKey: PixKeySheet,
     rejection: RejectionSheet,

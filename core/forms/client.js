@@ -37,3 +37,5 @@ export const clientValues = (client = { name: "" }) => ({
 
 export const missingPhoneForm = (areaCode) =>
     z.object({ phone: phone(areaCode, { missing: "Digite o telefone." }) });
+
+export const greetingForm = z.object({ greeting: words(LIMITS.name, { missing: "Digite o nome." }) });

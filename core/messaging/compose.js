@@ -1,12 +1,13 @@
 import { addDays } from "../calendar.js";
 import { dateWords, hourWords } from "../dateWords.js";
-import { LIMITS } from "../limits.js";
 import { paymentLink } from "../links.js";
 import { formatMoney } from "../money.js";
+import { balanceOf, totalPrice } from "../payments.js";
 import { buildPixCode } from "../pixCode.js";
-import { cut, joinList } from "../text.js";
-import { dateIn, instantAt, toIso } from "../time.js";
-import { serviceWords, totalPrice } from "../visits.js";
+import { joinList } from "../text.js";
+import { dateIn, instantAt } from "../time.js";
+import { serviceWords } from "../visits.js";
+import { dayReminderDraft } from "./drafts.js";
 import { greetingOf } from "./greeting.js";
 import { usesPlaceholder } from "./placeholders.js";
 import { fillTemplate } from "./template.js";
@@ -48,26 +49,18 @@ export function composeMessage(draft, salon, body = salon.templates[draft.kind])
     });
 }
 
-/** The log's row for a draft: opened with `text`, or skipped when there is none. */
-export const logEntry = (draft, text, now) => ({
-    kind: draft.kind,
-    clientId: draft.client.id ?? null,
-    about: draft.about,
-    text: cut(text ?? "", LIMITS.loggedText),
-    sentAt: toIso(now),
-    skipped: text === null,
-    ...(draft.kind === "pix" && { amountCents: draft.amountCents, priceCents: totalPrice(draft.visits) }),
-});
-
-/** What the editor's preview is filled from: a real visit where the book has one. */
-export function previewDraft(kind, realVisit, { zone, today }) {
+/** What the editor's preview is filled from: a real visit, with the others of its day, where the book has one. */
+export function previewDraft(kind, { visit: realVisit, sameDay = [] } = {}, clock) {
     const visit = realVisit ?? {
         id: "exemplo",
         client: { name: "Maria" },
-        start: instantAt(zone, addDays(today, 1), "14:00"),
+        start: instantAt(clock.zone, addDays(clock.today, 1), "14:00"),
         serviceNames: ["Manicure"],
         priceCents: 4000,
+        messages: [],
     };
+    if (kind === "reminder") return dayReminderDraft(visit, sameDay, clock);
     const reason = kind === "booking_reject" ? "Esse horário acabou de ser ocupado." : null;
-    return { kind, client: visit.client, visits: [visit], amountCents: visit.priceCents, reason };
+    const amountCents = (kind === "pix" && balanceOf(visit)) || visit.priceCents;
+    return { kind, client: visit.client, visits: [visit], amountCents, reason };
 }

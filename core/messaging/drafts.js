@@ -1,104 +1,80 @@
-// A draft is a message before it has words: its kind, who gets it, the visits that it names, and `about`,
-// the subjects under which the log will keep it. A subject's `when` ties it to one start or one year.
-import { nearestBirthday } from "../birthday.js";
-import { partsOf } from "../calendar.js";
+// A draft is a message before it has words: its kind, who gets it and the visits that it names. `about` is what
+// the log will keep it under, with the start that it tells as `when`. `dealtWith` has a list of the log's rows for
+// each thing that it must say: the draft is done once none of those lists is empty.
+import { addDays } from "../calendar.js";
 import { ascending } from "../lists.js";
-import { dateIn, toIso } from "../time.js";
-import { totalPrice } from "../visits.js";
+import { dateIn, instantAt, spanOfDays, toIso } from "../time.js";
+import { isUpcoming } from "../visits.js";
+import { messagesOf, stillTrue } from "./heard.js";
 
-function ofVisits(kind, visits, subjectOf) {
-    return {
+export const REMINDER_DAYS = 4;
+const WISH_DAYS = 7;
+
+export const ofKind = (kind) => (message) => message.kind === kind;
+
+export const aboutVisits = (kind, visits, dealtWith) => ({
+    kind,
+    client: visits[0].client,
+    visits,
+    about: visits.map(({ id }) => ({ id })),
+    dealtWith,
+});
+
+const tellingTime = (kind, visits, counts) => ({
+    ...aboutVisits(
         kind,
-        client: visits[0].client,
         visits,
-        about: visits.map(subjectOf),
-        history: visits.flatMap((visit) => visit.messages),
-    };
+        visits.map((visit) => stillTrue(visit).filter(counts)),
+    ),
+    about: visits.map(({ id, start }) => ({ id, when: start })),
+});
+
+/** For visits of one day. An early reminder stays stamped, but lapses when the last four days begin. */
+export function reminderDraft(visits, { zone, now }) {
+    const from = instantAt(zone, addDays(dateIn(zone, visits[0].start), -REMINDER_DAYS));
+    const isInTime = (message) => message.sentAt >= from || toIso(now) < from;
+    return tellingTime("reminder", visits, (message) => message.kind === "reminder" && isInTime(message));
 }
-
-const atItsTime = ({ id, start }) => ({ id, when: start });
-const whenever = ({ id }) => ({ id });
-
-export const reminderDraft = (visits) => ofVisits("reminder", visits, atItsTime);
-
-export const thanksDraft = (visits) => ofVisits("thanks", visits, whenever);
-
-export const confirmationDraft = (visit) => ofVisits("booking_accept", [visit], atItsTime);
-
-export const isUpcoming = (visit, now) => visit.status === "scheduled" && visit.start > toIso(now);
 
 export const clientDayOf = (visit, zone) => `${visit.clientId} ${dateIn(zone, visit.start)}`;
 
 /** A client gets one reminder a day, so it also names her other upcoming visits among `nearby`. */
-export function dayReminderDraft(visit, nearby, { zone, now }) {
+export function dayReminderDraft(visit, nearby, clock) {
     const others = nearby.filter(
         (other) =>
             other.id !== visit.id &&
             other.clientId === visit.clientId &&
-            isUpcoming(other, now) &&
-            clientDayOf(other, zone) === clientDayOf(visit, zone),
+            isUpcoming(other, clock.now) &&
+            clientDayOf(other, clock.zone) === clientDayOf(visit, clock.zone),
     );
-    return reminderDraft([visit, ...others].sort(ascending((each) => each.start)));
+    return reminderDraft([visit, ...others].sort(ascending((each) => each.start)), clock);
 }
 
-const isAbout = (message, subject) =>
-    message.about.some(({ id, when }) => id === subject.id && (when ?? null) === (subject.when ?? null));
+export const confirmationDraft = (visit) => tellingTime("booking_accept", [visit], ofKind("booking_accept"));
 
-/** The log's rows that touch this draft, oldest first. */
-export const messagesFor = ({ kind, about, history }) =>
-    history
-        .filter((message) => message.kind === kind && about.some((subject) => isAbout(message, subject)))
-        .sort(ascending((message) => message.sentAt));
+/** One thank-you serves all of a client's visits of the day. */
+export const thanksDraft = (visits) =>
+    aboutVisits("thanks", visits, [visits.flatMap(messagesOf).filter(ofKind("thanks"))]);
 
-/** The latest row of the log for this draft, provided that every subject has been dealt with. */
-export function settlingMessage(draft) {
-    const messages = messagesFor(draft);
-    const isCovered = draft.about.every((subject) => messages.some((message) => isAbout(message, subject)));
-    return isCovered ? messages.at(-1) : undefined;
+/** Only wishes within a week of `date` count. `client.messages` are her recent rows. */
+export function birthdayDraft(client, date, zone) {
+    const { from, to } = spanOfDays(zone, addDays(date, -WISH_DAYS), addDays(date, WISH_DAYS));
+    const wishes = client.messages
+        .filter(ofKind("birthday"))
+        .filter(({ sentAt }) => sentAt >= from && sentAt < to);
+    return { kind: "birthday", client, date, visits: [], about: [{ id: client.id }], dealtWith: [wishes] };
 }
-
-/** The latest chat that was really opened for this draft: its stamp. */
-export const openedMessage = (draft) =>
-    settlingMessage({ ...draft, history: draft.history.filter((message) => !message.skipped) });
-
-/** For a single visit, the last charge that named it alone, whose amount she may have edited. */
-export function lastOwnCharge(visits) {
-    if (visits.length !== 1) return undefined;
-    return messagesFor(ofVisits("pix", visits, whenever)).findLast(
-        (message) => !message.skipped && message.about.length === 1,
-    );
-}
-
-/** A charge repeats an edited amount until the visit's own price changes. */
-function amountToCharge(visits) {
-    const last = lastOwnCharge(visits);
-    return last?.priceCents === totalPrice(visits) ? last.amountCents : totalPrice(visits);
-}
-
-export const chargeDraft = (visits, amountCents = amountToCharge(visits)) => ({
-    ...ofVisits("pix", visits, whenever),
-    amountCents,
-});
-
-export const bareCodeDraft = (charge) => ({ ...charge, isBareCode: true });
-
-export const birthdayDraft = (client, today) => ({
-    kind: "birthday",
-    client,
-    visits: [],
-    about: [{ id: client.id, when: String(partsOf(nearestBirthday(client, today)).year) }],
-    history: client.messages,
-});
 
 /** The answer to a decided request; null once its appointment is gone. A rejected visitor is no client. */
 export function replyDraft(request) {
     if (request.status === "accepted") {
-        return request.visit?.status === "scheduled" ? confirmationDraft(request.visit) : null;
+        const { visit } = request;
+        return visit?.status === "scheduled" && !visit.client.deletedAt ? confirmationDraft(visit) : null;
     }
     if (request.status !== "rejected") return null;
-    const client = { name: request.clientName, phone: request.clientPhone };
+    const asked = { ...request, client: { name: request.clientName, phone: request.clientPhone } };
     return {
-        ...ofVisits("booking_reject", [{ ...request, client }], whenever),
+        ...aboutVisits("booking_reject", [asked], [messagesOf(asked).filter(ofKind("booking_reject"))]),
         reason: request.rejectReason,
     };
 }

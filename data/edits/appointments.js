@@ -1,14 +1,22 @@
 import { hourWords } from "../../core/dateWords.js";
+import { withMoney, withoutPayments } from "../../core/payments.js";
 import { Refusal } from "../../core/refusal.js";
-import { addMinutes, toIso } from "../../core/time.js";
+import { addMinutes } from "../../core/time.js";
 import { findClash, holdsTime, visitTotals } from "../../core/visits.js";
 import { visitsDuring } from "../queries/visits.js";
-import { mustFind, patch, put, remove } from "../writes.js";
+import { change, mustFind, patch, put, remove } from "../writes.js";
 import { saveClient } from "./clients.js";
+import { receivePayment, returnPayments } from "./payments.js";
 
-const UNPAID = { paymentStatus: "unpaid", paidAt: null, paymentMethod: null };
-
-export const NEW_APPOINTMENT = { status: "scheduled", ...UNPAID, notes: "", bookingRequestId: null };
+export const NEW_APPOINTMENT = {
+    status: "scheduled",
+    priceCents: 0,
+    paymentStatus: "unpaid",
+    paidAt: null,
+    paymentMethod: null,
+    notes: "",
+    bookingRequestId: null,
+};
 
 /** Refuses, naming the other appointment, when this one's time is taken. */
 export async function refuseClash(tx, appointment, lead = "Conflito de horário") {
@@ -20,43 +28,41 @@ export async function refuseClash(tx, appointment, lead = "Conflito de horário"
     throw new Refusal(`${lead}: ${clash.client.name} já tem das ${from} às ${to}.`);
 }
 
-/** Books or edits. `client` without an id is a quick-add. `isNewTime` tells whether the client should be told. */
-export async function saveAppointment(tx, { id, client, ...fields }) {
+/**
+ * Books or edits. `client` without an id is a quick-add, and `isReturned` gives back what was paid.
+ * `isNewTime` tells whether the client should be told.
+ */
+export async function saveAppointment(tx, { id, client, priceCents, isReturned, ...fields }) {
     const saved = id ? await mustFind(tx, "appointment", id) : null;
     const { durationMin } = visitTotals(
         fields.serviceIds,
         await tx.records("SELECT data FROM service"),
         saved,
     );
-    const changes = {
+    const appointment = {
+        ...withMoney(isReturned ? withoutPayments(saved) : (saved ?? NEW_APPOINTMENT), { priceCents }),
         ...fields,
         end: addMinutes(fields.start, durationMin),
         clientId: client.id ?? (await saveClient(tx, client)),
     };
-    const appointment = { ...(saved ?? NEW_APPOINTMENT), ...changes };
     const isNewTime = saved?.start !== appointment.start;
     // An overlap made offline on two phones mustn't stop her from editing a note.
     if (isNewTime || saved.end !== appointment.end) await refuseClash(tx, appointment);
     return {
         isNewTime,
-        id: saved ? await patch(tx, "appointment", id, changes) : await put(tx, "appointment", appointment),
+        id: await (saved
+            ? change(tx, "appointment", id, () => appointment)
+            : put(tx, "appointment", appointment)),
     };
 }
 
-/** `priceCents`, when given, is the amount that she settled on for a single visit. */
-export async function markPaid(tx, ids, { method, priceCents }) {
-    const payment = { paymentStatus: "paid", paidAt: toIso(tx.now), paymentMethod: method };
-    for (const id of ids)
-        await patch(tx, "appointment", id, priceCents === undefined ? payment : { ...payment, priceCents });
-}
-
-export const undoPayment = (tx, id) => patch(tx, "appointment", id, UNPAID);
-
-export async function setStatus(tx, id, status, payment) {
+/** With it she may take a `payment`, or say that what was paid `isReturned`. */
+export async function setStatus(tx, id, status, { payment, isReturned } = {}) {
     const current = await mustFind(tx, "appointment", id);
     if (!holdsTime(current)) await refuseClash(tx, { ...current, status });
     await patch(tx, "appointment", id, { status });
-    if (payment) await markPaid(tx, [id], payment);
+    if (payment) await receivePayment(tx, [id], payment);
+    if (isReturned) await returnPayments(tx, id);
 }
 
 export const deleteAppointment = (tx, id) => remove(tx, "appointment", [id]);

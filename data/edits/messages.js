@@ -1,5 +1,10 @@
 import { put, remove } from "../writes.js";
+import { setPrices } from "./payments.js";
 
-export const logMessage = (tx, entry) => put(tx, "messageLog", entry);
+/** A charge with a discount or a higher amount brings the visits' new `prices`. */
+export async function logMessage(tx, { prices = [], ...entry }) {
+    await setPrices(tx, prices);
+    return put(tx, "messageLog", entry);
+}
 
-export const retractMessage = (tx, id) => remove(tx, "messageLog", [id]);
+export const retractMessages = (tx, ids) => remove(tx, "messageLog", ids);

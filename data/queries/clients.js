@@ -1,10 +1,13 @@
 import { birthdayIn, birthdaysKeptOn } from "../../core/birthday.js";
-import { partsOf } from "../../core/calendar.js";
+import { addDays, partsOf } from "../../core/calendar.js";
 import { searchWords } from "../../core/text.js";
-import { messagesAbout } from "./messages.js";
-import { IS_EARNED } from "./visits.js";
+import { RECENT_MESSAGES } from "./messages.js";
+import { IS_EARNED, IS_OWING, RECEIVED } from "./visits.js";
 
-const WITH_MESSAGES = `SELECT json_set(c.data, '$.messages', ${messagesAbout("c.id")}) AS data FROM client c`;
+const WITH_MESSAGES = `SELECT json_set(c.data, '$.messages', ${RECENT_MESSAGES}) AS data FROM client c`;
+
+/** Far enough before `date` for any birthday wish that counts for it, in any zone. */
+const weekBefore = (date) => addDays(date, -9);
 
 /** Clients whose name or phone holds every typed word, ignoring accents and case, by name. */
 export function searchClients(sql, typed, limit) {
@@ -17,12 +20,17 @@ export function searchClients(sql, typed, limit) {
     );
 }
 
-/** With her birthday messages, what she has paid, and how many visits are still scheduled. */
-export async function clientById(sql, id) {
-    const client = await sql.record(`${WITH_MESSAGES} WHERE c.id = ? AND c.deletedAt IS NULL`, id);
+/** With her recent messages, what she has paid and owes, and how many visits are still scheduled. */
+export async function clientById(sql, id, today) {
+    const client = await sql.record(
+        `${WITH_MESSAGES} WHERE c.id = ? AND c.deletedAt IS NULL`,
+        weekBefore(today),
+        id,
+    );
     if (!client) return null;
     const totals = await sql.row(
         `SELECT total(priceCents) FILTER (WHERE ${IS_EARNED}) AS spentCents,
+                total(priceCents - ${RECEIVED}) FILTER (WHERE ${IS_OWING}) AS owedCents,
                 count(*) FILTER (WHERE status = 'scheduled') AS scheduledCount
          FROM appointment WHERE clientId = ?`,
         id,
@@ -43,6 +51,7 @@ export async function celebratingOn(sql, dates) {
     const clients = await sql.records(
         `${WITH_MESSAGES} WHERE c.deletedAt IS NULL
          AND (c.birthMonth, c.birthDay) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?)) ORDER BY +c.searchKey`,
+        weekBefore(dates[0]),
         dates.flatMap(birthdaysKeptOn),
     );
     return dates.flatMap((date) =>
@@ -52,5 +61,8 @@ export async function celebratingOn(sql, dates) {
     );
 }
 
-export const clientsWithBirthday = (sql) =>
-    sql.records("SELECT data FROM client WHERE deletedAt IS NULL AND birthMonth > 0 AND birthDay > 0");
+export const clientsWithBirthday = (sql, today) =>
+    sql.records(
+        `${WITH_MESSAGES} WHERE c.deletedAt IS NULL AND c.birthMonth > 0 AND c.birthDay > 0`,
+        weekBefore(today),
+    );

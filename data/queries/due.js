@@ -1,26 +1,30 @@
 import { birthdayAlerts, REMINDER_ALERT_DAYS, reminderAlerts } from "../../core/alerts.js";
-import { addDays } from "../../core/calendar.js";
+import { LATE_WISH_DAYS } from "../../core/birthday.js";
+import { addDays, daysFrom } from "../../core/calendar.js";
+import { REMINDER_DAYS } from "../../core/messaging/drafts.js";
 import { dueList } from "../../core/messaging/due.js";
 import { dateIn, spanOfDays, toIso } from "../../core/time.js";
 import { celebratingOn, clientsWithBirthday } from "./clients.js";
 import { requestsAhead } from "./requests.js";
-import { nextScheduledVisit, owingVisits, visitsDuring } from "./visits.js";
+import { nextScheduledVisit, unpaidVisits, visitsDuring } from "./visits.js";
 
 /** Para enviar, with reminders up to tomorrow or to `remindThrough`, and the next day that she could reach for. */
 export async function readDueList(sql, { zone, now, remindThrough }) {
     const today = dateIn(zone, now);
-    const tomorrow = addDays(today, 1);
-    const span = spanOfDays(zone, addDays(today, -1), remindThrough > tomorrow ? remindThrough : tomorrow);
+    const [tomorrow, furthest] = [addDays(today, 1), addDays(today, REMINDER_DAYS)];
+    const lastDay = remindThrough > tomorrow && remindThrough <= furthest ? remindThrough : tomorrow;
+    const span = spanOfDays(zone, addDays(today, -1), lastDay);
     const further = await nextScheduledVisit(sql, span.to);
+    const furtherDate = further && dateIn(zone, further.start);
     const list = dueList({
         zone,
         now,
         visits: await visitsDuring(sql, span),
-        debts: await owingVisits(sql),
-        celebrating: await celebratingOn(sql, [today]),
+        unpaid: await unpaidVisits(sql, span.from),
+        celebrating: await celebratingOn(sql, daysFrom(addDays(today, -LATE_WISH_DAYS), LATE_WISH_DAYS + 1)),
         requests: await requestsAhead(sql, toIso(now)),
     });
-    return { ...list, furtherDate: further ? dateIn(zone, further.start) : null };
+    return { ...list, furtherDate: furtherDate <= furthest ? furtherDate : null };
 }
 
 /** The notifications that should be waiting, given her switches. */
@@ -31,6 +35,6 @@ export async function plannedAlerts(sql, { zone, now, remindersOn, reminderTime,
         ...(remindersOn
             ? reminderAlerts(await visitsDuring(sql, days), { zone, now, time: reminderTime })
             : []),
-        ...(birthdaysOn ? birthdayAlerts(await clientsWithBirthday(sql), { zone, now }) : []),
+        ...(birthdaysOn ? birthdayAlerts(await clientsWithBirthday(sql, today), { zone, now }) : []),
     ];
 }

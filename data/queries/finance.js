@@ -1,5 +1,5 @@
 import { EXPENSE_CATEGORIES, monthSpan, profitReport, reportSpans } from "../../core/finance.js";
-import { IS_EARNED } from "./visits.js";
+import { IS_EARNED, IS_OWING, RECEIVED } from "./visits.js";
 
 export function expensesOfMonth(sql, zone, date) {
     const { month, nextMonth } = monthSpan(zone, date);
@@ -16,12 +16,20 @@ export async function expenseCategories(sql) {
     return [...new Set([...EXPENSE_CATEGORIES, ...used.map((row) => row.category)])];
 }
 
-/** Revenue is what was completed and paid, dated by its start. `period` is "month" or "year". */
+/** SQL for a sum over the visits that start in the span `value`. */
+const ofVisits = (amount, condition) => `(SELECT total(${amount}) FROM appointment
+    WHERE ${condition} AND start >= value ->> 'from' AND start < value ->> 'to')`;
+
+/**
+ * Revenue is what was completed and paid, dated by its start. `owed` is what completed visits still lack, and
+ * `held` is all that she has received outside the revenue. `period` is "month" or "year".
+ */
 export async function readReport(sql, zone, date, period) {
     const months = await sql.rows(
         `SELECT value ->> 'month' AS month,
-            (SELECT total(priceCents) FROM appointment WHERE ${IS_EARNED}
-                AND start >= value ->> 'from' AND start < value ->> 'to') AS revenue,
+            ${ofVisits("priceCents", IS_EARNED)} AS revenue,
+            ${ofVisits(`priceCents - ${RECEIVED}`, IS_OWING)} AS owed,
+            ${ofVisits(`${RECEIVED} - iif(${IS_EARNED}, priceCents, 0)`, "TRUE")} AS held,
             (SELECT total(amountCents) FROM expense
                 WHERE date >= value ->> 'month' AND date < value ->> 'nextMonth') AS expenses
          FROM json_each(?) ORDER BY month`,

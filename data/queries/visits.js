@@ -1,5 +1,6 @@
 import { LIMITS } from "../../core/limits.js";
 import { addMinutes, dateIn, spanOfDays } from "../../core/time.js";
+import { IN_LIST } from "../sql.js";
 import { messagesAbout } from "./messages.js";
 
 const LONGEST_VISIT_MIN = LIMITS.servicesPerVisit * LIMITS.durationMin[1];
@@ -17,6 +18,11 @@ export const VISIT = `json_set(a.data,
 /** SQL for an appointment that counts as revenue. */
 export const IS_EARNED = "status = 'completed' AND paymentStatus = 'paid'";
 
+export const IS_OWING = "status = 'completed' AND paymentStatus = 'unpaid' AND priceCents > 0";
+
+/** SQL for `receivedOf`. */
+export const RECEIVED = "coalesce(data ->> 'receivedCents', iif(paymentStatus = 'paid', priceCents, 0))";
+
 const VISITS = `SELECT ${VISIT} AS data FROM appointment a`;
 
 /** Every visit that touches the span, in order. */
@@ -30,22 +36,37 @@ export const visitsDuring = (sql, { from, to }) =>
 
 export const visitById = async (sql, id) => (await sql.record(`${VISITS} WHERE a.id = ?`, id)) ?? null;
 
-/** A visit with the others of its day, which its reminder may also name. */
-export async function visitInItsDay(sql, id, zone) {
+export const visitsByIds = (sql, ids) => sql.records(`${VISITS} WHERE a.id ${IN_LIST} ORDER BY a.start`, ids);
+
+/** A visit with the others that a message about it may also name: those of its day, and those charged with it. */
+export async function visitInContext(sql, id, zone) {
     const visit = await visitById(sql, id);
+    if (!visit) return { visit };
     return {
         visit,
-        sameDay: visit ? await visitsDuring(sql, spanOfDays(zone, dateIn(zone, visit.start))) : [],
+        sameDay: await visitsDuring(sql, spanOfDays(zone, dateIn(zone, visit.start))),
+        namedWith: await visitsByIds(
+            sql,
+            visit.messages.flatMap(({ about }) => about.map((subject) => subject.id)),
+        ),
     };
 }
 
 export const clientVisits = (sql, clientId, limit) =>
     sql.records(`${VISITS} WHERE a.clientId = ? ORDER BY a.start DESC LIMIT ?`, clientId, limit);
 
-export const owingVisits = (sql) =>
-    sql.records(
-        `${VISITS} WHERE a.status = 'completed' AND a.paymentStatus = 'unpaid' AND a.priceCents > 0 ORDER BY a.start`,
-    );
+const WAS_CHARGED = `EXISTS (SELECT 1 FROM messageSubject s CROSS JOIN messageLog m ON m.id = s.messageId
+    WHERE s.subjectId = a.id AND m.data ->> 'kind' = 'pix')`;
+
+/** Every debt, then the scheduled visits from `since` on that were charged in advance. */
+export const unpaidVisits = async (sql, since) => [
+    ...(await sql.records(`${VISITS} WHERE ${IS_OWING} ORDER BY a.start`)),
+    ...(await sql.records(
+        `${VISITS} WHERE a.start >= ? AND a.status = 'scheduled' AND a.paymentStatus = 'unpaid' AND ${WAS_CHARGED}
+         ORDER BY a.start`,
+        since,
+    )),
+];
 
 const OF_A_CURRENT_CLIENT = "EXISTS (SELECT 1 FROM client c WHERE c.id = a.clientId AND c.deletedAt IS NULL)";
 
@@ -55,8 +76,10 @@ export const nextScheduledVisit = (sql, from) =>
         from,
     );
 
-/** The next visit or else the latest, to fill a template's preview. */
-export const exampleVisit = async (sql, from) =>
-    (await nextScheduledVisit(sql, from)) ??
-    (await sql.record(`${VISITS} WHERE ${OF_A_CURRENT_CLIENT} ORDER BY a.start DESC LIMIT 1`)) ??
-    null;
+/** The next visit or else the latest, in its context, to fill a template's preview. */
+export async function exampleVisit(sql, from, zone) {
+    const visit =
+        (await nextScheduledVisit(sql, from)) ??
+        (await sql.record(`${VISITS} WHERE ${OF_A_CURRENT_CLIENT} ORDER BY a.start DESC LIMIT 1`));
+    return visit ? visitInContext(sql, visit.id, zone) : {};
+}

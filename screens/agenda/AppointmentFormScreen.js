@@ -31,7 +31,7 @@ export default function AppointmentFormScreen({ navigation, route }) {
         schema: appointmentForm({ areaCode: useAreaCode(), zone }),
         values: appointmentValues(visit ?? { start, client }, zone),
         async onSubmit(fields) {
-            const saved = await saveAppointment({ ...fields, id: visit?.id });
+            const saved = await saveAppointment(fields, visit);
             if (!saved) return;
             const day = dateIn(zone, fields.start);
             if (visit) navigation.popTo("Appointment", { id: saved.id, wasMoved: saved.isNewTime });

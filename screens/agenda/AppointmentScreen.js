@@ -8,9 +8,19 @@ import Row, { inRow } from "../../components/layout/Row";
 import Scroll from "../../components/layout/Scroll";
 import StackScreen from "../../components/layout/StackScreen";
 import SendButton from "../../components/messages/SendButton";
-import { openedMessage, thanksDraft } from "../../core/messaging/drafts";
-import { findClash, isChargeable, isPaid } from "../../core/visits";
-import { cancelVisit, completeVisit, deleteVisit, setStatus, useVisit } from "../../store/appointments";
+import { standingCharge } from "../../core/messaging/charges";
+import { thanksDraft } from "../../core/messaging/drafts";
+import { openedStamp } from "../../core/messaging/stamps";
+import { isChargeable, receivedOf } from "../../core/payments";
+import { findClash } from "../../core/visits";
+import {
+    cancelVisit,
+    completeVisit,
+    deleteVisit,
+    markMissed,
+    setStatus,
+    useVisit,
+} from "../../store/appointments";
 import { chargeWithPix, markPaid, undoPayment } from "../../store/payments";
 
 /** The next thing to do: finish the visit, then thank the client. */
@@ -22,25 +32,27 @@ function nextStep(visit) {
     const thanks = thanksDraft([visit]);
     return (
         visit.status === "completed" &&
-        !openedMessage(thanks) && <SendButton draft={thanks} title="Agradecer pelo WhatsApp" />
+        !openedStamp(thanks) && <SendButton draft={thanks} title="Agradecer pelo WhatsApp" />
     );
 }
 
 export default function AppointmentScreen({ navigation, route }) {
     const { id, wasMoved } = route.params;
-    const { visit, sameDay } = useVisit(id);
+    const { visit, sameDay, namedWith } = useVisit(id);
     if (!visit) return <GoneScreen title="Agendamento" record={visit} />;
 
     const isScheduled = visit.status === "scheduled";
+    const charge = standingCharge(visit, namedWith);
     const actions = [
         isChargeable(visit) && {
             title: "Cobrar com Pix",
             icon: "qr-code-outline",
             onPress: () => chargeWithPix(visit),
         },
-        !isPaid(visit) && { title: "Marcar como pago", onPress: () => markPaid([visit]) },
-        isPaid(visit) && { title: "Desfazer pagamento", onPress: () => undoPayment(id) },
-        isScheduled && { title: "Faltou", onPress: () => setStatus(visit, "no_show") },
+        isChargeable(visit) &&
+            charge?.visits.length !== 1 && { title: "Marcar como pago", onPress: () => markPaid([visit]) },
+        receivedOf(visit) > 0 && { title: "Desfazer pagamento", onPress: () => undoPayment(id) },
+        isScheduled && { title: "Faltou", onPress: () => markMissed(visit) },
         isScheduled && { title: "Cancelar horário", onPress: () => cancelVisit(visit) },
         !isScheduled && { title: "Voltar para agendado", onPress: () => setStatus(visit, "scheduled") },
         {
@@ -71,7 +83,7 @@ export default function AppointmentScreen({ navigation, route }) {
                     />
                 )}
                 <VisitSummary visit={visit} clash={findClash(visit, sameDay)} />
-                <VisitMessages visit={visit} sameDay={sameDay} />
+                <VisitMessages visit={visit} sameDay={sameDay} charge={charge} />
                 <Row wrap>
                     {actions.map((action) => (
                         <Button key={action.title} small style={inRow.grow} {...action} />

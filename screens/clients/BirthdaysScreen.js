@@ -2,7 +2,7 @@ import EmptyState from "../../components/EmptyState";
 import ItemCard from "../../components/ItemCard";
 import List from "../../components/layout/List";
 import StackScreen from "../../components/layout/StackScreen";
-import SendOrStamp from "../../components/messages/SendOrStamp";
+import { SendOrStamp } from "../../components/messages/Stamp";
 import { nearDateWords } from "../../core/dateWords";
 import { birthdayDraft } from "../../core/messaging/drafts";
 import { capitalize } from "../../core/text";
@@ -10,7 +10,7 @@ import { useWeekBirthdays } from "../../store/clients";
 import { useSalonClock } from "../../store/clock";
 
 export default function BirthdaysScreen({ navigation }) {
-    const { today } = useSalonClock();
+    const { today, zone } = useSalonClock();
     return (
         <StackScreen title="Aniversariantes da semana">
             <List
@@ -29,7 +29,10 @@ export default function BirthdaysScreen({ navigation }) {
                         detail={capitalize(nearDateWords(client.birthdayOn, today))}
                         onPress={() => navigation.navigate("Client", { id: client.id })}
                     >
-                        <SendOrStamp draft={birthdayDraft(client, today)} title="Enviar parabéns" />
+                        <SendOrStamp
+                            draft={birthdayDraft(client, client.birthdayOn, zone)}
+                            title="Enviar parabéns"
+                        />
                     </ItemCard>
                 )}
             />

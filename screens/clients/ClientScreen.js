@@ -13,9 +13,9 @@ import List from "../../components/layout/List";
 import Row from "../../components/layout/Row";
 import StackScreen from "../../components/layout/StackScreen";
 import ChatBubble from "../../components/messages/ChatBubble";
+import GreetingPrompt from "../../components/messages/GreetingPrompt";
 import SendButton from "../../components/messages/SendButton";
-import StampCard from "../../components/messages/StampCard";
-import StampText from "../../components/messages/StampText";
+import { StampCard, StampText } from "../../components/messages/Stamp";
 import Note from "../../components/Note";
 import Shortcut from "../../components/Shortcut";
 import { formatBirthday } from "../../core/birthday";
@@ -51,7 +51,7 @@ export default function ClientScreen({ navigation, route }) {
     const [tab, setTab] = useState("visits");
     if (!client) return <GoneScreen title="Cliente" record={client} />;
 
-    const birthday = birthdayDraft(client, today);
+    const birthday = birthdayDraft(client, today, zone);
     const book = () =>
         navigation.navigate("AppointmentForm", {
             client,
@@ -72,10 +72,12 @@ export default function ClientScreen({ navigation, route }) {
             <Card>
                 <AppText variant="heading">{client.name}</AppText>
                 <AppText>{phoneWords(client.phone)}</AppText>
-                <Note>Chamar de: {greetingOf(client)}</Note>
+                {greetingOf(client) !== "" && <Note>Chamar de: {greetingOf(client)}</Note>}
+                <GreetingPrompt client={client} />
                 {formatBirthday(client) !== "" && <Note>Aniversário: {formatBirthday(client)}</Note>}
                 {Boolean(client.notes) && <Note>{client.notes}</Note>}
                 <Figure name="Total gasto" cents={client.spentCents} />
+                {client.owedCents > 0 && <Figure name="Deve" cents={client.owedCents} variant="strong" />}
             </Card>
             <Row wrap style={{ justifyContent: "space-around" }}>
                 <Shortcut icon="calendar-outline" title="Agendar" onPress={book} />

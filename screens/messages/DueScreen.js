@@ -9,6 +9,7 @@ import SectionTitle from "../../components/layout/SectionTitle";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import DueCard from "../../components/messages/DueCard";
+import UndoBar from "../../components/messages/UndoBar";
 import Note from "../../components/Note";
 import ProgressBar from "../../components/ProgressBar";
 import { dateWords } from "../../core/dateWords";
@@ -62,6 +63,7 @@ export default function DueScreen() {
                 ListFooterComponent={dueCount > 0 && reachFurther}
                 {...pull}
             />
+            <UndoBar />
         </TabScreen>
     );
 }

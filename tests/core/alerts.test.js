@@ -3,11 +3,11 @@ import { test } from "node:test";
 import { birthdayAlerts, reminderAlerts } from "../../core/alerts.js";
 import { daysFrom, partsOf } from "../../core/calendar.js";
 import { range } from "../../core/lists.js";
-import { logEntry } from "../../core/messaging/compose.js";
 import { reminderDraft } from "../../core/messaging/drafts.js";
+import { logEntry } from "../../core/messaging/logEntry.js";
 import { at, aVisit, clockAt, ZONE } from "../support/samples.js";
 
-const born = (name, birthDay, birthMonth) => ({ name, birthDay, birthMonth });
+const born = (name, birthDay, birthMonth) => ({ name, birthDay, birthMonth, messages: [] });
 const plan = (clients, wallClock, zone = ZONE) =>
     birthdayAlerts(clients, { zone, now: clockAt(wallClock, zone) });
 
@@ -59,6 +59,8 @@ test("the evening alert counts tomorrow's waiting reminders, and is absent when 
     );
     assert.deepEqual(evening("2027-05-13 19:31"), []);
     for (const visit of visits)
-        visit.messages.push(logEntry(reminderDraft([visit]), "…", clockAt("2027-05-13 12:00")));
+        visit.messages.push(
+            logEntry(reminderDraft([visit], { zone: ZONE, now: 0 }), "…", clockAt("2027-05-13 12:00")),
+        );
     assert.deepEqual(evening("2027-05-13 12:01"), []);
 });

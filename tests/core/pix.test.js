@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import { parsePix } from "pix-utils";
+import { bareCodeDraft, chargeDraft } from "../../core/messaging/charges.js";
 import { composeMessage, pixCodeFor } from "../../core/messaging/compose.js";
-import { bareCodeDraft, chargeDraft } from "../../core/messaging/drafts.js";
 import { buildPixCode, crc16, readPixCode } from "../../core/pixCode.js";
 import { normalizePixKey } from "../../core/pixKey.js";
 import { readCases } from "../support/cases.js";
@@ -48,7 +48,7 @@ test("any valid charge gives a code that an independent parser reads back, and o
     );
 });
 
-const charge = chargeDraft([aVisit("7d3f-2a9c", "2027-05-14 14:00")], 7050);
+const charge = chargeDraft([aVisit("7d3f-2a9c", "2027-05-14 14:00")], { amountCents: 7050 });
 const code = pixCodeFor(charge, aSalon().business);
 const opening =
     "Oi, Ana! Tudo bem? Ficou R$ 70,50 (Manicure – sexta, 14/05). Se já pagou, pode desconsiderar 😊\nSegue o Pix:";

@@ -102,7 +102,7 @@ test("two records of one person become one, with her visits and both notes", asy
     const kept = await book.write(saveClient, { name: "Ana", notes: "francesinha" });
     const twin = await book.write(saveClient, { name: "Ana Unha" });
     const visit = await bookAt(book, "2027-05-14 10:00", { client: { id: twin } });
-    await book.write(setStatus, visit, "completed", { method: "cash" });
+    await book.write(setStatus, visit, "completed", { payment: { method: "cash" } });
     await book.write(mergeClient, kept, {
         id: twin,
         ...NO_BIRTHDAY,
@@ -110,9 +110,9 @@ test("two records of one person become one, with her visits and both notes", asy
         birthMonth: 4,
         notes: "alérgica",
     });
-    const { notes, birthDay, spentCents } = await book.read(clientById, kept);
+    const { notes, birthDay, spentCents } = await book.read(clientById, kept, "2027-05-14");
     assert.deepEqual(
-        [notes, birthDay, spentCents, await book.read(clientById, twin)],
+        [notes, birthDay, spentCents, await book.read(clientById, twin, "2027-05-14")],
         ["francesinha\nalérgica", 3, 8000, null],
     );
 });

@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays, dateOf } from "../../core/calendar.js";
 import { range, sum } from "../../core/lists.js";
-import { markPaid, setStatus } from "../../data/edits/appointments.js";
+import { setStatus } from "../../data/edits/appointments.js";
 import { deleteClient } from "../../data/edits/clients.js";
 import { saveExpense } from "../../data/edits/expenses.js";
+import { receivePayment } from "../../data/edits/payments.js";
 import { moveStock, saveProduct, takeLowStockAlerts } from "../../data/edits/stock.js";
 import { readReport } from "../../data/queries/finance.js";
 import { productById } from "../../data/queries/stock.js";
@@ -15,7 +16,7 @@ import { ZONE } from "../support/samples.js";
 
 async function earn(book, wallClock, priceCents) {
     const id = await bookAt(book, wallClock, { priceCents });
-    await book.write(setStatus, id, "completed", { method: "pix" });
+    await book.write(setStatus, id, "completed", { payment: priceCents > 0 && { method: "pix" } });
     return id;
 }
 
@@ -25,18 +26,30 @@ test("revenue is completed and paid, in the salon's month, whoever has been dele
     const late = await earn(book, "2027-05-31 23:30", 10000);
     await book.write(deleteClient, (await book.read(visitById, late)).clientId);
     await book.write(setStatus, await bookAt(book, "2027-05-10 10:00"), "completed");
-    await book.write(markPaid, [await bookAt(book, "2027-05-11 10:00")], { method: "cash" });
+    await book.write(receivePayment, [await bookAt(book, "2027-05-11 10:00")], { method: "cash" });
     await book.write(saveExpense, { date: "2027-06-01", category: "Aluguel", amountCents: 3000 });
     const totalOf = async (date) => (await book.read(readReport, ZONE, date, "month")).total;
-    assert.deepEqual(await totalOf("2027-05-15"), { revenue: 10000, expenses: 0, profit: 10000 });
-    assert.deepEqual(await totalOf("2027-06-15"), { revenue: 0, expenses: 3000, profit: -3000 });
+    assert.deepEqual(await totalOf("2027-05-15"), {
+        revenue: 10000,
+        owed: 8000,
+        held: 8000,
+        expenses: 0,
+        profit: 10000,
+    });
+    assert.deepEqual(await totalOf("2027-06-15"), {
+        revenue: 0,
+        owed: 0,
+        held: 0,
+        expenses: 3000,
+        profit: -3000,
+    });
 });
 
 test("a year's twelve months add up to its totals, and each equals its own report", async () => {
     const book = await openPhone();
     await onboard(book);
     const random = seededRandom(7);
-    const expected = { revenue: 0, expenses: 0 };
+    const expected = { revenue: 0, expenses: 0, owed: 0, held: 0 };
     for (const date of range(124).map((index) => addDays("2026-12-31", index * 3))) {
         const [revenue, expenses] = [random.between(0, 20000), random.between(1, 20000)];
         await earn(book, `${date} ${random.pick(["00:00", "23:30"])}`, revenue);

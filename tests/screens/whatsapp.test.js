@@ -6,7 +6,7 @@ import { find, openApp, sees, tap } from "./support/app";
 import { disk, secrets } from "./support/fakeFiles";
 
 const REMINDER = /^Oi, Conceição! Tudo bem\? .* às 14h \(Manicure\)\.\nPosso confirmar\? .* 😊$/;
-const STAMP = /^Aberto no WhatsApp às/;
+const STAMP = /^Você abriu o WhatsApp às/;
 
 const openedLinks = () => Linking.openURL.mock.calls.map(([link]) => link);
 const textOf = (link) => decodeURIComponent(link.split("text=")[1]);

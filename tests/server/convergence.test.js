@@ -4,8 +4,8 @@ import { join } from "node:path";
 import { after, test } from "node:test";
 import { addDays } from "../../core/calendar.js";
 import { range } from "../../core/lists.js";
-import { logEntry } from "../../core/messaging/compose.js";
 import { reminderDraft } from "../../core/messaging/drafts.js";
+import { logEntry } from "../../core/messaging/logEntry.js";
 import { DAY } from "../../core/time.js";
 import { createApi } from "../../data/api.js";
 import { setStatus } from "../../data/edits/appointments.js";
@@ -18,6 +18,7 @@ import { queueStatus } from "../../data/queue.js";
 import { syncBook } from "../../data/syncClient.js";
 import { seededRandom } from "../../scripts/random.js";
 import { bookAt, contentsOf, onboard, openPhone } from "../support/phone.js";
+import { ZONE } from "../support/samples.js";
 import { startTestServer } from "../support/server.js";
 import { tempFolder } from "../support/storage.js";
 
@@ -74,7 +75,11 @@ function editsOf(random, expected) {
             book.write(setStatus, id, "cancelled").then(() => expected.cancelled.add(id)),
         ),
         on("appointment", async ({ book }, id) => {
-            const entry = logEntry(reminderDraft([await book.read(visitById, id)]), "Oi", Date.now());
+            const entry = logEntry(
+                reminderDraft([await book.read(visitById, id)], { zone: ZONE, now: 0 }),
+                "Oi",
+                Date.now(),
+            );
             expected.messages.push(await book.write(logMessage, entry));
         }),
         (phone) => setMonday(phone, random.chance(50)),

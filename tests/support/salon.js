@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { addDays } from "../../core/calendar.js";
 import { dateIn } from "../../core/time.js";
 import { aBusiness, anAppointment, at, everyDay, wire, ZONE } from "./samples.js";
@@ -46,6 +47,15 @@ export async function openSalon(server, { business, records = [] } = {}) {
                 },
                 options,
             ),
+        /** Changes a record as a program would, with a plain upload. */
+        async edit(type, id, changes) {
+            const { data } = (await owner.sync()).records.find(
+                (record) => record.type === type && record.id === id,
+            );
+            return owner.sync([
+                wire(type, id, { ...data, ...changes }, { updatedAt: Date.now(), rev: randomUUID() }),
+            ]);
+        },
         stored: async (type) => (await owner.sync()).records.filter((record) => record.type === type),
     };
 }

@@ -1,0 +1,29 @@
+// A stamp is a row of the log with the `ids` of every time that she opened, or skipped, that same message.
+import { inOrder } from "./heard.js";
+
+const subjectsOf = (message) =>
+    message.about
+        .map(({ id }) => id)
+        .sort()
+        .join();
+
+/** A lone subject may go by two ids: a client's and her twin's. */
+const isRepeat = (a, b) =>
+    a.kind === b.kind &&
+    Boolean(a.skipped) === Boolean(b.skipped) &&
+    (a.amountCents ?? null) === (b.amountCents ?? null) &&
+    (a.about.length + b.about.length <= 2 || subjectsOf(a) === subjectsOf(b));
+
+function stampFrom(answers) {
+    if (answers.length === 0 || answers.some((rows) => rows.length === 0)) return undefined;
+    const rows = inOrder(answers.flat());
+    const latest = rows.at(-1);
+    return { ...latest, ids: [...new Set(rows.filter((row) => isRepeat(row, latest)).map((row) => row.id))] };
+}
+
+/** What takes a draft off the list: its latest send or skip, provided that all of it has been dealt with. */
+export const settlingStamp = (draft) => stampFrom(draft.dealtWith);
+
+/** The same, counting only the chats that were really opened. */
+export const openedStamp = (draft) =>
+    stampFrom(draft.dealtWith.map((rows) => rows.filter((row) => !row.skipped)));

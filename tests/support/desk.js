@@ -1,0 +1,52 @@
+// Her phone below the screens, with a clock that a test steps, and her taps in Para enviar.
+import { composeMessage } from "../../core/messaging/compose.js";
+import { logEntry } from "../../core/messaging/logEntry.js";
+import { dateIn } from "../../core/time.js";
+import { saveAppointment } from "../../data/edits/appointments.js";
+import { saveClient } from "../../data/edits/clients.js";
+import { logMessage, retractMessages } from "../../data/edits/messages.js";
+import { readDueList } from "../../data/queries/due.js";
+import { clientMessages } from "../../data/queries/messages.js";
+import { visitById } from "../../data/queries/visits.js";
+import { bookAt, onboard, openPhone } from "./phone.js";
+import { aSalon, at, clockAt, ZONE } from "./samples.js";
+
+export async function openDesk(wallClock = "2027-05-13 18:00") {
+    let now = clockAt(wallClock);
+    const book = await openPhone({ now: () => now });
+    const serviceId = await onboard(book);
+    const log = (draft, text) =>
+        book.write(logMessage, { ...logEntry(draft, text, (now += 1000)), prices: draft.prices });
+    const desk = {
+        book,
+        serviceId,
+        clock: () => ({ zone: ZONE, now, today: dateIn(ZONE, now) }),
+        setClock: (later) => (now = clockAt(later)),
+        addClient: (name, phone, more) => book.write(saveClient, { name, phone, ...more }),
+        add: (clientId, start, changes) => bookAt(book, start, { client: { id: clientId }, ...changes }),
+        visit: (id) => book.read(visitById, id),
+        async edit(id, changes) {
+            const { client, serviceIds, start } = await desk.visit(id);
+            return book.write(saveAppointment, { id, client, serviceIds, start, ...changes });
+        },
+        move: (id, start) => desk.edit(id, { start: at(start) }),
+        list: (options) => book.read(readDueList, { zone: ZONE, now, ...options }),
+        rows: async (title, options) =>
+            (await desk.list(options)).sections.find((section) => section.title === title)?.data ?? [],
+        /** Each section's clients, by name. */
+        outline: async (options) =>
+            Object.fromEntries(
+                (await desk.list(options)).sections.map(({ title, data }) => [
+                    title,
+                    data.map(({ draft }) => draft.client.name),
+                ]),
+            ),
+        words: (draft) => composeMessage(draft, aSalon()),
+        send: (draft) => log(draft, desk.words(draft)),
+        skip: (draft) => log(draft, null),
+        sendFirst: async (title) => desk.send((await desk.rows(title))[0].draft),
+        takeBack: ({ ids }) => book.write(retractMessages, ids),
+        history: async (clientId) => (await book.read(clientMessages, clientId, 99)).map(({ kind }) => kind),
+    };
+    return desk;
+}
