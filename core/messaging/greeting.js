@@ -1,48 +1,20 @@
 import { fold, oneLine, withoutEmoji, withoutInvisibles } from "../text.js";
+import { DEVOTIONS, DOUBLE_NAMES, LABELS, NAME_OR_RELATION, NOT_HERS, TITLES, TRADE } from "./nameWords.js";
 
-const words = (list) => new Set(list.split(" "));
+const ADDRESS = /@|:\/\/|^www\.|\.(?:com|net|org|br|me)\b/i;
+const LEADING_NOTE = /^\s*[([][^)\]]*[)\]](?=.*\p{L})/u;
+const NOTE_MARK = /[()[\],;|/•]|\s[-–—]|[-–—]\s/;
+/** Read with its accents, since "Dé" and "Ná" are nicknames. */
+const LINKING_WORD = /^(?:d[aeo]s?|d['’].*|n[ao]s?|em|que|q|com|para|por|pel[ao])$/i;
+/** What moves a contact up or down the list ("Z", "AAA"), and the "e" of "Pé e mão". */
+const FILLER = /^([a-z])\1*$/;
 
-const LABELS = words(
-    "cliente clientes cli cl clt nova novo vip salao studio unha unhas manicure pedicure cabelo escova corte " +
-        "barba cilios lash sobrancelha sobrancelhas depilacao progressiva contato zap whats whatsapp insta " +
-        "instagram amiga amigo vizinha vizinho de da do das dos",
-);
-const TITLES = words(
-    "dona d seu sr sra srta senhor senhora dr dra doutor doutora prof profa professor professora tia tio vo " +
-        "vovo irma irmao pastor pastora pr pra padre",
-);
-/** For each first name, the second names that are said along with it. */
-const DOUBLE_NAMES = new Map(
-    [
-        [
-            "ana anna",
-            "paula clara julia luiza luisa carolina beatriz maria laura lucia claudia cristina flavia livia rita vitoria cecilia alice helena leticia rosa carla",
-        ],
-        [
-            "maria",
-            "clara eduarda luiza luisa fernanda julia helena alice cecilia jose lucia rita laura vitoria antonia isabel paula cristina teresa tereza aparecida eugenia flor ines valentina carolina beatriz",
-        ],
-        [
-            "joao",
-            "pedro paulo vitor victor gabriel carlos lucas miguel batista guilherme marcos henrique felipe",
-        ],
-        ["jose", "carlos luiz luis roberto antonio maria eduardo henrique augusto"],
-        ["luiz luis", "carlos felipe fernando henrique gustavo otavio eduardo antonio miguel paulo"],
-        ["pedro", "henrique paulo lucas"],
-        ["paulo", "henrique cesar roberto sergio"],
-        ["carlos", "eduardo alberto henrique"],
-        ["marco marcos", "antonio aurelio vinicius paulo"],
-        ["julio", "cesar"],
-        ["vitor victor", "hugo"],
-        ["vera", "lucia"],
-        ["rosa", "maria"],
-    ].flatMap(([firsts, seconds]) => firsts.split(" ").map((first) => [first, words(seconds)])),
-);
-/** "Maria de Lourdes" and the like. */
-const DEVOTIONS = words("lourdes fatima carmo socorro gracas graca dores");
-
-const NOTE_MARK = /[()[\],;|/]|\s[-–—]|[-–—]\s/;
-const key = (word = "") => fold(word).replace(/\.$/, "");
+const key = (word = "") => fold(word).replace(/\.+$/, "");
+const isInitial = (word) => /^\p{L}\.$/u.test(word);
+const isLabel = (word) =>
+    LABELS.has(key(word)) ||
+    TRADE.test(key(word)) ||
+    (FILLER.test(key(word)) && !isInitial(word) && !TITLES.has(key(word)));
 
 /** Mixed case was meant ("McKenna"); all capitals or all small letters were not. */
 function inNormalCase(word) {
@@ -50,14 +22,21 @@ function inNormalCase(word) {
     return word.toLowerCase().replace(/(?:^|[-'’])\p{L}/gu, (start) => start.toUpperCase());
 }
 
-function nameWords(part) {
-    const all = part
-        .replace(/([.:_])(?=\p{L})/gu, "$1 ")
-        .split(/\s+/)
-        .map((word) => word.replace(/^["'“”*~_.:#@\-\d]+|["'“”*~_:!?\-\d]+$/g, ""))
-        .filter((word) => /\p{L}/u.test(word));
-    const first = all.findIndex((word) => !LABELS.has(key(word)));
-    return first < 0 ? [] : all.slice(first);
+/** "Cliente-Ana" is two words, and "Anne-Marie" one. */
+function unhyphenated(word) {
+    const pieces = word.split("-");
+    return pieces.some((piece) => LABELS.has(key(piece)) || NOT_HERS.has(key(piece))) ? pieces : [word];
+}
+
+const wordsOf = (part) =>
+    (part.match(/\p{L}[\p{L}\p{M}]*(?:['’-]\p{L}[\p{L}\p{M}]*)*\.?/gu) ?? []).flatMap(unhyphenated);
+
+/** Any word that isn't known to be something else, so that an unusual name is still a name. */
+function startsWithName([word, next = ""]) {
+    if (!word || isLabel(word) || isInitial(word) || LINKING_WORD.test(word)) return false;
+    if (NAME_OR_RELATION.has(key(word))) return !LINKING_WORD.test(next);
+    const hasNoVowel = /^[b-df-hj-np-tv-xz]+$/.test(key(word));
+    return !hasNoVowel && !NOT_HERS.has(key(word)) && !TITLES.has(key(word));
 }
 
 function givenName([first, second, third]) {
@@ -69,18 +48,53 @@ function givenName([first, second, third]) {
     return name;
 }
 
-/** What to call a client whose contact is saved as "Ana Cliente Unha 💅" or "MARIA SILVA". */
-export function greetingName(name) {
-    const parts = withoutInvisibles(withoutEmoji(name)).split(NOTE_MARK).map(nameWords);
-    const found = parts.find((part) => part.length > 0);
-    if (!found) return oneLine(name);
-    const [first, ...rest] = found;
-    return TITLES.has(key(first)) && rest.length > 0
-        ? `${inNormalCase(first)} ${givenName(rest)}`
-        : givenName(found);
+/** The name that opens `words`, with its title; `hasCapitals` says that she wrote the labels before it with them. */
+function ownName(words, hasCapitals) {
+    const titles = words.slice(
+        0,
+        Math.max(
+            0,
+            words.findIndex((word) => !TITLES.has(key(word))),
+        ),
+    );
+    const rest = words.slice(titles.length);
+    // "Cliente exigente": where she used capitals, a word without one describes rather than names.
+    if (!startsWithName(rest) || (hasCapitals && /^\p{Ll}/u.test(words[0]))) return "";
+    return [...titles.map(inNormalCase), givenName(rest)].join(" ");
 }
 
+/**
+ * What to call a client whose contact is saved as "Ana Cliente Unha 💅" or "MARIA SILVA".
+ * A wrong name is worse than none, so "Amiga da Carla" and "Cliente 12" give "".
+ */
+export function greetingName(name) {
+    const parts = withoutInvisibles(withoutEmoji(name))
+        .replace(/\bM(?:\.?ª\.?|a\.)/gi, "Maria ")
+        .replace(/\.ª/g, "ª")
+        .normalize("NFKC")
+        .split(/\s+/)
+        .filter((word) => !ADDRESS.test(word))
+        .join(" ")
+        .replace(LEADING_NOTE, "")
+        .split(NOTE_MARK)
+        .map(wordsOf);
+    const words = parts.find((part) => !part.every(isLabel));
+    if (!words) return "";
+    const start = words.findIndex((word) => !isLabel(word));
+    const labels = parts.slice(0, parts.indexOf(words)).flat().concat(words.slice(0, start));
+    return ownName(words.slice(start), /\p{Lu}/u.test(labels.join("")));
+}
+
+/** What a message calls her, which may be nothing. */
 export const greetingOf = (client) => client.greeting || greetingName(client.name);
 
-export const firstNamesMatch = (a, b) =>
-    key(greetingName(a).split(" ")[0]) === key(greetingName(b).split(" ")[0]);
+/** What the app's own screens call her, which is never nothing. */
+export const shortNameOf = (client) => greetingOf(client) || oneLine(client.name);
+
+const firstNameOf = (name) =>
+    greetingName(name)
+        .split(" ")
+        .map(key)
+        .find((word) => !TITLES.has(word));
+
+export const firstNamesMatch = (a, b) => Boolean(firstNameOf(a)) && firstNameOf(a) === firstNameOf(b);

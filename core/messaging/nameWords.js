@@ -1,0 +1,80 @@
+// The words that saved contacts are made of, in small letters and without accents.
+const words = (...lists) => new Set(lists.join(" ").split(" "));
+
+/** Filing words, services and trades. Her own name may follow: "Cliente Fernanda", "Unha gel Carla". */
+export const LABELS = words(
+    "cliente clientes clienta client cli cl clt cte freguesa fregues nova novo antiga antigo vip fixa fixo mensal mensalista",
+    "semanal quinzenal pacote promo promocao encaixe avulsa domicilio agenda agendamento horario orcamento modelo noiva",
+    "unha unhas nail nails manicure pedicure mani pedi pe pes mao maos gel fibra vidro acrilico acrigel porcelana postica",
+    "alongamento manutencao esmaltacao esmalte blindagem banho spa cuticula francesinha decorada designer design",
+    "cabelo escova corte barba cilios lash sobrancelha sobrancelhas henna depilacao progressiva luzes mechas tintura",
+    "maquiagem make massagem estetica buco contato numero num tel telefone fone cel celular zap wpp whats whatsapp",
+    "insta instagram face facebook tiktok pix segunda terca quarta quinta sexta sabado domingo feira manha tarde noite",
+    "fevereiro abril maio junho julho agosto setembro outubro novembro dezembro natal reveillon formatura casamento",
+    "amiga amigo amg miga vizinha vizinho prima primo colega comadre compadre conhecida conhecido aluna aluno",
+    "medica medico nutri fisio personal advogada advogado contadora contador vendedora vendedor revendedora",
+    "fornecedora fornecedor entregador corretora corretor cuidadora diretora coordenadora secretaria sindica sindico",
+    "gerente atendente balconista caixa empregada funcionaria funcionario motoboy padeiro zeladora zelador policial",
+    "arquiteta veterinaria farmaceutica bancaria estagiaria promotora consultora representante garconete",
+);
+
+/** Trades that no list could exhaust: "dentista", "faxineira", "psicóloga". */
+export const TRADE = /^(?!evangelista$).{4,}(?:ista|eir[ao]|log[ao]|euta|iatra)$/;
+
+/** After one of these, a name is a relative's, a shop's or a street's: "Mãe Ju", "Padaria São José". */
+export const NOT_HERS = words(
+    "mae mamae mainha pai papai filha filho filhas filhos esposa esposo marido mulher namorada namorado ex neta avo",
+    "bisavo sogra sogro genro cunhada cunhado sobrinha sobrinho enteada enteado madrasta padrasto afilhada afilhado",
+    "irmas amigas parente familia companheira parceira socia socio chefe patroa patrao baba inquilina paciente",
+    "indicacao indicada indicado indic ind indicou recomendacao recomendada ref via",
+    "moca moco menina menino garota garoto rapaz homem pessoa senhorinha velhinha idosa crianca gringa gravida gestante",
+    "loira loiro ruiva ruivo morena moreno japa japonesa alta baixa baixinha magra magrinha gorda gordinha tatuada",
+    "chata chato legal simpatica caloteira calote devedora devendo deve fiado atrasada faltou furona bloqueada",
+    "salao studio estudio espaco atelie esmalteria barbearia loja lojinha mercado mercadinho supermercado padaria",
+    "farmacia drogaria academia escola colegio creche faculdade igreja clinica consultorio hospital posto banco",
+    "pizzaria restaurante lanchonete acougue bar hotel shopping distribuidora cosmeticos empresa escritorio pet",
+    "oficina otica loterica prefeitura correios uber taxi ifood delivery entrega gas agua suporte grupo equipe",
+    "casa trabalho servico condominio predio portaria apto apt ap apartamento bloco rua av avenida bairro vila centro",
+    "sem nao nome desconhecida desconhecido anonima anonimo fulana fulano ninguem alguem teste spam engano recado",
+    "urgente ligar confirmar hoje amanha ontem dia eu meu minha amor outra outro aquela aquele essa esse uma um",
+    "unknown null undefined silva santos souza sousa lima costa gomes rodrigues alves ribeiro carvalho almeida",
+);
+
+/** First names that are also relations: "Nora Ney", but "Nora da Cida". */
+export const NAME_OR_RELATION = words("nora neto mana mano");
+
+/** Said along with the name that follows. */
+export const TITLES = words(
+    "dona dna d seu sr sra srta senhor senhora senhorita dr dra doutor doutora prof profa professor professora",
+    "tia tio titia vo vovo irma irmao pastor pastora pr pra padre bispa missionaria madrinha padrinho dinda dindo",
+);
+
+/** For each first name, the second names that are said along with it. */
+export const DOUBLE_NAMES = new Map(
+    [
+        [
+            "ana anna",
+            "paula clara julia luiza luisa carolina beatriz maria laura lucia claudia cristina flavia livia rita vitoria cecilia alice helena leticia rosa carla",
+        ],
+        [
+            "maria",
+            "clara eduarda luiza luisa fernanda julia helena alice cecilia jose lucia rita laura vitoria antonia isabel paula cristina teresa tereza aparecida eugenia flor ines valentina carolina beatriz",
+        ],
+        [
+            "joao",
+            "pedro paulo vitor victor gabriel carlos lucas miguel batista guilherme marcos henrique felipe",
+        ],
+        ["jose", "carlos luiz luis roberto antonio maria eduardo henrique augusto"],
+        ["luiz luis", "carlos felipe fernando henrique gustavo otavio eduardo antonio miguel paulo"],
+        ["pedro", "henrique paulo lucas"],
+        ["paulo", "henrique cesar roberto sergio"],
+        ["carlos", "eduardo alberto henrique"],
+        ["marco marcos", "antonio aurelio vinicius paulo"],
+        ["julio", "cesar"],
+        ["vitor victor", "hugo"],
+        ["vera", "lucia"],
+        ["rosa", "maria"],
+    ].flatMap(([firsts, seconds]) => firsts.split(" ").map((first) => [first, words(seconds)])),
+);
+/** "Maria de Lourdes" and the like. */
+export const DEVOTIONS = words("lourdes fatima carmo socorro gracas graca dores");
