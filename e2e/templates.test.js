@@ -79,3 +79,12 @@ test("the booking reply holds both bodies, and saves only the one that she chang
     await her.tap(/^Resposta a pedido Oi, \{cliente\}! Seu horário está confirmado/);
     assert.equal(await her.field("Mensagem de recusa").inputValue(), "Não dá. {motivo}");
 });
+
+test("pasted fields are read, and one that isn't is mended in a tap", async (t) => {
+    const { her } = await editing(t, /^Lembrete/);
+    await her.fill({ Mensagem: "Oi, [clinte]! Te espero às (horário)." });
+    await her.tap("Trocar por {cliente}");
+    assert.equal(await preview(her).textContent(), "Oi, Conceição! Te espero às 14h.");
+    await her.tap("Salvar");
+    await her.find("button", /^Lembrete Oi, \{cliente\}! Te espero às \{hora\}/).waitFor();
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { LIMITS } from "../../core/limits";
 import { MESSAGE_KINDS } from "../../core/messaging/kinds";
 import { inPortuguese, PLACEHOLDERS } from "../../core/messaging/placeholders";
+import { templateFix, templateProblem } from "../../core/messaging/templateCheck";
 import { sendToMyself, useMessageText } from "../../store/send";
 import { resetTemplate, usePreviewDraft } from "../../store/setup";
 import { colors, radius, space } from "../../theme";
@@ -23,17 +24,22 @@ export default function TemplateBodyEditor({ kind, label }) {
     const { setValue, resetField, trigger } = useFormContext();
     const body = useWatch({ name: kind });
     const preview = useMessageText(usePreviewDraft(kind), body.slice(0, PREVIEWED_LENGTH));
+    const fix = templateFix(kind, body);
     const input = useRef(null);
     const cursor = useRef(null);
     // Set only to move the cursor after a chip: a selection that is always controlled fights Android's keyboard.
     const [movedTo, setMovedTo] = useState();
 
+    const write = (text) => setValue(kind, text, { shouldDirty: true, shouldValidate: true });
+
+    function applyFix() {
+        write(fix.body);
+        cursor.current = null;
+    }
+
     function insert(tag) {
         const { start, end } = cursor.current ?? { start: body.length, end: body.length };
-        setValue(kind, body.slice(0, start) + tag + body.slice(end), {
-            shouldDirty: true,
-            shouldValidate: true,
-        });
+        write(body.slice(0, start) + tag + body.slice(end));
         cursor.current = { start: start + tag.length, end: start + tag.length };
         setMovedTo(cursor.current);
         // The form's own setFocus waits for a timer, and a space typed before then would press the chip again.
@@ -61,7 +67,9 @@ export default function TemplateBodyEditor({ kind, label }) {
                 inputRef={input}
                 selection={movedTo}
                 onSelectionChange={followCursor}
+                hint={fix && templateProblem(kind, body)}
             />
+            {fix && <Button title={fix.title} small onPress={applyFix} />}
             <Row spread>
                 <Note style={inRow.fill}>Toque para inserir:</Note>
                 <Note color={body.length > LIMITS.template ? colors.danger : colors.quiet}>

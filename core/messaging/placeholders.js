@@ -1,19 +1,47 @@
 import { fold } from "../text.js";
+import { pastedFieldReader, PASTED } from "./pastedFields.js";
 
-/** `tag` is what a chip inserts; the key and each of `also` are read as the same placeholder. */
+/**
+ * `tag` is what a chip inserts; the key and each of `also` are read as the same placeholder.
+ * - `mayBeEmpty`: a message must still say something without it.
+ * - `isLink`: stands clear of the text around it; when empty, it takes its line along.
+ * - `isPayment`: stands clear too, and its line is never left out.
+ * - `isEverydayWord`: its tag in round brackets is her own aside, as in "Pagamento adiantado (Pix)".
+ */
 export const PLACEHOLDERS = {
-    client: { label: "Cliente", tag: "{cliente}", also: ["nome"] },
-    date: { label: "Data", tag: "{data}", also: ["dia"] },
-    time: { label: "Hora", tag: "{hora}", also: ["horario"] },
-    service: { label: "Serviço", tag: "{serviço}", also: ["servicos"] },
+    client: {
+        label: "Cliente",
+        tag: "{cliente}",
+        also: ["nome", "name", "fulana", "fulano"],
+        mayBeEmpty: true,
+    },
+    date: { label: "Data", tag: "{data}", also: ["dia", "ddmm", "ddmmaa", "ddmmaaaa"] },
+    time: { label: "Hora", tag: "{hora}", also: ["horario", "horas", "hhmm"] },
+    service: { label: "Serviço", tag: "{serviço}", also: ["servicos", "procedimento"] },
     price: { label: "Valor", tag: "{valor}", also: ["preco"] },
-    business: { label: "Salão", tag: "{salão}", also: ["negocio"] },
-    pixcode: { label: "Código Pix", tag: "{pix}", also: ["codigopix"] },
-    pixlink: { label: "Link do Pix", tag: "{pixlink}", also: ["linkpix", "linkdopix"] },
-    reason: { label: "Motivo", tag: "{motivo}", also: [] },
+    business: {
+        label: "Salão",
+        tag: "{salão}",
+        also: ["negocio", "empresa", "estabelecimento", "studio", "estudio", "espaco"],
+    },
+    pixcode: {
+        label: "Código Pix",
+        tag: "{pix}",
+        also: ["codigopix", "pixcopiaecola"],
+        isPayment: true,
+        isEverydayWord: true,
+    },
+    pixlink: {
+        label: "Link do Pix",
+        tag: "{pixlink}",
+        also: ["linkpix", "linkdopix", "linkpagamento"],
+        isLink: true,
+        isPayment: true,
+    },
+    reason: { label: "Motivo", tag: "{motivo}", also: [], mayBeEmpty: true },
 };
 
-export const spellingOf = (written) => fold(written).replace(/[{} ]/g, "");
+export const spellingOf = (written) => fold(written).replace(/[^\p{L}\p{N}]/gu, "");
 
 /** Every accepted spelling, with the placeholder that it names. */
 export const SPELLINGS = new Map(
@@ -22,13 +50,41 @@ export const SPELLINGS = new Map(
     ),
 );
 
-/** Cuts text into `{ text }` for her words and `{ written, name }` for each placeholder; `name` may be unknown. */
-export const splitPlaceholders = (text) =>
-    text
-        .split(/(\{+[^{}\n]*\}+)/)
-        .map((piece, index) =>
-            index % 2 ? { written: piece, name: SPELLINGS.get(spellingOf(piece)) } : { text: piece },
-        );
+const readPasted = pastedFieldReader(SPELLINGS);
+const FIELD = new RegExp(String.raw`(?:(?<![Rr])\$)?\{+[^{}\n]*\}+|${PASTED}`, "gu");
+
+/** Round brackets that explain rather than ask: "(Pix)", "R$ 50 (valor total)", "{valor} (valor total)". */
+function isAside(written, name, textBefore, fieldBefore) {
+    if (!written.startsWith("(")) return false;
+    const { tag, isEverydayWord } = PLACEHOLDERS[name] ?? {};
+    if (isEverydayWord && spellingOf(written) === spellingOf(tag)) return true;
+    return textBefore.trim() === ""
+        ? Boolean(name) && fieldBefore?.name === name
+        : /\dh? ?$/.test(textBefore);
+}
+
+/**
+ * Cuts text into `{ text }` for her words and `{ written, name }` for each placeholder, in turns and with her words
+ * at both ends. `name` may be unknown.
+ */
+export function splitPlaceholders(text) {
+    const parts = [];
+    let from = 0;
+    for (const { 0: written, index } of text.matchAll(FIELD)) {
+        const names = written.endsWith("}") ? [SPELLINGS.get(spellingOf(written))] : readPasted(written);
+        const before = text.slice(from, index);
+        if (names.length === 0 || isAside(written, names[0], before, parts.at(-1))) continue;
+        // "[data e hora]" is two fields, so each is written under its own tag.
+        for (const [at, name] of names.entries()) {
+            parts.push(
+                { text: at ? ", " : before },
+                { written: names.length > 1 ? PLACEHOLDERS[name].tag : written, name },
+            );
+        }
+        from = index + written.length;
+    }
+    return [...parts, { text: text.slice(from) }];
+}
 
 export const usesPlaceholder = (body, name) => splitPlaceholders(body).some((part) => part.name === name);
 

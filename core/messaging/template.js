@@ -1,21 +1,57 @@
-import { splitPlaceholders } from "./placeholders.js";
+import { PLACEHOLDERS, splitPlaceholders } from "./placeholders.js";
+import { clearAround, closeGap } from "./seams.js";
 
-/** The filled line, or null when empty values leave it blank. */
-function fillLine(line, values) {
-    const parts = splitPlaceholders(line).map(({ text, name }) => {
-        const value = text ?? String(values[name] ?? "");
-        return { value, isGap: text === undefined && value === "" };
-    });
-    const lastWords = parts.findLastIndex((part) => part.value.trim() !== "");
-    const filled = parts.map((part) => part.value).join("");
-    const endsInGap = parts.slice(lastWords + 1).some((part) => part.isGap);
-    return endsInGap ? filled.trimEnd() || null : filled;
+/** Whether a client would find a word, a number or an emoji in it. */
+export const saysSomething = (text) =>
+    /[\p{L}\p{N}\p{Extended_Pictographic}\p{Regional_Indicator}]/u.test(text);
+
+/** `texts` are her words around `fields`: field 0 lies between texts 0 and 1. */
+function readLine(line, values) {
+    const parts = splitPlaceholders(line);
+    return {
+        texts: parts.filter((part) => !part.written).map((part) => part.text),
+        fields: parts
+            .filter((part) => part.written)
+            .map(({ name }) => {
+                const value = String(values[name] ?? "");
+                return { ...PLACEHOLDERS[name], value, isEmpty: value.trim() === "" };
+            }),
+    };
 }
 
-/** Puts each value in once, as it is. A placeholder without a value leaves nothing. */
-export const fillTemplate = (body, values) =>
-    body
-        .split(/\r?\n/)
-        .map((line) => fillLine(line, values))
-        .filter((line) => line !== null)
-        .join("\n");
+const placeOf = (at, fields) => ({ isFirst: at === 0, isLast: at === fields.length - 1 });
+
+/** The filled line, or null when empty values take it along. */
+function fillLine(line, values) {
+    const { texts, fields } = readLine(line, values);
+    if (fields.length === 0) return line;
+    const holdsPayment = fields.some((field) => field.isPayment && !field.isEmpty);
+    if (!holdsPayment && fields.some((field) => field.isLink && field.isEmpty)) return null;
+
+    for (let at; (at = fields.findIndex((field) => field.isEmpty)) >= 0; fields.splice(at, 1)) {
+        texts.splice(at, 2, closeGap(texts[at], texts[at + 1], placeOf(at, fields)));
+    }
+    if (fields.length === 0) return saysSomething(texts[0]) ? texts[0] : null;
+
+    for (const [at, { value, isLink, isPayment }] of fields.entries()) {
+        if (isLink || isPayment)
+            texts.splice(at, 2, ...clearAround(texts[at], texts[at + 1], placeOf(at, fields)));
+        // Pasted templates say "R$ [valor]", and an amount brings its own sign.
+        if (value.startsWith("R$")) texts[at] = texts[at].replace(/R\$\s*([*_~]*)$/, "$1");
+    }
+    return texts.map((text, at) => text + (fields[at]?.value ?? "")).join("");
+}
+
+/** Puts each value in once, as it is. A placeholder without a value leaves nothing, not even its punctuation. */
+export function fillTemplate(body, values) {
+    const kept = [];
+    let followsGap = false;
+    for (const line of body.split(/\r?\n/).map((each) => fillLine(each, values))) {
+        // A paragraph that goes takes one of its two blank lines along.
+        const isSpare = followsGap && line?.trim() === "" && !kept.at(-1)?.trim();
+        if (line !== null && !isSpare) kept.push(line);
+        followsGap = line === null;
+    }
+    if (followsGap && kept.at(-1)?.trim() === "") kept.pop();
+    return kept.join("\n");
+}

@@ -3,31 +3,64 @@ import { LIMITS } from "../limits.js";
 import { HALF_EMOJI_PROBLEM, hasHalfEmoji, withoutInvisibles } from "../text.js";
 import { MESSAGE_KINDS } from "./kinds.js";
 import { PLACEHOLDERS, SPELLINGS, spellingOf, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
+import { closeGap } from "./seams.js";
+import { fillTemplate, saysSomething } from "./template.js";
 
 /** The allowed placeholder that `written` most resembles, if it resembles any. */
 function likelyPlaceholder(written, allowed) {
     const typed = spellingOf(written);
+    const asPasted = splitPlaceholders(`[${written.replace(/[{}]/g, "")}]`);
+    if (asPasted.length === 3 && allowed.includes(asPasted[1].name)) return asPasted[1].name;
     const gapTo = (spelling) =>
-        typed.includes(spelling) || (typed.length > 2 && spelling.startsWith(typed))
-            ? 1
-            : distance(typed, spelling);
+        typed.length > 2 && spelling.startsWith(typed) ? 1 : distance(typed, spelling);
     const [best] = [...SPELLINGS]
         .filter(([, name]) => allowed.includes(name))
         .map(([spelling, name]) => ({ name, gap: gapTo(spelling) }))
         .sort((a, b) => a.gap - b.gap);
-    return best.gap <= Math.ceil(typed.length / 3) ? best.name : null;
+    return best.gap <= Math.min(2, Math.ceil(typed.length / 3)) ? best.name : null;
 }
 
-function partProblem({ text, written, name }, allowed) {
+/** What is wrong with one part, as `{ problem, wrong, tag }`: `tag` could take the place of the text `wrong`. */
+function mistakeIn({ text, written, name }, allowed) {
+    const tagLike = (typed) => PLACEHOLDERS[likelyPlaceholder(typed, allowed)]?.tag;
     if (text !== undefined) {
         const [stray] = text.match(/\{[^\s{]{0,20}|[^\s}]{0,20}\}/) ?? [];
-        return stray && `Falta uma chave em “${stray}”. Um campo fica entre duas, como {cliente}.`;
+        if (!stray) return null;
+        const [wrong] = stray.match(/\{[\p{L}_]*[\])]?|[[(]?[\p{L}_]*\}/u);
+        const problem = `Falta uma chave em “${stray}”. Um campo fica entre duas, como {cliente}.`;
+        return { problem, wrong, tag: tagLike(wrong) };
     }
-    if (name) return allowed.includes(name) ? null : `${written} não tem valor neste tipo de mensagem.`;
-    const likely = likelyPlaceholder(written, allowed);
-    const advice = likely ? `Você quis dizer ${PLACEHOLDERS[likely].tag}?` : "Use um dos botões de campo.";
-    return `O campo ${written} não existe. ${advice}`;
+    if (allowed.includes(name)) return null;
+    if (name) return { problem: `${written} não tem valor neste tipo de mensagem.`, wrong: written };
+    const tag = tagLike(written);
+    const advice = tag ? `Você quis dizer ${tag}?` : "Use um dos botões de campo.";
+    return { problem: `O campo ${written} não existe. ${advice}`, wrong: written, tag };
 }
+
+/** The first mistake, with the text on each side of it. */
+function firstMistake(kind, body) {
+    const parts = splitPlaceholders(body);
+    const pieces = parts.map((part) => part.text ?? part.written);
+    for (const [at, part] of parts.entries()) {
+        const mistake = mistakeIn(part, MESSAGE_KINDS[kind].placeholders);
+        if (!mistake) continue;
+        const start = pieces.slice(0, at).join("").length + pieces[at].indexOf(mistake.wrong);
+        const whole = pieces.join("");
+        return {
+            ...mistake,
+            before: whole.slice(0, start),
+            after: whole.slice(start + mistake.wrong.length),
+        };
+    }
+    return null;
+}
+
+/** Each value that a message can count on. A payment link that is missing gives way to the code. */
+const SURE_VALUES = Object.fromEntries(
+    Object.entries(PLACEHOLDERS)
+        .filter(([, { mayBeEmpty, isLink, isPayment }]) => isPayment || !(mayBeEmpty || isLink))
+        .map(([name, { label }]) => [name, label]),
+);
 
 /** Why this body can't be saved, in her words, or null. */
 export function templateProblem(kind, body) {
@@ -36,12 +69,24 @@ export function templateProblem(kind, body) {
         return `A mensagem tem ${body.length} caracteres; o limite é ${LIMITS.template}.`;
     }
     if (hasHalfEmoji(body)) return HALF_EMOJI_PROBLEM;
-    const problem = splitPlaceholders(body)
-        .map((part) => partProblem(part, MESSAGE_KINDS[kind].placeholders))
-        .find(Boolean);
-    if (problem) return problem;
+    const mistake = firstMistake(kind, body);
+    if (mistake) return mistake.problem;
     if (kind === "pix" && !usesPlaceholder(body, "pixcode") && !usesPlaceholder(body, "pixlink")) {
         return "A cobrança precisa do código {pix} ou do link {pixlink}.";
     }
+    if (!saysSomething(fillTemplate(body, SURE_VALUES))) {
+        return "Assim a mensagem pode chegar vazia. Escreva também algumas palavras.";
+    }
     return null;
+}
+
+/** One tap that mends the field which `templateProblem` names, as `{ title, body }`, or null. */
+export function templateFix(kind, body) {
+    const mistake = body.length <= LIMITS.template && firstMistake(kind, body);
+    if (!mistake) return null;
+    const { wrong, tag, before, after } = mistake;
+    if (tag) return { title: `Trocar por ${tag}`, body: before + tag + after };
+    const [above, below] = [before.split("\n"), after.split("\n")];
+    const line = closeGap(above.pop(), below.shift(), { isFirst: true, isLast: true });
+    return { title: `Apagar ${wrong}`, body: [...above, ...(line ? [line] : []), ...below].join("\n") };
 }

@@ -1,0 +1,69 @@
+// Her words on the two sides of a field, mended for a value that is missing or must stand clear.
+const PAIRS = ["()", "[]", "<>", "«»", "“”", "‘’"];
+const TWINS = "*_~`\"'";
+const MARKS = "*_~";
+const PAUSE_AT_END = /[\s,;|–—-]*$/;
+/** The eyes of ":)" and ";D" are no pause. */
+const PAUSE_AT_START = /^(?:[\s,|–—-]|[;:](?!-?[()DP3](?!\p{L})))*/u;
+const OPEN_BRACKET = /[([«“]\s*$/;
+const OPEN_MARK = /(?:^|\s)[*_~]+$/;
+const CLOSING = /^(?:[.!?…)\]»”]|[*_~]+(?![\p{L}\p{N}*_~]))/u;
+const WORD = /[\p{L}\p{N}]/u;
+
+/** Without the brackets, quotes and marks that held only the field. */
+function unwrapped(before, after) {
+    const last = before.at(-1);
+    const [stop] = after.match(/^[.,:!?…]*/);
+    if (last && TWINS.includes(last) && after[stop.length] === last) {
+        return unwrapped(before.slice(0, -1), stop + after.slice(stop.length + 1));
+    }
+    const [left, right] = [before.trimEnd(), after.trimStart()];
+    return PAIRS.includes(`${left.at(-1)}${right[0]}`)
+        ? unwrapped(left.slice(0, -1), right.slice(1))
+        : [before, after];
+}
+
+const withCapital = (text) =>
+    text.replace(/^([\s*_~]*)(?!https?:|www\.)(\p{Ll})/u, (_, marks, letter) => marks + letter.toUpperCase());
+
+/** The two sides of an empty value as one text. `isFirst` and `isLast` say that no other field is on that side. */
+export function closeGap(textBefore, textAfter, { isFirst, isLast }) {
+    const [before, after] = unwrapped(textBefore, textAfter);
+    const [pauseBefore] = before.match(PAUSE_AT_END);
+    const [pauseAfter] = after.match(PAUSE_AT_START);
+    const left = before.slice(0, before.length - pauseBefore.length);
+    const right = after.slice(pauseAfter.length);
+
+    if (isLast && right === "") return left;
+    const opensSentence = (isFirst && !WORD.test(left)) || /[.!?…][^\p{L}\p{N}]*$/u.test(left);
+    if (opensSentence && !OPEN_BRACKET.test(before)) {
+        const rest = right.replace(/^[.!?…]+\s*/, "");
+        if (CLOSING.test(rest) || (isLast && rest === "")) return left + rest;
+        return before + (/(?:^|[\s*_~])$/.test(before) ? "" : " ") + withCapital(rest);
+    }
+    if (OPEN_BRACKET.test(before) || OPEN_MARK.test(before)) return before + right;
+    if (CLOSING.test(right)) return (/^[.!?…]/.test(right) ? left.replace(/:$/, "") : left) + right;
+    const isBeforeEmoji = /^[;:\p{Extended_Pictographic}]/u.test(right);
+    const pauses = isBeforeEmoji || left.endsWith(":") ? [] : [pauseAfter, pauseBefore];
+    return left + (pauses.find((pause) => pause.trim()) ?? (pauseBefore || pauseAfter ? " " : "")) + right;
+}
+
+const isOpen = (mark, text) => Boolean(mark) && MARKS.includes(mark) && text.split(mark).length % 2 === 0;
+
+/** The two sides of a link or a code, with nothing left touching it. A chat would read that as part of it. */
+export function clearAround(textBefore, textAfter, { isFirst, isLast }) {
+    let [before, after] = unwrapped(textBefore, textAfter);
+    after = after.replace(/^[.,;:!?…]+/, "");
+    // A mark with a space on its inner side is shown as it is, so it moves to the words that it marks.
+    if (isOpen(after[0], before)) {
+        [before, after] = [before.trimEnd() + after[0], after.slice(1).replace(/^[.,;:!?…]+/, "")];
+    } else if (isOpen(before.at(-1), before) && isOpen(before.at(-1), after)) {
+        [before, after] = [before.slice(0, -1), before.at(-1) + after.trimStart()];
+    }
+    const needsSpaceBefore = before === "" ? !isFirst : /\S$/.test(before);
+    const needsSpaceAfter = after === "" ? !isLast : /^\S/.test(after);
+    return [
+        needsSpaceBefore ? `${before} ` : before,
+        needsSpaceAfter ? `${after ? " " : "\n"}${after}` : after,
+    ];
+}

@@ -1,0 +1,73 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import * as fc from "fast-check";
+import { fillTemplate } from "../../core/messaging/template.js";
+import { templateProblem } from "../../core/messaging/templateCheck.js";
+import { readCases } from "../support/cases.js";
+import { holds } from "../support/property.js";
+
+const values = {
+    service: "Manicure",
+    price: "R$ 80,00",
+    pixlink: "https://a.example/pix#1",
+    pixcode: "000201",
+};
+const { pixlink: link, pixcode: code } = values;
+
+const filled = Object.entries({
+    "{cliente}, tudo bem?": "Tudo bem?",
+    "Oi! {cliente}, tudo bem?": "Oi! Tudo bem?",
+    "🎉 {cliente}, parabéns!": "🎉 Parabéns!",
+    "Oi, {cliente}, tudo bem?": "Oi, tudo bem?",
+    "Oi {cliente} tudo bem?": "Oi tudo bem?",
+    "Oi, {cliente} :)": "Oi :)",
+    "Oi, {cliente} 💅": "Oi 💅",
+    "Oi, *_{cliente}_*!": "Oi!",
+    "Oi, *{cliente}!* Vem?": "Oi! Vem?",
+    "*Oi, {cliente}*!": "*Oi*!",
+    "*{cliente}, tudo bem?*": "*Tudo bem?*",
+    "*Oi* {cliente} *linda*": "*Oi* *linda*",
+    "Não dá ({motivo}). Outro dia?": "Não dá. Outro dia?",
+    "Não dá: {motivo}.": "Não dá.",
+    "Não dá. {motivo}. Outro dia?": "Não dá. Outro dia?",
+    "Seu horário ({serviço} – {motivo})": "Seu horário (Manicure)",
+    "Seu horário ({motivo} – {serviço})": "Seu horário (Manicure)",
+    "Poxa!\n\n- “{motivo}”.\n\nOutro dia?": "Poxa!\n\nOutro dia?",
+    "Poxa!\n\n{motivo}": "Poxa!",
+    "Ficou R$ {valor}": "Ficou R$ 80,00",
+    "{pixlink}{pix}": `${link}\n${code}`,
+    "Pague:{pixlink}.": `Pague: ${link}`,
+    "Pague (*{pixlink}*)💅": `Pague ${link} 💅`,
+    "*Pague em {pixlink}*": `*Pague em* ${link}`,
+    "Código:{pix}obrigada": `Código: ${code} obrigada`,
+}).map(([body, expected]) => ({ body, values, expected }));
+
+for (const each of [...readCases("saved-and-pasted").filled, ...filled]) {
+    test(`${JSON.stringify(each.body)} is filled`, () =>
+        assert.equal(fillTemplate(each.body, each.values), each.expected));
+}
+
+test("an empty link takes its line along, but never the code", () => {
+    assert.equal(fillTemplate("Oi!\nPague aqui: {pixlink} 💅\n{pix}", { pixcode: code }), `Oi!\n${code}`);
+    assert.equal(fillTemplate("Pix: {pixlink} {pix}", { pixcode: code }), `Pix: ${code}`);
+});
+
+test("a link and a code stand clear of whatever the template puts around them", () => {
+    const around = fc.string({ unit: fc.constantFrom(..."*_~().,!:\n a", "💅", "{cliente}", "{valor}") });
+    holds(
+        [around, around, around],
+        (before, between, after) => {
+            const words = fillTemplate(`${before}{pixlink}${between}{pix}${after}`, values).split(/\s/);
+            assert.ok(words.includes(link) && words.includes(code));
+        },
+        2000,
+    );
+});
+
+test("a body that could come out empty is refused", () => {
+    for (const body of ["{motivo}", "{cliente}", "*{cliente}*, {motivo}!", "**", "_ _\n~"])
+        assert.match(templateProblem("booking_reject", body), /pode chegar vazia/);
+    for (const body of ["💛", "{data}", "Oi {cliente}"])
+        assert.equal(templateProblem("booking_reject", body), null);
+    assert.equal(templateProblem("pix", "{pixlink}"), null);
+});

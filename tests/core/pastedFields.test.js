@@ -1,0 +1,100 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { inPortuguese, PLACEHOLDERS } from "../../core/messaging/placeholders.js";
+import { fillTemplate } from "../../core/messaging/template.js";
+import { templateFix, templateProblem } from "../../core/messaging/templateCheck.js";
+import { readCases } from "../support/cases.js";
+
+for (const { body, isField } of readCases("saved-and-pasted").pasted) {
+    test(`${JSON.stringify(body)} ${isField ? "has" : "has no"} pasted field`, () => {
+        assert.equal(templateProblem("reminder", body), null);
+        assert.equal(inPortuguese(body) !== body, isField);
+    });
+}
+
+test("every placeholder is read in every kind of marks", () => {
+    for (const [name, { tag }] of Object.entries(PLACEHOLDERS)) {
+        for (const marks of [
+            "[x]",
+            "[[x]]",
+            "[ x ]",
+            "<x>",
+            "<<x>>",
+            "«x»",
+            "#x#",
+            "%x%",
+            "%%x%%",
+            "${x}",
+            "*|x|*",
+        ]) {
+            const body = `Veja ${marks.replace("x", tag.slice(1, -1).toUpperCase())} aqui`;
+            assert.equal(fillTemplate(body, { [name]: "isto" }), "Veja isto aqui", body);
+        }
+    }
+});
+
+test("a field is read under the names that other apps give it", () => {
+    const names = {
+        "{cliente}": [
+            "$nome",
+            "NOME",
+            "(nome)",
+            "[NOME DO CLIENTE]",
+            "(nome da cliente)",
+            "[Nome do(a) cliente]",
+            "%first_name%",
+            "<nomeCliente>",
+            "[inserir nome aqui]",
+            "NOME_DO_CLIENTE",
+        ],
+        "{data}": ["[dia]", "(data)", "[data do agendamento]", "[dia da semana]", "[DD/MM]"],
+        "{serviço}": ["[nome do serviço]", "[procedimento]"],
+        "{salão}": ["[Nome do seu salão]", "[nome da empresa]"],
+        "{valor}": ["[valor do serviço]", "[valor total]"],
+        "{data}, {hora}": ["[data e hora]", "[dia/horário]"],
+    };
+    for (const [tag, all] of Object.entries(names))
+        for (const written of all) assert.equal(inPortuguese(`Oi, ${written}!`), `Oi, ${tag}!`);
+});
+
+test("ordinary brackets, handles and tags stay her words", () => {
+    for (const body of [
+        "Às 9h (horário de Brasília), no (dia 15) [IMPORTANTE]",
+        "Pagamento adiantado (Pix)",
+        "R$ 50 (valor total)",
+        "{valor} (valor do serviço)",
+        "Me chama (WhatsApp) <3 >.<",
+        "@nome @cliente #cliente #pix #unhas#nails #dia #hora",
+        "10% hoje e 20% amanhã, R$50",
+        "*Data*: {data} «obrigada»",
+    ]) {
+        assert.equal(inPortuguese(body), body);
+        assert.equal(templateProblem("reminder", body), null, body);
+    }
+});
+
+test("a field that doesn't exist here is named, and a stored template never shows it", () => {
+    for (const written of [
+        "[Seu nome]",
+        "[nome da profissional]",
+        "(nome da manicure)",
+        "[telefone]",
+        "%cupom_novo%",
+        "[clinte]",
+    ]) {
+        assert.ok(templateProblem("reminder", `Oi, ${written}!`).includes(written));
+        assert.equal(fillTemplate(`Oi, ${written}!`, { client: "Ana" }), "Oi!");
+    }
+});
+
+test("one tap mends the field that is named", () => {
+    const fixed = (body) => Object.values(templateFix("birthday", body));
+    for (const wrong of ["[clinte]", "{clinte}", "{nome da cliente}", "{cliente", "cliente}", "{nome]"])
+        assert.deepEqual(fixed(`Oi, ${wrong}, tudo bem?`), [
+            "Trocar por {cliente}",
+            "Oi, {cliente}, tudo bem?",
+        ]);
+    assert.deepEqual(fixed("Oi!\nBeijo, [Seu nome]!"), ["Apagar [Seu nome]", "Oi!\nBeijo!"]);
+    assert.deepEqual(fixed("Oi!\n[hora]\nBeijo"), ["Apagar [hora]", "Oi!\nBeijo"]);
+    assert.equal(templateFix("birthday", "Oi, [nome]!"), null);
+});
