@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { appointment, booked, client, tomorrowAt } from "../tests/support/salon.js";
 import { reminderText, showTomorrow } from "./support/journeys.js";
-import { startWorld } from "./support/world.js";
+import { eventually, startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 const preview = (her) => her.find("group", "Prévia");
@@ -87,4 +87,31 @@ test("pasted fields are read, and one that isn't is mended in a tap", async (t) 
     assert.equal(await preview(her).textContent(), "Oi, Conceição! Te espero às 14h.");
     await her.tap("Salvar");
     await her.find("button", /^Lembrete Oi, \{cliente\}! Te espero às \{hora\}/).waitFor();
+});
+
+test("an unsaved template outlives the app, until she discards, restores or saves it", async (t) => {
+    const { her } = await editing(t, /^Lembrete/);
+    const original = await her.field("Mensagem").inputValue();
+    const unsaved = () => her.page.evaluate(() => JSON.parse(localStorage.preferences).state.unsaved);
+    const isForgotten = () => eventually(async () => assert.deepEqual(await unsaved(), {}));
+
+    await her.fill({ Mensagem: "Rascunho" });
+    await her.page.reload();
+    await her.menu("Modelos de mensagem");
+    await her.tap(/^Lembrete Oi/);
+    await preview(her).getByText("Rascunho").waitFor();
+    await her.tap("Voltar");
+    await her.tap("Descartar");
+    await isForgotten();
+
+    await her.tap(/^Lembrete Oi/);
+    assert.equal(await her.field("Mensagem").inputValue(), original);
+    await her.fill({ Mensagem: "Rascunho" });
+    await her.tap("Restaurar padrão");
+    await her.tap("Restaurar");
+    await isForgotten();
+
+    await her.fill({ Mensagem: "Texto novo" });
+    await her.tap("Salvar");
+    await isForgotten();
 });

@@ -15,6 +15,8 @@ const DEFAULTS = {
     syncFailures: 0,
     /** A row of the message log on its way into the book. */
     waitingRow: null,
+    /** By form, the fields that she changed and has neither saved nor discarded. */
+    unsaved: {},
 };
 
 /** `bookFiles` maps an e-mail to its database file, which outlives a session that the server forgot. */

@@ -1,3 +1,4 @@
+import { useKeptUnsaved } from "../../components/inputs/useKeptUnsaved";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import TemplateBodyEditor from "../../components/messages/TemplateBodyEditor";
@@ -16,6 +17,7 @@ export default function TemplateScreen({ navigation, route }) {
         mode: "onChange",
         onSubmit: (bodies) => saveTemplates(form.onlyChanged(bodies)).then(navigation.goBack),
     });
+    useKeptUnsaved(`template-${kinds.join("-")}`, form);
     return (
         <FormScreen title={title} form={form}>
             {kinds.map((kind) => (
