@@ -115,3 +115,15 @@ test("an unsaved template outlives the app, until she discards, restores or save
     await her.tap("Salvar");
     await isForgotten();
 });
+
+test("the rejection sheet promises to send the reason only when the template has it", async (t) => {
+    const { her, salon } = await editing(t, /^Resposta a pedido/, []);
+    await her.fill({ "Mensagem de recusa": "Hoje não dá." });
+    await her.tap("Salvar");
+    await her.find("button", /^Resposta a pedido/).waitFor();
+    await salon.ask({ start: tomorrowAt("09:00") });
+    await her.page.reload();
+    await her.tap("Pedidos, 1 pendente");
+    await her.tap("Recusar");
+    await her.sees(/^Ele não vai na mensagem/);
+});

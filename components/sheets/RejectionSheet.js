@@ -1,8 +1,11 @@
 import { rejectionForm } from "../../core/forms/booking";
+import { usesPlaceholder } from "../../core/messaging/placeholders";
+import { useSetup } from "../../store/book";
 import TextField from "../inputs/TextField";
 import FormSheet from "./FormSheet";
 
 export default function RejectionSheet({ request, ...sheet }) {
+    const isSent = usesPlaceholder(useSetup().templates.booking_reject, "reason");
     return (
         <FormSheet
             title="Recusar este pedido?"
@@ -15,7 +18,11 @@ export default function RejectionSheet({ request, ...sheet }) {
             <TextField
                 name="reason"
                 label="Motivo (opcional)"
-                hint="Ele vai na mensagem do WhatsApp."
+                hint={
+                    isSent
+                        ? "Ele vai na mensagem do WhatsApp."
+                        : "Ele não vai na mensagem, porque o seu modelo de recusa não tem o campo {motivo}."
+                }
                 multiline
             />
         </FormSheet>
