@@ -18,9 +18,17 @@ export function crc16(text) {
     return crc.toString(16).toUpperCase().padStart(4, "0");
 }
 
-/** Plain ASCII, without the characters that WhatsApp would swallow as formatting marks. */
+/**
+ * Plain ASCII, without the characters that WhatsApp would swallow as formatting marks,
+ * nor "&" and "@", which are reported to fail the Banco Central's QR check.
+ */
 export const pixText = (text, length) =>
-    oneLine(withoutAccents(text).replace(/[^\s -~]|[*_~`]/g, ""))
+    oneLine(
+        withoutAccents(text)
+            .replace(/&/g, " e ")
+            .replace(/@/g, " ")
+            .replace(/[^\s -~]|[*_~`]/g, ""),
+    )
         .slice(0, length)
         .trim();
 
@@ -62,4 +70,14 @@ export function readPixCode(code) {
     return amountCents === null
         ? null
         : { key: account["01"], name: fields["59"], city: fields["60"], amountCents };
+}
+
+/** The sound code that a link's fragment opens with, or "". A chat may have stuck a "." or an emoji to its end. */
+export function codeInFragment(fragment) {
+    // A code is ASCII, so the other escapes, whole or cut short, can stay as they are.
+    const text = fragment.replace(/%[0-7][0-9a-f]/gi, decodeURIComponent);
+    const candidates = [...text.matchAll(/(?=6304[0-9A-F]{4})/g)].map(({ index }) =>
+        text.slice(0, index + 8),
+    );
+    return candidates.find(readPixCode) ?? "";
 }

@@ -1,17 +1,11 @@
 // The payment page. The code rides in the link's fragment, which the server never sees, and is written as text only.
 import { formatMoney } from "../core/money.js";
-import { readPixCode } from "../core/pixCode.js";
+import { codeInFragment, readPixCode } from "../core/pixCode.js";
 import { renderSVG } from "./qr.js";
 
 const byId = (id) => document.getElementById(id);
 
-function codeInLink() {
-    try {
-        return decodeURIComponent(location.hash.slice(1));
-    } catch {
-        return "";
-    }
-}
+const codeInLink = () => codeInFragment(location.hash.slice(1));
 
 function show() {
     const code = codeInLink();
