@@ -1,5 +1,6 @@
-import { useWatch } from "react-hook-form";
-import { PIX_KEY_TYPES } from "../../core/pixKey";
+import { useFormContext, useWatch } from "react-hook-form";
+import { PIX_KEY_TYPES, pixKeyDoubt } from "../../core/pixKey";
+import Button from "../Button";
 import ChoiceField from "../inputs/ChoiceField";
 import TextField from "../inputs/TextField";
 
@@ -7,10 +8,24 @@ const KEYPADS = { phone: "tel", cpf: "numeric", email: "email" };
 const TYPES = Object.entries(PIX_KEY_TYPES).map(([type, { label }]) => [type, label]);
 
 export default function PixFields() {
-    const type = useWatch({ name: "pixKeyType" });
+    const { formState, setValue, trigger } = useFormContext();
+    const [type, typed, confirmedKey] = useWatch({ name: ["pixKeyType", "pixKey", "confirmedKey"] });
+    const doubt = pixKeyDoubt(type, typed, confirmedKey);
+
+    function settle(answer) {
+        setValue("pixKeyType", answer.type, { shouldDirty: true });
+        setValue("confirmedKey", answer.key);
+        trigger("pixKey");
+    }
+
     return (
         <>
-            <ChoiceField name="pixKeyType" label="Tipo da chave" options={TYPES} />
+            <ChoiceField
+                name="pixKeyType"
+                label="Tipo da chave"
+                options={TYPES}
+                onChosen={() => formState.errors.pixKey && trigger("pixKey")}
+            />
             <TextField
                 name="pixKey"
                 label="Chave Pix"
@@ -18,7 +33,11 @@ export default function PixFields() {
                 inputMode={KEYPADS[type]}
                 autoCapitalize="none"
                 autoCorrect={false}
+                hint={doubt?.question}
             />
+            {doubt?.answers.map((answer) => (
+                <Button key={answer.type} title={answer.title} small onPress={() => settle(answer)} />
+            ))}
             <TextField
                 name="merchantName"
                 label="Nome de quem recebe"

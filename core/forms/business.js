@@ -2,7 +2,7 @@ import * as z from "zod";
 import { LIMITS, SLOT_STEPS } from "../limits.js";
 import { formatPhone } from "../phone.js";
 import { pixText } from "../pixCode.js";
-import { normalizePixKey, PIX_KEY_TYPES } from "../pixKey.js";
+import { normalizePixKey, PIX_KEY_TYPES, pixKeyDoubt } from "../pixKey.js";
 import { cut, oneLine } from "../text.js";
 import { phone, refuseField, time, wholeNumber, words } from "./fields.js";
 
@@ -26,13 +26,16 @@ export const pixForm = ({ keyRequired }) =>
         .object({
             pixKeyType: z.enum(Object.keys(PIX_KEY_TYPES)),
             pixKey: z.string(),
+            confirmedKey: z.string().optional(),
             merchantName: shortened(LIMITS.merchantName),
             merchantCity: shortened(LIMITS.merchantCity),
         })
-        .transform((form, context) => {
+        .transform(({ confirmedKey, ...form }, context) => {
             if (form.pixKey.trim() === "" && !keyRequired) return { ...form, pixKey: null };
             const pixKey = normalizePixKey(form.pixKeyType, form.pixKey);
-            if (!pixKey) refuseField(context, "pixKey", PIX_KEY_TYPES[form.pixKeyType].problem);
+            const doubt = pixKeyDoubt(form.pixKeyType, form.pixKey, confirmedKey);
+            if (doubt) refuseField(context, "pixKey", doubt.question);
+            else if (!pixKey) refuseField(context, "pixKey", PIX_KEY_TYPES[form.pixKeyType].problem);
             if (!pixText(form.merchantName))
                 refuseField(context, "merchantName", "Digite o nome de quem recebe.");
             if (!pixText(form.merchantCity)) refuseField(context, "merchantCity", "Digite a cidade.");
@@ -42,6 +45,7 @@ export const pixForm = ({ keyRequired }) =>
 export const pixValues = (business) => ({
     pixKeyType: business.pixKeyType ?? "phone",
     pixKey: formatPhone(business.pixKey ?? ""),
+    confirmedKey: business.pixKey ?? "",
     merchantName: business.merchantName || cut(business.name ?? "", LIMITS.merchantName),
     merchantCity: business.merchantCity ?? "",
 });
