@@ -5,7 +5,7 @@ import { addDays, partsOf } from "./calendar.js";
 import { ascending, groupBy } from "./lists.js";
 import { birthdayDraft } from "./messaging/drafts.js";
 import { reminderItems } from "./messaging/due.js";
-import { greetingOf } from "./messaging/greeting.js";
+import { shortNameOf } from "./messaging/greeting.js";
 import { settlingStamp } from "./messaging/stamps.js";
 import { countOf, joinList } from "./text.js";
 import { dateIn, instantAt, toIso } from "./time.js";
@@ -31,7 +31,7 @@ export function reminderAlerts(visits, { zone, now, time }) {
 }
 
 function namesOf(clients) {
-    const greetings = clients.map((client) => greetingOf(client) || client.name);
+    const greetings = clients.map(shortNameOf);
     const isShared = (greeting) => greetings.indexOf(greeting) !== greetings.lastIndexOf(greeting);
     const names = clients.map((client, index) =>
         isShared(greetings[index]) ? client.name : greetings[index],

@@ -5,7 +5,7 @@ import { partsOf } from "../core/calendar.js";
 import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at } from "../tests/support/samples.js";
 import { openTomorrows, reminderText, showTomorrow } from "./support/journeys.js";
-import { startWorld } from "./support/world.js";
+import { eventually, startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 
@@ -83,14 +83,16 @@ test("an evening with the API unreachable: ten reminders in eleven taps, a birth
 });
 
 test("Pular, Não enviei and Reenviar keep the record honest, and the client's screen lists it", async (t) => {
-    const { her } = await owner(t, { records: booked() });
+    const { her, salon } = await owner(t, { records: booked() });
     await her.tab("Mensagens");
     await her.tap(/^Pular/);
     await her.sees(/^Você pulou às/);
     await her.tap("Desfazer");
     await her.send(nextSend(her));
     await her.send("Reenviar");
-    await her.sees("1 de 1");
+    await eventually(async () =>
+        assert.equal((await salon.stored("messageLog")).filter(({ deleted }) => !deleted).length, 2),
+    );
     await her.tap("Não enviei");
     await her.sees("0 de 1");
     await her.send(nextSend(her));

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { bareCodeDraft, chargeDraft, standingCharge } from "../../core/messaging/charges";
 import { pixCodeFor } from "../../core/messaging/compose";
-import { greetingOf } from "../../core/messaging/greeting";
+import { shortNameOf } from "../../core/messaging/greeting";
 import { isChargeable } from "../../core/payments";
 import { useVisit } from "../../store/appointments";
 import { useSetup } from "../../store/book";
@@ -56,7 +56,7 @@ export default function ChargeSheet({ visitId, answer }) {
     if (!visit || !isChargeable(visit))
         return <SheetFrame title="Não há mais nada a cobrar" answer={answer} />;
     return (
-        <SheetFrame title={`Pix de ${greetingOf(visit.client) || visit.client.name}`} answer={answer}>
+        <SheetFrame title={`Pix de ${shortNameOf(visit.client)}`} answer={answer}>
             <AmountField label="Valor da cobrança (R$)" {...field} />
             {amount && <ChargeActions visit={visit} amount={amount} sent={sent} answer={answer} />}
         </SheetFrame>

@@ -10,7 +10,7 @@ import Row from "../../components/layout/Row";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import SwipeToDeleteList from "../../components/SwipeToDeleteList";
-import { greetingOf } from "../../core/messaging/greeting";
+import { shortNameOf } from "../../core/messaging/greeting";
 import { phoneWords } from "../../core/phone";
 import { joinList } from "../../core/text";
 import { deleteClient, useClientList, useWeekBirthdays } from "../../store/clients";
@@ -70,7 +70,7 @@ export default function ClientsScreen({ navigation }) {
                         <ItemCard
                             icon="gift-outline"
                             title="Aniversariantes da semana"
-                            detail={joinList(celebrating.map(greetingOf)) || "Ninguém por enquanto"}
+                            detail={joinList(celebrating.map(shortNameOf)) || "Ninguém por enquanto"}
                             onPress={() => navigation.navigate("Birthdays")}
                         />
                     )
