@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { PASSWORD } from "../../tests/support/server.js";
 import { PHONE } from "./browser.js";
+import { fingerOn, spotOf } from "./finger.js";
 
 const exactly = (name) => (typeof name === "string" ? { name, exact: true } : { name });
 
@@ -10,6 +11,9 @@ export function actionsOn(page) {
     const field = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
     const text = (words) =>
         page.getByText(words, { exact: typeof words === "string" }).filter({ visible: true });
+    const locate = (target, role) =>
+        typeof target === "string" || target instanceof RegExp ? find(role, target) : target;
+    const finger = fingerOn(page);
     const user = {
         page,
         taps: 0,
@@ -19,8 +23,13 @@ export function actionsOn(page) {
         /** A button's name, another role's name, or a locator. */
         async tap(target, role = "button") {
             user.taps++;
-            await (target.click ? target : find(role, target)).click();
+            await finger.tap(locate(target, role));
         },
+        spotOf: (target, role = "button") => spotOf(locate(target, role)),
+        /** Two taps on a target or an `{ x, y }`, `gapMs` apart, whatever is there by then. */
+        doubleTap: (target, gapMs, role = "button") => finger.tapInTurn([locate(target, role)], gapMs, 2),
+        /** Taps each locator where it is now, `gapMs` apart. */
+        quickTaps: (locators, gapMs) => finger.tapInTurn(locators, gapMs),
         tab: (name) => user.tap(new RegExp(`^${name}`), "tab"),
         async fill(values) {
             for (const [label, value] of Object.entries(values)) await field(label).fill(value);

@@ -1,0 +1,81 @@
+// The timing of a person's taps. A script is faster than any finger, and the app would take it for a double tap.
+import { setTimeout as sleep } from "node:timers/promises";
+import { DOUBLE_TAP } from "../../core/doubleTap.js";
+
+const MARGIN = { ms: 20, points: 10 };
+const HELD_MS = 30;
+
+/** Runs in the page, so that taps are timed by the page's clock even when a test fakes it. */
+function rememberTaps() {
+    const remember = ({ clientX, clientY, timeStamp }) =>
+        (window.lastTap = { x: clientX, y: clientY, time: timeStamp });
+    document.addEventListener("pointerup", remember, true);
+}
+
+/** Where a tap will land, once the target has stopped moving. An `{ x, y }` is its own spot. */
+export async function spotOf(locator) {
+    if (!locator.hover) return locator;
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+}
+
+const mouseEvent = (isDown, spot) => [
+    "Input.dispatchMouseEvent",
+    { type: isDown ? "mousePressed" : "mouseReleased", button: "left", ...spot },
+];
+const touchEvent = (isDown, { x, y, timestamp }) => [
+    "Input.dispatchTouchEvent",
+    { type: isDown ? "touchStart" : "touchEnd", touchPoints: isDown ? [{ x, y }] : [], timestamp },
+];
+
+export function fingerOn(page) {
+    const isWatching = page.addInitScript(rememberTaps);
+
+    /** The last tap, with the milliseconds `left` in which another would be its second half. */
+    const lastTap = () =>
+        page.evaluate(
+            (ms) => ({ ...window.lastTap, left: window.lastTap?.time + ms - performance.now() }),
+            DOUBLE_TAP.ms + MARGIN.ms,
+        );
+
+    async function waitOutDoubleTap(locator) {
+        await isWatching;
+        if (!((await lastTap()).left > 0)) return;
+        const spot = await spotOf(locator);
+        const { x, y, left } = await lastTap();
+        if (!(left > 0) || Math.hypot(spot.x - x, spot.y - y) > DOUBLE_TAP.points + MARGIN.points) return;
+        await sleep(Math.min(left, DOUBLE_TAP.ms) + 2 * MARGIN.ms);
+        // Time is still left only on a faked clock that stands still or lags.
+        const still = (await lastTap()).left;
+        if (still > 0) await page.clock.runFor(Math.ceil(still));
+    }
+
+    return {
+        async tap(locator) {
+            await waitOutDoubleTap(locator);
+            await locator.click();
+        },
+        /** Each event carries its own time, so the gap holds on a slow machine. It needs the page's real clock. */
+        async tapInTurn(locators, gapMs, clicksEach = 1) {
+            await waitOutDoubleTap(locators[0]);
+            const taps = [];
+            for (const locator of locators) {
+                const spot = await spotOf(locator);
+                for (let clickCount = 1; clickCount <= clicksEach; clickCount++)
+                    taps.push({ ...spot, clickCount });
+            }
+            const eventOf = (await page.evaluate(() => navigator.maxTouchPoints)) ? touchEvent : mouseEvent;
+            const input = await page.context().newCDPSession(page);
+            let time = Date.now();
+            for (const tap of taps) {
+                if (tap !== taps[0]) await sleep(gapMs);
+                await input.send(...eventOf(true, { ...tap, timestamp: time / 1000 }));
+                await sleep(HELD_MS);
+                await input.send(...eventOf(false, { ...tap, timestamp: (time + HELD_MS) / 1000 }));
+                time += HELD_MS + gapMs;
+            }
+            await input.detach();
+        },
+    };
+}
