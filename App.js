@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import SheetHost from "./components/sheets/SheetHost";
+import DoubleTapGuard from "./components/taps/DoubleTapGuard";
 import Toast from "./components/Toast";
 import SessionGate from "./navigation/SessionGate";
 import CrashBoundary from "./screens/account/CrashBoundary";
@@ -23,11 +24,13 @@ export default function App() {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <StatusBar style="dark" />
                 {(hasFonts || fontError) && (
-                    <CrashBoundary>
-                        <SheetHost>
-                            <SessionGate />
-                        </SheetHost>
-                    </CrashBoundary>
+                    <DoubleTapGuard>
+                        <CrashBoundary>
+                            <SheetHost>
+                                <SessionGate />
+                            </SheetHost>
+                        </CrashBoundary>
+                    </DoubleTapGuard>
                 )}
                 <Toast />
             </SafeAreaProvider>

@@ -15,7 +15,7 @@ export default function WeekStrip({ date, today, week, onPick }) {
                 <Tappable
                     key={day}
                     role="tab"
-
+                    takesQuickTaps
                     aria-selected={day === date}
                     style={[styles.day, day === today && styles.today, day === date && styles.picked]}
                     onPress={() => onPick(day)}

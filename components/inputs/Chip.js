@@ -8,7 +8,12 @@ import Tappable from "../Tappable";
 export default function Chip({ title, icon, isOn, style, ...props }) {
     const shownIcon = isOn ? "checkmark" : icon;
     return (
-        <Tappable aria-checked={isOn} style={[styles.chip, isOn && styles.on, style]} {...props}>
+        <Tappable
+            takesQuickTaps
+            aria-checked={isOn}
+            style={[styles.chip, isOn && styles.on, style]}
+            {...props}
+        >
             {shownIcon && <Icon name={shownIcon} size={16} color={isOn ? colors.text : colors.accent} />}
             <AppText
                 variant="label"

@@ -5,9 +5,9 @@ import Row from "../layout/Row";
 export default function Stepper({ labels, onStep, style, children }) {
     return (
         <Row spread style={[{ gap: 0 }, style]}>
-            <IconButton icon="chevron-back" label={labels[0]} onPress={() => onStep(-1)} />
+            <IconButton takesQuickTaps icon="chevron-back" label={labels[0]} onPress={() => onStep(-1)} />
             {children}
-            <IconButton icon="chevron-forward" label={labels[1]} onPress={() => onStep(1)} />
+            <IconButton takesQuickTaps icon="chevron-forward" label={labels[1]} onPress={() => onStep(1)} />
         </Row>
     );
 }
