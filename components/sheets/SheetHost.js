@@ -1,9 +1,9 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Modalize } from "react-native-modalize";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissSheets, useSheets } from "../../store/sheets";
-import { colors, radius, space } from "../../theme";
+import { radius, space } from "../../theme";
 import ChargeSheet from "./ChargeSheet";
 import ChoiceSheet from "./ChoiceSheet";
 import GreetingSheet from "./GreetingSheet";
@@ -11,6 +11,7 @@ import PaymentSheet from "./PaymentSheet";
 import PhoneSheet from "./PhoneSheet";
 import PixKeySheet from "./PixKeySheet";
 import RejectionSheet from "./RejectionSheet";
+import Scrim from "./Scrim";
 import StockSheet from "./StockSheet";
 
 const SHEETS = {
@@ -24,11 +25,14 @@ const SHEETS = {
     stock: StockSheet,
 };
 
+const RISE_MS = 160;
+
 /** Draws the open sheets over its children, header and tabs included. Those under the top one keep their state. */
 export default function SheetHost({ children }) {
     const { sheets } = useSheets();
     const { top, bottom } = useSafeAreaInsets();
     const modal = useRef(null);
+    const [isLeaving, setLeaving] = useState(false);
     const isOpen = sheets.length > 0;
 
     useEffect(() => {
@@ -42,6 +46,7 @@ export default function SheetHost({ children }) {
             <View style={styles.app} aria-hidden={isOpen} inert={isOpen}>
                 {children}
             </View>
+            {isOpen && <Scrim isLeaving={isLeaving} fadeMs={RISE_MS} onPress={() => modal.current.close()} />}
             {isOpen && (
                 <Modalize
                     ref={modal}
@@ -50,9 +55,11 @@ export default function SheetHost({ children }) {
                     disableScrollIfPossible={false}
                     modalTopOffset={top + space.lg}
                     modalStyle={styles.sheet}
-                    overlayStyle={styles.scrim}
-                    openAnimationConfig={{ timing: { duration: 160 } }}
+                    withOverlay={false}
+                    openAnimationConfig={{ timing: { duration: RISE_MS } }}
                     scrollViewProps={{ keyboardShouldPersistTaps: "handled" }}
+                    onOpen={() => setLeaving(false)}
+                    onClose={() => setLeaving(true)}
                     onClosed={dismissSheets}
                 >
                     {sheets.map(({ key, name, props, answer }, index) => {
@@ -78,6 +85,5 @@ export default function SheetHost({ children }) {
 const styles = StyleSheet.create({
     app: { flex: 1 },
     sheet: { borderTopLeftRadius: radius.bar, borderTopRightRadius: radius.bar },
-    scrim: { backgroundColor: colors.scrim },
     covered: { display: "none" },
 });
