@@ -10,7 +10,7 @@ const project = (platform) => ({
     // axios's phone build needs the phone's XMLHttpRequest; its Node build reaches the same server.
     moduleNameMapper: { "^axios$": require.resolve("axios") },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace("(?!(", "(?!(gifted-charts-core|@sentry|"),
+        pattern.replace("(?!(", "(?!(gifted-charts-core|@noble|@sentry|"),
     ),
 });
 

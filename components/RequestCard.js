@@ -2,7 +2,7 @@ import { useState } from "react";
 import { momentWords } from "../core/dateWords";
 import { replyDraft } from "../core/messaging/drafts";
 import { formatPhone } from "../core/phone";
-import { REQUEST_LABELS, requestStatus } from "../core/requests";
+import { REQUEST_LABELS } from "../core/requests";
 import { capitalize } from "../core/text";
 import { serviceWords } from "../core/visits";
 import { useSalonClock } from "../store/clock";
@@ -45,8 +45,8 @@ function Decision({ request, onDecided }) {
 }
 
 export default function RequestCard({ request, onDecided }) {
-    const { zone, today, now } = useSalonClock();
-    const status = requestStatus(request, now);
+    const { zone, today } = useSalonClock();
+    const { status } = request;
     const reply = replyDraft(request);
     return (
         <ItemCard

@@ -25,6 +25,7 @@ export const SYNC_LIMITS = {
     bytesUp: 512 * 1024,
     recordsDown: 500,
     recordLength: 100_000,
+    fields: 100,
 };
 
 export const SLOT_STEPS = [15, 30, 60];

@@ -15,3 +15,12 @@ export function groupBy(items, keyOf) {
 
 /** A comparator on one string or number of each item. */
 export const ascending = (pick) => (a, b) => Number(pick(a) > pick(b)) - Number(pick(a) < pick(b));
+
+/** Those of `fields` that the object has. */
+export const pick = (object, fields) =>
+    Object.fromEntries(
+        fields.filter((field) => Object.hasOwn(object, field)).map((field) => [field, object[field]]),
+    );
+
+/** For JSON values, where a missing one is the same as null. */
+export const isSameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);

@@ -1,9 +1,11 @@
 // What a visit costs and what she has received for it. `receivedCents` is stored only where `paymentStatus`
 // doesn't already say it: a visit stored as paid has received its price, and an unpaid one nothing.
-import { ascending, sum } from "./lists.js";
+import { ascending, isSameValue, pick, sum } from "./lists.js";
 import { formatMoney } from "./money.js";
 
 export const PAYMENT_METHODS = { pix: "Pix", cash: "Dinheiro", card: "Cartão", other: "Outro" };
+
+export const PAYMENT = ["receivedCents", "paidAt", "paymentMethod", "earlierPayments"];
 
 const PAYMENTS_REMEMBERED = 20;
 
@@ -24,7 +26,7 @@ export const isOwing = (visit) => visit.status === "completed" && isChargeable(v
 /** The visit with another price or another amount received; whether it is paid follows from the two. */
 export function withMoney(visit, { priceCents = visit.priceCents, receivedCents = receivedOf(visit) }) {
     const { receivedCents: _before, ...rest } = visit;
-    const isCovered = receivedCents > 0 ? receivedCents >= priceCents : priceCents === 0 && isPaid(visit);
+    const isCovered = receivedCents >= priceCents && (receivedCents > 0 || Boolean(visit.paidAt));
     return {
         ...rest,
         priceCents,
@@ -52,14 +54,24 @@ export function withoutLastPayment(visit) {
     const earlier = earlierOf(visit);
     const [cents, method, paidAt] = earlier.pop()?.split(",") ?? [0];
     return {
-        ...withMoney({ ...visit, paymentStatus: "unpaid" }, { receivedCents: Number(cents) }),
+        ...withMoney({ ...visit, paidAt: paidAt || null }, { receivedCents: Number(cents) }),
         paymentMethod: method || null,
-        paidAt: paidAt || null,
         earlierPayments: earlier.join("\n") || null,
     };
 }
 
 export const withoutPayments = (visit) => withoutLastPayment({ ...visit, earlierPayments: null });
+
+/** A plain upload may know nothing of part payments: a changed `paymentStatus` decides, and a deposit stays. */
+export function withPlainPayment(visit, stored) {
+    const isChanged = visit.paymentStatus !== stored?.paymentStatus;
+    if (isSameValue(visit.receivedCents, null)) {
+        const keepsDeposit = !isChanged && !isPaid(visit) && stored.receivedCents;
+        return keepsDeposit ? withMoney({ ...visit, ...pick(stored, PAYMENT) }, {}) : visit;
+    }
+    const derived = withMoney(visit, {});
+    return isChanged && isPaid(derived) !== isPaid(visit) ? { ...visit, receivedCents: null } : derived;
+}
 
 /**
  * What `amountCents` means for these visits, oldest first: `{ visit, cents }`, with each one's share.

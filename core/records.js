@@ -1,14 +1,12 @@
-// The shape of every record. The phone checks it on each write and the server on each upload.
+// The shape of every record. The phone checks it on each write and each pull, and the server on each upload.
+// The enums are frozen, since an older phone can't read another value: new meaning is a new field or type.
 import * as z from "zod";
 import { isDate, isTime } from "./calendar.js";
 import { LIMITS, SLOT_STEPS, SYNC_LIMITS } from "./limits.js";
-import { MESSAGE_KINDS } from "./messaging/kinds.js";
+import { hasOwnChanges } from "./merge.js";
 import { MAX_CENTS } from "./money.js";
-import { PAYMENT_METHODS } from "./payments.js";
-import { MOVEMENT_REASONS } from "./stock.js";
 import { hasHalfEmoji } from "./text.js";
 import { isZone, toIso } from "./time.js";
-import { STATUS_LABELS } from "./visits.js";
 
 export const recordId = z
     .string()
@@ -23,7 +21,6 @@ export const instant = z.iso
 const text = (max) => z.string().max(max);
 const filled = (max) => text(max).min(1);
 const between = ([min, max]) => z.int().min(min).max(max);
-const oneOf = (labels) => z.enum(Object.keys(labels));
 const cents = between([0, MAX_CENTS]);
 const phone = z.string().regex(/^\+[1-9]\d{6,14}$/, "must be an E.164 number");
 const time = z.string().refine(isTime, "must be HH:mm");
@@ -69,6 +66,7 @@ export const RECORD_SHAPES = {
         source: z.enum(["manual", "contacts", "booking"]).optional(),
         createdAt: instant.optional(),
         deletedAt: instant.nullish(),
+        joinedTo: recordId.nullish(),
     }),
     service: shape({
         name: filled(LIMITS.name),
@@ -83,11 +81,11 @@ export const RECORD_SHAPES = {
         end: instant,
         serviceIds: z.array(recordId).max(LIMITS.servicesPerVisit),
         priceCents: cents,
-        status: oneOf(STATUS_LABELS),
+        status: z.enum(["scheduled", "completed", "no_show", "cancelled"]),
         paymentStatus: z.enum(["unpaid", "paid"]),
         receivedCents: cents.nullish(),
         paidAt: instant.nullish(),
-        paymentMethod: oneOf(PAYMENT_METHODS).nullish(),
+        paymentMethod: z.enum(["pix", "cash", "card", "other"]).nullish(),
         earlierPayments: text(LIMITS.notes).regex(EARLIER_PAYMENTS).nullish(),
         notes: text(LIMITS.notes).nullish(),
         bookingRequestId: recordId.nullish(),
@@ -104,12 +102,12 @@ export const RECORD_SHAPES = {
         decidedAt: instant.nullish(),
         appointmentId: recordId.nullish(),
     }),
-    messageTemplate: shape({ kind: oneOf(MESSAGE_KINDS), body: filled(LIMITS.template) }),
+    messageTemplate: shape({ kind: filled(LIMITS.label), body: filled(LIMITS.template) }),
     messageLog: shape({
-        kind: oneOf(MESSAGE_KINDS),
+        kind: filled(LIMITS.label),
         clientId: recordId.nullish(),
         phone: phone.nullish(),
-        about: z.array(z.object({ id: recordId, when: text(LIMITS.id).nullish() })).max(1000),
+        about: z.array(shape({ id: recordId, when: text(LIMITS.id).nullish() })).max(1000),
         text: text(LIMITS.loggedText),
         sentAt: instant,
         skipped: z.boolean().nullish(),
@@ -132,17 +130,23 @@ export const RECORD_SHAPES = {
     stockMovement: shape({
         productId: recordId,
         delta: z.number().min(-LIMITS.quantity).max(LIMITS.quantity),
-        reason: oneOf(MOVEMENT_REASONS),
+        reason: z.enum(["use", "purchase", "adjust"]),
         createdAt: instant,
     }),
     deviceToken: shape({ token: filled(LIMITS.notes), platform: filled(LIMITS.label) }),
 };
+
+const change = z.object({ at: z.int().min(0), rev: recordId });
 
 const envelope = z.object({
     type: z.enum(Object.keys(RECORD_SHAPES), "unknown record type"),
     id: recordId,
     updatedAt: z.int().min(0),
     rev: recordId,
+    changes: z
+        .tuple([change], change.extend({ fields: z.array(recordId).max(SYNC_LIMITS.fields) }))
+        .refine((changes) => changes.length <= SYNC_LIMITS.fields, "too many")
+        .optional(),
     deleted: z.boolean().default(false),
 });
 
@@ -153,11 +157,12 @@ export const issueWords = ({ issues: [{ path, message }] }) =>
 export function checkRecord(input) {
     const head = envelope.safeParse(input);
     if (!head.success) return { reason: issueWords(head.error) };
-    if (head.data.deleted) return { record: { ...head.data, data: {} } };
+    const { changes, ...whole } = head.data;
+    if (whole.deleted) return { record: { ...whole, data: {} } };
     const body = RECORD_SHAPES[head.data.type].safeParse(input.data);
     if (!body.success) return { reason: `data: ${issueWords(body.error)}` };
     if (JSON.stringify(body.data).length > SYNC_LIMITS.recordLength) {
         return { reason: `data: longer than ${SYNC_LIMITS.recordLength} characters` };
     }
-    return { record: { ...head.data, data: body.data } };
+    return { record: { ...whole, ...(hasOwnChanges(head.data) && { changes }), data: body.data } };
 }

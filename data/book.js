@@ -1,3 +1,5 @@
+import { followJoins, JOINED_TYPES } from "./edits/joins.js";
+import { takeParked } from "./incoming.js";
 import { migrate } from "./migrations.js";
 import { sqlOver } from "./sql.js";
 import { put, readSyncState } from "./writes.js";
@@ -17,13 +19,13 @@ async function claim(tx, ownerId) {
 /**
  * One owner's book on an open expo-sqlite `database`.
  * `read(query, ...args)` calls `query(sql, ...args)`; `write(edit, ...args)` calls `edit(tx, ...args)` in a
- * transaction, then awaits `onChange({ types, isLocal })`. Calls take turns: overlapping transactions on one
+ * transaction, then awaits `onChange({ types, isLocal })`. `writeQuietly` leaves that to the next `write`: half of a
+ * long pull would show wrong totals and raise false alerts. Calls take turns, since overlapping transactions on one
  * connection would commit each other's rows.
  */
 export async function openBook(database, { ownerId, newId, now = Date.now, onChange = () => {} }) {
     const sql = sqlOver(database);
-    // A long pull is told once, at its end: half a book would show wrong totals and raise false alerts.
-    const untold = new Set();
+    let untold = { types: new Set(), isLocal: false };
     let lastTurn = Promise.resolve();
 
     function takeTurn(work) {
@@ -32,29 +34,41 @@ export async function openBook(database, { ownerId, newId, now = Date.now, onCha
         return turn;
     }
 
-    async function transact(edit, ...args) {
-        const tx = { ...sql, ownerId, newId, now: now(), changed: new Set(), hasQueued: false };
-        let result;
-        await database.withTransactionAsync(async () => {
-            result = await edit(tx, ...args);
+    function noteChange(type, isLocal) {
+        untold.types.add(type);
+        untold.isLocal ||= isLocal;
+    }
+
+    const writeQuietly = (edit, ...args) =>
+        takeTurn(async () => {
+            let result;
+            await database.withTransactionAsync(async () => {
+                result = await edit({ ...sql, ownerId, newId, now: now(), noteChange }, ...args);
+            });
+            return result;
         });
-        return { result, tx };
+
+    async function write(edit, ...args) {
+        let change;
+        const result = await writeQuietly(async (tx) => {
+            const outcome = await edit(tx, ...args);
+            if (JOINED_TYPES.some((type) => untold.types.has(type))) await followJoins(tx);
+            [change, untold] = [untold, { types: new Set(), isLocal: false }];
+            return outcome;
+        });
+        if (change.types.size > 0) await onChange(change);
+        return result;
     }
 
     await migrate(database);
-    await transact(claim, ownerId);
+    await writeQuietly(async (tx) => {
+        await claim(tx, ownerId);
+        await takeParked(tx);
+    });
     return {
         read: (query, ...args) => takeTurn(() => query(sql, ...args)),
-        async write(edit, ...args) {
-            const { result, tx } = await takeTurn(() => transact(edit, ...args));
-            for (const type of tx.changed) untold.add(type);
-            if (untold.size > 0 && !tx.isPartOfPull) {
-                const types = new Set(untold);
-                untold.clear();
-                await onChange({ types, isLocal: tx.hasQueued });
-            }
-            return result;
-        },
+        write,
+        writeQuietly,
         close: () => takeTurn(() => database.closeAsync()),
     };
 }

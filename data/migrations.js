@@ -81,6 +81,19 @@ const STEPS = [
     CREATE INDEX movementByProduct ON stockMovement (productId, createdAt, id, delta);
     CREATE TABLE lowStockAlert (productId TEXT PRIMARY KEY, sentAt TEXT NOT NULL);
     `,
+    // Format 1 dropped the types that it didn't know, so the book is pulled again from the start.
+    `
+    UPDATE syncState SET cursor = 0;
+
+    ALTER TABLE ledger DROP COLUMN rank;
+    ALTER TABLE ledger ADD COLUMN changes TEXT;
+    DROP INDEX ledgerQueued;
+    CREATE INDEX ledgerQueued ON ledger (queued, updatedAt) WHERE queued > 0;
+
+    CREATE TABLE parked (type TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (type, id));
+
+    CREATE INDEX clientJoined ON client (id) WHERE data ->> 'joinedTo' IS NOT NULL;
+    `,
 ];
 
 export async function migrate(database) {

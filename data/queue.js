@@ -1,35 +1,20 @@
 // The changes that the server hasn't acknowledged yet.
 import { SYNC_LIMITS } from "../core/limits.js";
-import { groupBy } from "../core/lists.js";
-import { keyOf } from "../core/merge.js";
 import { toIso } from "../core/time.js";
-import { IN_LIST } from "./sql.js";
+import { withData } from "./storage.js";
 import { readSyncState } from "./writes.js";
 
 const ENVELOPE_BYTES = 100;
 
-async function withData(sql, versions) {
-    const found = new Map();
-    for (const [type, ofType] of groupBy(versions, (version) => version.type)) {
-        const records = await sql.records(
-            `SELECT data FROM ${type} WHERE id ${IN_LIST}`,
-            ofType.map(({ id }) => id),
-        );
-        for (const data of records) found.set(keyOf({ type, id: data.id }), data);
-    }
-    return versions.map((version) => ({
-        ...version,
-        deleted: Boolean(version.deleted),
-        data: found.get(keyOf(version)) ?? {},
-    }));
-}
+/** The ledger's `queued`: her own changes go up before a copy of what the server should already have. */
+const [CHANGED, COPIED] = [1, 2];
 
 /** The body of the next `POST /sync`: the oldest queued changes that fit in a page. */
-export async function nextUpload(sql) {
+export async function nextUpload(sql, pageSize = SYNC_LIMITS.recordsUp) {
     const { cursor, syncCount } = await readSyncState(sql);
     const versions = await sql.rows(
-        "SELECT type, id, updatedAt, rev, deleted FROM ledger WHERE queued = 1 ORDER BY updatedAt LIMIT ?",
-        SYNC_LIMITS.recordsUp,
+        "SELECT * FROM ledger WHERE queued > 0 ORDER BY queued, updatedAt LIMIT ?",
+        pageSize,
     );
     const encoder = new TextEncoder();
     let bytes = ENVELOPE_BYTES;
@@ -41,7 +26,7 @@ export async function nextUpload(sql) {
 }
 
 export const hasQueued = async (sql) =>
-    Boolean(await sql.row("SELECT 1 FROM ledger WHERE queued = 1 LIMIT 1"));
+    Boolean(await sql.row("SELECT 1 FROM ledger WHERE queued > 0 LIMIT 1"));
 
 /** Takes sent records off the queue, each with its `refusal` if it has one, unless she has edited them since. */
 export const markAnswered = (tx, answers) =>
@@ -54,20 +39,24 @@ export const markAnswered = (tx, answers) =>
 
 /** After a sign-in or a server restore: upload the whole book and pull from the start. */
 export async function startOver(tx) {
-    await tx.run("UPDATE ledger SET queued = 1, refusal = NULL");
+    await retryRefused(tx);
+    await tx.run("UPDATE ledger SET queued = ? WHERE queued = 0", COPIED);
     await tx.run("UPDATE syncState SET cursor = 0, syncCount = 0");
 }
 
 export const retryRefused = (tx) =>
-    tx.run("UPDATE ledger SET queued = 1, refusal = NULL WHERE refusal IS NOT NULL");
+    tx.run("UPDATE ledger SET queued = ?, refusal = NULL WHERE refusal IS NOT NULL", CHANGED);
 
 export async function queueStatus(sql) {
     const { syncedAt } = await readSyncState(sql);
-    const { queued } = await sql.row("SELECT count(*) AS queued FROM ledger WHERE queued = 1");
-    const refused = await sql.rows(
-        "SELECT type, id, deleted, refusal FROM ledger WHERE refusal IS NOT NULL ORDER BY updatedAt",
-    );
-    return { syncedAt, unsent: queued + refused.length, refused: await withData(sql, refused) };
+    const { queued } = await sql.row("SELECT count(*) AS queued FROM ledger WHERE queued > 0");
+    const refused = await sql.rows("SELECT * FROM ledger WHERE refusal IS NOT NULL ORDER BY updatedAt");
+    const records = await withData(sql, refused);
+    return {
+        syncedAt,
+        unsent: queued + refused.length,
+        refused: records.map((record, index) => ({ ...record, refusal: refused[index].refusal })),
+    };
 }
 
 /** A new account has nothing to pull, so its book needn't wait for a first sync. */

@@ -1,51 +1,79 @@
 // The one write path. Each change is checked, versioned and queued in the transaction that makes it.
-import { BORN_AT, keyOf } from "../core/merge.js";
+import { pick } from "../core/lists.js";
+import { edited, keyOf, lastChangeTo } from "../core/merge.js";
+import { changedFields } from "../core/parts.js";
 import { checkRecord } from "../core/records.js";
 import { Refusal } from "../core/refusal.js";
-import { storedVersions, storeRecords } from "./storage.js";
+import { storedRecords, storeRecords } from "./storage.js";
+
+const OWNERSHIP = ["id", "ownerId", "businessId"];
 
 export const readSyncState = (sql) => sql.row("SELECT * FROM syncState");
 
-async function write(tx, type, items, { deleted = false, born = false } = {}) {
-    const { ownerId, clockOffset } = await readSyncState(tx);
-    const owner = type === "business" ? { ownerId } : { businessId: ownerId };
-    const changes = items.map((item) => ({ type, id: item.id ?? tx.newId(), item }));
-    const versions = await storedVersions(tx, changes);
-    const records = changes.flatMap(({ id, item }) => {
-        const previous = versions.get(keyOf({ type, id }));
-        if (previous && (born || previous.deleted)) return [];
-        const updatedAt = born
-            ? BORN_AT
-            : Math.max(tx.now + clockOffset, (previous?.updatedAt ?? BORN_AT) + 1);
-        const { record, reason } = checkRecord({
+/** The instant `now` of this phone, by the server's clock. */
+export const byServerClock = async (sql, now) => now + (await readSyncState(sql)).clockOffset;
+
+/** `make(fresh, previous)` gives each item's next version, or nothing. `fresh` is the item as if written whole, now. */
+async function write(tx, type, items, make) {
+    const now = await byServerClock(tx, tx.now);
+    const owner = type === "business" ? { ownerId: tx.ownerId } : { businessId: tx.ownerId };
+    const keyed = items.map((item) => ({ type, id: item.id ?? tx.newId(), item }));
+    const stored = await storedRecords(tx, keyed);
+    const records = keyed.flatMap(({ id, item }) => {
+        const previous = stored.get(keyOf({ type, id }));
+        const updatedAt = Math.max(now, (previous?.updatedAt ?? 0) + 1);
+        const fresh = {
             type,
             id,
             updatedAt,
             rev: tx.newId(),
-            deleted,
+            deleted: false,
             data: { ...item, ...owner, id },
-        });
+        };
+        const next = !previous?.deleted && make(fresh, previous);
+        if (!next) return [];
+        const { record, reason } = checkRecord(next);
         if (reason) throw new TypeError(`Invalid ${type}: ${reason}`);
         return [record];
     });
     await storeRecords(tx, records, { queued: true });
-    return changes.map(({ id }) => id);
+    return keyed.map(({ id }) => id);
 }
 
-export const putAll = (tx, type, items) => write(tx, type, items);
+/** Only the parts that differ are written, so a write can't undo what another phone did to the rest. */
+function asEdit(previous, { type, updatedAt, rev, data }) {
+    const fields = changedFields(type, { ...previous.data, ...pick(data, OWNERSHIP) }, data);
+    return fields.length > 0 && edited(previous, data, { at: updatedAt, rev, fields });
+}
+
+export const putAll = (tx, type, items) =>
+    write(tx, type, items, (fresh, previous) => (previous ? asEdit(previous, fresh) : fresh));
 
 /** Creates or replaces one record, and returns its id. */
-export const put = async (tx, type, item) => (await write(tx, type, [item]))[0];
+export const put = async (tx, type, item) => (await putAll(tx, type, [item]))[0];
 
-/** Creates records that another phone may create too. It never overwrites, here or after a sync. */
-export const putBorn = (tx, type, items) => write(tx, type, items, { born: true });
+/**
+ * Creates records that another phone may create too; it never overwrites one here. Only the parts that differ from
+ * `defaultsOf(data)` count as her choice, so any edit on the other phone beats the rest.
+ */
+export const putBorn = (tx, type, items, defaultsOf = (data) => data) =>
+    write(tx, type, items, (fresh, previous) => {
+        const born = { ...fresh, updatedAt: 0 };
+        return !previous && (asEdit({ ...born, data: defaultsOf(fresh.data) }, fresh) || born);
+    });
+
+/** Sets `field` just after its last change, so that any real edit of it on another phone still wins. */
+export const putCorrected = (tx, type, items, field) =>
+    write(tx, type, items, (fresh, previous) =>
+        asEdit(previous, { ...fresh, updatedAt: lastChangeTo(previous, [field]).at + 1 }),
+    );
 
 export const remove = (tx, type, ids) =>
     write(
         tx,
         type,
         ids.map((id) => ({ id })),
-        { deleted: true },
+        (fresh) => ({ ...fresh, deleted: true }),
     );
 
 export async function mustFind(sql, type, id) {
@@ -54,14 +82,8 @@ export async function mustFind(sql, type, id) {
     return record;
 }
 
-/** Replaces a record with `edit(record)`. Changing nothing writes nothing, so it can't undo another phone's edit. */
-export async function change(tx, type, id, edit) {
-    const current = await mustFind(tx, type, id);
-    const next = edit(current);
-    const differs = (name) => JSON.stringify(next[name] ?? null) !== JSON.stringify(current[name] ?? null);
-    if (Object.keys({ ...current, ...next }).some(differs)) await put(tx, type, next);
-    return id;
-}
+/** Replaces a record with `edit(record)`. */
+export const change = async (tx, type, id, edit) => put(tx, type, edit(await mustFind(tx, type, id)));
 
 export const patch = (tx, type, id, changes) =>
     change(tx, type, id, (current) => ({ ...current, ...changes }));

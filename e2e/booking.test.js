@@ -136,9 +136,17 @@ for (const [known, answer, bookedAs] of [
 }
 
 test("a request whose time has passed moves to the history as expired", async (t) => {
-    const { her } = await withRequest(t);
-    await her.page.clock.install({ time: new Date(tomorrowAt("09:00")) });
-    await her.page.reload();
+    const start = at(`${dayFromNow(-1)} 09:00`);
+    const asked = {
+        serviceId: "manicure",
+        start,
+        createdAt: start,
+        clientName: "Lia",
+        clientPhone: "+5521987654321",
+    };
+    const { her } = await owner(t, {
+        records: [wire("bookingRequest", "r", { ...asked, status: "pending" })],
+    });
     await her.tap("Pedidos");
     await her.tap("Histórico", "tab");
     await her.sees("Expirado");

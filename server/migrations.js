@@ -69,4 +69,7 @@ export const MIGRATIONS = {
                 .execute();
         },
     },
+    "003-changes-by-part": {
+        up: ({ schema }) => schema.alterTable("records").addColumn("changes", "text").execute(),
+    },
 };

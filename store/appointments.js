@@ -42,10 +42,10 @@ export const useVisits = (ids) => useQuery(visitsByIds, ids);
 
 /** Books, or edits the visit `saved`. Resolves to `{ id, isNewTime }`, or to undefined when she backs out. */
 export async function saveAppointment(fields, saved) {
-    const sameAs = fields.client.id ? null : await askSamePerson(fields.client);
+    const sameAs = fields.client?.phone ? await askSamePerson(fields.client) : null;
     if (sameAs === undefined) return undefined;
     const client = sameAs ?? fields.client;
-    const isGivenAway = saved && saved.clientId !== client.id;
+    const isGivenAway = saved && client && saved.clientId !== client.id;
     const money = isGivenAway ? await askAboutMoney(saved, "Passar o horário para outra pessoa?") : {};
     return money && writeBook(edits.saveAppointment, { ...fields, ...money, client, id: saved?.id });
 }

@@ -4,6 +4,7 @@ import { formatMoney } from "../core/money";
 import { formatPhone } from "../core/phone";
 import { countOf } from "../core/text";
 import * as edits from "../data/edits/clients";
+import { mergeClient } from "../data/edits/joins";
 import { celebratingOn, clientById, clientsWithPhone, searchClients } from "../data/queries/clients";
 import { clientMessages } from "../data/queries/messages";
 import { clientVisits } from "../data/queries/visits";
@@ -56,9 +57,9 @@ export async function askSamePerson({ id, name, phone }, { isObvious = () => fal
 /** Resolves to the id of the client that stands, or to undefined when she backs out. */
 export async function saveClient(fields, saved) {
     const client = { ...fields, id: saved?.id };
-    const sameAs = saved?.phone === client.phone ? null : await askSamePerson(client);
+    const sameAs = await askSamePerson({ name: saved?.name, ...client });
     if (sameAs === undefined) return undefined;
-    return sameAs ? writeBook(edits.mergeClient, sameAs.id, client) : writeBook(edits.saveClient, client);
+    return sameAs ? writeBook(mergeClient, sameAs.id, client) : writeBook(edits.saveClient, client);
 }
 
 export const askGreeting = (client) =>

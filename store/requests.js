@@ -1,5 +1,4 @@
 import { firstNamesMatch } from "../core/messaging/greeting";
-import { toIso } from "../core/time";
 import * as edits from "../data/edits/requests";
 import { pendingRequests, requestById, requestHistory } from "../data/queries/requests";
 import { writeBook } from "./book";
@@ -11,9 +10,9 @@ import { usePagedQuery, useQuery } from "./useQuery";
 
 const SYNC_PATIENCE_MS = 4000;
 
-export const usePendingRequests = () => useQuery(pendingRequests, toIso(useSalonClock().now));
+export const usePendingRequests = () => useQuery(pendingRequests, useSalonClock().now);
 
-export const useRequestHistory = () => usePagedQuery(requestHistory, toIso(useSalonClock().now));
+export const useRequestHistory = () => usePagedQuery(requestHistory, useSalonClock().now);
 
 export const useRequest = (id) => useQuery(requestById, id);
 

@@ -1,6 +1,7 @@
 // The one send path: every WhatsApp message, from any screen, goes through sendMessage.
 import { create } from "zustand";
-import { composeMessage } from "../core/messaging/compose";
+import { composeMessage, holeIn } from "../core/messaging/compose";
+import { Refusal } from "../core/refusal";
 import { saveClient } from "../data/edits/clients";
 import { retractMessages } from "../data/edits/messages";
 import { updateBusiness } from "../data/edits/setup";
@@ -35,6 +36,8 @@ const savingThen = (save, goOn) => (values) => {
 /** Opens the client's chat with the draft's words, asking first only for a missing PIX key or phone. */
 export async function sendMessage(draft, business = currentSetup().business) {
     const { client } = draft;
+    const hole = holeIn(draft, currentSetup());
+    if (hole) throw new Refusal(hole);
     if (draft.kind === "pix" && !business.pixKey) {
         const goOn = (pix) => sendMessage(draft, { ...business, ...pix });
         return ask("pixKey", { onSave: savingThen(actionOf(updateBusiness), goOn) });

@@ -3,6 +3,7 @@ import { previewDraft } from "../core/messaging/compose";
 import { MESSAGE_KINDS } from "../core/messaging/kinds";
 import { toIso } from "../core/time";
 import * as edits from "../data/edits/setup";
+import { hasParked } from "../data/incoming";
 import { exampleVisit } from "../data/queries/visits";
 import { serverUrl } from "../device/serverAddress";
 import { actionOf, useSetup, writeBook } from "./book";
@@ -42,3 +43,6 @@ export function useBookingLink() {
         isLocal: isLocalAddress(serverUrl),
     };
 }
+
+/** Whether records from a newer release are waiting to be read. */
+export const useNeedsUpdate = () => useQuery(hasParked);

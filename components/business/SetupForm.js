@@ -9,6 +9,7 @@ export default function SetupForm({ title, schema, values, onSave = updateBusine
     const form = useTypedForm({
         schema,
         values,
+        isEdit: true,
         onSubmit: (fields) => onSave(fields).then(navigation.goBack),
     });
     return (

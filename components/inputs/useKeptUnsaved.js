@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useWatch } from "react-hook-form";
+import { pick } from "../../core/lists";
 import { useSetup } from "../../store/book";
 import { preferences, setPreferences } from "../../store/preferences";
 
@@ -27,7 +28,14 @@ export function useKeptUnsaved(name, form) {
     });
     const keepChanges = useEffectEvent(() => {
         isLeaving.current = false;
-        keep(key, form.onlyChanged(form.getValues()));
+        const typed = form.getValues();
+        keep(
+            key,
+            pick(
+                typed,
+                Object.keys(typed).filter((field) => form.getFieldState(field).isDirty),
+            ),
+        );
     });
 
     useEffect(() => {

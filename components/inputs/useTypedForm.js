@@ -1,13 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
+import { changedValues } from "../../core/forms/changes";
 import { explain } from "../../store/errors";
 
 /**
  * A form whose rules are one of core/forms' schemas. `submit` gives `onSubmit` the parsed values; if that
- * fails, the reason shows at its field or above the button, and everything typed stays.
+ * fails, the reason shows at its field or above the button, and everything typed stays. With `isEdit` it gives
+ * only what she changed, so that saving can't undo another phone's edit, and all the values as a second argument.
  */
-export function useTypedForm({ schema, values, onSubmit, mode }) {
+export function useTypedForm({ schema, values, onSubmit, isEdit, mode }) {
     const form = useForm({ resolver: zodResolver(schema), defaultValues: values, mode });
     const working = useRef(false);
 
@@ -23,13 +25,15 @@ export function useTypedForm({ schema, values, onSubmit, mode }) {
         working.current = false;
     }
 
+    function send(parsed) {
+        const opened = isEdit && schema.safeParse(form.formState.defaultValues).data;
+        return perform(() => onSubmit(opened ? changedValues(opened, parsed) : parsed, parsed));
+    }
+
     return {
         ...form,
         perform,
-        /** The parsed values of the fields that she changed, so that saving can't undo another phone's edit. */
-        onlyChanged: (parsed) =>
-            Object.fromEntries(Object.entries(parsed).filter(([name]) => form.getFieldState(name).isDirty)),
         isWorking: () => working.current,
-        submit: () => form.handleSubmit((parsed) => perform(() => onSubmit(parsed)))(),
+        submit: () => form.handleSubmit(send)(),
     };
 }

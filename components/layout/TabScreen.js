@@ -10,6 +10,7 @@ import Ground from "./Ground";
 import OfflineBanner from "./OfflineBanner";
 import { inRow } from "./Row";
 import TopBar from "./TopBar";
+import UpdateBanner from "./UpdateBanner";
 
 /** The frame of the four tabs. `add` is the floating button's props. */
 export default function TabScreen({ add, children }) {
@@ -33,6 +34,7 @@ export default function TabScreen({ add, children }) {
                 />
             </TopBar>
             <OfflineBanner />
+            <UpdateBanner />
             <View style={inRow.fill}>
                 {children}
                 {add && <Button kind="primary" icon="add" style={styles.floating} {...add} />}

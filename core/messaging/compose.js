@@ -9,7 +9,8 @@ import { dateIn, instantAt } from "../time.js";
 import { serviceWords } from "../visits.js";
 import { dayReminderDraft } from "./drafts.js";
 import { greetingOf } from "./greeting.js";
-import { usesPlaceholder } from "./placeholders.js";
+import { MESSAGE_KINDS } from "./kinds.js";
+import { splitPlaceholders, usesPlaceholder } from "./placeholders.js";
 import { fillTemplate } from "./template.js";
 
 /** The txid comes from the visit, because WhatsApp would read the default "***" as bold marks. */
@@ -27,6 +28,15 @@ function pixValues(draft, { business, serverUrl }, body) {
     const pixcode = pixCodeFor(draft, business);
     const link = paymentLink(serverUrl, pixcode);
     return { pixcode, pixlink: link || (usesPlaceholder(body, "pixcode") ? "" : pixcode) };
+}
+
+/** Why a draft would go out with a hole in it, or null. */
+export function holeIn({ kind, isBareCode }, { templates }) {
+    const isUnknown = ({ written, name }) => written && !MESSAGE_KINDS[kind].placeholders.includes(name);
+    const field = !isBareCode && splitPlaceholders(templates[kind]).find(isUnknown);
+    return field
+        ? `O modelo usa ${field.written}, que esta versão não sabe preencher. Atualize o aplicativo ou edite o modelo.`
+        : null;
 }
 
 /**

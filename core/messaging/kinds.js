@@ -41,3 +41,7 @@ export const TEMPLATE_ENTRIES = [
     })),
     { title: "Resposta a pedido", kinds: ["booking_accept", "booking_reject"] },
 ];
+
+/** A newer release may log kinds that this one doesn't know. */
+export const labelOf = ({ kind }) =>
+    Object.hasOwn(MESSAGE_KINDS, kind) ? MESSAGE_KINDS[kind].label : "Mensagem";

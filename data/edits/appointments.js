@@ -4,7 +4,7 @@ import { Refusal } from "../../core/refusal.js";
 import { addMinutes } from "../../core/time.js";
 import { findClash, holdsTime, visitTotals } from "../../core/visits.js";
 import { visitsDuring } from "../queries/visits.js";
-import { change, mustFind, patch, put, remove } from "../writes.js";
+import { mustFind, patch, put, remove } from "../writes.js";
 import { saveClient } from "./clients.js";
 import { receivePayment, returnPayments } from "./payments.js";
 
@@ -29,31 +29,26 @@ export async function refuseClash(tx, appointment, lead = "Conflito de horário"
 }
 
 /**
- * Books or edits. `client` without an id is a quick-add, and `isReturned` gives back what was paid.
- * `isNewTime` tells whether the client should be told.
+ * Books, or changes what is given of the appointment `id`. `client` without an id is a quick-add, and `isReturned`
+ * gives back what was paid. `isNewTime` tells whether the client should be told.
  */
 export async function saveAppointment(tx, { id, client, priceCents, isReturned, ...fields }) {
     const saved = id ? await mustFind(tx, "appointment", id) : null;
-    const { durationMin } = visitTotals(
-        fields.serviceIds,
-        await tx.records("SELECT data FROM service"),
-        saved,
-    );
     const appointment = {
         ...withMoney(isReturned ? withoutPayments(saved) : (saved ?? NEW_APPOINTMENT), { priceCents }),
         ...fields,
-        end: addMinutes(fields.start, durationMin),
-        clientId: client.id ?? (await saveClient(tx, client)),
+        ...(client && { clientId: client.id ?? (await saveClient(tx, client)) }),
     };
+    const { durationMin } = visitTotals(
+        appointment.serviceIds,
+        await tx.records("SELECT data FROM service"),
+        saved,
+    );
+    appointment.end = addMinutes(appointment.start, durationMin);
     const isNewTime = saved?.start !== appointment.start;
     // An overlap made offline on two phones mustn't stop her from editing a note.
     if (isNewTime || saved.end !== appointment.end) await refuseClash(tx, appointment);
-    return {
-        isNewTime,
-        id: await (saved
-            ? change(tx, "appointment", id, () => appointment)
-            : put(tx, "appointment", appointment)),
-    };
+    return { isNewTime, id: await put(tx, "appointment", appointment) };
 }
 
 /** With it she may take a `payment`, or say that what was paid `isReturned`. */

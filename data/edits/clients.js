@@ -1,9 +1,9 @@
 import { NO_BIRTHDAY } from "../../core/birthday.js";
-import { LIMITS } from "../../core/limits.js";
-import { Refusal } from "../../core/refusal.js";
+import { keptClients } from "../../core/joins.js";
 import { toIso } from "../../core/time.js";
 import { knownPhones } from "../queries/clients.js";
-import { mustFind, patch, put, putAll, remove } from "../writes.js";
+import { patch, put, putAll, remove } from "../writes.js";
+import { allTwins } from "./joins.js";
 
 export const newClient = (tx, source, fields) => ({
     phone: null,
@@ -18,50 +18,21 @@ export const newClient = (tx, source, fields) => ({
 export const saveClient = (tx, { id, ...fields }) =>
     id ? patch(tx, "client", id, fields) : put(tx, "client", newClient(tx, "manual", fields));
 
-const recordsOf = (tx, type, clientId) => tx.records(`SELECT data FROM ${type} WHERE clientId = ?`, clientId);
-
 /** Always a soft delete, since another phone may have booked her offline. Without history, only the name stays. */
 export async function deleteClient(tx, id) {
-    const hasHistory = await tx.row("SELECT 1 FROM appointment WHERE clientId = ? LIMIT 1", id);
-    const erased = hasHistory ? {} : { phone: null, ...NO_BIRTHDAY, notes: "" };
-    await patch(tx, "client", id, { ...erased, deletedAt: toIso(tx.now) });
-    if (!hasHistory)
-        await remove(
-            tx,
-            "messageLog",
-            (await recordsOf(tx, "messageLog", id)).map((message) => message.id),
-        );
-}
-
-/** She says that `twin`, typed or already saved, is the client `keptId`: that one gains what she lacked. */
-export async function mergeClient(tx, keptId, twin) {
-    const kept = await mustFind(tx, "client", keptId);
-    const { birthDay, birthMonth, birthYear } = kept.birthDay ? kept : twin;
-    const notes = [...new Set([kept.notes, twin.notes])].filter(Boolean).join("\n");
-    if (notes.length > LIMITS.notes) {
-        throw new Refusal(
-            `Juntas, as observações dos dois cadastros passam de ${LIMITS.notes} caracteres. Encurte-as.`,
-            { field: "notes" },
-        );
-    }
-    await patch(tx, "client", keptId, {
-        birthDay,
-        birthMonth,
-        birthYear,
-        greeting: kept.greeting ?? twin.greeting,
-        notes,
-    });
-    if (twin.id) {
-        for (const type of ["appointment", "messageLog"]) {
-            const moved = (await recordsOf(tx, type, twin.id)).map((record) => ({
-                ...record,
-                clientId: keptId,
-            }));
-            await putAll(tx, type, moved);
-        }
-        await deleteClient(tx, twin.id);
-    }
-    return keptId;
+    await patch(tx, "client", id, { deletedAt: toIso(tx.now) });
+    if (await tx.row("SELECT 1 FROM appointment WHERE clientId = ? LIMIT 1", id)) return;
+    const twinIds = [...keptClients(await allTwins(tx))]
+        .filter(([, keptId]) => keptId === id)
+        .map(([twinId]) => twinId);
+    for (const each of [id, ...twinIds])
+        await patch(tx, "client", each, { phone: null, ...NO_BIRTHDAY, notes: "" });
+    const messages = await tx.rows("SELECT id FROM messageLog WHERE clientId = ?", id);
+    await remove(
+        tx,
+        "messageLog",
+        messages.map((message) => message.id),
+    );
 }
 
 /** Adds the candidates whose phone isn't a client's yet, and returns how many. */

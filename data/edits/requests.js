@@ -1,13 +1,13 @@
 import { Refusal } from "../../core/refusal.js";
 import { REQUEST_LABELS, requestStatus } from "../../core/requests.js";
 import { addMinutes, toIso } from "../../core/time.js";
-import { mustFind, patch, putBorn } from "../writes.js";
+import { byServerClock, mustFind, patch, putBorn } from "../writes.js";
 import { NEW_APPOINTMENT, refuseClash } from "./appointments.js";
 import { newClient } from "./clients.js";
 
 async function mustBePending(tx, id) {
     const request = await mustFind(tx, "bookingRequest", id);
-    const status = requestStatus(request, tx.now);
+    const status = requestStatus(request, await byServerClock(tx, tx.now));
     if (status !== "pending")
         throw new Refusal(`Este pedido já está ${REQUEST_LABELS[status].toLowerCase()}.`);
     return request;

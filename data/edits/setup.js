@@ -1,18 +1,24 @@
+import { hoursForm, hoursValues, pixForm, pixValues } from "../../core/forms/business.js";
 import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
+import { guessZone } from "../../core/time.js";
 import { patch, put, putBorn, save } from "../writes.js";
 
 // These ids come from the kind or the weekday, so that two phones make one record.
 const templateRecord = (kind, body) => ({ id: `template-${kind}`, kind, body });
 const hoursRecord = (day) => ({ id: `hours-${day.weekday}`, ...day });
 
-async function upsert(tx, type, item) {
-    if (await tx.find(type, item.id)) await patch(tx, type, item.id, item);
-    else await put(tx, type, item);
-}
-
+/** Only what she chose beats another phone's first run. */
 export async function openBusiness(tx, { days, ...business }) {
-    await put(tx, "business", { ...business, id: tx.ownerId });
-    await putBorn(tx, "workingHours", days.map(hoursRecord));
+    const { days: usualDays, slotStepMin } = hoursForm.parse(hoursValues([]));
+    const usual = pixForm({ keyRequired: false }).parse(pixValues({ name: business.name }));
+    await putBorn(tx, "business", [{ ...business, id: tx.ownerId }], () => ({
+        ...usual,
+        slotStepMin,
+        timezone: guessZone(),
+    }));
+    await putBorn(tx, "workingHours", days.map(hoursRecord), (day) =>
+        usualDays.find(({ weekday }) => weekday === day.weekday),
+    );
     await putBorn(
         tx,
         "messageTemplate",
@@ -20,11 +26,13 @@ export async function openBusiness(tx, { days, ...business }) {
     );
 }
 
+const upsert = async (tx, type, item) => put(tx, type, { ...(await tx.find(type, item.id)), ...item });
+
 export const updateBusiness = (tx, changes) => patch(tx, "business", tx.ownerId, changes);
 
-export async function saveHours(tx, { days, slotStepMin }) {
+export async function saveHours(tx, { days = [], ...business }) {
     for (const day of days) await upsert(tx, "workingHours", hoursRecord(day));
-    await updateBusiness(tx, { slotStepMin });
+    await updateBusiness(tx, business);
 }
 
 /** `bodies` maps each kind to its new words. */

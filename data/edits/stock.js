@@ -3,7 +3,7 @@ import { difference, isLow, quantityWords } from "../../core/stock.js";
 import { toIso, toMs } from "../../core/time.js";
 import { allProducts, productById } from "../queries/stock.js";
 import { IN_LIST } from "../sql.js";
-import { mustFind, put, readSyncState, remove, save } from "../writes.js";
+import { byServerClock, mustFind, put, remove, save } from "../writes.js";
 
 /** A movement is dated after those that she has seen, so a wrong clock can't change the replay's order. */
 export async function moveStock(tx, productId, { delta, reason }) {
@@ -12,12 +12,11 @@ export async function moveStock(tx, productId, { delta, reason }) {
     if (difference(product.quantity, -delta) < 0) {
         throw new Refusal(`Só há ${quantityWords(product)} no estoque.`, { field: "amount" });
     }
-    const { clockOffset } = await readSyncState(tx);
     const { latest } = await tx.row(
         "SELECT max(createdAt) AS latest FROM stockMovement WHERE productId = ?",
         productId,
     );
-    const createdAt = toIso(Math.max(tx.now + clockOffset, toMs(latest) + 1));
+    const createdAt = toIso(Math.max(await byServerClock(tx, tx.now), toMs(latest) + 1));
     await put(tx, "stockMovement", { productId, delta, reason, createdAt });
 }
 

@@ -3,7 +3,7 @@ import { LATE_WISH_DAYS } from "../../core/birthday.js";
 import { addDays, daysFrom } from "../../core/calendar.js";
 import { REMINDER_DAYS } from "../../core/messaging/drafts.js";
 import { dueList } from "../../core/messaging/due.js";
-import { dateIn, spanOfDays, toIso } from "../../core/time.js";
+import { dateIn, spanOfDays } from "../../core/time.js";
 import { celebratingOn, clientsWithBirthday } from "./clients.js";
 import { requestsAhead } from "./requests.js";
 import { nextScheduledVisit, unpaidVisits, visitsDuring } from "./visits.js";
@@ -22,7 +22,7 @@ export async function readDueList(sql, { zone, now, remindThrough }) {
         visits: await visitsDuring(sql, span),
         unpaid: await unpaidVisits(sql, span.from),
         celebrating: await celebratingOn(sql, daysFrom(addDays(today, -LATE_WISH_DAYS), LATE_WISH_DAYS + 1)),
-        requests: await requestsAhead(sql, toIso(now)),
+        requests: await requestsAhead(sql, now),
     });
     return { ...list, furtherDate: furtherDate <= furthest ? furtherDate : null };
 }

@@ -1,3 +1,6 @@
+import { requestStatus } from "../../core/requests.js";
+import { toIso } from "../../core/time.js";
+import { byServerClock } from "../writes.js";
 import { messagesAbout } from "./messages.js";
 import { VISIT } from "./visits.js";
 
@@ -11,13 +14,19 @@ const REQUESTS = `SELECT json_set(r.data,
 
 const IS_WAITING = "(r.data ->> 'status' = 'pending' AND r.start > ?)";
 
-export const pendingRequests = (sql, now) =>
-    sql.records(`${REQUESTS} WHERE ${IS_WAITING} ORDER BY r.start`, now);
+/** Requests expire by the server's clock, which is the first parameter of `clauses`. */
+async function readRequests(sql, now, clauses, ...params) {
+    const serverNow = await byServerClock(sql, now);
+    const requests = await sql.records(`${REQUESTS} ${clauses}`, toIso(serverNow), ...params);
+    return requests.map((request) => ({ ...request, status: requestStatus(request, serverNow) }));
+}
 
-export const requestsAhead = (sql, now) => sql.records(`${REQUESTS} WHERE r.start > ? ORDER BY r.start`, now);
+export const pendingRequests = (sql, now) => readRequests(sql, now, `WHERE ${IS_WAITING} ORDER BY r.start`);
+
+export const requestsAhead = (sql, now) => readRequests(sql, now, "WHERE r.start > ? ORDER BY r.start");
 
 /** Accepted, rejected and expired requests, newest first. */
 export const requestHistory = (sql, now, limit) =>
-    sql.records(`${REQUESTS} WHERE NOT ${IS_WAITING} ORDER BY r.createdAt DESC LIMIT ?`, now, limit);
+    readRequests(sql, now, `WHERE NOT ${IS_WAITING} ORDER BY r.createdAt DESC LIMIT ?`, limit);
 
 export const requestById = (sql, id) => sql.record(`${REQUESTS} WHERE r.id = ?`, id);

@@ -30,10 +30,11 @@ export default function AppointmentFormScreen({ navigation, route }) {
     const form = useTypedForm({
         schema: appointmentForm({ areaCode: useAreaCode(), zone }),
         values: appointmentValues(visit ?? { start, client }, zone),
-        async onSubmit(fields) {
+        isEdit: Boolean(visit),
+        async onSubmit(fields, all) {
             const saved = await saveAppointment(fields, visit);
             if (!saved) return;
-            const day = dateIn(zone, fields.start);
+            const day = dateIn(zone, all.start);
             if (visit) navigation.popTo("Appointment", { id: saved.id, wasMoved: saved.isNewTime });
             else
                 navigation.popTo("Tabs", {

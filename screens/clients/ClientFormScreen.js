@@ -23,6 +23,7 @@ export default function ClientFormScreen({ navigation, route }) {
     const form = useTypedForm({
         schema: clientForm({ areaCode, today }),
         values: clientValues(client ?? { name }),
+        isEdit: Boolean(client),
         async onSubmit(fields) {
             const id = await saveClient(fields, client);
             if (id) navigation.popTo("Client", { id });

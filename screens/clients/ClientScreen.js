@@ -23,7 +23,7 @@ import { addDays } from "../../core/calendar";
 import { momentWords } from "../../core/dateWords";
 import { birthdayDraft } from "../../core/messaging/drafts";
 import { greetingOf } from "../../core/messaging/greeting";
-import { MESSAGE_KINDS } from "../../core/messaging/kinds";
+import { labelOf } from "../../core/messaging/kinds";
 import { formatMoney } from "../../core/money";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
@@ -36,7 +36,7 @@ const TABS = { visits: "Atendimentos", messages: "Mensagens" };
 
 const renderMessage = ({ item: message }) => (
     <Card>
-        <AppText variant="strong">{MESSAGE_KINDS[message.kind].label}</AppText>
+        <AppText variant="strong">{labelOf(message)}</AppText>
         <ChatBubble text={message.text} />
         <StampText message={message} />
     </Card>

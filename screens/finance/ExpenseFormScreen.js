@@ -17,9 +17,10 @@ export default function ExpenseFormScreen({ navigation, route }) {
     const form = useTypedForm({
         schema: expenseForm(categories),
         values: expenseValues(expense),
-        async onSubmit(fields) {
+        isEdit: Boolean(expense.id),
+        async onSubmit(fields, { date }) {
             await saveExpense({ ...fields, id: expense.id });
-            navigation.popTo("Tabs", { screen: "Finance", params: { date: fields.date } });
+            navigation.popTo("Tabs", { screen: "Finance", params: { date } });
         },
     });
     const isOwnCategory = useWatch({ control: form.control, name: "category" }) === OWN_CATEGORY;

@@ -14,8 +14,9 @@ export default function TemplateScreen({ navigation, route }) {
     const form = useTypedForm({
         schema: templateForm(kinds),
         values: Object.fromEntries(kinds.map((kind) => [kind, inPortuguese(templates[kind])])),
+        isEdit: true,
         mode: "onChange",
-        onSubmit: (bodies) => saveTemplates(form.onlyChanged(bodies)).then(navigation.goBack),
+        onSubmit: (bodies) => saveTemplates(bodies).then(navigation.goBack),
     });
     useKeptUnsaved(`template-${kinds.join("-")}`, form);
     return (

@@ -12,6 +12,7 @@ export default function ServiceFormScreen({ navigation, route }) {
     const form = useTypedForm({
         schema: serviceForm,
         values: serviceValues(service),
+        isEdit: Boolean(service),
         async onSubmit(fields) {
             const addedServiceId = await saveService({ ...fields, id: service?.id });
             if (forAppointment) navigation.popTo("AppointmentForm", { addedServiceId }, { merge: true });

@@ -10,10 +10,8 @@ export default function ProductFormScreen({ navigation, route }) {
     const form = useTypedForm({
         schema: productForm,
         values: productValues(product),
-        onSubmit: (fields) =>
-            saveProduct(product ? { ...form.onlyChanged(fields), id: product.id } : fields).then(
-                navigation.goBack,
-            ),
+        isEdit: Boolean(product),
+        onSubmit: (fields) => saveProduct({ ...fields, id: product?.id }).then(navigation.goBack),
     });
     return (
         <FormScreen

@@ -5,7 +5,7 @@ import { toMs } from "../../core/time.js";
 import { holdsTime } from "../../core/visits.js";
 
 const FREE = { busy_from: null, busy_until: null, released_by: null };
-const REPLACED = ["updated_at", "rev", "deleted", "data", "seq", ...Object.keys(FREE)];
+const REPLACED = ["updated_at", "rev", "changes", "deleted", "data", "seq", ...Object.keys(FREE)];
 
 /** The time that a record keeps off the booking page. An accepted request keeps it until its appointment arrives. */
 function busyColumns({ type, deleted, data }) {
@@ -20,11 +20,12 @@ function busyColumns({ type, deleted, data }) {
 
 export const ownRecords = (db, ownerId) => db.selectFrom("records").where("owner_id", "=", ownerId);
 
-export const fromRow = ({ type, id, updated_at, rev, deleted, data }) => ({
+export const fromRow = ({ type, id, updated_at, rev, changes, deleted, data }) => ({
     type,
     id,
     updatedAt: updated_at,
     rev,
+    ...(changes && { changes: JSON.parse(changes) }),
     deleted: deleted === 1,
     data: JSON.parse(data),
 });
@@ -53,6 +54,7 @@ export async function storeRecords(trx, account, records) {
         id: record.id,
         updated_at: record.updatedAt,
         rev: record.rev,
+        changes: record.changes ? JSON.stringify(record.changes) : null,
         deleted: Number(record.deleted),
         data: JSON.stringify(record.data),
         seq: account.cursor + index + 1,

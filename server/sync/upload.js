@@ -1,13 +1,14 @@
 import { randomInt } from "node:crypto";
 import { LIMITS } from "../../core/limits.js";
 import { range } from "../../core/lists.js";
-import { beats, keyOf, versionOf } from "../../core/merge.js";
+import { keyOf, merge } from "../../core/merge.js";
+import { DECISION } from "../../core/parts.js";
+import { withPlainPayment } from "../../core/payments.js";
 import { checkRecord } from "../../core/records.js";
 import { fold } from "../../core/text.js";
 import { findRecords, storeRecords } from "./records.js";
 
 const SLUG_LETTERS = "abcdefghjkmnpqrstuvwxyz23456789";
-const DECISION = ["status", "rejectReason", "decidedAt", "appointmentId"];
 
 /** "studio-bela-k7m2q". The random end keeps links apart and hard to guess. */
 async function giveSlug(trx, account, name) {
@@ -42,25 +43,30 @@ function sortOut(uploads, ownerId) {
     return { valid, refused };
 }
 
-/** The server owns a request's content, and the phone its decision. */
-function withStoredContent(request, stored) {
-    const decision = Object.fromEntries(DECISION.map((field) => [field, request.data[field] ?? null]));
-    return { ...request, data: { ...stored.data, ...decision } };
+/** The server owns a request's content, and the phone its decision. A plain upload of a visit says if it is paid. */
+function dataMeant({ type, changes, data }, stored) {
+    if (type === "appointment" && !changes) return withPlainPayment(data, stored);
+    if (type !== "bookingRequest" || !stored) return data;
+    return { ...stored, ...Object.fromEntries(DECISION.map((field) => [field, data[field] ?? null])) };
 }
 
-/** Stores the uploads that beat what the server has. Returns the account's cursor and the refusals. */
+/** Merges the uploads with what the server has. Returns the account's cursor and the refusals. */
 export async function takeUploads(trx, account, uploads) {
     const { valid, refused } = sortOut(uploads, account.id);
     const stored = await findRecords(trx, account.id, valid);
-    const winners = new Map();
-    for (const record of valid) {
-        const rival = winners.get(keyOf(record)) ?? stored.get(keyOf(record));
-        if (rival && !beats(versionOf(record), versionOf(rival))) continue;
-        const isDecision = rival && record.type === "bookingRequest" && !record.deleted;
-        winners.set(keyOf(record), isDecision ? withStoredContent(record, rival) : record);
+    const changed = new Map();
+    for (const upload of valid) {
+        const rival = changed.get(keyOf(upload)) ?? stored.get(keyOf(upload));
+        const sent =
+            upload.deleted || rival?.deleted ? upload : { ...upload, data: dataMeant(upload, rival?.data) };
+        const merged = rival ? merge(rival, sent) : sent;
+        // Two versions within the size limits may add up to one that isn't.
+        const { reason } = merged === rival || merged === sent ? {} : checkRecord(merged);
+        if (reason) refused.push({ type: upload.type, id: upload.id, reason });
+        else if (merged !== rival) changed.set(keyOf(upload), merged);
     }
-    const business = winners.get(keyOf({ type: "business", id: account.id }));
+    const business = changed.get(keyOf({ type: "business", id: account.id }));
     if (business)
         business.data.bookingSlug = account.slug ?? (await giveSlug(trx, account, business.data.name));
-    return { refused, latest: await storeRecords(trx, account, [...winners.values()]) };
+    return { refused, latest: await storeRecords(trx, account, [...changed.values()]) };
 }

@@ -49,11 +49,16 @@ export async function openSalon(server, { business, records = [] } = {}) {
             ),
         /** Changes a record as a program would, with a plain upload. */
         async edit(type, id, changes) {
-            const { data } = (await owner.sync()).records.find(
+            const { data, updatedAt } = (await owner.sync()).records.find(
                 (record) => record.type === type && record.id === id,
             );
             return owner.sync([
-                wire(type, id, { ...data, ...changes }, { updatedAt: Date.now(), rev: randomUUID() }),
+                wire(
+                    type,
+                    id,
+                    { ...data, ...changes },
+                    { updatedAt: Math.max(Date.now(), updatedAt + 1), rev: randomUUID() },
+                ),
             ]);
         },
         stored: async (type) => (await owner.sync()).records.filter((record) => record.type === type),

@@ -27,9 +27,9 @@ function callerOf(url) {
 }
 
 /** The real server in its own process, on new storage unless `settings` names some. */
-export async function startTestServer(settings = {}) {
+export async function startTestServer(settings = {}, command = CLI) {
     const env = { ...(settings.DATA_DIR ? {} : await newStorage()), ...settings };
-    const server = await spawnServer(process.execPath, [CLI], { env });
+    const server = await spawnServer(process.execPath, [command], { env });
     const call = callerOf(server.url);
     return {
         ...server,

@@ -1,4 +1,4 @@
-import { beats, keyOf, versionOf } from "../../core/merge.js";
+import { keyOf, merge } from "../../core/merge.js";
 
 /** The API of data/api.js without a server: any e-mail gets one fixed session, and records stay in memory. */
 export function standInApi() {
@@ -11,8 +11,8 @@ export function standInApi() {
         async sync({ cursor, syncCount = 0, records }) {
             for (const record of records) {
                 const rival = stored.get(keyOf(record))?.record;
-                if (!rival || beats(versionOf(record), versionOf(rival)))
-                    stored.set(keyOf(record), { record, seq: ++latest });
+                const merged = rival ? merge(rival, record) : record;
+                if (merged !== rival) stored.set(keyOf(record), { record: merged, seq: ++latest });
             }
             const newer = [...stored.values()].filter(({ seq }) => seq > cursor).map(({ record }) => record);
             return {

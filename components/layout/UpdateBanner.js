@@ -1,0 +1,13 @@
+import { View } from "react-native";
+import { useNeedsUpdate } from "../../store/setup";
+import Notice from "../Notice";
+import { page } from "./page";
+
+export default function UpdateBanner() {
+    if (!useNeedsUpdate()) return null;
+    return (
+        <View style={page.heading}>
+            <Notice text="Atualize o aplicativo: há dados de uma versão mais nova, guardados até lá." />
+        </View>
+    );
+}
