@@ -69,6 +69,20 @@ export const MIGRATIONS = {
                 .execute();
         },
     },
+    "002-ended-sessions": {
+        async up({ schema }) {
+            await schema
+                .createTable("ended_sessions")
+                .addColumn("token_hash", "text", key)
+                .addColumn("owner_id", "text", owned)
+                .execute();
+            await schema
+                .createIndex("ended_sessions_by_owner")
+                .on("ended_sessions")
+                .column("owner_id")
+                .execute();
+        },
+    },
     "003-changes-by-part": {
         up: ({ schema }) => schema.alterTable("records").addColumn("changes", "text").execute(),
     },

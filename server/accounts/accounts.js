@@ -4,7 +4,7 @@ import { MINUTE } from "../../core/time.js";
 import { dropDeletedPages } from "../database.js";
 import { hashPassword, passwordMatches } from "../secrets.js";
 import { countAttempt, forgetAttempt, forgetSubjects } from "../throttle.js";
-import { accountGone, startSession } from "./sessions.js";
+import { accountGone, retireTokens, startSession } from "./sessions.js";
 
 const TOO_MANY = "Muitas tentativas. Espere 15 minutos ou redefina a senha.";
 
@@ -59,8 +59,7 @@ export async function signIn(db, { email, password }, address) {
 /** Records, sessions and reset codes go by cascade. Only ownerless hashes of the tokens stay. */
 export async function deleteAccount(db, ownerId) {
     await withAccountLock(db, ownerId, async (trx, account) => {
-        const tokens = trx.selectFrom("sessions").select("token_hash").where("owner_id", "=", ownerId);
-        await trx.insertInto("retired_tokens").columns(["token_hash"]).expression(tokens).execute();
+        await retireTokens(trx, ownerId);
         await forgetSubjects(trx, [ownerId, account.email]);
         await trx.deleteFrom("accounts").where("id", "=", ownerId).execute();
     });

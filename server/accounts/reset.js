@@ -5,7 +5,7 @@ import { HOUR, MINUTE } from "../../core/time.js";
 import { digest, hashPassword } from "../secrets.js";
 import { countAttempt, forgetSubjects } from "../throttle.js";
 import { findAccount, withAccountLock } from "./accounts.js";
-import { startSession } from "./sessions.js";
+import { endAllSessions, startSession } from "./sessions.js";
 
 export const CODE_MINUTES = 15;
 const TRIES = 5;
@@ -63,7 +63,7 @@ export async function completeReset(db, { email, code, password }) {
             .set({ password_hash: passwordHash })
             .where("id", "=", ownerId)
             .execute();
-        await trx.deleteFrom("sessions").where("owner_id", "=", ownerId).execute();
+        await endAllSessions(trx, ownerId);
         await forgetSubjects(trx, [email]);
         return startSession(trx, ownerId);
     });

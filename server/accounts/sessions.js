@@ -13,6 +13,24 @@ export async function startSession(db, ownerId) {
 export const endSession = (db, session) =>
     db.deleteFrom("sessions").where("token_hash", "=", session.token_hash).execute();
 
+/** Their phones still hold the book, so the tokens are remembered for `retireTokens`. */
+export async function endAllSessions(trx, ownerId) {
+    const sessions = trx
+        .selectFrom("sessions")
+        .select(["token_hash", "owner_id"])
+        .where("owner_id", "=", ownerId);
+    await trx.insertInto("ended_sessions").columns(["token_hash", "owner_id"]).expression(sessions).execute();
+    await trx.deleteFrom("sessions").where("owner_id", "=", ownerId).execute();
+}
+
+/** Keeps an ownerless hash of every token that a phone may still hold, so that each gets 410. */
+export async function retireTokens(trx, ownerId) {
+    for (const table of ["sessions", "ended_sessions"]) {
+        const tokens = trx.selectFrom(table).select("token_hash").where("owner_id", "=", ownerId);
+        await trx.insertInto("retired_tokens").columns(["token_hash"]).expression(tokens).execute();
+    }
+}
+
 export const accountGone = () => new Refusal("Esta conta foi excluída.", { status: 410 });
 
 /**

@@ -3,7 +3,7 @@ import { execFileSync } from "node:child_process";
 import { after, test } from "node:test";
 import { range } from "../../core/lists.js";
 import { startMailbox } from "../support/mailbox.js";
-import { CLI, PASSWORD, startTestServer, withDatabase } from "../support/server.js";
+import { CLI, dumpDatabase, PASSWORD, startTestServer, withDatabase } from "../support/server.js";
 
 const mailbox = await startMailbox();
 const server = await startTestServer({ SMTP_URL: mailbox.url });
@@ -27,6 +27,21 @@ test("the mailed code sets a new password once, and ends the other sessions", as
     assert.deepEqual([await signIn(email, PASSWORD), await signIn(email, "senha nova 123")], [401, 200]);
     assert.equal((await server.call("POST /sync", {}, { token })).status, 401);
     assert.equal(await complete(email, code), 400);
+});
+
+test("a token that a reset ended gets 401, then 410 once the account is deleted, which nothing names", async () => {
+    const { email, ownerId, token } = await server.signUp();
+    const resetAgain = async () =>
+        (await reset({ email, code: await mailedCode(email), password: PASSWORD })).body;
+    const [second, third] = [await resetAgain(), await resetAgain()];
+    const statuses = () =>
+        Promise.all(
+            [{ token }, second].map(async (session) => (await server.call("POST /sync", {}, session)).status),
+        );
+    assert.deepEqual(await statuses(), [401, 401]);
+    await server.call("DELETE /account", undefined, third);
+    assert.deepEqual(await statuses(), [410, 410]);
+    assert.doesNotMatch(JSON.stringify(await dumpDatabase(server.env)), new RegExp(`${ownerId}|${email}`));
 });
 
 test("the answer is the same for any address, and a password without a code changes nothing", async () => {
