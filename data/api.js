@@ -1,24 +1,87 @@
+// The server's calls, and the one place that decides whether a reply came from it: a proxy or a Wi-Fi login
+// page can answer anything, with any status.
 import { create } from "axios";
+import * as z from "zod";
+import { ERROR_SOURCE } from "../core/errorSource.js";
 
 const TIMEOUT_MS = 30_000;
 
-/** The server's calls. Each resolves to the reply's body, or rejects with axios's error. */
+/** A 1.0 server sends no `source`, so its refusals are known by their exact words. This list never grows. */
+const WORDS_OF_1_0 = [
+    "Esta conta foi excluída.",
+    "Entre de novo para continuar.",
+    "E-mail ou senha incorretos.",
+    "Já existe uma conta com este e-mail.",
+    "Código incorreto ou vencido. Confira ou peça outro.",
+    "Muitas tentativas. Espere 15 minutos ou redefina a senha.",
+    "Muitos códigos pedidos. Use o último que chegou ou espere uma hora.",
+    "Muitos acessos seguidos. Espere um minuto.",
+    "Endereço não encontrado.",
+];
+
+const ownError = z
+    .object({ error: z.string(), field: z.string().optional(), source: z.string().optional() })
+    .refine(({ error, source }) => source === ERROR_SOURCE || WORDS_OF_1_0.includes(error));
+
+const replyOf = (body) => z.object({ status: z.literal(200), data: z.looseObject(body) });
+const emptyReply = z.object({ status: z.literal(204) });
+const sessionReply = replyOf({ token: z.string().min(1), ownerId: z.string().min(1) });
+const mailReply = replyOf({ mail: z.boolean() });
+const syncReply = replyOf({
+    cursor: z.int(),
+    more: z.boolean(),
+    serverTime: z.int(),
+    records: z.array(z.any()),
+    refused: z.array(z.any()),
+});
+
+/** What the server's own proxy says when it was reached and couldn't serve. 511 is a Wi-Fi login page. */
+const isHostFailure = (status) => status === 413 || (status >= 500 && status !== 511);
+
+/**
+ * A call that failed. `status` is the HTTP status, whoever sent it, so it proves nothing alone. `answer` is
+ * `{ error, field }`, and is there only when our server sent it.
+ */
+export class ApiError extends Error {
+    constructor({ status, data } = {}) {
+        super(status ? `Call answered with ${status}` : "Call not answered");
+        this.name = "ApiError";
+        this.status = status;
+        this.answer = ownError.safeParse(data).data;
+        this.isOffline = !this.answer && !isHostFailure(status);
+        this.isSessionEnded = Boolean(this.answer) && status === 401;
+        this.isAccountGone = Boolean(this.answer) && status === 410;
+    }
+}
+
+/** Each call resolves to a body of the expected shape, or rejects with an `ApiError`. */
 export function createApi(baseURL, token) {
     const http = create({
         baseURL,
         timeout: TIMEOUT_MS,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
     });
+
+    async function call(expected, request) {
+        const response = await http.request(request).catch((error) => {
+            throw new ApiError(error.response);
+        });
+        const reply = expected.safeParse(response);
+        if (!reply.success) throw new ApiError(response);
+        return reply.data.data;
+    }
+
     const post =
-        (path) =>
-        async (body = {}) =>
-            (await http.post(path, body)).data;
+        (url, expected) =>
+        (data = {}) =>
+            call(expected, { method: "POST", url, data });
     return {
-        signUp: post("/auth/signup"),
-        signIn: post("/auth/signin"),
-        reset: post("/auth/reset"),
-        signOut: post("/auth/signout"),
-        sync: post("/sync"),
-        deleteAccount: () => http.delete("/account"),
+        signUp: post("/auth/signup", sessionReply),
+        signIn: post("/auth/signin", sessionReply),
+        requestCode: post("/auth/reset", mailReply),
+        reset: post("/auth/reset", sessionReply),
+        signOut: post("/auth/signout", emptyReply),
+        sync: post("/sync", syncReply),
+        deleteAccount: () => call(emptyReply, { method: "DELETE", url: "/account" }),
     };
 }

@@ -42,5 +42,5 @@ export function startCrashReports() {
 }
 
 export function reportFailure(error) {
-    sentry?.captureException(error, { tags: { status: error.response?.status } });
+    sentry?.captureException(error, { tags: { status: error.status } });
 }

@@ -26,6 +26,10 @@ const reachesServer = (salon) =>
         assert.ok((await salon.stored("appointment")).some(({ data }) => data.start === tomorrowAt("09:00"))),
     );
 
+const portal = (status) => (route) =>
+    route.fulfill({ status, contentType: "text/html", body: "<h1>Wi-Fi</h1>" });
+const gateway = (status) => (route) => route.fulfill({ status, json: { error: "Blocked by policy" } });
+
 /** Everything that the site keeps in this browser, as text. */
 const deviceContents = ({ page }) =>
     page.evaluate(async () => {
@@ -140,4 +144,53 @@ test("a wrong password is named, and a mailed code sets a new one", async (t) =>
     await her.fill({ Código: code, "Nova senha": "outra senha boa" });
     await her.tap("Salvar senha e entrar");
     await her.sees("Seu negócio");
+});
+
+test("a proxy's 410 or 401 is no connection, its 502 is the server's failure, and her edit outlives them", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await bookOffline(her);
+    let answer = portal(502);
+    await her.context.route("**/sync", (route) => answer(route));
+    await her.context.setOffline(false);
+    await her.sees("O servidor falhou. Tudo fica salvo neste aparelho.");
+    await her.menu("Ajustes");
+    for (const [reply, words] of [
+        [portal(410), /^Sem conexão com o servidor/],
+        [gateway(503), "O servidor falhou. Tente de novo em instantes."],
+        [gateway(401), /^Sem conexão com o servidor/],
+    ]) {
+        answer = reply;
+        await her.tap("Sincronizar agora");
+        await her.sees(words);
+    }
+    answer = (route) => route.continue();
+    await her.tap("Sincronizar agora");
+    await reachesServer(salon);
+});
+
+test("a Wi-Fi login page neither signs her in nor deletes her account", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await her.context.route("**/account", portal(200));
+    await her.menu("Ajustes");
+    await her.tap("Excluir conta e dados");
+    await her.tap("Excluir tudo");
+    await her.sees(/^Sem conexão com o servidor/);
+    assert.match(await deviceContents(her), /Conceição/);
+
+    const other = await visitor(t);
+    await other.fill({ "E-mail": salon.email, Senha: PASSWORD });
+    for (const [reply, words] of [
+        [portal(200), /^Sem conexão com o servidor/],
+        [gateway(502), /^O servidor falhou/],
+    ]) {
+        await other.context.route("**/auth/signin", reply);
+        await other.tap("Entrar");
+        await other.sees(words);
+    }
+    assert.doesNotMatch(await deviceContents(other), /session/);
+
+    await other.context.unroute("**/auth/signin");
+    await other.context.route("**/sync", portal(502));
+    await other.tap("Entrar");
+    await other.sees(/^O servidor falhou.*Continuamos de onde parou/);
 });

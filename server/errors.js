@@ -1,3 +1,4 @@
+import { ERROR_SOURCE } from "../core/errorSource.js";
 import { issueWords } from "../core/records.js";
 import { Refusal } from "../core/refusal.js";
 
@@ -17,10 +18,10 @@ export const loggable = (error) => ({
 });
 
 export function answerError(error, request, reply) {
-    if (error instanceof Refusal)
-        return reply.code(error.status).send({ error: error.message, field: error.field });
+    const answer = (status, body) => reply.code(status).send({ ...body, source: ERROR_SOURCE });
+    if (error instanceof Refusal) return answer(error.status, { error: error.message, field: error.field });
     if (error.statusCode >= 400 && error.statusCode < 500)
-        return reply.code(error.statusCode).send({ error: error.message });
+        return answer(error.statusCode, { error: error.message });
     request.log.error({ route: request.routeOptions.url, failure: loggable(error) }, "request failed");
-    return reply.code(500).send({ error: "O servidor falhou. Tente de novo em instantes." });
+    return answer(500, { error: "O servidor falhou. Tente de novo em instantes." });
 }

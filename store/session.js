@@ -60,7 +60,8 @@ async function expire() {
     });
 }
 
-const onRejected = (status) => attempt(() => (status === 410 ? wipe("Esta conta foi excluída.") : expire()));
+const onRejected = (error) =>
+    attempt(() => (error.isAccountGone ? wipe("Esta conta foi excluída.") : expire()));
 
 async function open(session, prepare) {
     const fileName = fileOf(session);
@@ -100,7 +101,7 @@ export const signIn = (form) => enter(visitorApi.signIn, form);
 export const resetPassword = (form) => enter(visitorApi.reset, form);
 
 /** Resolves to whether the server can send mail. */
-export const requestResetCode = async (email) => (await visitorApi.reset({ email })).mail;
+export const requestResetCode = async (email) => (await visitorApi.requestCode({ email })).mail;
 
 export async function signOut() {
     await syncNow();

@@ -9,6 +9,7 @@ import { pushGateway } from "../device/pushGateway";
 import { onConnection, onForeground } from "../device/signals";
 import { currentBook, onBookChange, writeBook } from "./book";
 import { coalesce } from "./coalesce";
+import { troubleOf } from "./errors";
 import { preferences, setPreferences } from "./preferences";
 import { useQuery } from "./useQuery";
 
@@ -16,18 +17,21 @@ const AFTER_CHANGE_MS = 500;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 5 * MINUTE;
 
+const troubled = (trouble) => ({ trouble, isOffline: trouble === "offline" });
+
 /**
+ * `trouble` is why the last sync failed, as `troubleOf` names it, or null.
  * `hasPulled` is whether the whole book has ever reached this phone, `progress` runs from 0 to 1 through a
  * pull, and `rounds` counts the syncs that have ended.
  */
-export const useSync = create(() => ({ isOffline: false, hasPulled: false, progress: 0, rounds: 0 }));
+export const useSync = create(() => ({ ...troubled(null), hasPulled: false, progress: 0, rounds: 0 }));
 
 let running = null;
 
 const delayAfter = (failures) =>
     failures === 0 ? MINUTE : Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
 
-/** Keeps the open book in step until the returned function is called. `onRejected` gets a 401 or a 410. */
+/** Keeps the open book in step until the returned function is called. `onRejected` gets the server's own 401 or 410. */
 export async function startSync(api, onRejected) {
     const book = currentBook();
     const { syncedAt } = await book.read(readSyncState);
@@ -45,14 +49,13 @@ export async function startSync(api, onRejected) {
             (failure) => failure,
         );
         if (running !== run) return;
-        const status = error?.response?.status;
-        if (status === 401 || status === 410) return void onRejected(status);
+        if (error?.isSessionEnded || error?.isAccountGone) return void onRejected(error);
 
         const { syncFailures } = preferences();
         if (error && syncFailures === 0) reportFailure(error);
         if (error || syncFailures > 0) setPreferences({ syncFailures: error ? syncFailures + 1 : 0 });
         useSync.setState(({ rounds, hasPulled }) => ({
-            isOffline: Boolean(error),
+            ...troubled(error ? troubleOf(error) : null),
             hasPulled: hasPulled || !error,
             rounds: rounds + 1,
         }));
@@ -60,11 +63,11 @@ export async function startSync(api, onRejected) {
     });
 
     running = run;
-    useSync.setState({ isOffline: false, hasPulled: Boolean(syncedAt), progress: 0 });
+    useSync.setState({ ...troubled(null), hasPulled: Boolean(syncedAt), progress: 0 });
     const stops = [
-        onBookChange(({ isLocal }) => isLocal && !useSync.getState().isOffline && runIn(AFTER_CHANGE_MS)),
+        onBookChange(({ isLocal }) => isLocal && !useSync.getState().trouble && runIn(AFTER_CHANGE_MS)),
         onForeground(run),
-        onConnection((isConnected) => (isConnected ? run() : useSync.setState({ isOffline: true }))),
+        onConnection((isConnected) => (isConnected ? run() : useSync.setState(troubled("offline")))),
         pushGateway.onMessage(run),
     ];
     run();

@@ -1,6 +1,7 @@
 import { momentWords } from "../../core/dateWords";
 import { countOf } from "../../core/text";
 import { useSalonClock } from "../../store/clock";
+import { troubleWords } from "../../store/errors";
 import { resendRefused, useQueueStatus, useSync } from "../../store/sync";
 import AppText from "../AppText";
 import Button from "../Button";
@@ -26,7 +27,7 @@ const REFUSALS_SHOWN = 10;
 
 export default function SyncStatus() {
     const { zone, today } = useSalonClock();
-    const isOffline = useSync((state) => state.isOffline);
+    const trouble = useSync((state) => state.trouble);
     const { syncedAt, unsent, refused = [] } = useQueueStatus() ?? {};
     return (
         <Card>
@@ -41,7 +42,7 @@ export default function SyncStatus() {
                     <Note>Última sincronização: {momentWords(zone, syncedAt, today)}</Note>
                 </>
             )}
-            <Notice text={isOffline && "Sem conexão com o servidor."} />
+            <Notice text={trouble && troubleWords(trouble)} />
             {refused.slice(0, REFUSALS_SHOWN).map(({ type, id, data, refusal }) => (
                 <Notice
                     key={`${type} ${id}`}

@@ -1,15 +1,23 @@
 import { StyleSheet, View } from "react-native";
+import { troubleWords } from "../../store/errors";
 import { useSync } from "../../store/sync";
 import { space } from "../../theme";
 import Notice from "../Notice";
 import { page } from "./page";
 
-export default function OfflineBanner({ text = "Sem conexão. Tudo fica salvo neste aparelho." }) {
-    const isOffline = useSync((state) => state.isOffline);
-    if (!isOffline) return null;
+const WORDS = {
+    offline: "Sem conexão. Tudo fica salvo neste aparelho.",
+    server: "O servidor falhou. Tudo fica salvo neste aparelho.",
+    phone: troubleWords("phone"),
+};
+
+/** Says why the book isn't syncing. `words` replaces the usual sentence for some of the troubles. */
+export default function OfflineBanner({ words }) {
+    const trouble = useSync((state) => state.trouble);
+    if (!trouble) return null;
     return (
         <View style={[page.column, styles.banner]}>
-            <Notice text={text} />
+            <Notice text={words?.[trouble] ?? WORDS[trouble]} />
         </View>
     );
 }

@@ -14,6 +14,10 @@ import { REQUEST_LABELS } from "../../core/requests";
 import { usePendingRequests, useRequest, useRequestHistory } from "../../store/requests";
 
 const TABS = { pending: "Pendentes", history: "Histórico" };
+const DELAYS = {
+    offline: "Sem conexão. Novos pedidos aparecem quando a internet voltar.",
+    server: "O servidor falhou. Novos pedidos aparecem quando ele voltar.",
+};
 
 export default function RequestsScreen({ navigation }) {
     const [tab, setTab] = useState("pending");
@@ -25,7 +29,7 @@ export default function RequestsScreen({ navigation }) {
 
     return (
         <StackScreen title="Pedidos">
-            <OfflineBanner text="Sem conexão. Novos pedidos aparecem quando a internet voltar." />
+            <OfflineBanner words={DELAYS} />
             <List
                 key={decidedId}
                 data={tab === "pending" ? pending : history}

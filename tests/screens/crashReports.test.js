@@ -45,8 +45,8 @@ test("Sentry starts once, only with a DSN, and gets failures with no name, phone
         await writeBook((tx) => tx.run("UPDATE syncState SET cursor = -1"));
         await writeBook(saveClient, { id: "conceicao", notes: "alérgica" });
     });
-    await sees(/^Sem conexão/);
-    await waitFor(() => expect(reports()[1]).toEqual(["AxiosError", "400"]));
+    await sees(/^O servidor falhou/);
+    await waitFor(() => expect(reports()[1]).toEqual(["ApiError", "400"]));
     await writeBook((tx) => tx.run("UPDATE syncState SET cursor = 0"));
 
     ErrorUtils.getGlobalHandler()(
