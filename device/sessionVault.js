@@ -1,9 +1,7 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "session";
+export const readVault = (key) => SecureStore.getItemAsync(key);
 
-export const readVault = () => SecureStore.getItemAsync(KEY);
+export const writeVault = (key, text) => SecureStore.setItemAsync(key, text);
 
-export const writeVault = (text) => SecureStore.setItemAsync(KEY, text);
-
-export const emptyVault = () => SecureStore.deleteItemAsync(KEY);
+export const emptyVault = (key) => SecureStore.deleteItemAsync(key);

@@ -1,7 +1,5 @@
-const KEY = "session";
+export const readVault = async (key) => localStorage.getItem(key);
 
-export const readVault = async () => localStorage.getItem(KEY);
+export const writeVault = async (key, text) => localStorage.setItem(key, text);
 
-export const writeVault = async (text) => localStorage.setItem(KEY, text);
-
-export const emptyVault = async () => localStorage.removeItem(KEY);
+export const emptyVault = async (key) => localStorage.removeItem(key);

@@ -79,6 +79,9 @@ test("a token that the server doesn't know asks for sign-in and wipes nothing", 
     await server.call("POST /auth/signout", {}, { token });
     await her.context.setOffline(false);
     await her.sees(/^Entre de novo/);
+    await her.page.reload();
+    await her.sees(/^Entre de novo.*com 1 alteração por enviar/);
+    assert.equal(await her.field("E-mail").inputValue(), salon.email);
     await her.signIn(salon);
     await reachesServer(salon);
 });
@@ -193,4 +196,61 @@ test("a Wi-Fi login page neither signs her in nor deletes her account", async (t
     await other.context.route("**/sync", portal(502));
     await other.tap("Entrar");
     await other.sees(/^O servidor falhou.*Continuamos de onde parou/);
+});
+
+/** Resets the password from another phone, and returns a function that deletes the account from there. */
+async function resetElsewhere({ email }) {
+    const [{ code }] = await Promise.all([mailbox.next(), server.call("POST /auth/reset", { email })]);
+    const { body } = await server.call("POST /auth/reset", { email, code, password: "outra senha boa" });
+    return () => server.call("DELETE /account", undefined, body);
+}
+
+async function isWiped(her, { ownerId, email }) {
+    await her.sees("Esta conta foi excluída.");
+    assert.doesNotMatch(await deviceContents(her), new RegExp(`Conceição|${ownerId}|${email}`));
+}
+
+async function deletedWhileSignedOut(t) {
+    const { her, salon } = await owner(t, { records: booked() });
+    const deleteAccount = await resetElsewhere(salon);
+    await her.page.reload();
+    await her.sees(/^Entre de novo/);
+    await her.page.waitForLoadState("networkidle");
+    await deleteAccount();
+    return { her, salon };
+}
+
+test("a phone that slept through a reset and a deletion is wiped when it opens", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await her.page.goto("about:blank");
+    await (
+        await resetElsewhere(salon)
+    )();
+    await her.page.goto(server.url);
+    await isWiped(her, salon);
+});
+
+for (const [when, signal] of Object.entries({
+    "at launch": ({ page }) => page.reload(),
+    "in the foreground": ({ page }) =>
+        page.evaluate(() => document.dispatchEvent(new Event("visibilitychange"))),
+    async "on reconnecting"({ context }) {
+        await context.setOffline(true);
+        await context.setOffline(false);
+    },
+})) {
+    test(`a phone that a reset signed out learns of the deletion ${when}`, async (t) => {
+        const { her, salon } = await deletedWhileSignedOut(t);
+        await signal(her);
+        await isWiped(her, salon);
+    });
+}
+
+test("signing up on a phone that a reset signed out doesn't bring a deleted book back", async (t) => {
+    const { her } = await deletedWhileSignedOut(t);
+    await her.tap("Criar uma conta");
+    await her.fill({ Senha: PASSWORD });
+    await her.tap("Criar conta");
+    await her.sees("Seu negócio");
+    assert.doesNotMatch(await deviceContents(her), /Conceição/);
 });

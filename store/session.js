@@ -3,14 +3,17 @@ import { create } from "zustand";
 import { countOf } from "../core/text";
 import { createApi } from "../data/api";
 import { markPulled, queueStatus, startOver } from "../data/queue";
-import { deleteBookFile } from "../device/bookFile";
+import { deleteBookFile, openBookFile } from "../device/bookFile";
 import { dismissShownAlerts } from "../device/notifications";
 import { serverUrl } from "../device/serverAddress";
 import { emptyVault, readVault, writeVault } from "../device/sessionVault";
+import { onConnection, onForeground } from "../device/signals";
 import { claimStorage } from "../device/storageClaim";
 import { refillAlerts, startAlerts } from "./alerts";
 import { loadBook, readBook, unloadBook, writeBook } from "./book";
 import { startClock } from "./clock";
+import { coalesce } from "./coalesce";
+import { endedSessions, forgetEnded, rememberEnded, wasDeleted } from "./endedSessions";
 import { attempt, explain } from "./errors";
 import { writeWaitingRow } from "./messageLog";
 import { forgetPreferencesOf, loadPreferences, preferences, setPreferences } from "./preferences";
@@ -22,46 +25,84 @@ export { reportFailure, startCrashReports } from "../device/crashReports";
 /** `phase` is "loading", "blocked", "signedOut" or "open". `notice` says why she is blocked or signed out. */
 export const useSession = create(() => ({ phase: "loading", email: "", notice: null }));
 
+const VAULT_KEY = "session";
+const ACCOUNT_GONE = "Esta conta foi excluída.";
+
 const visitorApi = createApi(serverUrl);
 let api = null;
 let stops = [];
 
 const fileOf = ({ email, ownerId }) => preferences().bookFiles[email] ?? `book-${ownerId}.db`;
 
+const changesWords = (count) => countOf(count, "alteração", "alterações");
+
+const stopListening = () => stops.splice(0).forEach((stop) => stop());
+
 async function close() {
     useSession.setState({ phase: "loading" });
-    stops.splice(0).forEach((stop) => stop());
+    stopListening();
     dismissSheets();
     await unloadBook();
     await refillAlerts();
 }
 
-/** The file goes before the session, so that an interrupted wipe is finished at the next launch. */
-async function wipe(notice = null) {
+/** The file goes before the tokens, so that an interrupted wipe is finished at the next launch. */
+async function erase(session) {
+    // Deleting a missing file fails, and an interrupted wipe may have taken this one already.
+    await (await openBookFile(fileOf(session))).closeAsync();
+    await deleteBookFile(fileOf(session));
+    await emptyVault(VAULT_KEY);
+    await forgetEnded(session.email);
+    await forgetPreferencesOf(session.email);
+    await dismissShownAlerts();
+}
+
+/** Erases the books that wait for a sign-in to an account which no longer exists. */
+const eraseDeleted = coalesce(async () => {
+    for (const ended of await endedSessions()) {
+        if (!(await wasDeleted(ended)) || useSession.getState().phase !== "signedOut") continue;
+        await erase(ended);
+        useSession.setState({ email: "", notice: ACCOUNT_GONE });
+    }
+});
+
+function showSignedOut({ email = "", notice = null } = {}) {
+    useSession.setState({ phase: "signedOut", email, notice });
+    // A failure can wait for the next signal: `enter` asks again before any book goes up.
+    const check = () => eraseDeleted().catch(() => {});
+    stops.push(
+        onForeground(check),
+        onConnection((isConnected) => isConnected && check()),
+    );
+    check();
+}
+
+function askToSignInAgain({ email, unsent }) {
+    const waiting = unsent > 0 ? `, com ${changesWords(unsent)} por enviar` : "";
+    showSignedOut({
+        email,
+        notice: `Entre de novo para continuar. Sua agenda segue guardada neste aparelho${waiting}.`,
+    });
+}
+
+async function wipe(notice) {
     const { email } = useSession.getState();
     try {
         await close();
-        await deleteBookFile(fileOf({ email }));
-        await emptyVault();
-        await forgetPreferencesOf(email);
-        await dismissShownAlerts();
+        await erase({ email });
     } finally {
-        useSession.setState({ phase: "signedOut", email: "", notice });
+        showSignedOut({ notice });
     }
 }
 
 /** The server doesn't know the token. The book stays on the phone, and is uploaded after the next sign-in. */
-async function expire() {
+async function expire(session) {
+    const ended = { ...session, unsent: (await readBook(queueStatus)).unsent };
+    await rememberEnded(ended);
     await close();
-    await emptyVault();
-    useSession.setState({
-        phase: "signedOut",
-        notice: "Entre de novo para continuar. Sua agenda segue guardada neste aparelho.",
-    });
+    await emptyVault(VAULT_KEY);
+    askToSignInAgain(ended);
 }
-
-const onRejected = (error) =>
-    attempt(() => (error.isAccountGone ? wipe("Esta conta foi excluída.") : expire()));
 
 async function open(session, prepare) {
     const fileName = fileOf(session);
@@ -69,6 +110,8 @@ async function open(session, prepare) {
     await loadBook(fileName, session.ownerId);
     await prepare();
     api = createApi(serverUrl, session.token);
+    const onRejected = (error) => attempt(() => (error.isAccountGone ? wipe(ACCOUNT_GONE) : expire(session)));
+    stopListening();
     stops = [startClock(), startAlerts(), await startSync(api, onRejected)];
     useSession.setState({ phase: "open", email: session.email, notice: null });
 }
@@ -76,21 +119,26 @@ async function open(session, prepare) {
 export async function launch() {
     try {
         await Promise.all([claimStorage(), loadPreferences()]);
-        const session = JSON.parse(await readVault());
+        const session = JSON.parse(await readVault(VAULT_KEY));
+        const ended = (await endedSessions()).at(-1);
         if (session) await open(session, writeWaitingRow);
-        else useSession.setState({ phase: "signedOut" });
+        else if (ended) askToSignInAgain(ended);
+        else showSignedOut();
     } catch (error) {
         useSession.setState({ phase: "blocked", notice: explain(error).message });
     }
 }
 
 async function enter(call, form, { isNewAccount } = {}) {
+    // A new account under the same e-mail must not receive the book of a deleted one.
+    await eraseDeleted();
     const { token, ownerId } = await call(form);
     const session = { token, ownerId, email: form.email };
     await open(session, async () => {
         await writeBook(startOver);
         if (isNewAccount) await writeBook(markPulled);
-        await writeVault(JSON.stringify(session));
+        await writeVault(VAULT_KEY, JSON.stringify(session));
+        await forgetEnded(session.email);
     });
 }
 
@@ -107,7 +155,7 @@ export async function signOut() {
     await syncNow();
     if (useSession.getState().phase !== "open") return;
     const { unsent } = await readBook(queueStatus);
-    const warning = `Há ${countOf(unsent, "alteração", "alterações")} só neste aparelho. Se sair agora, você perde o que não foi enviado.`;
+    const warning = `Há ${changesWords(unsent)} só neste aparelho. Se sair agora, você perde o que não foi enviado.`;
     if (unsent > 0 && !(await confirm("Sair mesmo assim?", warning, "Sair e perder"))) return;
     await wipe();
     // Offline this fails, and leaves on the server a token that nobody holds any more.
