@@ -254,3 +254,17 @@ test("signing up on a phone that a reset signed out doesn't bring a deleted book
     await her.sees("Seu negócio");
     assert.doesNotMatch(await deviceContents(her), /Conceição/);
 });
+
+test("signing out offline asks first, even with nothing unsent", async (t) => {
+    const { her } = await owner(t, { records: booked() });
+    await her.menu("Ajustes");
+    await her.sees("Tudo enviado");
+    await her.context.setOffline(true);
+    await her.tap("Sair");
+    await her.sees(/só entra de novo quando a conexão/);
+    await her.tap("Voltar");
+    assert.match(await deviceContents(her), /Conceição/);
+    await her.tap("Sair");
+    await her.tap("Sair agora");
+    await her.sees("Que bom te ver!");
+});

@@ -151,12 +151,26 @@ export const resetPassword = (form) => enter(visitorApi.reset, form);
 /** Resolves to whether the server can send mail. */
 export const requestResetCode = async (email) => (await visitorApi.requestCode({ email })).mail;
 
+/** What to ask before signing out, or null when she loses nothing and can come straight back. */
+function signOutWarning(unsent, trouble) {
+    if (unsent > 0)
+        return [
+            `Há ${changesWords(unsent)} só neste aparelho. Se sair agora, você perde o que não foi enviado.`,
+            "Sair e perder",
+        ];
+    if (trouble === "offline" || trouble === "server")
+        return [
+            "Tudo já foi enviado, mas o servidor não responde agora. Se sair, sua agenda some deste aparelho e você só entra de novo quando a conexão com ele voltar.",
+            "Sair agora",
+        ];
+    return null;
+}
+
 export async function signOut() {
-    await syncNow();
+    const trouble = await syncNow();
     if (useSession.getState().phase !== "open") return;
-    const { unsent } = await readBook(queueStatus);
-    const warning = `Há ${changesWords(unsent)} só neste aparelho. Se sair agora, você perde o que não foi enviado.`;
-    if (unsent > 0 && !(await confirm("Sair mesmo assim?", warning, "Sair e perder"))) return;
+    const warning = signOutWarning((await readBook(queueStatus)).unsent, trouble);
+    if (warning && !(await confirm("Sair mesmo assim?", ...warning))) return;
     await wipe();
     // Offline this fails, and leaves on the server a token that nobody holds any more.
     api.signOut().catch(() => {});

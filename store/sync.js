@@ -78,11 +78,18 @@ export async function startSync(api, onRejected) {
     };
 }
 
-/** Syncs now, but waits for it no longer than `patienceMs`: a slow network mustn't hold her up. */
+/**
+ * Syncs now, but waits for it no longer than `patienceMs`: a slow network mustn't hold her up.
+ * Resolves to the sync's trouble, if any; one that takes too long counts as offline.
+ */
 export async function syncNow(patienceMs = 10_000) {
     let timer;
-    await Promise.race([running?.(), new Promise((resolve) => (timer = setTimeout(resolve, patienceMs)))]);
+    const isLate = await Promise.race([
+        running?.(),
+        new Promise((resolve) => (timer = setTimeout(() => resolve(true), patienceMs))),
+    ]);
     clearTimeout(timer);
+    return isLate ? "offline" : useSync.getState().trouble;
 }
 
 export async function resendRefused() {
