@@ -268,3 +268,22 @@ test("signing out offline asks first, even with nothing unsent", async (t) => {
     await her.tap("Sair agora");
     await her.sees("Que bom te ver!");
 });
+
+test("a record that an older server refused goes up at the launch after its upgrade", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await bookOffline(her);
+    await her.context.route("**/sync", (route) => {
+        const upload = route.request().postDataJSON();
+        const records = upload.records.map((record) => ({
+            ...record,
+            data: { ...record.data, status: "?" },
+        }));
+        return route.continue({ postData: { ...upload, records } });
+    });
+    await her.context.setOffline(false);
+    await her.menu("Ajustes");
+    await her.sees(/^O servidor recusou/);
+    await her.context.unroute("**/sync");
+    await her.page.reload();
+    await reachesServer(salon);
+});

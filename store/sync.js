@@ -36,6 +36,14 @@ export async function startSync(api, onRejected) {
     const book = currentBook();
     const { syncedAt } = await book.read(readSyncState);
     let timer;
+    let hasRetried = false;
+
+    async function syncOnce() {
+        // The server may have been upgraded since it refused a record.
+        if (!hasRetried) await book.write(retryRefused);
+        hasRetried = true;
+        await syncBook(book, api.sync, (progress) => useSync.setState({ progress }));
+    }
 
     function runIn(delay) {
         clearTimeout(timer);
@@ -45,9 +53,7 @@ export async function startSync(api, onRejected) {
     const run = coalesce(async () => {
         if (running !== run) return;
         clearTimeout(timer);
-        const error = await syncBook(book, api.sync, (progress) => useSync.setState({ progress })).catch(
-            (failure) => failure,
-        );
+        const error = await syncOnce().catch((failure) => failure);
         if (running !== run) return;
         if (error?.isSessionEnded || error?.isAccountGone) return void onRejected(error);
 
