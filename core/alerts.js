@@ -4,7 +4,7 @@ import { birthdayIn } from "./birthday.js";
 import { addDays, partsOf } from "./calendar.js";
 import { ascending, groupBy } from "./lists.js";
 import { birthdayDraft } from "./messaging/drafts.js";
-import { reminderItems } from "./messaging/due.js";
+import { sectionItems } from "./messaging/due.js";
 import { shortNameOf } from "./messaging/greeting.js";
 import { settlingStamp } from "./messaging/stamps.js";
 import { countOf, joinList } from "./text.js";
@@ -17,7 +17,7 @@ const NAMES_SHOWN = 6;
 
 /** One alert on the evening before each day that has reminders waiting. */
 export function reminderAlerts(visits, { zone, now, time }) {
-    const waiting = reminderItems(visits, { zone, now }).filter(({ stamp }) => !stamp);
+    const waiting = sectionItems("Lembretes", { visits }, { zone, now }).filter(({ stamp }) => !stamp);
     return [...groupBy(waiting, ({ draft }) => dateIn(zone, draft.visits[0].start))]
         .map(([date, items]) => ({
             id: `reminders-${date}`,

@@ -1,4 +1,4 @@
-import { dateOf, isDate, isLeapYear, partsOf } from "./calendar.js";
+import { addDays, dateOf, daysFrom, isDate, isLeapYear, partsOf } from "./calendar.js";
 import { dayAndMonth, MONTHS } from "./dateWords.js";
 import { fold } from "./text.js";
 
@@ -48,8 +48,8 @@ export function birthdayIn(year, { birthDay, birthMonth }) {
     return dateOf(year, birthMonth, isMissingDay ? 28 : birthDay);
 }
 
-/** A missed birthday stays on her lists this many days, which covers a salon's Sunday and Monday off. */
-export const LATE_WISH_DAYS = 3;
+/** The birthdays that she can still greet today: a missed one waits three days, past a Sunday and a Monday off. */
+export const wishDates = (today) => daysFrom(addDays(today, -3), 4);
 
 /** The `[month, day]` pairs of the birthdays that are kept on `date`. */
 export function birthdaysKeptOn(date) {

@@ -34,3 +34,16 @@ export const momentWords = (zone, instant, today) =>
 
 /** "às 18h05" for today, "ontem, às 18h05" otherwise. */
 export const stampWords = (zone, instant, today) => momentWords(zone, instant, today).replace(/^hoje, /, "");
+
+/** "hoje, 06/01", "amanhã, 07/01" or "sexta, 08/01" */
+export function whenWords(instant, zone, now) {
+    const [date, today] = [dateIn(zone, instant), dateIn(zone, now)];
+    const near = { [today]: "hoje", [addDays(today, 1)]: "amanhã" }[date];
+    return near ? `${near}, ${dayAndMonth(partsOf(date))}` : dateWords(date);
+}
+
+export function salutationAt(zone, now) {
+    const time = timeIn(zone, now);
+    if (time < "05:00" || time >= "18:00") return "Boa noite";
+    return time < "12:00" ? "Bom dia" : "Boa tarde";
+}

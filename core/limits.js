@@ -11,6 +11,8 @@ export const LIMITS = {
     reason: 300,
     notes: 2000,
     template: 1000,
+    ownTemplates: 50,
+    address: 200,
     loggedText: 8000,
     servicesPerVisit: 20,
     durationMin: [5, 480],

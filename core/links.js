@@ -1,20 +1,23 @@
 import { withoutHalfEmoji } from "./text.js";
 
-/** The three addresses of one WhatsApp chat with `text` already written. */
+/** The three addresses of a WhatsApp chat with `text` already written. Without a `phone`, WhatsApp asks which chat. */
 export function chatLinks(phone, text) {
-    const digits = phone.replace(/\D/g, "");
-    const encoded = encodeURIComponent(withoutHalfEmoji(text));
+    const digits = phone?.replace(/\D/g, "") ?? "";
+    const words = text && `text=${encodeURIComponent(withoutHalfEmoji(text))}`;
+    const query = [digits && `phone=${digits}`, words].filter(Boolean).join("&");
     return {
-        universal: `https://wa.me/${digits}?text=${encoded}`,
-        app: `whatsapp://send?phone=${digits}&text=${encoded}`,
+        universal: `https://wa.me/${digits}${words && `?${words}`}`,
+        app: `whatsapp://send?${query}`,
         // Where wa.me redirects to. That redirect is reported to damage emoji, so browsers go there directly.
-        browser: `https://api.whatsapp.com/send?phone=${digits}&text=${encoded}`,
+        browser: `https://api.whatsapp.com/send?${query}`,
     };
 }
 
+const isSecure = (serverUrl) => serverUrl.startsWith("https://");
+
 /** The payment page for a PIX code; empty until the server has an https address that a client can open. */
 export const paymentLink = (serverUrl, code) =>
-    serverUrl.startsWith("https://") ? `${serverUrl}/pix#${encodeURIComponent(code)}` : "";
+    isSecure(serverUrl) ? `${serverUrl}/pix#${encodeURIComponent(code)}` : "";
 
 export const bookingLink = (serverUrl, slug) => `${serverUrl}/agendar/${slug}`;
 
@@ -23,3 +26,16 @@ const LOCAL_HOST =
 
 /** Whether only this computer or this Wi-Fi can reach the address. */
 export const isLocalAddress = (serverUrl) => LOCAL_HOST.test(new URL(serverUrl).hostname);
+
+export const whyNoPaymentLink = (serverUrl) =>
+    isSecure(serverUrl) ? null : "o servidor ainda não tem um endereço https";
+
+/** Why a client couldn't open one of the salon's pages, or null. */
+function whyUnreachable(serverUrl, { bookingSlug }) {
+    if (!isSecure(serverUrl) && isLocalAddress(serverUrl)) return "o servidor ainda não está na internet";
+    return bookingSlug ? null : "este aparelho ainda não se conectou";
+}
+
+export const whyNoBookingLink = (serverUrl, business) =>
+    whyUnreachable(serverUrl, business) ??
+    (business.bookingEnabled ? null : "o seu link de agendamento está desligado");

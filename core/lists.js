@@ -24,3 +24,5 @@ export const pick = (object, fields) =>
 
 /** For JSON values, where a missing one is the same as null. */
 export const isSameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];

@@ -10,7 +10,7 @@ const TOGETHER = {
     business: [PIX_KEY],
     workingHours: [["weekday", "start", "end", "closed", "breakStart", "breakEnd"]],
     client: [BIRTHDAY, ["deletedAt", "joinedTo"]],
-    appointment: [["start", "end", "serviceIds"], PAYMENT],
+    appointment: [["start", "end", "serviceIds"], ["status", "cancelledBy", "cancelReason"], PAYMENT],
     bookingRequest: [DECISION],
 };
 

@@ -52,3 +52,7 @@ export function bookableDays({ business, hours, busy, durationMin, now, onlyDate
             : [],
     }));
 }
+
+/** Her own free times on `dates`, as `[{ date, slots }]`: the link's notice, horizon and switch don't apply. */
+export const freeDays = ({ dates, now, ...salon }) =>
+    dates.map((date) => ({ date, slots: freeSlots({ ...salon, date, notBefore: now }) }));

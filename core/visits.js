@@ -34,3 +34,6 @@ export function visitTotals(serviceIds, services, saved) {
     const chosen = services.filter((service) => serviceIds.includes(service.id));
     return { priceCents: totalPrice(chosen), durationMin: sum(chosen, (service) => service.durationMin) };
 }
+
+/** `client.booked` holds the starts of all her scheduled visits. */
+export const nextStartOf = (client, now) => client.booked?.filter((start) => start > toIso(now)).sort()[0];

@@ -92,6 +92,19 @@ const STEPS = [
 
     CREATE TABLE parked (type TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (type, id));
 
+    CREATE INDEX appointmentScheduled ON appointment (clientId, start) WHERE status = 'scheduled';
+
+    ALTER TABLE messageSubject ADD COLUMN told TEXT;
+    DELETE FROM messageSubject;
+    INSERT OR IGNORE INTO messageSubject
+    SELECT value ->> 'id', m.id, value ->> 'when' FROM messageLog m, json_each(m.data, '$.about');
+    CREATE INDEX subjectByTold ON messageSubject (told) WHERE told IS NOT NULL;
+    DROP TRIGGER messageAdded;
+    CREATE TRIGGER messageAdded AFTER INSERT ON messageLog BEGIN
+        INSERT OR IGNORE INTO messageSubject
+        SELECT value ->> 'id', NEW.id, value ->> 'when' FROM json_each(NEW.data, '$.about');
+    END;
+
     CREATE INDEX clientJoined ON client (id) WHERE data ->> 'joinedTo' IS NOT NULL;
     `,
 ];

@@ -40,7 +40,8 @@ test("acceptance check 1: a new account has an empty agenda, five templates and 
     await signUpAndOnboard(her);
     await her.menu("Modelos de mensagem");
     await her.sees("Resposta a pedido");
-    assert.equal(await her.find("button", /\{cliente\}/).count(), 5);
+    for (const name of ["Lembrete", "Agradecimento", "Aniversário", "Cobrança Pix", "Confirmação", "Recusa"])
+        await her.find("button", new RegExp(`^${name} .*Maria`)).waitFor();
     await her.tap("Voltar");
     await her.menu("Link de agendamento");
     await her.sees(/clientes ainda não conseguem abrir o link/);

@@ -7,7 +7,7 @@ import { buildPixCode } from "../core/pixCode.js";
 import { appointment, booked, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { tempFolder } from "../tests/support/storage.js";
 import { audit } from "./support/audit.js";
-import { openTomorrows, tomorrowWords } from "./support/journeys.js";
+import { openTomorrows, tomorrowAsSaid, tomorrowWords } from "./support/journeys.js";
 import { newUser } from "./support/user.js";
 import { startWorld } from "./support/world.js";
 
@@ -73,6 +73,12 @@ test("with an https address the message links to a payment page with the same co
     const [link, code] = text.split("\n").slice(-2);
     assert.equal(text, `${opening("R$ 80,00")}\n${PUBLIC_URL}/pix#${encodeURIComponent(code)}\n${code}`);
 
+    await her.tap("Voltar");
+    await her.menu("Link de agendamento");
+    assert.deepEqual(await her.send("Enviar pelo WhatsApp"), {
+        text: `Oi! Quer marcar um horário? É só me chamar por aqui 💛\nSe preferir, escolha o seu pelo link: ${PUBLIC_URL}/agendar/${salon.slug}`,
+    });
+
     const client = await visitor(t, link.replace(PUBLIC_URL, ""));
     await client.sees("R$ 80,00");
     await client.sees("Para Studio Bela");
@@ -117,7 +123,10 @@ test("a deposit waits for its payment, and the rest is owed once the visit is co
     assert.deepEqual(await audit(her.page, "deposit"), []);
     const code = await scan(her);
     assertCharges(code, 30.5);
-    assert.equal((await her.send("Enviar pelo WhatsApp")).text, `${opening("R$ 30,50")}\n${code}`);
+    assert.equal(
+        (await her.send("Enviar pelo WhatsApp")).text,
+        `Oi, Conceição! O sinal do seu horário de ${tomorrowAsSaid}, às 14h, fica em R$ 30,50. O total é R$ 80,00, então ficam faltando R$ 49,50.\nSegue o Pix:\n${code}`,
+    );
 
     await her.page.reload();
     await her.tab("Mensagens");

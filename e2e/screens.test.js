@@ -36,10 +36,14 @@ function tour(her, isEmpty) {
     return [
         ["agenda", () => showTomorrow(her)],
         ["agenda-week", () => her.tap("Semana", "tab")],
+        ["free-times", () => her.tap("Horários livres")],
+        ["free-times-again", close(() => {})],
         ["appointment-form", () => her.tap("Dia", "tab").then(() => her.tap("Agendar"))],
         ...whenFull([
             ["appointment", back(first(/^\d+h · /))],
             ["appointment-sent", () => her.send("Enviar lembrete")],
+            ["messages", () => her.tap("Mensagem")],
+            ["messages-again", close(() => {})],
             ["payment", () => her.tap("Concluir")],
             ["charge", close(() => her.tap("Cobrar com Pix"))],
             ["appointment-edit", close(() => her.tap("Editar"))],

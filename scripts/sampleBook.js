@@ -4,8 +4,8 @@ import { SYNC_LIMITS } from "../core/limits.js";
 import { range } from "../core/lists.js";
 import { composeMessage } from "../core/messaging/compose.js";
 import { reminderDraft, thanksDraft } from "../core/messaging/drafts.js";
-import { MESSAGE_KINDS } from "../core/messaging/kinds.js";
 import { logEntry } from "../core/messaging/logEntry.js";
+import { DEFAULT_TEMPLATES } from "../core/messaging/templates.js";
 import { addMinutes, dateIn, DAY, instantAt, toIso, toMs } from "../core/time.js";
 import { visitTotals } from "../core/visits.js";
 import { seededRandom } from "./random.js";
@@ -56,7 +56,6 @@ const BUSINESS = {
     slotStepMin: 30,
     timezone: "America/Sao_Paulo",
 };
-const TEMPLATES = Object.fromEntries(Object.entries(MESSAGE_KINDS).map(([kind, { body }]) => [kind, body]));
 const ZONE = BUSINESS.timezone;
 
 /** Numbers that start with 900, so that the demo is unlikely to open a real person's chat. */
@@ -110,7 +109,7 @@ function* visitWithMessages(random, { id, start, daysAgo, client }) {
             random.chance(daysAgo > 1 ? 50 : 80) && [thanksDraft([visit]), toMs(visit.end)],
     ];
     for (const [draft, sentAt] of drafts.filter(Boolean)) {
-        const text = composeMessage(draft, { business: BUSINESS, templates: TEMPLATES });
+        const text = composeMessage(draft, { business: BUSINESS, templates: DEFAULT_TEMPLATES, now: sentAt });
         yield ["messageLog", { id: `${draft.kind}-${id}`, ...logEntry(draft, text, sentAt) }];
     }
 }

@@ -40,7 +40,7 @@ export const useVisit = (id) => useQuery(visitInContext, id, useZone()) ?? {};
 
 export const useVisits = (ids) => useQuery(visitsByIds, ids);
 
-/** Books, or edits the visit `saved`. Resolves to `{ id, isNewTime }`, or to undefined when she backs out. */
+/** Books, or edits the visit `saved`. Resolves to its id, or to undefined when she backs out. */
 export async function saveAppointment(fields, saved) {
     const sameAs = fields.client?.phone ? await askSamePerson(fields.client) : null;
     if (sameAs === undefined) return undefined;
@@ -67,6 +67,19 @@ const callingOff = (status, question) => async (visit) => {
 export const cancelVisit = callingOff("cancelled", "Cancelar este horário?");
 
 export const markMissed = callingOff("no_show", "Marcar a falta?");
+
+export const askCancelReason = (visit) =>
+    ask("reason", {
+        kind: "cancellation",
+        title: "Qual é o motivo?",
+        submit: { title: "Salvar" },
+        reason: visit.cancelReason,
+        onSave: ({ reason }) =>
+            writeBook(edits.explainCancellation, visit.id, { cancelReason: reason || null }),
+    });
+
+export const markCancelledByClient = (visit) =>
+    writeBook(edits.explainCancellation, visit.id, { cancelledBy: "client" });
 
 export const deleteVisit = (visit) =>
     confirmThen(

@@ -1,5 +1,5 @@
-import { LATE_WISH_DAYS } from "../core/birthday";
-import { addDays, daysFrom, weekOf } from "../core/calendar";
+import { wishDates } from "../core/birthday";
+import { daysFrom, weekOf } from "../core/calendar";
 import { formatMoney } from "../core/money";
 import { formatPhone } from "../core/phone";
 import { countOf } from "../core/text";
@@ -30,9 +30,7 @@ export function useWeekBirthdays() {
     const { today } = useSalonClock();
     return useQuery(
         celebratingOn,
-        [
-            ...new Set([...weekOf(today), ...daysFrom(addDays(today, -LATE_WISH_DAYS), LATE_WISH_DAYS + 7)]),
-        ].sort(),
+        [...new Set([...weekOf(today), ...wishDates(today), ...daysFrom(today, 7)])].sort(),
     );
 }
 

@@ -1,12 +1,29 @@
 import { readDueList } from "../data/queries/due";
 import { useSalonClock } from "./clock";
-import { setPreferences, usePreferences } from "./preferences";
+import { preferences, setPreferences, usePreferences } from "./preferences";
+import { skipMessages } from "./send";
+import { choose } from "./sheets";
 import { useQuery } from "./useQuery";
 
 export function useDueList() {
     const { zone, now } = useSalonClock();
     const remindThrough = usePreferences((state) => state.remindThrough);
-    return useQuery(readDueList, { zone, now, remindThrough });
+    const sectionsOff = usePreferences((state) => state.sectionsOff);
+    return useQuery(readDueList, { zone, now, remindThrough, sectionsOff });
 }
 
 export const remindThrough = (date) => setPreferences({ remindThrough: date });
+
+export const turnSectionOn = (title) =>
+    setPreferences({ sectionsOff: preferences().sectionsOff.filter((each) => each !== title) });
+
+export async function offerSectionOptions({ title, data }) {
+    const action = await choose(title, "Uma seção desligada some desta lista até você ligá-la de novo.", [
+        { label: `Pular todas (${data.length})`, value: () => skipMessages(data.map(({ draft }) => draft)) },
+        {
+            label: "Desligar esta seção",
+            value: () => setPreferences({ sectionsOff: [...preferences().sectionsOff, title] }),
+        },
+    ]);
+    await action?.();
+}

@@ -22,12 +22,12 @@ export async function writeWaitingRow() {
 }
 
 /**
- * Logs a draft as opened with `text`, or as skipped. A browser can't wait for its database before it opens
+ * Logs a draft as opened with `text`. A browser can't wait for its database before it opens
  * the chat, and may then close this page, so the row is first kept where the next launch will find it.
  */
-export function recordMessage(draft, text = null) {
+export function recordMessage(draft, text, template) {
     setPreferences({
-        waitingRow: { id: newId(), ...logEntry(draft, text, Date.now()), prices: draft.prices },
+        waitingRow: { id: newId(), ...logEntry(draft, text, Date.now(), template), prices: draft.prices },
     });
     return writeWaitingRow();
 }

@@ -11,6 +11,8 @@ const DEFAULTS = {
     hasAskedToNotify: false,
     /** The furthest day that she has reached for in Para enviar. */
     remindThrough: null,
+    /** The sections of Para enviar that she has turned off. */
+    sectionsOff: [],
     /** Failed syncs in a row, from which the next retry's delay follows. */
     syncFailures: 0,
     /** A row of the message log on its way into the book. */

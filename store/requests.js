@@ -29,4 +29,10 @@ export async function acceptRequest({ id, clientName: name, clientPhone: phone }
 }
 
 export const rejectRequest = (request) =>
-    ask("rejection", { request, onSave: ({ reason }) => writeBook(edits.rejectRequest, request.id, reason) });
+    ask("reason", {
+        kind: "booking_reject",
+        title: "Recusar este pedido?",
+        message: request.clientName,
+        submit: { title: "Recusar pedido" },
+        onSave: ({ reason }) => writeBook(edits.rejectRequest, request.id, reason),
+    });

@@ -1,20 +1,23 @@
 // The one send path: every WhatsApp message, from any screen, goes through sendMessage.
 import { create } from "zustand";
-import { composeMessage, holeIn } from "../core/messaging/compose";
+import { composeMessage, detailToAsk, holeIn } from "../core/messaging/compose";
+import { logEntry } from "../core/messaging/logEntry";
+import { templateOf } from "../core/messaging/templates";
 import { Refusal } from "../core/refusal";
 import { saveClient } from "../data/edits/clients";
-import { retractMessages } from "../data/edits/messages";
+import { logSkips, retractMessages } from "../data/edits/messages";
 import { updateBusiness } from "../data/edits/setup";
 import { serverUrl } from "../device/serverAddress";
 import { copyText } from "../device/system";
 import { CHAT_FAILURE, openChat } from "../device/whatsapp";
 import { actionOf, currentSetup, useSetup, writeBook } from "./book";
+import { useSalonClock } from "./clock";
 import { attempt } from "./errors";
 import { recordMessage } from "./messageLog";
 import { ask } from "./sheets";
 import { showToast } from "./toast";
 
-/** Her last send or skip, `{ draft, ids, skipped }`, which she can undo on the spot. */
+/** Her last send or skip, `{ words, ids }`, which she can undo on the spot. */
 export const useLastHandled = create(() => null);
 
 export const forgetLastHandled = () => useLastHandled.setState(null, true);
@@ -33,35 +36,47 @@ const savingThen = (save, goOn) => (values) => {
     return saving;
 };
 
-/** Opens the client's chat with the draft's words, asking first only for a missing PIX key or phone. */
+/**
+ * Opens the chat with the draft's words, asking first only for a missing detail of the business or a missing phone.
+ * Resolves to whether she went on to WhatsApp.
+ */
 export async function sendMessage(draft, business = currentSetup().business) {
     const { client } = draft;
-    const hole = holeIn(draft, currentSetup());
+    const salon = { business, templates: currentSetup().templates, serverUrl, now: Date.now() };
+    const hole = holeIn(draft, salon);
     if (hole) throw new Refusal(hole);
-    if (draft.kind === "pix" && !business.pixKey) {
-        const goOn = (pix) => sendMessage(draft, { ...business, ...pix });
-        return ask("pixKey", { onSave: savingThen(actionOf(updateBusiness), goOn) });
+    const detail = detailToAsk(draft, salon);
+    if (detail) {
+        const goOn = (details) => sendMessage(draft, { ...business, ...details });
+        return ask(detail, { onSave: savingThen(actionOf(updateBusiness), goOn) });
     }
-    if (!client.phone) {
+    if (!client.phone && !client.isPickedInChat) {
         const save = ({ phone }) => writeBook(saveClient, { id: client.id, phone });
-        const goOn = ({ phone }) => sendMessage({ ...draft, client: { ...client, phone } }, business);
-        return ask("phone", { client, onSave: savingThen(save, goOn) });
+        const goOn = (found) => sendMessage({ ...draft, client: { ...client, ...found } }, business);
+        const onPickChat = draft.kind === "chat" ? undefined : () => goOn({ isPickedInChat: true });
+        return ask("phone", { client, onSave: savingThen(save, goOn), onPickChat });
     }
-    const text = composeMessage(draft, { business, templates: currentSetup().templates, serverUrl });
-    const recorded = recordMessage(draft, text);
+
+    const text = composeMessage(draft, salon);
+    const recorded = recordMessage(draft, text, templateOf(draft, salon.templates));
     const isOpened = await openOrCopy(client.phone, text, recorded);
     const id = await recorded;
-    if (!id) return undefined;
-    if (!isOpened) return writeBook(retractMessages, [id]);
-    return useLastHandled.setState({ draft, ids: [id], skipped: false }, true);
+    if (id && isOpened)
+        useLastHandled.setState({ words: `Você abriu a conversa de ${client.name}`, ids: [id] }, true);
+    else if (id) await writeBook(retractMessages, [id]);
+    return isOpened;
 }
 
 /** "Testar comigo": her own chat, and no stamp. */
 export const sendToMyself = (text) => openOrCopy(currentSetup().business.whatsappPhone, text);
 
-export async function skipMessage(draft) {
-    const id = await recordMessage(draft);
-    if (id) useLastHandled.setState({ draft, ids: [id], skipped: true }, true);
+export async function skipMessages(drafts) {
+    const ids = await writeBook(
+        logSkips,
+        drafts.map((draft) => logEntry(draft, null, Date.now())),
+    );
+    const words = `Você pulou ${drafts.length > 1 ? `${drafts.length} mensagens` : drafts[0].client.name}`;
+    useLastHandled.setState({ words, ids }, true);
 }
 
 /** "Não enviei", and the undoing of a skip. */
@@ -70,8 +85,8 @@ export async function takeBack({ ids }) {
     await writeBook(retractMessages, ids);
 }
 
-/** The words that `sendMessage` would send for a draft, or would with another `body`. */
-export function useMessageText(draft, body) {
+/** What `core/messaging/compose.js` needs for the words that `sendMessage` would send now. */
+export function useSalon() {
     const { business, templates } = useSetup();
-    return composeMessage(draft, { business, templates, serverUrl }, body);
+    return { business, templates, serverUrl, now: useSalonClock().now };
 }

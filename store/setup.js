@@ -1,13 +1,8 @@
 import { bookingLink, isLocalAddress } from "../core/links";
-import { previewDraft } from "../core/messaging/compose";
-import { MESSAGE_KINDS } from "../core/messaging/kinds";
-import { toIso } from "../core/time";
 import * as edits from "../data/edits/setup";
 import { hasParked } from "../data/incoming";
-import { exampleVisit } from "../data/queries/visits";
 import { serverUrl } from "../device/serverAddress";
 import { actionOf, useSetup, writeBook } from "./book";
-import { useSalonClock } from "./clock";
 import { confirmThen } from "./sheets";
 import { useQuery } from "./useQuery";
 
@@ -15,7 +10,6 @@ export const openBusiness = actionOf(edits.openBusiness);
 export const updateBusiness = actionOf(edits.updateBusiness);
 export const saveHours = actionOf(edits.saveHours);
 export const saveService = actionOf(edits.saveService);
-export const saveTemplates = actionOf(edits.saveTemplates);
 
 export const useActiveServices = () => useSetup().services.filter((service) => service.active);
 
@@ -24,16 +18,6 @@ export const removeService = ({ id, name }) =>
         [`Excluir ${name}?`, "Os agendamentos com este serviço continuam como estão.", "Excluir"],
         () => writeBook(edits.removeService, id),
     );
-
-export const resetTemplate = (kind) =>
-    confirmThen(["Restaurar o texto padrão?", "O texto que você escreveu será apagado.", "Restaurar"], () =>
-        saveTemplates({ [kind]: MESSAGE_KINDS[kind].body }),
-    );
-
-export function usePreviewDraft(kind) {
-    const clock = useSalonClock();
-    return previewDraft(kind, useQuery(exampleVisit, toIso(clock.now), clock.zone), clock);
-}
 
 /** `link` is null until the server has given the business its slug. */
 export function useBookingLink() {

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { hourWords, nearDateWords } from "../../core/dateWords";
 import { capitalize } from "../../core/text";
 import { useSalonClock } from "../../store/clock";
+import { offerFreeTimes } from "../../store/offers";
 import { size, tones } from "../../theme";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
@@ -39,6 +40,13 @@ export default function DayList({ day, offer, onAdd, onToday, ...list }) {
             <Row spread wrap style={styles.title}>
                 <SectionTitle>{capitalize(nearDateWords(day.date, today))}</SectionTitle>
                 {!isToday && <Button title="Ir para hoje" kind="plain" small onPress={onToday} />}
+                <Button
+                    title="Horários livres"
+                    icon="logo-whatsapp"
+                    kind="plain"
+                    small
+                    onPress={() => offerFreeTimes([day.date])}
+                />
             </Row>
             {day.visits.length === 0 && (
                 <EmptyState

@@ -1,12 +1,15 @@
 import { StyleSheet } from "react-native";
 import { chargeDraft } from "../../core/messaging/charges";
 import { confirmationDraft, dayReminderDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts";
+import { kindOf, labelOf } from "../../core/messaging/kinds";
 import { isChargeable } from "../../core/payments";
 import { holdsTime, isUpcoming } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
+import { offerMessages } from "../../store/offers";
 import Row from "../layout/Row";
 import SendButton from "../messages/SendButton";
 import { StampCard } from "../messages/Stamp";
+import Shortcut from "../Shortcut";
 
 /** The messages that an appointment can send, and the stamps of those already opened. */
 export default function VisitMessages({ visit, sameDay, charge }) {
@@ -14,39 +17,44 @@ export default function VisitMessages({ visit, sameDay, charge }) {
     const isScheduled = visit.status === "scheduled";
     const messages = [
         isScheduled && {
-            title: "Lembrete",
             label: "Enviar lembrete",
-            icon: "alarm-outline",
             draft: dayReminderDraft(visit, sameDay, clock),
             own: reminderDraft([visit], clock),
         },
         isScheduled && {
-            title: "Confirmação",
             label: "Enviar confirmação",
-            icon: "checkmark-done",
             draft: confirmationDraft(visit),
         },
         holdsTime(visit) &&
             !isUpcoming(visit, clock.now) && {
-                title: "Agradecimento",
                 label: "Enviar agradecimento",
-                icon: "heart-outline",
                 draft: thanksDraft([visit]),
             },
         isChargeable(visit) && {
             title: "Cobrança",
             label: "Enviar cobrança",
-            icon: "cash-outline",
             draft: chargeDraft([visit]),
         },
     ].filter(Boolean);
-    if (messages.length === 0 || visit.client.deletedAt) return null;
+    if (visit.client.deletedAt) return null;
     return (
         <>
             <Row wrap style={styles.shortcuts}>
                 {messages.map(({ own: _own, ...send }) => (
-                    <SendButton key={send.label} round {...send} />
+                    <SendButton
+                        key={send.label}
+                        round
+                        title={labelOf(send.draft)}
+                        icon={kindOf(send.draft).icon}
+                        {...send}
+                    />
                 ))}
+                <Shortcut
+                    isChat
+                    icon="chatbubbles-outline"
+                    title="Mensagem"
+                    onPress={() => offerMessages(visit.clientId, visit.id)}
+                />
             </Row>
             {messages.map(({ label, draft, own = draft }) => (
                 <StampCard key={label} draft={own} resend={draft} />

@@ -11,6 +11,13 @@ export default function BusinessFields() {
         <>
             <TextField name="name" label="Nome do negócio" icon="storefront-outline" autoCapitalize="words" />
             <PhoneField name="whatsappPhone" label="Seu WhatsApp, com DDD" autoComplete="tel" />
+            <TextField
+                name="address"
+                label="Endereço"
+                icon="location-outline"
+                placeholder="Opcional"
+                autoComplete="street-address"
+            />
             <ChoiceField
                 name="timezone"
                 label="Fuso horário"

@@ -9,9 +9,9 @@ import StackScreen from "./StackScreen";
 
 /**
  * A form from `useTypedForm` as a whole screen. Leaving with unsaved changes asks first.
- * `removal` is `{ title, action }`; its action resolves to whether the record is gone.
+ * `removal` is `{ title, action }`; its action resolves to whether the record is gone. `pinned` stays in view above.
  */
-export default function FormScreen({ title, form, removal, children }) {
+export default function FormScreen({ title, form, removal, pinned, children }) {
     const navigation = useNavigation();
     const { isDirty } = useFormState({ control: form.control });
 
@@ -30,6 +30,7 @@ export default function FormScreen({ title, form, removal, children }) {
     return (
         <Form form={form}>
             <StackScreen title={title} footer={<SubmitButton title="Salvar" />}>
+                {pinned}
                 <Scroll>
                     {children}
                     {removal && (

@@ -23,5 +23,5 @@ export default function OfflineBanner({ words }) {
 }
 
 const styles = StyleSheet.create({
-    banner: { paddingTop: space.sm },
+    banner: { paddingVertical: space.xs },
 });

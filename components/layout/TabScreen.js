@@ -33,12 +33,13 @@ export default function TabScreen({ add, children }) {
                     onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
                 />
             </TopBar>
-            <OfflineBanner />
-            <UpdateBanner />
             <View style={inRow.fill}>
                 {children}
                 {add && <Button kind="primary" icon="add" style={styles.floating} {...add} />}
             </View>
+            {/* Below the content, so that nothing moves under her thumb when the signal drops. */}
+            <OfflineBanner />
+            <UpdateBanner />
         </Ground>
     );
 }

@@ -1,69 +1,90 @@
-import { hourWords, nearDateWords } from "../../core/dateWords";
-import { formatMoney } from "../../core/money";
-import { totalBalance } from "../../core/payments";
-import { capitalize, countOf, joinList } from "../../core/text";
-import { dateIn } from "../../core/time";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { isCharge } from "../../core/messaging/charges";
+import { kindOf } from "../../core/messaging/kinds";
+import { capitalize } from "../../core/text";
 import { useSalonClock } from "../../store/clock";
 import { markPaid } from "../../store/payments";
-import { skipMessage } from "../../store/send";
+import { skipMessages } from "../../store/send";
+import { space } from "../../theme";
 import AppText from "../AppText";
 import Button from "../Button";
 import Card from "../Card";
-import Column from "../layout/Column";
 import Row, { inRow } from "../layout/Row";
 import Note from "../Note";
-import DraftBubble from "./DraftBubble";
+import Tappable from "../Tappable";
+import ChatBubble, { DraftBubble } from "./ChatBubble";
 import GreetingPrompt from "./GreetingPrompt";
 import SendButton from "./SendButton";
 import Stamp from "./Stamp";
 
-function why({ kind, visits, amountCents, date }, { zone, today }) {
-    if (kind === "birthday")
-        return date === today ? "Faz aniversário hoje" : `Fez aniversário ${nearDateWords(date, today)}`;
-    if (kind === "pix") {
-        const part = amountCents < totalBalance(visits) ? ` de ${formatMoney(totalBalance(visits))}` : "";
-        return `${formatMoney(amountCents)}${part} · ${countOf(visits.length, "atendimento")}`;
-    }
-    const day = nearDateWords(dateIn(zone, visits[0].start), today);
-    const when = `${day}, às ${joinList(visits.map((visit) => hourWords(zone, visit.start)))}`;
-    const lead = { thanks: "Veio ", booking_accept: "Aceito: ", booking_reject: "Recusado: " }[kind] ?? "";
-    return capitalize(lead + when);
+function Actions({ draft }) {
+    return (
+        <>
+            <Button
+                title="Pular"
+                label={`Pular ${draft.client.name}`}
+                kind="plain"
+                small
+                onPress={() => skipMessages([draft])}
+            />
+            <GreetingPrompt client={draft.client} />
+            {isCharge(draft) && (
+                <Button title="Marcar como pago" small onPress={() => markPaid(draft.visits)} />
+            )}
+        </>
+    );
 }
 
-/** One row of Para enviar. "Enviar" is at its top, so the next row's lands where her thumb already is. */
-export default function DueCard({ draft, stamp }) {
-    const clock = useSalonClock();
-    const { name, phone } = draft.client;
+/** The way to the visit that a row is about, or else to its client. */
+function Source({ draft: { visits, client } }) {
+    const navigation = useNavigation();
+    const visit = visits.find(({ clientId }) => clientId);
+    const [title, screen, id] = visit
+        ? ["Ver horário", "Appointment", visit.id]
+        : ["Ver cliente", "Client", client.id];
     return (
-        <Card role="group" aria-label={name}>
-            <Row style={{ alignItems: "flex-start" }}>
-                <Column gap="xs" style={inRow.fill}>
-                    <AppText variant="strong" numberOfLines={2}>
+        id && <Button title={title} kind="plain" small onPress={() => navigation.navigate(screen, { id })} />
+    );
+}
+
+/**
+ * One row of Para enviar. "Enviar" is at its top, so the next row's lands where her thumb already is.
+ * The row that `isNext` shows its words; the others open on a tap.
+ */
+export default function DueCard({ draft, stamp, isNext }) {
+    const clock = useSalonClock();
+    const [isTappedOpen, setOpen] = useState(false);
+    const { name, phone } = draft.client;
+    const isOpen = isNext || isTappedOpen;
+    return (
+        <Card role="group" aria-label={name} style={styles.card}>
+            <Row style={styles.top}>
+                <Tappable style={inRow.fill} aria-expanded={isOpen} onPress={() => setOpen(!isTappedOpen)}>
+                    <AppText variant="strong" numberOfLines={isOpen ? 2 : 1}>
                         {name}
                     </AppText>
                     <Note>
-                        {why(draft, clock)}
+                        {capitalize(kindOf(draft).why(draft, clock))}
                         {phone ? "" : " · sem telefone"}
                     </Note>
-                </Column>
-                {!stamp && <SendButton draft={draft} title="Enviar" label={`Enviar para ${name}`} />}
+                </Tappable>
+                {!stamp && <SendButton draft={draft} title="Enviar" label={`Enviar para ${name}`} small />}
             </Row>
-            {stamp ? <Stamp stamp={stamp} draft={draft} /> : <DraftBubble draft={draft} />}
-            {!stamp && (
+            {isOpen && (stamp?.text ? <ChatBubble text={stamp.text} /> : <DraftBubble draft={draft} />)}
+            {stamp && <Stamp stamp={stamp} draft={draft} />}
+            {isOpen && (
                 <Row wrap>
-                    <Button
-                        title="Pular"
-                        label={`Pular ${name}`}
-                        kind="plain"
-                        small
-                        onPress={() => skipMessage(draft)}
-                    />
-                    <GreetingPrompt client={draft.client} />
-                    {draft.kind === "pix" && (
-                        <Button title="Marcar como pago" small onPress={() => markPaid(draft.visits)} />
-                    )}
+                    {!stamp && <Actions draft={draft} />}
+                    <Source draft={draft} />
                 </Row>
             )}
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    card: { gap: space.xs, paddingVertical: space.sm },
+    top: { alignItems: "flex-start" },
+});

@@ -1,10 +1,11 @@
 import { tones } from "../../theme";
 import IconButton from "../IconButton";
 import ItemCard from "../ItemCard";
+import { DraftBubble } from "./ChatBubble";
 import { SendOrStamp } from "./Stamp";
 
 /** Right after she books, moves, accepts or rejects: the message that follows from it, one tap away. */
-export default function MessageOffer({ title, draft, onDismiss }) {
+export default function MessageOffer({ title, draft, onDismiss, children }) {
     return (
         <ItemCard
             title={title}
@@ -12,7 +13,9 @@ export default function MessageOffer({ title, draft, onDismiss }) {
             tone={tones.good}
             action={<IconButton icon="close" label="Dispensar" onPress={onDismiss} />}
         >
+            <DraftBubble draft={draft} />
             <SendOrStamp draft={draft} />
+            {children}
         </ItemCard>
     );
 }

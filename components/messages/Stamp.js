@@ -1,8 +1,8 @@
 // How the log shows under a message. The app can't know that she pressed send: only that she opened the chat.
 import { stampWords } from "../../core/dateWords";
-import { bareCodeDraft } from "../../core/messaging/charges";
-import { MESSAGE_KINDS } from "../../core/messaging/kinds";
-import { openedStamp } from "../../core/messaging/stamps";
+import { bareCodeDraft, isCharge } from "../../core/messaging/charges";
+import { labelOf } from "../../core/messaging/kinds";
+import { isStampOf, openedStamp } from "../../core/messaging/stamps";
 import { formatMoney } from "../../core/money";
 import { useSalonClock } from "../../store/clock";
 import { markPaid } from "../../store/payments";
@@ -28,12 +28,11 @@ export function StampText({ message }) {
 
 /** A draft's `stamp`, with the ways to correct or repeat it. What stands under a charge agrees with that charge. */
 export default function Stamp({ stamp, draft }) {
-    const isCharge = draft.kind === "pix";
     return (
         <Column gap="xs">
             <StampText message={stamp} />
             <Row wrap>
-                {isCharge && (
+                {isCharge(draft) && (
                     <Button
                         title={`Marcar como pago (${formatMoney(draft.amountCents)})`}
                         small
@@ -41,7 +40,7 @@ export default function Stamp({ stamp, draft }) {
                     />
                 )}
                 {!stamp.skipped && <SendButton draft={draft} title="Reenviar" small />}
-                {!stamp.skipped && isCharge && (
+                {!stamp.skipped && isCharge(draft) && (
                     <SendButton draft={bareCodeDraft(draft)} title="Enviar só o código" small />
                 )}
                 <Button
@@ -58,8 +57,8 @@ export default function Stamp({ stamp, draft }) {
 /** The stamp under its kind's name; nothing until the chat has been opened. `resend` may name more than `draft`. */
 export function StampCard({ draft, resend = draft }) {
     const stamp = openedStamp(draft);
-    if (!stamp) return null;
-    const { label } = MESSAGE_KINDS[draft.kind];
+    if (!isStampOf(draft, stamp)) return null;
+    const label = labelOf(draft);
     return (
         <Card role="group" aria-label={label}>
             <AppText variant="strong">{label}</AppText>

@@ -17,7 +17,7 @@ export default function UndoBar() {
         <View style={[page.column, styles.place]}>
             <Card style={styles.bar} role="status">
                 <Note numberOfLines={2} style={inRow.fill}>
-                    {last.skipped ? "Você pulou" : "Você abriu a conversa de"} {last.draft.client.name}
+                    {last.words}
                 </Note>
                 <Button title="Desfazer" icon="arrow-undo-outline" small onPress={() => takeBack(last)} />
             </Card>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { bareCodeDraft, chargeDraft, standingCharge } from "../../core/messaging/charges";
-import { pixCodeFor } from "../../core/messaging/compose";
 import { shortNameOf } from "../../core/messaging/greeting";
+import { pixCodeFor } from "../../core/messaging/values";
 import { isChargeable } from "../../core/payments";
 import { useVisit } from "../../store/appointments";
 import { useSetup } from "../../store/book";

@@ -4,7 +4,7 @@ import { useTypedForm } from "../inputs/useTypedForm";
 import SheetFrame from "./SheetFrame";
 
 /** A sheet that answers true once `onSave` has taken its values, and stays open if that fails. */
-export default function FormSheet({ schema, values, onSave, submit, children, ...frame }) {
+export default function FormSheet({ schema, values, onSave, submit, after, children, ...frame }) {
     const form = useTypedForm({
         schema,
         values,
@@ -15,6 +15,7 @@ export default function FormSheet({ schema, values, onSave, submit, children, ..
             <SheetFrame {...frame}>
                 {children}
                 <SubmitButton {...submit} />
+                {after}
             </SheetFrame>
         </Form>
     );

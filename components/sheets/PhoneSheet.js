@@ -4,6 +4,7 @@ import { normalizePhone } from "../../core/phone";
 import { joinList } from "../../core/text";
 import { useAreaCode } from "../../store/book";
 import { usePhoneOwners } from "../../store/clients";
+import Button from "../Button";
 import PhoneField from "../inputs/PhoneField";
 import Notice from "../Notice";
 import FormSheet from "./FormSheet";
@@ -15,7 +16,7 @@ function SharedPhoneNotice({ client, areaCode }) {
     return <Notice text={names && `Este número também é de ${names}.`} />;
 }
 
-export default function PhoneSheet({ client, ...sheet }) {
+export default function PhoneSheet({ client, onPickChat, ...sheet }) {
     const areaCode = useAreaCode();
     return (
         <FormSheet
@@ -24,6 +25,15 @@ export default function PhoneSheet({ client, ...sheet }) {
             schema={missingPhoneForm(areaCode)}
             values={{ phone: "" }}
             submit={{ title: "Salvar e abrir o WhatsApp", kind: "chat" }}
+            after={
+                onPickChat && (
+                    <Button
+                        title="Escolher a conversa no WhatsApp"
+                        kind="plain"
+                        onPress={() => onPickChat().then(sheet.answer)}
+                    />
+                )
+            }
             {...sheet}
         >
             <PhoneField name="phone" areaCode={areaCode} autoFocus />

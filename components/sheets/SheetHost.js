@@ -4,24 +4,30 @@ import { Modalize } from "react-native-modalize";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissSheets, useSheets } from "../../store/sheets";
 import { radius, space } from "../../theme";
+import AddressSheet from "./AddressSheet";
 import ChargeSheet from "./ChargeSheet";
 import ChoiceSheet from "./ChoiceSheet";
+import FreeTimesSheet from "./FreeTimesSheet";
 import GreetingSheet from "./GreetingSheet";
+import MessagesSheet from "./MessagesSheet";
 import PaymentSheet from "./PaymentSheet";
 import PhoneSheet from "./PhoneSheet";
 import PixKeySheet from "./PixKeySheet";
-import RejectionSheet from "./RejectionSheet";
+import ReasonSheet from "./ReasonSheet";
 import Scrim from "./Scrim";
 import StockSheet from "./StockSheet";
 
 const SHEETS = {
+    address: AddressSheet,
     charge: ChargeSheet,
     choice: ChoiceSheet,
+    freeTimes: FreeTimesSheet,
     greeting: GreetingSheet,
+    messages: MessagesSheet,
     payment: PaymentSheet,
     phone: PhoneSheet,
     pixKey: PixKeySheet,
-    rejection: RejectionSheet,
+    reason: ReasonSheet,
     stock: StockSheet,
 };
 

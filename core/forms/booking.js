@@ -13,4 +13,4 @@ export const bookingRequestForm = (areaCode) =>
         id: recordId.optional(),
     });
 
-export const rejectionForm = z.object({ reason: words(LIMITS.reason, { multiline: true }) });
+export const reasonForm = z.object({ reason: words(LIMITS.reason, { multiline: true }) });

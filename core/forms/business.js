@@ -9,12 +9,16 @@ import { phone, refuseField, time, wholeNumber, words } from "./fields.js";
 export const businessForm = z.object({
     name: words(LIMITS.businessName, { missing: "Digite o nome do seu negócio." }),
     whatsappPhone: phone(null, { missing: "Digite o seu WhatsApp, com DDD." }),
+    address: words(LIMITS.address),
     timezone: z.string(),
 });
 
-export const businessValues = ({ name = "", whatsappPhone = "", timezone }) => ({
+export const addressForm = z.object({ address: words(LIMITS.address, { missing: "Digite o endereço." }) });
+
+export const businessValues = ({ name = "", whatsappPhone = "", address, timezone }) => ({
     name,
     whatsappPhone: formatPhone(whatsappPhone),
+    address: address ?? "",
     timezone,
 });
 

@@ -1,6 +1,11 @@
 import * as z from "zod";
+import { LIMITS } from "../limits.js";
+import { labelOf } from "../messaging/kinds.js";
+import { inPortuguese } from "../messaging/placeholders.js";
 import { templateProblem } from "../messaging/templateCheck.js";
-import { typed } from "./fields.js";
+import { isOwn } from "../messaging/templates.js";
+import { fold } from "../text.js";
+import { typed, words } from "./fields.js";
 
 const body = (kind) =>
     typed((text, refuse) => {
@@ -8,5 +13,19 @@ const body = (kind) =>
         return problem ? refuse(problem) : text;
     });
 
-/** One field for each kind of a template entry. */
-export const templateForm = (kinds) => z.object(Object.fromEntries(kinds.map((kind) => [kind, body(kind)])));
+/** For `template`, among the salon's `templates`. Only her own have a name. */
+export function templateForm(template, templates) {
+    if (!isOwn(template)) return z.object({ body: body(template.kind) });
+    const isTaken = (name) =>
+        templates.some((other) => other.id !== template.id && fold(labelOf(other)) === fold(name));
+    const name = words(LIMITS.label, { missing: "Dê um nome ao modelo." }).refine(
+        (text) => text === template.name || !isTaken(text),
+        "Você já tem um modelo com este nome.",
+    );
+    return z.object({ name, body: body(template.kind) });
+}
+
+export const templateValues = (template) => ({
+    ...(isOwn(template) && { name: template.name ?? "" }),
+    body: inPortuguese(template.body),
+});

@@ -1,22 +1,28 @@
 // Charges. What is owed lives in the visits; the log only keeps what each message asked for.
+import { addDays } from "../calendar.js";
 import { sum } from "../lists.js";
-import { isChargeable, shareOut, totalBalance, totalPrice } from "../payments.js";
-import { DAY, toMs } from "../time.js";
+import { isChargeable, isOwing, shareOut, totalBalance, totalPrice } from "../payments.js";
+import { DAY, instantAt, toMs } from "../time.js";
 import { aboutVisits } from "./drafts.js";
 import { messagesOf } from "./heard.js";
 
-export const DAYS_BETWEEN_CHARGES = 3;
+const DAYS_BETWEEN_CHARGES = 3;
 
 /** A charge opened again before it could be due again is the same message. */
 const REPEAT_MS = (DAYS_BETWEEN_CHARGES - 1) * DAY;
+
+export const CHARGE_KINDS = ["pix", "deposit"];
+
+export const isCharge = ({ kind }) => CHARGE_KINDS.includes(kind);
 
 /** Asks for what is owed, or for `amountCents`. `prices` are those that a discount or a higher amount changes. */
 export function chargeDraft(visits, asked) {
     const shares = shareOut(visits, asked);
     const priced = shares.map(({ visit }) => visit);
+    const amountCents = sum(shares, ({ cents }) => cents);
     return {
-        ...aboutVisits("pix", priced, []),
-        amountCents: sum(shares, ({ cents }) => cents),
+        ...aboutVisits(amountCents < totalBalance(priced) ? "deposit" : "pix", priced, []),
+        amountCents,
         prices: priced
             .filter((visit) => !visits.includes(visit))
             .map(({ id, priceCents }) => ({ id, priceCents })),
@@ -43,7 +49,7 @@ function stillHolds(message, visits) {
  * `others` must hold any visit that it also named. Only the rows that `counts` accepts are looked at.
  */
 export function standingCharge(visit, others, counts = (message) => !message.skipped) {
-    const charges = messagesOf(visit).filter((message) => message.kind === "pix" && counts(message));
+    const charges = messagesOf(visit).filter((message) => isCharge(message) && counts(message));
     const last = charges.at(-1);
     const named = last?.about.map(({ id }) => [visit, ...others].find((each) => each.id === id));
     if (!last || !stillHolds(last, named)) return null;
@@ -51,4 +57,15 @@ export function standingCharge(visit, others, counts = (message) => !message.ski
         ...chargeDraft(named, { amountCents: last.amountCents ?? undefined, isDeposit: true }),
         dealtWith: [charges.filter(({ sentAt }) => toMs(last.sentAt) - toMs(sentAt) < REPEAT_MS)],
     };
+}
+
+/** For one client's unpaid visits: a single charge for all that she owes or, while those sent still hold, each of them. */
+export function chargesFor(visits, { zone, today }) {
+    const restingSince = instantAt(zone, addDays(today, 1 - DAYS_BETWEEN_CHARGES));
+    const owing = visits.filter(isOwing);
+    const resting = owing.map((visit) =>
+        standingCharge(visit, visits, ({ sentAt }) => sentAt >= restingSince),
+    );
+    const deposits = visits.filter((visit) => !isOwing(visit)).map((visit) => standingCharge(visit, visits));
+    return [...(resting.every(Boolean) ? resting : [chargeDraft(owing)]), ...deposits.filter(Boolean)];
 }

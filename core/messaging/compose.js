@@ -1,76 +1,80 @@
+// From a draft to its words. `salon` is `{ business, templates, serverUrl, now }`.
 import { addDays } from "../calendar.js";
-import { dateWords, hourWords } from "../dateWords.js";
-import { paymentLink } from "../links.js";
-import { formatMoney } from "../money.js";
-import { balanceOf, totalPrice } from "../payments.js";
-import { buildPixCode } from "../pixCode.js";
-import { joinList } from "../text.js";
-import { dateIn, instantAt } from "../time.js";
-import { serviceWords } from "../visits.js";
-import { dayReminderDraft } from "./drafts.js";
-import { greetingOf } from "./greeting.js";
-import { MESSAGE_KINDS } from "./kinds.js";
-import { splitPlaceholders, usesPlaceholder } from "./placeholders.js";
+import { whyNoBookingLink, whyNoPaymentLink } from "../links.js";
+import { instantAt } from "../time.js";
+import { nextStartOf } from "../visits.js";
+import { aboutVisits } from "./drafts.js";
+import { kindOf } from "./kinds.js";
+import { PLACEHOLDERS, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
 import { fillTemplate } from "./template.js";
+import { templateOf } from "./templates.js";
+import { valuesFor } from "./values.js";
 
-/** The txid comes from the visit, because WhatsApp would read the default "***" as bold marks. */
-export const pixCodeFor = (draft, business) =>
-    buildPixCode({
-        key: business.pixKey,
-        name: business.merchantName || business.name,
-        city: business.merchantCity || "Brasil",
-        amountCents: draft.amountCents,
-        txid: `HM${draft.visits[0].id}`,
-    });
+const HAS = { pixKey: (business) => business.pixKey, address: (business) => business.address };
 
-function pixValues(draft, { business, serverUrl }, body) {
-    if (!business.pixKey) return { pixcode: "(seu código Pix)", pixlink: "" };
-    const pixcode = pixCodeFor(draft, business);
-    const link = paymentLink(serverUrl, pixcode);
-    return { pixcode, pixlink: link || (usesPlaceholder(body, "pixcode") ? "" : pixcode) };
+const WHY_LEFT_OUT = { link: whyNoBookingLink, pixlink: whyNoPaymentLink };
+
+const FOLDED = { pixcode: "[código Pix]", pixlink: "[link do Pix]" };
+
+const fieldsIn = (body) => splitPlaceholders(body).filter(({ written }) => written);
+
+const isUnasked = (name, business) => PLACEHOLDERS[name].asks && !HAS[PLACEHOLDERS[name].asks](business);
+
+const bodyOf = (draft, { templates }) => (draft.isBareCode ? "{pixcode}" : templateOf(draft, templates).body);
+
+/** The words of a draft, for the chat and for every preview alike. `isFolded` shortens a charge's code and link. */
+export function composeMessage(draft, salon, { isFolded } = {}) {
+    const body = bodyOf(draft, salon);
+    const shown = ([name, value]) => {
+        if (isUnasked(name, salon.business)) return [name, PLACEHOLDERS[name].standIn];
+        return [name, (isFolded && value && FOLDED[name]) || value];
+    };
+    return fillTemplate(body, Object.fromEntries(Object.entries(valuesFor(draft, salon, body)).map(shown)));
 }
 
 /** Why a draft would go out with a hole in it, or null. */
-export function holeIn({ kind, isBareCode }, { templates }) {
-    const isUnknown = ({ written, name }) => written && !MESSAGE_KINDS[kind].placeholders.includes(name);
-    const field = !isBareCode && splitPlaceholders(templates[kind]).find(isUnknown);
-    return field
-        ? `O modelo usa ${field.written}, que esta versão não sabe preencher. Atualize o aplicativo ou edite o modelo.`
-        : null;
+export function holeIn(draft, salon) {
+    const body = bodyOf(draft, salon);
+    const values = valuesFor(draft, salon, body);
+    const unknown = fieldsIn(body).find(({ name }) => !Object.hasOwn(values, name));
+    if (unknown) {
+        return `O modelo usa ${unknown.written}, que esta versão não sabe preencher. Atualize o aplicativo ou edite o modelo.`;
+    }
+    return (
+        Object.keys(values)
+            .map((name) => values[name] === "" && PLACEHOLDERS[name].lack)
+            .find(Boolean) ?? null
+    );
 }
 
-/**
- * The words of a draft, for the chat and for every preview alike.
- * `salon` is `{ business, templates, serverUrl }`; `body` stands in for the saved template in the editor.
- */
-export function composeMessage(draft, salon, body = salon.templates[draft.kind]) {
-    const { business } = salon;
-    if (draft.isBareCode) return pixCodeFor(draft, business);
-    const starts = draft.visits.map((visit) => visit.start);
-    return fillTemplate(body, {
-        client: greetingOf(draft.client),
-        date: joinList(starts.map((start) => dateWords(dateIn(business.timezone, start)))),
-        time: joinList(starts.map((start) => hourWords(business.timezone, start))),
-        service: serviceWords(...draft.visits),
-        price: formatMoney(draft.amountCents ?? totalPrice(draft.visits)),
-        business: business.name,
-        reason: draft.reason,
-        ...(draft.kind === "pix" && pixValues(draft, salon, body)),
-    });
-}
+/** The sheet that must first ask her for a detail of the business, if any. */
+export const detailToAsk = (draft, salon) =>
+    PLACEHOLDERS[
+        fieldsIn(bodyOf(draft, salon)).find(({ name }) => name && isUnasked(name, salon.business))?.name
+    ]?.asks;
 
-/** What the editor's preview is filled from: a real visit, with the others of its day, where the book has one. */
-export function previewDraft(kind, { visit: realVisit, sameDay = [] } = {}, clock) {
-    const visit = realVisit ?? {
+/** For the editor: why each link that `body` uses won't be sent. */
+export const linksLeftOut = (body, { serverUrl, business }) =>
+    Object.entries(WHY_LEFT_OUT)
+        .filter(([name, why]) => usesPlaceholder(body, name) && why(serverUrl, business))
+        .map(([name, why]) => `${PLACEHOLDERS[name].tag} fica de fora, porque ${why(serverUrl, business)}.`);
+
+/** What a template's preview is filled from: a real visit, with the others of its day, where the book has one. */
+export function previewDraft(template, { visit: realVisit, sameDay = [] }, clock) {
+    const start = instantAt(clock.zone, addDays(clock.today, 1), "14:00");
+    const made = {
         id: "exemplo",
         client: { name: "Maria" },
-        start: instantAt(clock.zone, addDays(clock.today, 1), "14:00"),
+        start,
         serviceNames: ["Manicure"],
         priceCents: 4000,
         messages: [],
     };
-    if (kind === "reminder") return dayReminderDraft(visit, sameDay, clock);
-    const reason = kind === "booking_reject" ? "Esse horário acabou de ser ocupado." : null;
-    const amountCents = (kind === "pix" && balanceOf(visit)) || visit.priceCents;
-    return { kind, client: visit.client, visits: [visit], amountCents, reason };
+    const visit = realVisit ?? made;
+    return {
+        ...aboutVisits(template.kind, [visit], []),
+        ...kindOf(template).example?.({ visit, sameDay, clock }),
+        client: { ...visit.client, booked: [nextStartOf(visit.client, clock.now) ?? start] },
+        template,
+    };
 }

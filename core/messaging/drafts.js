@@ -12,15 +12,28 @@ const WISH_DAYS = 7;
 
 export const ofKind = (kind) => (message) => message.kind === kind;
 
-export const aboutVisits = (kind, visits, dealtWith) => ({
+/** For a message that is never due. `visits` are there only to fill its fields. */
+export const toClient = (kind, client, visits = []) => ({
     kind,
-    client: visits[0].client,
+    client,
     visits,
     about: visits.map(({ id }) => ({ id })),
+    dealtWith: [],
+});
+
+export const aboutVisits = (kind, visits, dealtWith) => ({
+    ...toClient(kind, visits[0].client, visits),
     dealtWith,
 });
 
-const tellingTime = (kind, visits, counts) => ({
+/** For a message that is sent once for these visits, whichever of them it named. */
+export const onceFor = (kind, visits) =>
+    aboutVisits(kind, visits, [visits.flatMap(messagesOf).filter(ofKind(kind))]);
+
+/** With no client and no number: she picks the chat in WhatsApp. */
+export const ANYONE = { name: "", phone: null, isPickedInChat: true };
+
+export const tellingTime = (kind, visits, counts) => ({
     ...aboutVisits(
         kind,
         visits,
@@ -32,8 +45,9 @@ const tellingTime = (kind, visits, counts) => ({
 /** For visits of one day. An early reminder stays stamped, but lapses when the last four days begin. */
 export function reminderDraft(visits, { zone, now }) {
     const from = instantAt(zone, addDays(dateIn(zone, visits[0].start), -REMINDER_DAYS));
+    const isReminder = ({ kind, skipped }) => kind === "reminder" || (kind === "reschedule" && !skipped);
     const isInTime = (message) => message.sentAt >= from || toIso(now) < from;
-    return tellingTime("reminder", visits, (message) => message.kind === "reminder" && isInTime(message));
+    return tellingTime("reminder", visits, (message) => isReminder(message) && isInTime(message));
 }
 
 export const clientDayOf = (visit, zone) => `${visit.clientId} ${dateIn(zone, visit.start)}`;
@@ -52,9 +66,7 @@ export function dayReminderDraft(visit, nearby, clock) {
 
 export const confirmationDraft = (visit) => tellingTime("booking_accept", [visit], ofKind("booking_accept"));
 
-/** One thank-you serves all of a client's visits of the day. */
-export const thanksDraft = (visits) =>
-    aboutVisits("thanks", visits, [visits.flatMap(messagesOf).filter(ofKind("thanks"))]);
+export const thanksDraft = (visits) => onceFor("thanks", visits);
 
 /** Only wishes within a week of `date` count. `client.messages` are her recent rows. */
 export function birthdayDraft(client, date, zone) {
@@ -62,7 +74,7 @@ export function birthdayDraft(client, date, zone) {
     const wishes = client.messages
         .filter(ofKind("birthday"))
         .filter(({ sentAt }) => sentAt >= from && sentAt < to);
-    return { kind: "birthday", client, date, visits: [], about: [{ id: client.id }], dealtWith: [wishes] };
+    return { ...toClient("birthday", client), date, dealtWith: [wishes] };
 }
 
 /** The answer to a decided request; null once its appointment is gone. A rejected visitor is no client. */
@@ -73,8 +85,5 @@ export function replyDraft(request) {
     }
     if (request.status !== "rejected") return null;
     const asked = { ...request, client: { name: request.clientName, phone: request.clientPhone } };
-    return {
-        ...aboutVisits("booking_reject", [asked], [messagesOf(asked).filter(ofKind("booking_reject"))]),
-        reason: request.rejectReason,
-    };
+    return { ...onceFor("booking_reject", [asked]), reason: request.rejectReason };
 }

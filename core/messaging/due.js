@@ -1,94 +1,92 @@
 // Para enviar: which messages are due, worked out from the book and the log.
-import { addDays } from "../calendar.js";
-import { groupBy } from "../lists.js";
-import { isOwing } from "../payments.js";
-import { dateIn, instantAt, spanOfDays, toIso } from "../time.js";
-import { isUpcoming } from "../visits.js";
-import { chargeDraft, DAYS_BETWEEN_CHARGES, standingCharge } from "./charges.js";
-import { birthdayDraft, clientDayOf, reminderDraft, replyDraft, thanksDraft } from "./drafts.js";
-import { settlingStamp } from "./stamps.js";
+import { ascending, groupsOf } from "../lists.js";
+import { dateIn, instantAt, toIso } from "../time.js";
+import { isCharge } from "./charges.js";
+import { replyDraft } from "./drafts.js";
+import { lastUntrue } from "./heard.js";
+import { MESSAGE_KINDS } from "./kinds.js";
+import { noticesFor } from "./notices.js";
+import { isStampOf, settlingStamp } from "./stamps.js";
+
+export const SECTIONS = ["Avisos", "Respostas", "Lembretes", "Aniversários", "Agradecimentos", "Cobranças"];
 
 const isReachable = ({ client }) => !client.deletedAt;
-const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
-const perClientDay = (visits, zone) => groupsOf(visits, (visit) => clientDayOf(visit, zone));
 
 /** `stamp` is what takes the item off the list; without one the item is due. */
-const item = (draft) => ({
-    key: [draft.kind, ...draft.about.map(({ id }) => id)].join(" "),
+const itemOf = (draft) => ({
+    key: [draft.kind, draft.client.id, ...draft.about.map(({ id }) => id)].join(" "),
     draft,
     stamp: settlingStamp(draft),
 });
 
-export const reminderItems = (visits, clock) =>
-    perClientDay(
-        visits.filter((visit) => isUpcoming(visit, clock.now) && isReachable(visit)),
-        clock.zone,
-    ).map((group) => item(reminderDraft(group, clock)));
+const uniqueBy = (items, keyOf) => groupsOf(items, keyOf).map(([first]) => first);
 
-function thanksItems(visits, { zone, today }) {
-    const { from, to } = spanOfDays(zone, addDays(today, -1), today);
-    const done = visits.filter(
-        (visit) =>
-            visit.status === "completed" && visit.start >= from && visit.start < to && isReachable(visit),
-    );
-    return perClientDay(done, zone).map(thanksDraft).map(item);
+/** Every item of one section, due or not, earliest first. */
+export function sectionItems(title, book, clock) {
+    const drafts = Object.values(MESSAGE_KINDS).flatMap(({ due }) => due?.[title]?.(book, clock) ?? []);
+    const items = drafts
+        .filter(isReachable)
+        .sort(ascending(({ visits }) => visits[0]?.start))
+        .map(itemOf);
+    return uniqueBy(items, ({ key }) => key);
 }
 
-/** One client's rows: a single charge for all that she owes or, while those sent still hold, each of them. */
-function chargeItems(visits, restingSince) {
-    const owing = visits.filter(isOwing);
-    const resting = owing.map((visit) =>
-        standingCharge(visit, visits, ({ sentAt }) => sentAt >= restingSince),
-    );
-    const deposits = visits.filter((visit) => !isOwing(visit)).map((visit) => standingCharge(visit, visits));
-    const drafts = [
-        ...(resting.every(Boolean) ? resting : [chargeDraft(owing)]),
-        ...deposits.filter(Boolean),
-    ];
-    return groupsOf(drafts.map(item), ({ key }) => key).map(([first]) => first);
+/** Nobody is listed twice for one change: a visit that waits for a notice is in no other section meanwhile. */
+function bookFrom({ visits, changed, requests, ...rest }, now) {
+    const notices = noticesFor(changed, now);
+    const waiting = notices.filter((draft) => !settlingStamp(draft)).flatMap((draft) => draft.visits);
+    const isClear = (visit) =>
+        !waiting.some(({ id, client }) => id === visit.id && client.id === visit.client.id);
+    // A client who has since been told of a change needs no first answer.
+    const isUnanswered = ({ visits: [visit] }) => visit.start > toIso(now) && !lastUntrue(visit);
+    return {
+        ...rest,
+        notices,
+        visits: visits.filter(isClear),
+        replies: requests.map(replyDraft).filter(Boolean).filter(isUnanswered),
+    };
 }
-
-const replyItems = (requests, { now }) =>
-    requests
-        .map(replyDraft)
-        .filter((draft) => draft && draft.visits[0].start > toIso(now))
-        .map(item);
 
 /**
- * `visits` run from yesterday to the last day that she reminds for, `unpaid` are the debts and the visits charged
- * in advance, `celebrating` are the last days' birthday clients and `requests` the ones still ahead.
+ * `visits` run from yesterday to the last day that she reminds for, and `changed` are those that may need a notice.
+ * `unpaid` are the debts and the visits charged in advance, `celebrating` the last days' birthday clients and
+ * `requests` the ones still ahead. The sections in `sectionsOff` are left out.
  */
-export function dueList({ visits, unpaid, celebrating, requests, zone, now }) {
+export function dueList({ zone, now, sectionsOff = [], ...read }) {
     const clock = { zone, now, today: dateIn(zone, now) };
-    const restingSince = instantAt(zone, addDays(clock.today, 1 - DAYS_BETWEEN_CHARGES));
-    const charges = groupsOf(unpaid.filter(isReachable), (visit) => visit.clientId).flatMap((own) =>
-        chargeItems(own, restingSince),
+    const book = bookFrom(read, now);
+    const all = SECTIONS.filter((title) => !sectionsOff.includes(title)).map((title) => ({
+        title,
+        data: sectionItems(title, book, clock),
+    }));
+    const items = all.flatMap(({ data }) => data);
+    const handled = uniqueBy(
+        items.filter(({ draft, stamp }) => isStampOf(draft, stamp)),
+        ({ key }) => key,
     );
-    const all = [
-        { title: "Respostas", data: replyItems(requests, clock) },
-        { title: "Lembretes", data: reminderItems(visits, clock) },
-        {
-            title: "Aniversários",
-            data: celebrating.map((client) => item(birthdayDraft(client, client.birthdayOn, zone))),
-        },
-        { title: "Agradecimentos", data: thanksItems(visits, clock) },
-        { title: "Cobranças", data: charges },
-    ];
-    const items = all.flatMap((section) => section.data);
     const startOfToday = instantAt(zone, clock.today);
-    const handledToday = items.filter(({ stamp }) => stamp?.sentAt >= startOfToday);
+    const isToday = ({ stamp }) => stamp.sentAt >= startOfToday;
+    const opened = handled.filter(({ stamp }) => !stamp.skipped);
     const sections = [
-        ...all.map(({ title, data }) => ({ title, data: data.filter(({ stamp }) => !stamp) })),
-        { title: "Aguardando pagamento", data: charges.filter(({ stamp }) => stamp && !stamp.skipped) },
-        { title: "Puladas", data: items.filter(({ stamp }) => stamp?.skipped) },
-        {
-            title: "Feitas hoje",
-            data: handledToday.filter((each) => !each.stamp.skipped && !charges.includes(each)),
-        },
+        ...all.map(({ title, data }) => ({ title, isDue: true, data: data.filter(({ stamp }) => !stamp) })),
+        { title: "Aguardando pagamento", data: opened.filter(({ draft }) => isCharge(draft)) },
+        { title: "Puladas", data: handled.filter(({ stamp }) => stamp.skipped) },
+        { title: "Feitas hoje", data: opened.filter((item) => isToday(item) && !isCharge(item.draft)) },
     ];
     return {
-        sections: sections.filter((section) => section.data.length > 0),
+        sections: sections.filter(({ data }) => data.length > 0),
         dueCount: items.filter(({ stamp }) => !stamp).length,
-        doneCount: handledToday.length,
+        doneCount: handled.filter(isToday).length,
     };
+}
+
+/**
+ * The sections with the row that she was about to send still first or, once it is done, the next of its section.
+ * `head` is `{ title, key }`. Whatever an undo or a sync brings in goes after it.
+ */
+export function withHeadKept(sections, head) {
+    const section = sections.find(({ title, isDue }) => isDue && title === head?.title);
+    if (!section) return sections;
+    const data = [...section.data].sort(ascending(({ key }) => key !== head.key));
+    return [{ ...section, data }, ...sections.filter((each) => each !== section)];
 }

@@ -11,13 +11,26 @@ const wentTo = (client, message) =>
 export const messagesOf = (visit) =>
     inOrder(visit.messages.filter((message) => wentTo(visit.client, message)));
 
-const startTold = (visit, message) => message.about.find(({ id }) => id === visit.id)?.when;
+/** A format-1 wish has a year there, under the client's id, which an accepted request's visit shares. */
+export const startTold = (visit, message) =>
+    message.kind === "birthday" ? undefined : message.about.find(({ id }) => id === visit.id)?.when;
 
-/** The rows that gave the visit's present time, since the last opened one that gave another. */
+/** The rows that gave her the visit's time, or called it off. */
+const tellingsOf = (visit) => messagesOf(visit).filter((message) => startTold(visit, message));
+
+const isTrue = (visit, message) =>
+    message.kind === "cancellation"
+        ? visit.status === "cancelled"
+        : visit.status !== "cancelled" && startTold(visit, message) === visit.start;
+
+/** The last opened row that the book now contradicts. */
+export const lastUntrue = (visit) =>
+    tellingsOf(visit).findLast((message) => !message.skipped && !isTrue(visit, message));
+
+/** The rows since then that agree with the book. No earlier one counts. */
 export function stillTrue(visit) {
-    const isTrue = (message) => startTold(visit, message) === visit.start;
-    const tellings = messagesOf(visit).filter((message) => startTold(visit, message));
+    const tellings = tellingsOf(visit);
     return tellings
-        .slice(tellings.findLastIndex((message) => !message.skipped && !isTrue(message)) + 1)
-        .filter(isTrue);
+        .slice(tellings.indexOf(lastUntrue(visit)) + 1)
+        .filter((message) => isTrue(visit, message));
 }

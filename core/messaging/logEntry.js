@@ -2,10 +2,24 @@ import { LIMITS } from "../limits.js";
 import { totalBalance, totalPrice } from "../payments.js";
 import { cut } from "../text.js";
 import { toIso, toMs } from "../time.js";
+import { isUpcoming, nextStartOf } from "../visits.js";
+import { isCharge } from "./charges.js";
+import { usesPlaceholder } from "./placeholders.js";
 
-/** The log's row for a draft: opened with `text`, or skipped when there is none. */
-export function logEntry(draft, text, now) {
-    const { kind, client, visits, about, amountCents } = draft;
+/** Any template that gives an upcoming visit's hour has told the client its time. */
+function subjectsOf({ about, visits, client }, body, now) {
+    const isTold = (visit) =>
+        isUpcoming(visit, now) &&
+        (usesPlaceholder(body, "time") ||
+            (usesPlaceholder(body, "next") && visit.start === nextStartOf(client, now)));
+    return about.map((subject, index) =>
+        isTold(visits[index]) ? { when: visits[index].start, ...subject } : subject,
+    );
+}
+
+/** The log's row for a draft: opened with `text`, which `template` gave, or skipped when there is none. */
+export function logEntry(draft, text, now, template = { body: "" }) {
+    const { kind, client, visits, amountCents } = draft;
     // Dated after the rows that she has seen, so that another phone's fast clock can't change what was heard last.
     const latest = Math.max(
         0,
@@ -13,13 +27,14 @@ export function logEntry(draft, text, now) {
     );
     return {
         kind,
+        ...(template.name && { name: template.name }),
         clientId: client.id ?? null,
         phone: client.phone ?? null,
-        about,
+        about: subjectsOf(draft, draft.isBareCode ? "" : template.body, now),
         text: cut(text ?? "", LIMITS.loggedText),
         sentAt: toIso(Math.max(now, latest + 1)),
         skipped: text === null,
-        ...(kind === "pix" && {
+        ...(isCharge(draft) && {
             amountCents,
             priceCents: totalPrice(visits),
             owedCents: totalBalance(visits),

@@ -1,11 +1,15 @@
 import { fold } from "../text.js";
 import { pastedFieldReader, PASTED } from "./pastedFields.js";
 
+const NEEDS_VISIT = "Esta mensagem precisa de um horário marcado.";
+
 /**
  * `tag` is what a chip inserts; the key and each of `also` are read as the same placeholder.
  * - `mayBeEmpty`: a message must still say something without it.
  * - `isLink`: stands clear of the text around it; when empty, it takes its line along.
  * - `isPayment`: stands clear too, and its line is never left out.
+ * - `lack`: what she is told when it has no value, in place of a message with a hole.
+ * - `asks`: the sheet that asks her for it on first use; until then a preview shows `standIn`.
  * - `isEverydayWord`: its tag in round brackets is her own aside, as in "Pagamento adiantado (Pix)".
  */
 export const PLACEHOLDERS = {
@@ -15,10 +19,10 @@ export const PLACEHOLDERS = {
         also: ["nome", "name", "fulana", "fulano"],
         mayBeEmpty: true,
     },
-    date: { label: "Data", tag: "{data}", also: ["dia", "ddmm", "ddmmaa", "ddmmaaaa"] },
-    time: { label: "Hora", tag: "{hora}", also: ["horario", "horas", "hhmm"] },
-    service: { label: "Serviço", tag: "{serviço}", also: ["servicos", "procedimento"] },
-    price: { label: "Valor", tag: "{valor}", also: ["preco"] },
+    date: { label: "Data", tag: "{data}", also: ["dia", "ddmm", "ddmmaa", "ddmmaaaa"], lack: NEEDS_VISIT },
+    time: { label: "Hora", tag: "{hora}", also: ["horario", "horas", "hhmm"], lack: NEEDS_VISIT },
+    service: { label: "Serviço", tag: "{serviço}", also: ["servicos", "procedimento"], lack: NEEDS_VISIT },
+    price: { label: "Valor", tag: "{valor}", also: ["preco"], lack: NEEDS_VISIT },
     business: {
         label: "Salão",
         tag: "{salão}",
@@ -30,6 +34,8 @@ export const PLACEHOLDERS = {
         also: ["codigopix", "pixcopiaecola"],
         isPayment: true,
         isEverydayWord: true,
+        asks: "pixKey",
+        standIn: "(seu código Pix)",
     },
     pixlink: {
         label: "Link do Pix",
@@ -37,8 +43,59 @@ export const PLACEHOLDERS = {
         also: ["linkpix", "linkdopix", "linkpagamento"],
         isLink: true,
         isPayment: true,
+        asks: "pixKey",
+        standIn: "(link do seu Pix)",
+    },
+    pixkey: {
+        label: "Chave Pix",
+        tag: "{chave pix}",
+        also: ["chave"],
+        isPayment: true,
+        asks: "pixKey",
+        standIn: "(sua chave Pix)",
+    },
+    total: { label: "Total", tag: "{total}", also: [], isEverydayWord: true, lack: NEEDS_VISIT },
+    remaining: {
+        label: "Restante",
+        tag: "{restante}",
+        also: ["saldo", "valorrestante"],
+        isEverydayWord: true,
     },
     reason: { label: "Motivo", tag: "{motivo}", also: [], mayBeEmpty: true },
+    when: { label: "Quando", tag: "{quando}", also: [], isEverydayWord: true, lack: NEEDS_VISIT },
+    before: {
+        label: "Horário antigo",
+        tag: "{antes}",
+        also: ["horarioantigo", "horarioanterior"],
+        isEverydayWord: true,
+    },
+    next: {
+        label: "Próximo horário",
+        tag: "{próximo horário}",
+        also: ["proximoatendimento", "proximoagendamento"],
+        lack: "Esta mensagem cita o próximo horário, e não há nenhum marcado.",
+    },
+    times: {
+        label: "Horários livres",
+        tag: "{horários}",
+        also: ["horarioslivres"],
+        lack: "Não há horário livre nesse período.",
+    },
+    salutation: { label: "Bom dia", tag: "{saudação}", also: ["cumprimento"] },
+    address: {
+        label: "Endereço",
+        tag: "{endereço}",
+        also: ["localizacao"],
+        asks: "address",
+        standIn: "(seu endereço)",
+    },
+    link: {
+        label: "Link de agendamento",
+        tag: "{link}",
+        also: ["linkagendamento", "linkdeagendamento"],
+        isLink: true,
+        isEverydayWord: true,
+    },
 };
 
 export const spellingOf = (written) => fold(written).replace(/[^\p{L}\p{N}]/gu, "");

@@ -1,4 +1,5 @@
 // A stamp is a row of the log with the `ids` of every time that she opened, or skipped, that same message.
+import { isCharge } from "./charges.js";
 import { inOrder } from "./heard.js";
 
 const subjectsOf = (message) =>
@@ -7,12 +8,14 @@ const subjectsOf = (message) =>
         .sort()
         .join();
 
-/** A lone subject may go by two ids: a client's and her twin's. */
+/** Format 1 logged a part of the price as a plain charge. */
+const isSameKind = (a, b) => a.kind === b.kind || (isCharge(a) && isCharge(b));
+
 const isRepeat = (a, b) =>
-    a.kind === b.kind &&
+    isSameKind(a, b) &&
     Boolean(a.skipped) === Boolean(b.skipped) &&
     (a.amountCents ?? null) === (b.amountCents ?? null) &&
-    (a.about.length + b.about.length <= 2 || subjectsOf(a) === subjectsOf(b));
+    (a.kind === "birthday" || subjectsOf(a) === subjectsOf(b));
 
 function stampFrom(answers) {
     if (answers.length === 0 || answers.some((rows) => rows.length === 0)) return undefined;
@@ -27,3 +30,6 @@ export const settlingStamp = (draft) => stampFrom(draft.dealtWith);
 /** The same, counting only the chats that were really opened. */
 export const openedStamp = (draft) =>
     stampFrom(draft.dealtWith.map((rows) => rows.filter((row) => !row.skipped)));
+
+/** Whether a stamp is of this very message, and not of another that made it needless. */
+export const isStampOf = (draft, stamp) => Boolean(stamp) && isSameKind(draft, stamp);

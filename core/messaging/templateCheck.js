@@ -1,8 +1,8 @@
 import { distance } from "fastest-levenshtein";
 import { LIMITS } from "../limits.js";
 import { HALF_EMOJI_PROBLEM, hasHalfEmoji, withoutInvisibles } from "../text.js";
-import { MESSAGE_KINDS } from "./kinds.js";
-import { PLACEHOLDERS, SPELLINGS, spellingOf, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
+import { kindOf } from "./kinds.js";
+import { PLACEHOLDERS, spellingOf, SPELLINGS, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
 import { closeGap } from "./seams.js";
 import { fillTemplate, saysSomething } from "./template.js";
 
@@ -42,7 +42,7 @@ function firstMistake(kind, body) {
     const parts = splitPlaceholders(body);
     const pieces = parts.map((part) => part.text ?? part.written);
     for (const [at, part] of parts.entries()) {
-        const mistake = mistakeIn(part, MESSAGE_KINDS[kind].placeholders);
+        const mistake = mistakeIn(part, kindOf({ kind }).fields);
         if (!mistake) continue;
         const start = pieces.slice(0, at).join("").length + pieces[at].indexOf(mistake.wrong);
         const whole = pieces.join("");
@@ -71,9 +71,8 @@ export function templateProblem(kind, body) {
     if (hasHalfEmoji(body)) return HALF_EMOJI_PROBLEM;
     const mistake = firstMistake(kind, body);
     if (mistake) return mistake.problem;
-    if (kind === "pix" && !usesPlaceholder(body, "pixcode") && !usesPlaceholder(body, "pixlink")) {
-        return "A cobrança precisa do código {pix} ou do link {pixlink}.";
-    }
+    const { needs } = kindOf({ kind });
+    if (needs && !needs.oneOf.some((name) => usesPlaceholder(body, name))) return needs.problem;
     if (!saysSomething(fillTemplate(body, SURE_VALUES))) {
         return "Assim a mensagem pode chegar vazia. Escreva também algumas palavras.";
     }

@@ -30,7 +30,7 @@ export async function refuseClash(tx, appointment, lead = "Conflito de horário"
 
 /**
  * Books, or changes what is given of the appointment `id`. `client` without an id is a quick-add, and `isReturned`
- * gives back what was paid. `isNewTime` tells whether the client should be told.
+ * gives back what was paid.
  */
 export async function saveAppointment(tx, { id, client, priceCents, isReturned, ...fields }) {
     const saved = id ? await mustFind(tx, "appointment", id) : null;
@@ -46,18 +46,30 @@ export async function saveAppointment(tx, { id, client, priceCents, isReturned, 
     );
     appointment.end = addMinutes(appointment.start, durationMin);
     const isNewTime = saved?.start !== appointment.start;
+    if (saved && saved.clientId !== appointment.clientId) appointment.movedFrom = null;
+    else if (saved && isNewTime) appointment.movedFrom = saved.start;
     // An overlap made offline on two phones mustn't stop her from editing a note.
     if (isNewTime || saved.end !== appointment.end) await refuseClash(tx, appointment);
-    return { isNewTime, id: await put(tx, "appointment", appointment) };
+    return put(tx, "appointment", appointment);
 }
 
-/** With it she may take a `payment`, or say that what was paid `isReturned`. */
-export async function setStatus(tx, id, status, { payment, isReturned } = {}) {
+/**
+ * With it she may take a `payment`, or say that what was paid `isReturned`. `cancelledBy` is "client", who needs no
+ * notice, or "dayOff", when everyone gets one.
+ */
+export async function setStatus(
+    tx,
+    id,
+    status,
+    { payment, isReturned, cancelledBy = null, cancelReason = null } = {},
+) {
     const current = await mustFind(tx, "appointment", id);
     if (!holdsTime(current)) await refuseClash(tx, { ...current, status });
-    await patch(tx, "appointment", id, { status });
+    await patch(tx, "appointment", id, { status, cancelledBy, cancelReason });
     if (payment) await receivePayment(tx, [id], payment);
     if (isReturned) await returnPayments(tx, id);
 }
+
+export const explainCancellation = (tx, id, details) => patch(tx, "appointment", id, details);
 
 export const deleteAppointment = (tx, id) => remove(tx, "appointment", [id]);

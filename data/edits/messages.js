@@ -1,4 +1,4 @@
-import { put, remove } from "../writes.js";
+import { put, putAll, remove } from "../writes.js";
 import { setPrices } from "./payments.js";
 
 /** A charge with a discount or a higher amount brings the visits' new `prices`. */
@@ -8,3 +8,5 @@ export async function logMessage(tx, { prices = [], ...entry }) {
 }
 
 export const retractMessages = (tx, ids) => remove(tx, "messageLog", ids);
+
+export const logSkips = (tx, entries) => putAll(tx, "messageLog", entries);

@@ -1,10 +1,13 @@
 import { hoursForm, hoursValues, pixForm, pixValues } from "../../core/forms/business.js";
-import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
+import { LIMITS } from "../../core/limits.js";
+import { kindOf } from "../../core/messaging/kinds.js";
+import { DEFAULT_TEMPLATES, isOwn } from "../../core/messaging/templates.js";
+import { Refusal } from "../../core/refusal.js";
 import { guessZone } from "../../core/time.js";
-import { patch, put, putBorn, save } from "../writes.js";
+import { readSetup } from "../queries/setup.js";
+import { patch, put, putBorn, remove, save } from "../writes.js";
 
-// These ids come from the kind or the weekday, so that two phones make one record.
-const templateRecord = (kind, body) => ({ id: `template-${kind}`, kind, body });
+// The id comes from the weekday, so that two phones make one record.
 const hoursRecord = (day) => ({ id: `hours-${day.weekday}`, ...day });
 
 /** Only what she chose beats another phone's first run. */
@@ -15,6 +18,7 @@ export async function openBusiness(tx, { days, ...business }) {
         ...usual,
         slotStepMin,
         timezone: guessZone(),
+        address: "",
     }));
     await putBorn(tx, "workingHours", days.map(hoursRecord), (day) =>
         usualDays.find(({ weekday }) => weekday === day.weekday),
@@ -22,7 +26,7 @@ export async function openBusiness(tx, { days, ...business }) {
     await putBorn(
         tx,
         "messageTemplate",
-        Object.entries(MESSAGE_KINDS).map(([kind, { body }]) => templateRecord(kind, body)),
+        DEFAULT_TEMPLATES.filter((template) => kindOf(template).isStored),
     );
 }
 
@@ -35,11 +39,23 @@ export async function saveHours(tx, { days = [], ...business }) {
     await updateBusiness(tx, business);
 }
 
-/** `bodies` maps each kind to its new words. */
-export async function saveTemplates(tx, bodies) {
-    for (const [kind, body] of Object.entries(bodies))
-        await upsert(tx, "messageTemplate", templateRecord(kind, body));
+/** Changes the template `id`, which may still be a default, or adds one of her own. */
+export async function saveTemplate(tx, { id, ...fields }) {
+    await putBorn(
+        tx,
+        "messageTemplate",
+        DEFAULT_TEMPLATES.filter((template) => template.id === id),
+    );
+    if (id) return patch(tx, "messageTemplate", id, fields);
+    if ((await readSetup(tx)).templates.filter(isOwn).length >= LIMITS.ownTemplates) {
+        throw new Refusal(
+            `Você já tem ${LIMITS.ownTemplates} modelos, que é o limite. Exclua um para criar outro.`,
+        );
+    }
+    return put(tx, "messageTemplate", { kind: "own", ...fields });
 }
+
+export const deleteTemplate = (tx, id) => remove(tx, "messageTemplate", [id]);
 
 export const saveService = (tx, service) => save(tx, "service", service);
 

@@ -2,9 +2,9 @@ import { birthdayIn, birthdaysKeptOn } from "../../core/birthday.js";
 import { addDays, partsOf } from "../../core/calendar.js";
 import { searchWords } from "../../core/text.js";
 import { RECENT_MESSAGES } from "./messages.js";
-import { IS_EARNED, IS_OWING, RECEIVED } from "./visits.js";
+import { CLIENT, IS_EARNED, IS_OWING, RECEIVED } from "./visits.js";
 
-const WITH_MESSAGES = `SELECT json_set(c.data, '$.messages', ${RECENT_MESSAGES}) AS data FROM client c`;
+const WITH_MESSAGES = `SELECT json_set(${CLIENT}, '$.messages', ${RECENT_MESSAGES}) AS data FROM client c`;
 
 /** Far enough before `date` for any birthday wish that counts for it, in any zone. */
 const weekBefore = (date) => addDays(date, -9);

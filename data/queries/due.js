@@ -1,15 +1,15 @@
 import { birthdayAlerts, REMINDER_ALERT_DAYS, reminderAlerts } from "../../core/alerts.js";
-import { LATE_WISH_DAYS } from "../../core/birthday.js";
-import { addDays, daysFrom } from "../../core/calendar.js";
+import { wishDates } from "../../core/birthday.js";
+import { addDays } from "../../core/calendar.js";
 import { REMINDER_DAYS } from "../../core/messaging/drafts.js";
 import { dueList } from "../../core/messaging/due.js";
-import { dateIn, spanOfDays } from "../../core/time.js";
+import { dateIn, spanOfDays, toIso } from "../../core/time.js";
 import { celebratingOn, clientsWithBirthday } from "./clients.js";
 import { requestsAhead } from "./requests.js";
-import { nextScheduledVisit, unpaidVisits, visitsDuring } from "./visits.js";
+import { changedVisits, nextScheduledVisit, unpaidVisits, visitsDuring } from "./visits.js";
 
 /** Para enviar, with reminders up to tomorrow or to `remindThrough`, and the next day that she could reach for. */
-export async function readDueList(sql, { zone, now, remindThrough }) {
+export async function readDueList(sql, { zone, now, remindThrough, sectionsOff }) {
     const today = dateIn(zone, now);
     const [tomorrow, furthest] = [addDays(today, 1), addDays(today, REMINDER_DAYS)];
     const lastDay = remindThrough > tomorrow && remindThrough <= furthest ? remindThrough : tomorrow;
@@ -19,9 +19,11 @@ export async function readDueList(sql, { zone, now, remindThrough }) {
     const list = dueList({
         zone,
         now,
+        sectionsOff,
         visits: await visitsDuring(sql, span),
+        changed: await changedVisits(sql, toIso(now)),
         unpaid: await unpaidVisits(sql, span.from),
-        celebrating: await celebratingOn(sql, daysFrom(addDays(today, -LATE_WISH_DAYS), LATE_WISH_DAYS + 1)),
+        celebrating: await celebratingOn(sql, wishDates(today)),
         requests: await requestsAhead(sql, now),
     });
     return { ...list, furtherDate: furtherDate <= furthest ? furtherDate : null };

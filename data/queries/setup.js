@@ -1,4 +1,4 @@
-import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
+import { templatesFrom } from "../../core/messaging/templates.js";
 
 export const SETUP_TYPES = ["business", "workingHours", "messageTemplate", "service"];
 
@@ -8,12 +8,14 @@ export async function readSetup(sql) {
         `SELECT data FROM messageTemplate t CROSS JOIN ledger l ON l.type = 'messageTemplate' AND l.id = t.id
          ORDER BY l.updatedAt`,
     );
-    const bodyOf = (kind) =>
-        templates.findLast((template) => template.kind === kind)?.body ?? MESSAGE_KINDS[kind].body;
+    const deleted = await sql.rows("SELECT id FROM ledger WHERE type = 'messageTemplate' AND deleted");
     return {
         business: await sql.record("SELECT data FROM business WHERE id = (SELECT ownerId FROM syncState)"),
         hours: await sql.records("SELECT data FROM workingHours"),
         services: await sql.records("SELECT data FROM service ORDER BY searchKey"),
-        templates: Object.fromEntries(Object.keys(MESSAGE_KINDS).map((kind) => [kind, bodyOf(kind)])),
+        templates: templatesFrom(
+            templates,
+            deleted.map(({ id }) => id),
+        ),
     };
 }

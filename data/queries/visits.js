@@ -5,11 +5,23 @@ import { messagesAbout } from "./messages.js";
 
 const LONGEST_VISIT_MIN = LIMITS.servicesPerVisit * LIMITS.durationMin[1];
 
+/** SQL for the client `c`, with the starts of her scheduled visits as `booked`. */
+export const CLIENT = `json_set(c.data, '$.booked', json((
+    SELECT json_group_array(start) FROM appointment INDEXED BY appointmentScheduled
+    WHERE clientId = c.id AND status = 'scheduled')))`;
+
+/** SQL for the clients, other than `exceptId`, who got messages about one id. */
+const clientsTold = (idColumn, exceptId) => `json((
+    SELECT json_group_array(json(${CLIENT})) FROM client c WHERE c.id != ${exceptId} AND c.id IN (
+        SELECT m.clientId FROM messageSubject s CROSS JOIN messageLog m ON m.id = s.messageId
+        WHERE s.subjectId = ${idColumn})))`;
+
 /** SQL for the appointment `a` as a visit. A client who hasn't synced yet reads as a removed one. */
 export const VISIT = `json_set(a.data,
     '$.client', json(coalesce(
-        (SELECT data FROM client WHERE id = a.clientId),
+        (SELECT ${CLIENT} FROM client c WHERE c.id = a.clientId),
         json_object('id', a.clientId, 'name', 'Cliente', 'deletedAt', a.start))),
+    '$.formerClients', ${clientsTold("a.id", "a.clientId")},
     '$.serviceNames', json((
         SELECT json_group_array(s.data ->> 'name') FROM json_each(a.data, '$.serviceIds') AS chosen
         CROSS JOIN service s ON s.id = chosen.value)),
@@ -52,11 +64,25 @@ export async function visitInContext(sql, id, zone) {
     };
 }
 
+/** Of a client's visits: the next scheduled one, the last completed one and those that she owes. */
+export const keyVisitsOf = async (sql, clientId, now) => ({
+    next: await sql.record(
+        `${VISITS} WHERE a.clientId = ? AND a.status = 'scheduled' AND a.start > ? ORDER BY a.start LIMIT 1`,
+        clientId,
+        now,
+    ),
+    last: await sql.record(
+        `${VISITS} WHERE a.clientId = ? AND a.status = 'completed' ORDER BY a.start DESC LIMIT 1`,
+        clientId,
+    ),
+    owing: await sql.records(`${VISITS} WHERE a.clientId = ? AND ${IS_OWING} ORDER BY a.start`, clientId),
+});
+
 export const clientVisits = (sql, clientId, limit) =>
     sql.records(`${VISITS} WHERE a.clientId = ? ORDER BY a.start DESC LIMIT ?`, clientId, limit);
 
 const WAS_CHARGED = `EXISTS (SELECT 1 FROM messageSubject s CROSS JOIN messageLog m ON m.id = s.messageId
-    WHERE s.subjectId = a.id AND m.data ->> 'kind' = 'pix')`;
+    WHERE s.subjectId = a.id AND m.data ->> 'amountCents' IS NOT NULL)`;
 
 /** Every debt, then the scheduled visits from `since` on that were charged in advance. */
 export const unpaidVisits = async (sql, since) => [
@@ -65,6 +91,26 @@ export const unpaidVisits = async (sql, since) => [
         `${VISITS} WHERE a.start >= ? AND a.status = 'scheduled' AND a.paymentStatus = 'unpaid' AND ${WAS_CHARGED}
          ORDER BY a.start`,
         since,
+    )),
+];
+
+const TOLD_AHEAD = "SELECT subjectId FROM messageSubject WHERE told > ?";
+
+/** The visits that may need a notice: told of a time that is ahead, or ahead themselves and told of or called off. */
+export const changedVisits = async (sql, now) => [
+    ...(await sql.records(
+        `${VISITS} WHERE a.id IN (${TOLD_AHEAD} UNION SELECT id FROM appointment WHERE start > ? AND (
+            data ->> 'cancelledBy' = 'dayOff' OR EXISTS (SELECT 1 FROM messageSubject WHERE subjectId = id AND told != start)))
+         ORDER BY a.start`,
+        now,
+        now,
+    )),
+    // A deleted visit was taken from everyone who had heard of it.
+    ...(await sql.records(
+        `SELECT json_object('id', l.id, 'client', json_object('deletedAt', 1), 'serviceNames', json_array(), 'priceCents', 0,
+            'messages', ${messagesAbout("l.id")}, 'formerClients', ${clientsTold("l.id", "''")}) AS data
+         FROM ledger l WHERE l.type = 'appointment' AND l.deleted AND l.id IN (${TOLD_AHEAD})`,
+        now,
     )),
 ];
 

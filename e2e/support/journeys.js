@@ -12,8 +12,11 @@ const TOMORROW = new Date(dayFromNow(1)).toLocaleDateString("pt-BR", {
 /** "quinta, 07/01", worked out without the product's date code. */
 export const tomorrowWords = TOMORROW.replace("-feira", "");
 
+/** "amanhã, 07/01" */
+export const tomorrowAsSaid = `amanhã, ${tomorrowWords.slice(-5)}`;
+
 export const reminderText = (name, time = "14h", service = "Manicure") =>
-    `Oi, ${name}! Tudo bem? Passando para lembrar do seu horário: ${tomorrowWords}, às ${time} (${service}).\nPosso confirmar? Se precisar remarcar, é só me avisar 😊`;
+    `Oi, ${name}! Tudo bem? Passando para lembrar do seu horário: ${tomorrowAsSaid}, às ${time} (${service}).\nPosso confirmar? Se precisar remarcar, é só me avisar 😊`;
 
 export const showTomorrow = (her) => her.fill({ "Ir para a data": dayFromNow(1) });
 
@@ -50,4 +53,10 @@ export async function addAndBookConceicao(her) {
     await her.fill({ Data: dayFromNow(1), Início: "14:00" });
     await her.sees("Termina às 15h (1h)");
     await her.tap("Salvar");
+}
+
+/** Cuts the network, and counts her taps from here. */
+export async function goOffline(her) {
+    await her.context.setOffline(true);
+    her.taps = 0;
 }

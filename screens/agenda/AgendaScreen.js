@@ -2,12 +2,15 @@ import AgendaToolbar from "../../components/agenda/AgendaToolbar";
 import ConfirmationOffer from "../../components/agenda/ConfirmationOffer";
 import DayList from "../../components/agenda/DayList";
 import WeekDayCard from "../../components/agenda/WeekDayCard";
+import Button from "../../components/Button";
 import List from "../../components/layout/List";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
+import { weekOf } from "../../core/calendar";
 import { instantAt } from "../../core/time";
 import { useAgendaWeek } from "../../store/appointments";
 import { useSalonClock } from "../../store/clock";
+import { offerFreeTimes } from "../../store/offers";
 
 export default function AgendaScreen({ navigation, route }) {
     const { today, zone } = useSalonClock();
@@ -49,6 +52,15 @@ export default function AgendaScreen({ navigation, route }) {
             {day && view === "week" && (
                 <List
                     data={week}
+                    ListHeaderComponent={
+                        <Button
+                            title="Horários livres"
+                            icon="logo-whatsapp"
+                            kind="chat"
+                            small
+                            onPress={() => offerFreeTimes(weekOf(date))}
+                        />
+                    }
                     keyExtractor={(each) => each.date}
                     renderItem={({ item }) => (
                         <WeekDayCard day={item} onOpen={() => show({ date: item.date, view: "day" })} />

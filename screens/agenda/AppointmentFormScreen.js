@@ -32,14 +32,14 @@ export default function AppointmentFormScreen({ navigation, route }) {
         values: appointmentValues(visit ?? { start, client }, zone),
         isEdit: Boolean(visit),
         async onSubmit(fields, all) {
-            const saved = await saveAppointment(fields, visit);
-            if (!saved) return;
+            const id = await saveAppointment(fields, visit);
+            if (!id) return;
             const day = dateIn(zone, all.start);
-            if (visit) navigation.popTo("Appointment", { id: saved.id, wasMoved: saved.isNewTime });
+            if (visit) navigation.popTo("Appointment", { id });
             else
                 navigation.popTo("Tabs", {
                     screen: "Agenda",
-                    params: { date: day === today ? undefined : day, view: "day", bookedId: saved.id },
+                    params: { date: day === today ? undefined : day, view: "day", bookedId: id },
                 });
         },
     });

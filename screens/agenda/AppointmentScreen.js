@@ -1,4 +1,4 @@
-import ConfirmationOffer from "../../components/agenda/ConfirmationOffer";
+import VisitFollowUps from "../../components/agenda/VisitFollowUps";
 import VisitMessages from "../../components/agenda/VisitMessages";
 import VisitSummary from "../../components/agenda/VisitSummary";
 import Button from "../../components/Button";
@@ -37,7 +37,7 @@ function nextStep(visit) {
 }
 
 export default function AppointmentScreen({ navigation, route }) {
-    const { id, wasMoved } = route.params;
+    const { id } = route.params;
     const { visit, sameDay, namedWith } = useVisit(id);
     if (!visit) return <GoneScreen title="Agendamento" record={visit} />;
 
@@ -75,13 +75,7 @@ export default function AppointmentScreen({ navigation, route }) {
             footer={nextStep(visit)}
         >
             <Scroll>
-                {wasMoved && (
-                    <ConfirmationOffer
-                        visitId={id}
-                        title="Horário alterado"
-                        onDismiss={() => navigation.setParams({ wasMoved: false })}
-                    />
-                )}
+                <VisitFollowUps visit={visit} />
                 <VisitSummary visit={visit} clash={findClash(visit, sameDay)} />
                 <VisitMessages visit={visit} sameDay={sameDay} charge={charge} />
                 <Row wrap>

@@ -7,11 +7,16 @@ import Row, { inRow } from "../../components/layout/Row";
 import Scroll from "../../components/layout/Scroll";
 import SectionTitle from "../../components/layout/SectionTitle";
 import StackScreen from "../../components/layout/StackScreen";
+import { DraftBubble } from "../../components/messages/ChatBubble";
+import SendButton from "../../components/messages/SendButton";
 import Notice from "../../components/Notice";
+import { whyNoBookingLink } from "../../core/links";
 import { countOf } from "../../core/text";
 import { useSetup } from "../../store/book";
 import { copy, share } from "../../store/clipboard";
+import { useSalon } from "../../store/send";
 import { saveService, updateBusiness, useActiveServices, useBookingLink } from "../../store/setup";
+import { useLinkDraft } from "../../store/templates";
 
 const COPIED = "Link copiado.";
 
@@ -19,6 +24,8 @@ export default function BookingLinkScreen({ navigation }) {
     const { business } = useSetup();
     const { link, isLocal } = useBookingLink();
     const services = useActiveServices();
+    const linkDraft = useLinkDraft();
+    const salon = useSalon();
     return (
         <StackScreen title="Link de agendamento">
             <Scroll>
@@ -53,6 +60,12 @@ export default function BookingLinkScreen({ navigation }) {
                                     onPress={() => share(link, COPIED)}
                                 />
                             </Row>
+                            {!whyNoBookingLink(salon.serverUrl, business) && (
+                                <>
+                                    <DraftBubble draft={linkDraft} />
+                                    <SendButton draft={linkDraft} title="Enviar pelo WhatsApp" small />
+                                </>
+                            )}
                         </>
                     ) : (
                         <Notice text="Seu link aparece aqui assim que o aparelho se conectar." />

@@ -31,13 +31,14 @@ import { instantAt } from "../../core/time";
 import { serviceWords } from "../../core/visits";
 import { deleteClient, useClient, useClientMessages, useClientVisits } from "../../store/clients";
 import { useSalonClock } from "../../store/clock";
+import { offerMessages } from "../../store/offers";
 
 const TABS = { visits: "Atendimentos", messages: "Mensagens" };
 
 const renderMessage = ({ item: message }) => (
     <Card>
         <AppText variant="strong">{labelOf(message)}</AppText>
-        <ChatBubble text={message.text} />
+        {message.text !== "" && <ChatBubble text={message.text} />}
         <StampText message={message} />
     </Card>
 );
@@ -81,6 +82,12 @@ export default function ClientScreen({ navigation, route }) {
             </Card>
             <Row wrap style={{ justifyContent: "space-around" }}>
                 <Shortcut icon="calendar-outline" title="Agendar" onPress={book} />
+                <Shortcut
+                    isChat
+                    icon="chatbubbles-outline"
+                    title="Mensagem"
+                    onPress={() => offerMessages(id)}
+                />
                 <SendButton
                     round
                     icon="gift-outline"

@@ -1,10 +1,14 @@
-import { View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
+import IconButton from "../../components/IconButton";
+import Column from "../../components/layout/Column";
 import List from "../../components/layout/List";
 import { page } from "../../components/layout/page";
-import Row from "../../components/layout/Row";
+import Row, { inRow } from "../../components/layout/Row";
 import SectionTitle from "../../components/layout/SectionTitle";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
@@ -13,57 +17,124 @@ import UndoBar from "../../components/messages/UndoBar";
 import Note from "../../components/Note";
 import ProgressBar from "../../components/ProgressBar";
 import { dateWords } from "../../core/dateWords";
-import { remindThrough, useDueList } from "../../store/due";
+import { withHeadKept } from "../../core/messaging/due";
+import { offerSectionOptions, remindThrough, turnSectionOn, useDueList } from "../../store/due";
+import { usePreferences } from "../../store/preferences";
+import { size, space } from "../../theme";
 
-const renderRow = ({ item: { key: _key, title, ...due } }) =>
-    title ? <SectionTitle>{title}</SectionTitle> : <DueCard {...due} />;
+/** The sections, with the row under her thumb kept first for as long as she stays on this tab. */
+function useSteadySections(sections = []) {
+    const [head, setHead] = useState(null);
+    const isFocused = useIsFocused();
+    const steady = withHeadKept(sections, head);
+    const first =
+        isFocused && steady[0]?.isDue ? { title: steady[0].title, key: steady[0].data[0].key } : null;
+    if (first?.key !== head?.key) setHead(first);
+    return steady;
+}
 
-export default function DueScreen() {
+function renderRow({ item: { key: _key, section, ...due } }) {
+    if (!section) return <DueCard {...due} />;
+    return (
+        <Row spread style={styles.section}>
+            <SectionTitle numberOfLines={1} style={inRow.fill}>
+                {section.title}
+            </SectionTitle>
+            {section.isDue && (
+                <IconButton
+                    icon="ellipsis-horizontal"
+                    label={`Opções de ${section.title}`}
+                    onPress={() => offerSectionOptions(section)}
+                />
+            )}
+        </Row>
+    );
+}
+
+export default function DueScreen({ navigation }) {
     const { sections, dueCount, doneCount, furtherDate } = useDueList() ?? {};
+    const sectionsOff = usePreferences((state) => state.sectionsOff);
     const pull = usePullToSync();
     const total = dueCount + doneCount;
+    const rows = useSteadySections(sections).flatMap((section, place) => [
+        { key: section.title, section },
+        ...section.data.map((item, index) => ({ ...item, isNext: section.isDue && place + index === 0 })),
+    ]);
 
-    const reachFurther = furtherDate && (
-        <Button
-            title={`Incluir lembretes de ${dateWords(furtherDate)}`}
-            icon="calendar-outline"
-            small
-            onPress={() => remindThrough(furtherDate)}
-        />
+    const more = (
+        <Column gap="sm">
+            {furtherDate && (
+                <Button
+                    title={`Incluir lembretes de ${dateWords(furtherDate)}`}
+                    icon="calendar-outline"
+                    small
+                    onPress={() => remindThrough(furtherDate)}
+                />
+            )}
+            {sectionsOff.map((title) => (
+                <Button
+                    key={title}
+                    title={`Ligar a seção ${title}`}
+                    kind="plain"
+                    small
+                    onPress={() => turnSectionOn(title)}
+                />
+            ))}
+        </Column>
     );
 
     return (
         <TabScreen>
-            <View style={page.heading}>
-                <Row spread wrap>
-                    <AppText variant="title">Para enviar</AppText>
-                    {total > 0 && (
-                        <Note variant="strong" aria-live="polite">
-                            {doneCount} de {total}
-                        </Note>
-                    )}
+            <View style={[page.column, styles.heading]}>
+                <Row spread>
+                    <AppText variant="title" style={inRow.fill}>
+                        Para enviar
+                    </AppText>
+                    <Button
+                        title="Modelos"
+                        icon="create-outline"
+                        kind="plain"
+                        small
+                        onPress={() => navigation.navigate("Templates")}
+                    />
                 </Row>
-                {total > 0 && <ProgressBar fraction={doneCount / total} label="Mensagens feitas hoje" />}
+                {total > 0 && (
+                    <Row>
+                        <View style={inRow.fill}>
+                            <ProgressBar fraction={doneCount / total} label="Mensagens feitas hoje" />
+                        </View>
+                        <Note variant="label" aria-live="polite">
+                            {doneCount} de {total} feitas hoje
+                        </Note>
+                    </Row>
+                )}
             </View>
             <List
-                data={sections?.flatMap(({ title, data }) => [{ key: title, title }, ...data])}
+                data={rows}
                 renderItem={renderRow}
-                initialNumToRender={5}
+                initialNumToRender={8}
+                contentContainerStyle={[page.list, styles.list]}
                 ListHeaderComponent={
                     dueCount === 0 && (
                         <EmptyState
                             icon="checkmark-done-circle-outline"
                             title="Tudo em dia"
-                            text="Lembretes, aniversários, agradecimentos e cobranças aparecem aqui na hora de enviar."
+                            text="Avisos, lembretes, aniversários, agradecimentos e cobranças aparecem aqui na hora de enviar."
                         >
-                            {reachFurther}
+                            {more}
                         </EmptyState>
                     )
                 }
-                ListFooterComponent={dueCount > 0 && reachFurther}
+                ListFooterComponent={dueCount > 0 && more}
                 {...pull}
             />
             <UndoBar />
         </TabScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    heading: { paddingTop: space.sm },
+    list: { gap: space.sm, paddingTop: 0 },
+    section: { minHeight: size.touch, marginBottom: -space.sm },
+});

@@ -1,37 +1,69 @@
+import { useWatch } from "react-hook-form";
+import Button from "../../components/Button";
+import TextField from "../../components/inputs/TextField";
 import { useKeptUnsaved } from "../../components/inputs/useKeptUnsaved";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
+import Row, { inRow } from "../../components/layout/Row";
 import TemplateBodyEditor from "../../components/messages/TemplateBodyEditor";
-import { templateForm } from "../../core/forms/template";
-import { MESSAGE_KINDS } from "../../core/messaging/kinds";
+import TemplatePreview from "../../components/messages/TemplatePreview";
+import { templateForm, templateValues } from "../../core/forms/template";
+import { LIMITS } from "../../core/limits";
+import { kindOf, labelOf } from "../../core/messaging/kinds";
 import { inPortuguese } from "../../core/messaging/placeholders";
+import { isOwn } from "../../core/messaging/templates";
 import { useSetup } from "../../store/book";
-import { saveTemplates } from "../../store/setup";
+import { sendToMyself } from "../../store/send";
+import { deleteTemplate, resetTemplate, saveTemplate, usePreview } from "../../store/templates";
 
+const PREVIEWED_LENGTH = 2 * LIMITS.template;
+
+/** Edits `template`, or without one adds one of her own. */
 export default function TemplateScreen({ navigation, route }) {
-    const { title, kinds } = route.params;
-    const { templates } = useSetup();
+    const { template = { kind: "own", body: "" } } = route.params;
+    const { id, kind } = template;
     const form = useTypedForm({
-        schema: templateForm(kinds),
-        values: Object.fromEntries(kinds.map((kind) => [kind, inPortuguese(templates[kind])])),
-        isEdit: true,
+        schema: templateForm(template, useSetup().templates),
+        values: templateValues(template),
+        isEdit: Boolean(id),
         mode: "onChange",
-        onSubmit: (bodies) => saveTemplates(bodies).then(navigation.goBack),
+        onSubmit: (fields) => saveTemplate({ ...fields, id }).then(navigation.goBack),
     });
-    useKeptUnsaved(`template-${kinds.join("-")}`, form);
+    useKeptUnsaved(id ?? "new-template", form);
+    const body = useWatch({ control: form.control, name: "body" });
+    const text = usePreview()?.({ kind, body: body.slice(0, PREVIEWED_LENGTH) });
+
+    const test = async () => (await form.trigger("body", { shouldFocus: true })) && sendToMyself(text);
+    const restore = async () =>
+        (await resetTemplate(template)) &&
+        form.resetField("body", { defaultValue: inPortuguese(kindOf(template).body) });
+
     return (
-        <FormScreen title={title} form={form}>
-            {kinds.map((kind) => (
-                <TemplateBodyEditor
-                    key={kind}
-                    kind={kind}
-                    label={
-                        kinds.length > 1
-                            ? `Mensagem de ${MESSAGE_KINDS[kind].label.toLowerCase()}`
-                            : "Mensagem"
-                    }
+        <FormScreen
+            title={id ? labelOf(template) : "Novo modelo"}
+            form={form}
+            pinned={<TemplatePreview text={text} />}
+            removal={
+                id && isOwn(template) && { title: "Excluir modelo", action: () => deleteTemplate(template) }
+            }
+        >
+            {isOwn(template) && (
+                <TextField name="name" label="Nome" icon="pricetag-outline" autoFocus={!id} />
+            )}
+            <TemplateBodyEditor kind={kind} />
+            <Row wrap>
+                <Button
+                    title="Testar comigo"
+                    kind="chat"
+                    icon="logo-whatsapp"
+                    small
+                    style={inRow.grow}
+                    onPress={test}
                 />
-            ))}
+                {!isOwn(template) && (
+                    <Button title="Restaurar padrão" small style={inRow.grow} onPress={restore} />
+                )}
+            </Row>
         </FormScreen>
     );
 }

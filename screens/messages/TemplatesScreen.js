@@ -1,36 +1,42 @@
+import Button from "../../components/Button";
 import ItemCard from "../../components/ItemCard";
-import Scroll from "../../components/layout/Scroll";
+import List from "../../components/layout/List";
+import SectionTitle from "../../components/layout/SectionTitle";
 import StackScreen from "../../components/layout/StackScreen";
-import Note from "../../components/Note";
-import { TEMPLATE_ENTRIES } from "../../core/messaging/kinds";
-import { inPortuguese } from "../../core/messaging/placeholders";
+import { kindOf, labelOf, MOMENTS } from "../../core/messaging/kinds";
 import { oneLine } from "../../core/text";
 import { useSetup } from "../../store/book";
-
-const ICONS = {
-    reminder: "alarm-outline",
-    thanks: "heart-outline",
-    birthday: "gift-outline",
-    pix: "cash-outline",
-    booking_accept: "checkmark-done",
-};
+import { usePreview } from "../../store/templates";
 
 export default function TemplatesScreen({ navigation }) {
     const { templates } = useSetup();
+    const preview = usePreview();
+    const edit = (template) => navigation.navigate("Template", { template });
+    const rows = Object.entries(MOMENTS).flatMap(([moment, title]) => [
+        { id: moment, title },
+        ...templates
+            .filter((template) => kindOf(template).moment === moment)
+            .map((template) => ({ id: template.id, template })),
+    ]);
+
+    const renderRow = ({ item: { title, template } }) =>
+        template ? (
+            <ItemCard
+                icon={kindOf(template).icon}
+                title={labelOf(template)}
+                detail={oneLine(preview(template, { isFolded: true }))}
+                onPress={() => edit(template)}
+            />
+        ) : (
+            <SectionTitle>{title}</SectionTitle>
+        );
+
     return (
-        <StackScreen title="Modelos de mensagem">
-            <Scroll>
-                <Note>Escreva do seu jeito. O que está entre chaves é preenchido na hora de enviar.</Note>
-                {TEMPLATE_ENTRIES.map((entry) => (
-                    <ItemCard
-                        key={entry.title}
-                        icon={ICONS[entry.kinds[0]]}
-                        title={entry.title}
-                        detail={oneLine(inPortuguese(templates[entry.kinds[0]]))}
-                        onPress={() => navigation.navigate("Template", entry)}
-                    />
-                ))}
-            </Scroll>
+        <StackScreen
+            title="Modelos de mensagem"
+            footer={<Button title="Novo modelo" kind="primary" icon="add" onPress={() => edit()} />}
+        >
+            <List data={preview && rows} renderItem={renderRow} />
         </StackScreen>
     );
 }

@@ -3,12 +3,13 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { parsePix } from "pix-utils";
 import { bareCodeDraft, chargeDraft } from "../../core/messaging/charges.js";
-import { composeMessage, pixCodeFor } from "../../core/messaging/compose.js";
+import { composeMessage } from "../../core/messaging/compose.js";
+import { pixCodeFor } from "../../core/messaging/values.js";
 import { buildPixCode, crc16, readPixCode } from "../../core/pixCode.js";
 import { normalizePixKey } from "../../core/pixKey.js";
 import { readCases } from "../support/cases.js";
 import { holds } from "../support/property.js";
-import { aSalon, aVisit } from "../support/samples.js";
+import { aSalon, aVisit, saying } from "../support/samples.js";
 
 const { published, keys, builds } = readCases("pix");
 
@@ -64,6 +65,6 @@ test("the payment link appears only with an https address; otherwise the code ta
     const link = `https://agenda.example/pix#${encodeURIComponent(code)}`;
     const secure = aSalon({ serverUrl: "https://agenda.example" });
     assert.equal(composeMessage(charge, secure), `${opening}\n${link}\n${code}`);
-    assert.equal(composeMessage(charge, secure, "Pague: {pixlink}"), `Pague: ${link}`);
-    assert.equal(composeMessage(charge, aSalon(), "Pague: {pixlink}"), `Pague: ${code}`);
+    assert.equal(composeMessage(saying(charge, "Pague: {pixlink}"), secure), `Pague: ${link}`);
+    assert.equal(composeMessage(saying(charge, "Pague: {pixlink}"), aSalon()), `Pague: ${code}`);
 });

@@ -2,15 +2,15 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import { chatLinks, isLocalAddress } from "../../core/links.js";
-import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
 import { fillTemplate } from "../../core/messaging/template.js";
 import { templateProblem } from "../../core/messaging/templateCheck.js";
+import { DEFAULT_TEMPLATES } from "../../core/messaging/templates.js";
 import { styledRuns } from "../../core/messaging/whatsappMarks.js";
 import { readCases } from "../support/cases.js";
 import { holds } from "../support/property.js";
 
 const { templates } = readCases("messages");
-const textOf = (link) => new URL(link).searchParams.get("text");
+const textOf = (link) => new URL(link).searchParams.get("text") ?? "";
 
 for (const { body, values, expected } of templates) {
     test(`template ${JSON.stringify(body)} is filled and survives the link`, () => {
@@ -53,14 +53,13 @@ test("the editor names each mistake", () => {
         "O campo {clinte} não existe. Você quis dizer {cliente}?",
     );
     assert.match(templateProblem("reminder", "Oi {nome da cliente}"), /quis dizer \{cliente\}/);
-    assert.match(templateProblem("reminder", "{endereço}"), /\{endereço\} não existe. Use um dos botões/);
+    assert.match(templateProblem("reminder", "{cupom}"), /\{cupom\} não existe. Use um dos botões/);
     assert.match(templateProblem("birthday", "às {hora}"), /\{hora\} não tem valor/);
     assert.match(templateProblem("reminder", "Oi {cliente, tudo bem?"), /Falta uma chave em “\{cliente,”/);
     assert.match(templateProblem("reminder", " \n "), /Escreva/);
     assert.match(templateProblem("pix", "Ficou {valor}"), /precisa do código/);
     assert.match(templateProblem("thanks", "a".repeat(1001)), /1001 caracteres/);
-    for (const [kind, { body }] of Object.entries(MESSAGE_KINDS))
-        assert.equal(templateProblem(kind, body), null);
+    for (const { kind, body } of DEFAULT_TEMPLATES) assert.equal(templateProblem(kind, body), null);
 });
 
 test("the preview draws WhatsApp's marks and leaves other asterisks alone", () => {

@@ -27,9 +27,10 @@ const wallClockOf = (slot) => `${addDays(FIRST_DAY, dayOf(slot))} ${slot % 100}:
 const dayOfInstant = (instant) => (Date.parse(dateIn(ZONE, instant)) - Date.parse(FIRST_DAY)) / DAY;
 
 const LINES = {
-    Lembretes: ({ visits }) => `day ${dayOfInstant(visits[0].start)}`,
-    Cobranças: ({ amountCents }) => amountCents,
-    "Aguardando pagamento": ({ amountCents }) => amountCents,
+    Avisos: ({ kind, visits }) => visits.map(({ id }) => `${kind} ${id}`),
+    Lembretes: ({ visits }) => [`day ${dayOfInstant(visits[0].start)}`],
+    Cobranças: ({ amountCents }) => [amountCents],
+    "Aguardando pagamento": ({ amountCents }) => [amountCents],
 };
 
 function movesOf(desk, model, random) {
@@ -45,15 +46,20 @@ function movesOf(desk, model, random) {
 
     async function tell(draft, skipped) {
         const visits = model.visits.filter(({ id }) => draft.visits.some((visit) => visit.id === id));
-        const said = (visit) =>
-            draft.kind === "pix" ? { price: visit.price, balance: balance(visit) } : visit.slot;
+        const byId = (some, valueOf) => Object.fromEntries(some.map((visit) => [visit.id, valueOf(visit)]));
+        // Of the charges, only Sinal gives the hour, and that tells nothing once the visit is past.
+        const isTold = ({ status, slot }) =>
+            !draft.amountCents ||
+            (draft.kind === "deposit" && !skipped && status === "scheduled" && dayOf(slot) >= model.today);
         model.log.push({
             id: await (skipped ? desk.skip : desk.send)(draft),
             kind: draft.kind,
             client: draft.client.id,
             phone: model.phones[draft.client.id],
             day: model.today,
-            said: Object.fromEntries(visits.map((visit) => [visit.id, said(visit)])),
+            ids: visits.map(({ id }) => id),
+            told: byId(visits.filter(isTold), ({ slot }) => (draft.kind === "cancellation" ? "off" : slot)),
+            asked: byId(visits, (visit) => ({ price: visit.price, balance: balance(visit) })),
             amount: draft.amountCents,
             skipped,
         });
@@ -166,7 +172,9 @@ for (const seed of range(RUNS).map((index) => FIRST_SEED + index)) {
             const lines = (await desk.list()).sections
                 .filter(({ title }) => LINES[title])
                 .flatMap(({ title, data }) =>
-                    data.map(({ draft }) => `${title} ${draft.client.id} ${LINES[title](draft)}`),
+                    data.flatMap(({ draft }) =>
+                        LINES[title](draft).map((line) => `${title} ${draft.client.id} ${line}`),
+                    ),
                 );
             assert.deepEqual([...new Set(lines)].sort(), model.expected(), `step ${step}`);
         }

@@ -5,6 +5,7 @@ import { chargeDraft, standingCharge } from "../../core/messaging/charges.js";
 import { previewDraft } from "../../core/messaging/compose.js";
 import { birthdayDraft, confirmationDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts.js";
 import { openedStamp } from "../../core/messaging/stamps.js";
+import { DEFAULT_TEMPLATES } from "../../core/messaging/templates.js";
 import { setStatus } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { mergeClient } from "../../data/edits/joins.js";
@@ -163,7 +164,7 @@ test("the preview of a reminder names the client's whole day, as the real one do
     for (const time of ["09:00", "15:00"]) await desk.add(ana, `2027-05-14 ${time}`);
     const example = await desk.book.read(exampleVisit, at("2027-05-13 18:00"), ZONE);
     assert.equal(
-        desk.words(previewDraft("reminder", example, desk.clock())),
+        desk.words(previewDraft(DEFAULT_TEMPLATES[0], example, desk.clock())),
         desk.words((await desk.rows("Lembretes"))[0].draft),
     );
 });

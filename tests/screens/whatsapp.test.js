@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
-import { booked } from "../support/salon.js";
+import { appointment, booked, client, tomorrowAt } from "../support/salon.js";
 import { find, openApp, sees, tap } from "./support/app";
 import { disk, secrets } from "./support/fakeFiles";
 
@@ -58,4 +58,17 @@ test("a full disk doesn't keep her from the chat", async () => {
     await tap(/^Enviar para/);
     await sees(/^Não deu para registrar/);
     await waitFor(() => expect(openedLinks()).toHaveLength(1));
+});
+
+test.each([
+    [true, "https://wa.me/?text="],
+    [false, "whatsapp://send?text="],
+])("a chat that she picks has no number in its link (WhatsApp declared: %s)", async (isDeclared, start) => {
+    Linking.canOpenURL.mockResolvedValue(isDeclared);
+    await openApp([client("ana", "Ana"), appointment("a", "ana", tomorrowAt("14:00"))]);
+    await tap("Mensagens, 1 para enviar", "tab");
+    await tap("Enviar para Ana");
+    await tap("Escolher a conversa no WhatsApp");
+    await sees(STAMP);
+    expect(openedLinks()).toEqual([start + encodeURIComponent((await loggedRows())[0].text)]);
 });

@@ -6,10 +6,12 @@ import { join } from "node:path";
 import { text } from "node:stream/consumers";
 import { after, test } from "node:test";
 import { range } from "../../core/lists.js";
+import { labelOf } from "../../core/messaging/kinds.js";
+import { isOwn, templateOf } from "../../core/messaging/templates.js";
 import { DAY } from "../../core/time.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { acceptRequest, rejectRequest } from "../../data/edits/requests.js";
-import { saveTemplates } from "../../data/edits/setup.js";
+import { deleteTemplate, saveTemplate } from "../../data/edits/setup.js";
 import { moveStock, saveProduct } from "../../data/edits/stock.js";
 import { pendingRequests } from "../../data/queries/requests.js";
 import { readSetup } from "../../data/queries/setup.js";
@@ -48,10 +50,10 @@ test("two phones that use one product offline both count, and end on one quantit
 test("a second phone's default templates never overwrite an edit", async () => {
     const [first, second, syncBoth] = await twoPhones(server, await server.signUp());
     await onboard(first);
-    await first.write(saveTemplates, { thanks: "Valeu!" });
+    await first.write(saveTemplate, { id: "template-thanks", body: "Valeu!" });
     await onboard(second);
     await syncBoth();
-    assert.equal((await second.read(readSetup)).templates.thanks, "Valeu!");
+    assert.equal(templateOf({ kind: "thanks" }, (await second.read(readSetup)).templates).body, "Valeu!");
     assert.equal((await contentsOf(second)).messageTemplate.length, 6);
 });
 
@@ -209,4 +211,17 @@ test("with the phone's clock years ahead, a request is still pending and can be 
         ["pending"],
     );
     await phone.write(acceptRequest, id);
+});
+
+test("her own templates sync, a starter takes edits from both phones, and a deleted starter stays deleted", async () => {
+    const [first, second, syncBoth] = await twoPhones(server, await openSalon(server));
+    await first.write(saveTemplate, { name: "Preços", body: "Mão: R$ 35" });
+    await first.write(saveTemplate, { id: "template-own-late", name: "Atrasei" });
+    await second.write(saveTemplate, { id: "template-own-late", body: "Chego já!" });
+    await first.write(deleteTemplate, "template-own-care");
+    await second.write(saveTemplate, { id: "template-own-care", body: "Outro texto" });
+    await syncBoth();
+    const own = (await second.read(readSetup)).templates.filter(isOwn);
+    assert.deepEqual(own.map(labelOf), ["Atrasei", "Endereço", "Link de agendamento", "Preços"]);
+    assert.equal(own[0].body, "Chego já!");
 });

@@ -7,6 +7,7 @@ import { test } from "node:test";
 import { pathToFileURL } from "node:url";
 import { pick } from "../../core/lists.js";
 import { holeIn } from "../../core/messaging/compose.js";
+import { toClient } from "../../core/messaging/drafts.js";
 import { labelOf } from "../../core/messaging/kinds.js";
 import { toIso } from "../../core/time.js";
 import { saveClient } from "../../data/edits/clients.js";
@@ -70,7 +71,10 @@ test("an older phone keeps aside what it can't read, syncs the rest, and finds e
     await syncBook(old, post);
     assert.equal(await old.read(hasParked), true);
     assert.deepEqual((await old.read(clientMessages, "conceicao", 9)).map(labelOf), ["Mensagem"]);
-    assert.match(holeIn({ kind: "reminder" }, await old.read(readSetup)), /\{sinal\}.*Atualize o aplicativo/);
+    assert.match(
+        holeIn(toClient("reminder", { name: "Ana" }), await old.read(readSetup)),
+        /\{sinal\}.*Atualize o aplicativo/,
+    );
     await old.close();
 
     const upgraded = await openNewer(salon, path);

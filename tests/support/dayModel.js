@@ -7,39 +7,64 @@ export const balance = (visit) => Math.max(0, visit.price - visit.payments.reduc
 export function dayModel() {
     const model = { today: 0, phones: {}, visits: [], log: [] };
 
-    /** The rows about a visit that reached its client's present number. */
-    const rowsOf = (visit) =>
+    /** The rows about a visit that reached a client's present number. */
+    const rowsOf = (visit, client = visit.client) =>
         model.log.filter(
             (row) =>
-                row.client === visit.client &&
-                row.phone === model.phones[visit.client] &&
-                visit.id in row.said,
+                row.client === client && row.phone === model.phones[client] && row.ids.includes(visit.id),
         );
 
-    /** Walks back through what she was told of the time, stopping at the first thing that is no longer so. */
-    function isReminded(visit) {
-        for (const row of rowsOf(visit)
-            .filter(({ kind }) => kind !== "pix")
+    /** What the book says to that client: the visit's slot, or "off". */
+    const truthOf = (visit, client) =>
+        visit.client === client && visit.status !== "cancelled" ? visit.slot : "off";
+
+    /** Walks back through what she was told, stopping at the first opened thing that is no longer so. */
+    function recall(visit, client) {
+        const since = [];
+        for (const row of rowsOf(visit, client)
+            .filter(({ told }) => visit.id in told)
             .reverse()) {
-            const isSo = row.said[visit.id] === visit.slot;
-            if (!isSo && !row.skipped) return false;
-            if (isSo && row.kind === "reminder" && row.day >= dayOf(visit.slot) - 4) return true;
+            if (row.told[visit.id] === truthOf(visit, client)) since.push(row);
+            else if (!row.skipped) return { since, wrong: row.told[visit.id] };
         }
-        return false;
+        return { since };
     }
+
+    const isAhead = (slot) => dayOf(slot) >= model.today;
+
+    /** The kind of notice that a client still needs about a visit, if any. */
+    function noticeFor(visit, client) {
+        const { since, wrong } = recall(visit, client);
+        const truth = truthOf(visit, client);
+        if (
+            !wrong ||
+            (truth !== "off" && visit.status !== "scheduled") ||
+            !(isAhead(wrong) || isAhead(truth))
+        )
+            return null;
+        const kind = truth === "off" ? "cancellation" : wrong === "off" ? "booking_accept" : "reschedule";
+        return since.some((row) => !row.skipped || row.kind === kind) ? null : kind;
+    }
+
+    const isReminded = (visit) =>
+        recall(visit, visit.client).since.some(
+            (row) =>
+                (row.kind === "reminder" || (row.kind === "reschedule" && !row.skipped)) &&
+                row.day >= dayOf(visit.slot) - 4,
+        );
 
     /** The last charge that named the visit, if all its visits still have the client, price and balance that they had. */
     function chargeOn(visit, counts) {
-        const row = rowsOf(visit).findLast((each) => each.kind === "pix" && counts(each));
-        const named = model.visits.filter(({ id }) => row && id in row.said);
+        const row = rowsOf(visit).findLast((each) => each.amount && counts(each));
+        const named = model.visits.filter(({ id }) => row?.ids.includes(id));
         const sum = (pick) => named.reduce((total, each) => total + pick(each), 0);
         const holds =
             row &&
             named.every(
                 (each) => each.client === visit.client && each.status === visit.status && balance(each) > 0,
             ) &&
-            sum(balance) === sum(({ id }) => row.said[id].balance) &&
-            sum(({ price }) => price) === sum(({ id }) => row.said[id].price);
+            sum(balance) === sum(({ id }) => row.asked[id].balance) &&
+            sum(({ price }) => price) === sum(({ id }) => row.asked[id].price);
         return holds ? row : null;
     }
 
@@ -55,11 +80,14 @@ export function dayModel() {
             ({ status, slot }) => status === "scheduled" && dayOf(slot) >= model.today,
         );
         for (const visit of ahead.filter(({ slot }) => dayOf(slot) <= model.today + 1)) {
-            if (!isReminded(visit)) lines.add(`Lembretes ${visit.client} day ${dayOf(visit.slot)}`);
+            if (!isReminded(visit) && !noticeFor(visit, visit.client))
+                lines.add(`Lembretes ${visit.client} day ${dayOf(visit.slot)}`);
         }
         const waiting = (client, row) =>
             !row.skipped && lines.add(`Aguardando pagamento ${client} ${row.amount}`);
         for (const client of Object.keys(model.phones)) {
+            for (const visit of model.visits.filter((each) => noticeFor(each, client)))
+                lines.add(`Avisos ${client} ${noticeFor(visit, client)} ${visit.id}`);
             const owed = model.owed(client);
             const charges = owed.map((visit) => chargeOn(visit, (row) => row.day > model.today - 3));
             if (charges.every(Boolean)) charges.forEach((row) => waiting(client, row));

@@ -1,6 +1,7 @@
 // Her phone below the screens, with a clock that a test steps, and her taps in Para enviar.
 import { composeMessage } from "../../core/messaging/compose.js";
 import { logEntry } from "../../core/messaging/logEntry.js";
+import { DEFAULT_TEMPLATES, templateOf } from "../../core/messaging/templates.js";
 import { dateIn } from "../../core/time.js";
 import { saveAppointment } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
@@ -16,7 +17,15 @@ export async function openDesk(wallClock = "2027-05-13 18:00") {
     const book = await openPhone({ now: () => now });
     const serviceId = await onboard(book);
     const log = (draft, text) =>
-        book.write(logMessage, { ...logEntry(draft, text, (now += 1000)), prices: draft.prices });
+        book.write(logMessage, {
+            ...logEntry(
+                draft,
+                text,
+                (now += 1000),
+                text === null ? undefined : templateOf(draft, DEFAULT_TEMPLATES),
+            ),
+            prices: draft.prices,
+        });
     const desk = {
         book,
         serviceId,
@@ -41,7 +50,7 @@ export async function openDesk(wallClock = "2027-05-13 18:00") {
                     data.map(({ draft }) => draft.client.name),
                 ]),
             ),
-        words: (draft) => composeMessage(draft, aSalon()),
+        words: (draft) => composeMessage(draft, aSalon({ now })),
         send: (draft) => log(draft, desk.words(draft)),
         skip: (draft) => log(draft, null),
         sendFirst: async (title) => desk.send((await desk.rows(title))[0].draft),

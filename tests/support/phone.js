@@ -27,7 +27,7 @@ export async function bookAt(book, wallClock, changes) {
         start: at(wallClock),
         ...changes,
     };
-    return (await book.write(saveAppointment, appointment)).id;
+    return book.write(saveAppointment, appointment);
 }
 
 /** Every live record, by type. */

@@ -1,5 +1,5 @@
 // Small, valid pieces of a book, for tests to vary.
-import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
+import { DEFAULT_TEMPLATES } from "../../core/messaging/templates.js";
 import { addMinutes, instantAt, toMs } from "../../core/time.js";
 
 export const ZONE = "America/Sao_Paulo";
@@ -26,7 +26,8 @@ export const aBusiness = (changes) => ({
 
 export const aSalon = (changes) => ({
     business: aBusiness(),
-    templates: Object.fromEntries(Object.entries(MESSAGE_KINDS).map(([kind, { body }]) => [kind, body])),
+    templates: DEFAULT_TEMPLATES,
+    now: clockAt("2027-05-13 18:00"),
     serverUrl: "http://localhost:3000",
     ...changes,
 });
@@ -47,7 +48,15 @@ export const anAppointment = (start, changes) => ({
 
 export function aVisit(id, wallClock, { client = { id: "ana", name: "Ana Souza" }, ...changes } = {}) {
     const appointment = anAppointment(at(wallClock), { clientId: client.id });
-    return { id, ...appointment, client, serviceNames: ["Manicure"], messages: [], ...changes };
+    return {
+        id,
+        ...appointment,
+        client,
+        serviceNames: ["Manicure"],
+        messages: [],
+        formerClients: [],
+        ...changes,
+    };
 }
 
 /** A record as it travels in `POST /sync`. */
@@ -60,3 +69,6 @@ export const wire = (type, id, data, changes) => ({
     data,
     ...changes,
 });
+
+/** The draft, with other words than its template's. */
+export const saying = (draft, body) => ({ ...draft, template: { kind: draft.kind, body } });

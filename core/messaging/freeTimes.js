@@ -1,0 +1,26 @@
+import { dateWords, hourWords } from "../dateWords.js";
+import { range } from "../lists.js";
+import { joinList } from "../text.js";
+import { toClient } from "./drafts.js";
+
+const TIMES_A_DAY = 5;
+
+/** At most five of a day's starts, from its first to its last. */
+const spread = (slots) =>
+    slots.length <= TIMES_A_DAY
+        ? slots
+        : range(TIMES_A_DAY).map(
+              (index) => slots[Math.round((index * (slots.length - 1)) / (TIMES_A_DAY - 1))],
+          );
+
+/** `days` are `[{ date, slots }]`. Gives "sexta, 08/01: 9h, 10h30 e 15h", a line for each day that has any. */
+export const freeTimesWords = (days, zone) =>
+    days
+        .filter(({ slots }) => slots.length > 0)
+        .map(
+            ({ date, slots }) =>
+                `${dateWords(date)}: ${joinList(spread(slots).map((start) => hourWords(zone, start)))}`,
+        )
+        .join("\n");
+
+export const freeTimesDraft = (client, days) => ({ ...toClient("free_times", client), days });

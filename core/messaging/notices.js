@@ -1,0 +1,84 @@
+// Avisos: what to tell someone who last heard something that is no longer true.
+import { groupsOf } from "../lists.js";
+import { toIso } from "../time.js";
+import { isUpcoming } from "../visits.js";
+import { ofKind, onceFor, tellingTime } from "./drafts.js";
+import { lastUntrue, startTold } from "./heard.js";
+import { settlingStamp } from "./stamps.js";
+
+/** The visit as each of its clients knows it. For one from whom it was taken, it is cancelled. */
+export const viewsOf = (visit) =>
+    [
+        visit,
+        ...visit.formerClients.map((client) => ({
+            ...visit,
+            client,
+            status: "cancelled",
+            cancelledBy: null,
+            cancelReason: null,
+        })),
+    ].filter(({ client }) => !client.deletedAt);
+
+/** Any opened row that tells the truth settles a notice, and so does skipping the notice itself. */
+const notice = (kind, visits) =>
+    tellingTime(kind, visits, (message) => !message.skipped || message.kind === kind);
+
+function startHeard(visit) {
+    const wrong = lastUntrue(visit);
+    return wrong && startTold(visit, wrong);
+}
+
+/** It names the times that she knows, which a move that she never heard of may have changed. */
+export const cancellationDraft = (visits) => ({
+    ...notice(
+        "cancellation",
+        visits.map((visit) => ({ ...visit, start: startHeard(visit) ?? visit.start })),
+    ),
+    reason: visits[0].cancelReason,
+});
+
+export const rescheduleDraft = (visit) => ({
+    ...notice("reschedule", [visit]),
+    before: startHeard(visit) ?? visit.movedFrom,
+});
+
+/** The notice that a view of a visit needs or has had, while the time that she heard or the new one is ahead. */
+export function noticeDraft(visit, now) {
+    const isAhead = (start) => start > toIso(now);
+    const wrong = lastUntrue(visit);
+    if (visit.status === "cancelled") {
+        const isOwed = visit.cancelledBy === "dayOff" || (wrong && visit.cancelledBy !== "client");
+        return isOwed && isAhead(startHeard(visit) ?? visit.start) ? cancellationDraft([visit]) : null;
+    }
+    if (visit.status !== "scheduled" || !wrong) return null;
+    if (wrong.kind === "cancellation") return isAhead(visit.start) ? notice("booking_accept", [visit]) : null;
+    return isAhead(visit.start) || isAhead(startHeard(visit)) ? rescheduleDraft(visit) : null;
+}
+
+/** What follows from the last change to a view of a visit, even if she never told the client of it. */
+export function followUpDraft(visit, now) {
+    if (visit.status === "no_show") return onceFor("missed", [visit]);
+    const isCalledOff =
+        visit.status === "cancelled" && visit.cancelledBy !== "client" && visit.clientId === visit.client.id;
+    return (
+        noticeDraft(visit, now) ??
+        ((isCalledOff && visit.end > toIso(now) && cancellationDraft([visit])) ||
+            (visit.movedFrom && isUpcoming(visit, now) && rescheduleDraft(visit)) ||
+            null)
+    );
+}
+
+/** The notices for these visits. A client's cancellations with one reason and one stamp make one message. */
+export function noticesFor(visits, now) {
+    const drafts = visits
+        .flatMap(viewsOf)
+        .map((visit) => noticeDraft(visit, now))
+        .filter(Boolean);
+    const cancellations = groupsOf(drafts.filter(ofKind("cancellation")), (draft) =>
+        JSON.stringify([draft.client.id, draft.reason ?? null, settlingStamp(draft)?.id]),
+    );
+    return [
+        ...drafts.filter(({ kind }) => kind !== "cancellation"),
+        ...cancellations.map((group) => cancellationDraft(group.flatMap((draft) => draft.visits))),
+    ];
+}

@@ -1,0 +1,23 @@
+import { isChargeable } from "../../core/payments.js";
+import { toIso } from "../../core/time.js";
+import { holdsTime } from "../../core/visits.js";
+import { clientById } from "./clients.js";
+import { keyVisitsOf, visitInContext } from "./visits.js";
+
+/** What "Mensagem" needs to know of a client, from her page or from the visit `visitId`. */
+export async function readSituation(sql, { clientId, visitId }, { zone, now, today }) {
+    const client = await clientById(sql, clientId, today);
+    if (!client) return null;
+    const { next, last, owing } = await keyVisitsOf(sql, clientId, toIso(now));
+    const { visit, sameDay } = await visitInContext(sql, visitId ?? next?.id ?? null, zone);
+    if (!visitId) return { client, visit, sameDay, served: last, unpaid: owing };
+    return (
+        visit && {
+            client,
+            visit,
+            sameDay,
+            served: holdsTime(visit) && visit,
+            unpaid: [visit].filter(isChargeable),
+        }
+    );
+}

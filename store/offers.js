@@ -1,0 +1,40 @@
+// The messages that she can choose from: for a client, and of her free times.
+import { daysFrom } from "../core/calendar";
+import { offersFor } from "../core/messaging/offers";
+import { freeDays } from "../core/slots";
+import { busyOn } from "../data/queries/freeTimes";
+import { readSituation } from "../data/queries/situation";
+import { useSetup } from "./book";
+import { useSalonClock } from "./clock";
+import { useActiveServices } from "./setup";
+import { ask } from "./sheets";
+import { useQuery } from "./useQuery";
+
+const DAYS_OFFERED = 7;
+
+export const offerMessages = (clientId, visitId) => ask("messages", { clientId, visitId });
+
+export const offerFreeTimes = (dates) => ask("freeTimes", { dates });
+
+/** Her free times on `dates` for `durationMin`, or for her shortest service. The visit `exceptId` takes up none. */
+export function useFreeDays(dates, durationMin, exceptId) {
+    const { business, hours } = useSetup();
+    const lengths = useActiveServices().map((service) => service.durationMin);
+    const clock = useSalonClock();
+    const busy = useQuery(busyOn, dates, clock)?.filter(({ id }) => id !== exceptId);
+    const shortest = lengths.length > 0 ? Math.min(...lengths) : business.slotStepMin;
+    return (
+        busy &&
+        freeDays({ business, hours, busy, dates, now: clock.now, durationMin: durationMin || shortest })
+    );
+}
+
+/** The drafts for "Mensagem": undefined while they are read, and none once the client or the visit is gone. */
+export function useOffers(place) {
+    const clock = useSalonClock();
+    const { templates } = useSetup();
+    const situation = useQuery(readSituation, place, clock);
+    const days = useFreeDays(daysFrom(clock.today, DAYS_OFFERED));
+    if (situation === undefined || !days) return undefined;
+    return situation ? offersFor({ ...situation, freeDays: days, clock }, templates) : [];
+}

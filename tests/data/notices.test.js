@@ -1,0 +1,125 @@
+// Avisos: whoever last heard something that is no longer true.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { range } from "../../core/lists.js";
+import { followUpDraft } from "../../core/messaging/notices.js";
+import { ownDraft } from "../../core/messaging/templates.js";
+import { deleteAppointment, setStatus } from "../../data/edits/appointments.js";
+import { saveTemplate } from "../../data/edits/setup.js";
+import { openDesk } from "../support/desk.js";
+
+/** Ana, reminded on the evening of the 13th for her visits on the 14th. */
+async function reminded(...times) {
+    const desk = await openDesk();
+    const ana = await desk.addClient("Ana", "+5521987654321");
+    const ids = [];
+    for (const time of times) ids.push(await desk.add(ana, `2027-05-14 ${time}`));
+    await desk.sendFirst("Lembretes");
+    return { desk, ana, ids };
+}
+
+const notices = async (desk) =>
+    (await desk.rows("Avisos")).map(({ draft }) => desk.words(draft).split("\n")[0]);
+const CANCELLED = "Oi, Ana! Precisei cancelar o seu horário de amanhã, 14/05, às 8h. Me desculpa!";
+
+test("a move is one Remarcação from the time that she heard, which also serves as the reminder", async () => {
+    const {
+        desk,
+        ids: [id],
+    } = await reminded("08:00");
+    await desk.move(id, "2027-05-14 09:00");
+    await desk.move(id, "2027-05-14 09:30");
+    assert.deepEqual(await desk.outline(), { Avisos: ["Ana"] });
+    assert.deepEqual(await notices(desk), [
+        "Oi, Ana! Seu horário mudou: era amanhã, 14/05, às 8h, e agora é amanhã, 14/05, às 9h30 (Manicure).",
+    ]);
+    await desk.sendFirst("Avisos");
+    assert.deepEqual([await desk.outline(), (await desk.list()).doneCount], [{ "Feitas hoje": ["Ana"] }, 1]);
+});
+
+test("a move that she never heard of is offered with the time before it, and isn't due", async () => {
+    const desk = await openDesk();
+    const id = await desk.add(await desk.addClient("Ana", "+5521987654321"), "2027-05-20 08:00");
+    await desk.move(id, "2027-05-21 10:00");
+    assert.deepEqual(await desk.outline(), {});
+    assert.match(
+        desk.words(followUpDraft(await desk.visit(id), desk.clock().now)),
+        /era quinta, 20\/05, às 8h, e agora é sexta, 21\/05, às 10h/,
+    );
+});
+
+test("of two reminded visits, the cancelled one is a Cancelamento, and a Confirmação once it is back on", async () => {
+    const {
+        desk,
+        ids: [id],
+    } = await reminded("08:00", "15:00");
+    await desk.book.write(setStatus, id, "cancelled");
+    assert.deepEqual(await notices(desk), [CANCELLED]);
+    await desk.sendFirst("Avisos");
+    await desk.book.write(setStatus, id, "scheduled");
+    assert.match((await notices(desk))[0], /está confirmado: sexta, 14\/05, às 8h/);
+    assert.equal((await desk.list()).dueCount, 1);
+    await desk.sendFirst("Avisos");
+    assert.deepEqual((await desk.outline()).Lembretes, ["Ana"]);
+});
+
+for (const [what, change] of Object.entries({
+    "given away": async (desk, id) =>
+        desk.edit(id, { client: { id: await desk.addClient("Bia", "+5511987650000") } }),
+    deleted: (desk, id) => desk.book.write(deleteAppointment, id),
+    "moved, then cancelled": (desk, id) =>
+        desk.move(id, "2027-05-20 10:00").then(() => desk.book.write(setStatus, id, "cancelled")),
+})) {
+    test(`a visit that is ${what} is cancelled for the time that she heard, until that time passes`, async () => {
+        const {
+            desk,
+            ids: [id],
+        } = await reminded("08:00");
+        await change(desk, id);
+        assert.deepEqual(await notices(desk), [CANCELLED]);
+        desk.setClock("2027-05-14 08:00");
+        assert.deepEqual(await notices(desk), []);
+    });
+}
+
+test("a skip settles a notice, and so does the client's own cancelling", async () => {
+    const { desk, ids } = await reminded("08:00", "15:00");
+    await desk.book.write(setStatus, ids[0], "cancelled", { cancelledBy: "client" });
+    await desk.book.write(setStatus, ids[1], "cancelled");
+    const [{ draft }] = await desk.rows("Avisos");
+    assert.deepEqual(
+        draft.about.map(({ id }) => id),
+        [ids[1]],
+    );
+    await desk.skip(draft);
+    assert.deepEqual(await desk.outline(), { Puladas: ["Ana"] });
+});
+
+test("one of her own templates that gives the hour has told the client", async () => {
+    const desk = await openDesk();
+    const id = await desk.add(await desk.addClient("Ana", "+5521987654321"), "2027-05-20 08:00");
+    const visit = await desk.visit(id);
+    await desk.send(
+        ownDraft({ kind: "own", name: "Até lá", body: "Até {próximo horário}!" }, visit.client, visit),
+    );
+    await desk.move(id, "2027-05-20 09:00");
+    assert.deepEqual(await desk.outline(), { Avisos: ["Ana"] });
+});
+
+test("a section that is turned off is neither listed nor counted", async () => {
+    const {
+        desk,
+        ids: [id],
+    } = await reminded("08:00");
+    await desk.move(id, "2027-05-14 09:00");
+    assert.equal((await desk.list({ sectionsOff: ["Avisos"] })).dueCount, 0);
+});
+
+test("she can have fifty templates of her own, and is told of the limit", async () => {
+    const { book } = await openDesk();
+    for (const index of range(46)) await book.write(saveTemplate, { name: `Modelo ${index}`, body: "Oi" });
+    await assert.rejects(
+        book.write(saveTemplate, { name: "Mais um", body: "Oi" }),
+        /50 modelos, que é o limite/,
+    );
+});
