@@ -3,6 +3,7 @@ import { addDays } from "../calendar.js";
 import { sum } from "../lists.js";
 import { isChargeable, isOwing, shareOut, totalBalance, totalPrice } from "../payments.js";
 import { DAY, instantAt, toMs } from "../time.js";
+import { holdsTime } from "../visits.js";
 import { aboutVisits } from "./drafts.js";
 import { messagesOf } from "./heard.js";
 
@@ -34,10 +35,10 @@ export const bareCodeDraft = (charge) => ({ ...charge, isBareCode: true });
 /** Nothing was paid or repriced since the row asked. Format 1 has no `owedCents`: it knew no part payments. */
 function stillHolds(message, visits) {
     const { priceCents, owedCents } = message;
+    const isAsked = (visit) =>
+        visit && isChargeable(visit) && (message.kind !== "deposit" || holdsTime(visit));
     return (
-        visits.every(
-            (visit) => visit && isChargeable(visit) && messagesOf(visit).some(({ id }) => id === message.id),
-        ) &&
+        visits.every((visit) => isAsked(visit) && messagesOf(visit).some(({ id }) => id === message.id)) &&
         (priceCents ?? totalPrice(visits)) === totalPrice(visits) &&
         (owedCents ?? priceCents ?? totalBalance(visits)) === totalBalance(visits) &&
         (message.amountCents ?? 0) <= totalBalance(visits)

@@ -13,7 +13,7 @@ import { formatMoney } from "../money.js";
 import { balanceOf, isOwing, totalBalance, withoutPayments } from "../payments.js";
 import { countOf, joinList } from "../text.js";
 import { addMinutes, dateIn, DAY, instantAt, spanOfDays, toMs } from "../time.js";
-import { isUpcoming, nextStartOf } from "../visits.js";
+import { isUpcoming } from "../visits.js";
 import { chargeDraft, chargesFor } from "./charges.js";
 import {
     birthdayDraft,
@@ -238,7 +238,6 @@ export const MESSAGE_KINDS = {
         needs: { oneOf: ["times"], problem: "Esta mensagem precisa do campo {horários}." },
         body: "Oi, {client}! Tenho estes horários livres:\n{times}\nQual fica melhor para você? 😊",
         offer: ({ client, freeDays }) => freeTimesDraft(client, freeDays),
-        isLikely: ({ client, clock }) => !nextStartOf(client, clock.now),
         example({ clock: { zone, today } }) {
             const date = addDays(today, 1);
             return {

@@ -12,7 +12,7 @@ export function offersFor(situation, templates) {
     const { client, visit } = situation;
     const fitting = Object.values(MESSAGE_KINDS).flatMap(({ offer, isLikely }) => {
         const draft = offer?.(situation);
-        return draft ? [{ draft, isFirst: isLikely(situation) && !openedStamp(draft) }] : [];
+        return draft ? [{ draft, isFirst: Boolean(isLikely?.(situation)) && !openedStamp(draft) }] : [];
     });
     const drafts = (isFirst) => fitting.filter((each) => each.isFirst === isFirst).map(({ draft }) => draft);
     const isChange = (draft) => kindOf(draft).moment === "change";

@@ -74,7 +74,8 @@ export default function AppointmentScreen({ navigation, route }) {
             }
             footer={nextStep(visit)}
         >
-            <Scroll>
+            {/* A new status starts again at the top, where its message is offered. */}
+            <Scroll key={visit.status}>
                 <VisitFollowUps visit={visit} />
                 <VisitSummary visit={visit} clash={findClash(visit, sameDay)} />
                 <VisitMessages visit={visit} sameDay={sameDay} charge={charge} />

@@ -47,6 +47,16 @@ test("a deposit waits, is paid, and leaves the rest owed once the visit is compl
     assert.deepEqual(await totals(desk), { revenue: 0, owed: 13000, held: 5000 });
 });
 
+test("a deposit is no longer asked for once its visit is cancelled", async () => {
+    const {
+        desk,
+        ids: [id],
+    } = await owing(8000);
+    await desk.send(chargeDraft([await desk.visit(id)], { amountCents: 5000, isDeposit: true }));
+    await desk.book.write(setStatus, id, "cancelled");
+    assert.equal(standingCharge(await desk.visit(id), []), null);
+});
+
 test("a discount or a higher amount changes the price when it is sent, and not before", async () => {
     for (const [amountCents, total] of [
         [6000, 14000],
