@@ -16,6 +16,7 @@ export const LIMITS = {
     loggedText: 8000,
     servicesPerVisit: 20,
     durationMin: [5, 480],
+    returnDays: [1, 180],
     minNoticeHours: [0, 72],
     maxDaysAhead: [1, 90],
     password: [8, 200],

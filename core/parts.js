@@ -11,6 +11,8 @@ const TOGETHER = {
     workingHours: [["weekday", "start", "end", "closed", "breakStart", "breakEnd"]],
     client: [BIRTHDAY, ["deletedAt", "joinedTo"]],
     appointment: [["start", "end", "serviceIds"], ["status", "cancelledBy", "cancelReason"], PAYMENT],
+    visitAnswer: [["appointmentId", "clientId", "start", "isComing", "answeredAt"]],
+    timeBlock: [["start", "end"]],
     bookingRequest: [DECISION],
 };
 

@@ -31,6 +31,8 @@ const quantity = z.number().min(0).max(LIMITS.quantity);
 const shape = (fields) =>
     z.object(fields).catchall(z.union([text(LIMITS.notes), z.number(), z.boolean(), z.null()]));
 
+const ENDS_AFTER_START = [({ start, end }) => start < end, { path: ["end"], error: "must be after start" }];
+
 export const RECORD_SHAPES = {
     business: shape({
         name: filled(LIMITS.businessName),
@@ -67,12 +69,14 @@ export const RECORD_SHAPES = {
         source: z.enum(["manual", "contacts", "booking"]).optional(),
         createdAt: instant.optional(),
         deletedAt: instant.nullish(),
+        isNotCalledBack: z.boolean().nullish(),
         joinedTo: recordId.nullish(),
     }),
     service: shape({
         name: filled(LIMITS.name),
         durationMin: between(LIMITS.durationMin),
         priceCents: cents,
+        returnDays: between(LIMITS.returnDays).nullish(),
         bookable: z.boolean().default(true),
         active: z.boolean().default(true),
     }),
@@ -93,7 +97,17 @@ export const RECORD_SHAPES = {
         earlierPayments: text(LIMITS.notes).regex(EARLIER_PAYMENTS).nullish(),
         notes: text(LIMITS.notes).nullish(),
         bookingRequestId: recordId.nullish(),
-    }).refine(({ start, end }) => start < end, { path: ["end"], error: "must be after start" }),
+    }).refine(...ENDS_AFTER_START),
+    visitAnswer: shape({
+        appointmentId: recordId,
+        clientId: recordId,
+        start: instant,
+        isComing: z.boolean().nullish(),
+        answeredAt: instant,
+    }),
+    timeBlock: shape({ start: instant, end: instant, label: text(LIMITS.label).nullish() }).refine(
+        ...ENDS_AFTER_START,
+    ),
     bookingRequest: shape({
         serviceId: recordId,
         start: instant,

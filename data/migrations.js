@@ -105,6 +105,16 @@ const STEPS = [
         SELECT value ->> 'id', NEW.id, value ->> 'when' FROM json_each(NEW.data, '$.about');
     END;
 
+    ALTER TABLE syncState ADD COLUMN linkSecret TEXT;
+    ${recordTable("visitAnswer", { appointmentId: "TEXT", clientId: "TEXT", start: "TEXT" })}
+    CREATE INDEX answerByVisit ON visitAnswer (appointmentId);
+    CREATE INDEX answerByClient ON visitAnswer (clientId);
+    CREATE INDEX answerByStart ON visitAnswer (start);
+    CREATE INDEX messageCallBack ON messageLog (sentAt) WHERE data ->> 'kind' = 'call_back';
+
+    ${recordTable("timeBlock", { start: "TEXT", end: "TEXT" })}
+    CREATE INDEX blockByEnd ON timeBlock ("end");
+
     CREATE INDEX clientJoined ON client (id) WHERE data ->> 'joinedTo' IS NOT NULL;
     `,
 ];

@@ -21,6 +21,8 @@ const TYPE_LABELS = {
     product: "Produto",
     service: "Serviço",
     stockMovement: "Ajuste de estoque",
+    timeBlock: "Bloqueio",
+    visitAnswer: "Resposta de cliente",
     workingHours: "Horário de trabalho",
 };
 const REFUSALS_SHOWN = 10;

@@ -31,6 +31,16 @@ export const PARTS = {
         (n) => ({ priceCents: 50_000 + n, paymentStatus: "unpaid" }),
         (n) => ({ receivedCents: n, paidAt: instantOf(n), paymentMethod: n % 2 ? "pix" : "cash" }),
     ],
+    visitAnswer: [
+        (n) => ({
+            appointmentId: "a",
+            clientId: "c",
+            start: instantOf(n),
+            isComing: n % 2 === 0,
+            answeredAt: instantOf(n),
+        }),
+    ],
+    timeBlock: [named("label"), (n) => ({ start: instantOf(n), end: instantOf(n + 1) })],
     bookingRequest: [
         (n) => ({
             status: "rejected",
