@@ -32,3 +32,6 @@ export const SYNC_LIMITS = {
 };
 
 export const SLOT_STEPS = [15, 30, 60];
+
+/** When a client is called back, unless her services say otherwise. */
+export const USUAL_RETURN_DAYS = 45;

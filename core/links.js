@@ -21,6 +21,8 @@ export const paymentLink = (serverUrl, code) =>
 
 export const bookingLink = (serverUrl, slug) => `${serverUrl}/agendar/${slug}`;
 
+export const answerLink = (serverUrl, slug, token) => `${serverUrl}/c/${slug}/${token}`;
+
 const LOCAL_HOST =
     /^(?:[^.]+|.+\.(?:local|localhost|lan|internal)|(?:127|10|0|192\.168|169\.254|172\.(?:1[6-9]|2\d|3[01]))(?:\.\d+)+)$/;
 
@@ -31,9 +33,9 @@ export const whyNoPaymentLink = (serverUrl) =>
     isSecure(serverUrl) ? null : "o servidor ainda não tem um endereço https";
 
 /** Why a client couldn't open one of the salon's pages, or null. */
-function whyUnreachable(serverUrl, { bookingSlug }) {
+export function whyUnreachable(serverUrl, { bookingSlug, linkSecret }) {
     if (!isSecure(serverUrl) && isLocalAddress(serverUrl)) return "o servidor ainda não está na internet";
-    return bookingSlug ? null : "este aparelho ainda não se conectou";
+    return bookingSlug && linkSecret ? null : "este aparelho ainda não se conectou";
 }
 
 export const whyNoBookingLink = (serverUrl, business) =>

@@ -3,6 +3,7 @@ import { keyOf } from "../core/merge.js";
 import { toIso } from "../core/time.js";
 import { takeIncoming } from "./incoming.js";
 import { hasQueued, markAnswered, nextUpload, startOver } from "./queue.js";
+import { readSyncState } from "./writes.js";
 
 const TOO_LARGE = 413;
 
@@ -15,6 +16,10 @@ async function applyReply(tx, sent, reply) {
     );
     if (reply.restored) await startOver(tx);
     await takeIncoming(tx, reply.records);
+    if (reply.linkSecret && reply.linkSecret !== (await readSyncState(tx)).linkSecret) {
+        await tx.run("UPDATE syncState SET linkSecret = ?", reply.linkSecret);
+        tx.noteChange("business", false);
+    }
     await tx.run(
         "UPDATE syncState SET cursor = ?, syncCount = ?, clockOffset = ?, syncedAt = coalesce(?, syncedAt)",
         reply.cursor,

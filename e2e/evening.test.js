@@ -76,6 +76,7 @@ test("an evening with the API unreachable: ten reminders in eleven taps, a birth
     await her.sees("12 de 12 feitas hoje");
     assert.deepEqual([her.chats.length, her.taps], [12, 14]);
 
+    await her.page.mouse.wheel(0, 3000);
     await her.sees("Aguardando pagamento");
     await her.tap("Marcar como pago (R$ 240,00)");
     await her.tap("Pix");
@@ -89,6 +90,7 @@ test("Pular, Não enviei and Reenviar keep the record honest, and the client's s
     await her.sees(/^Você pulou às/);
     await her.tap("Desfazer");
     await her.send(nextSend(her));
+    await her.tap(/^Conceição/);
     await her.send("Reenviar");
     await eventually(async () =>
         assert.equal((await salon.stored("messageLog")).filter(({ deleted }) => !deleted).length, 2),
@@ -96,6 +98,7 @@ test("Pular, Não enviei and Reenviar keep the record honest, and the client's s
     await her.tap("Não enviei");
     await her.sees("0 de 1 feitas hoje");
     await her.send(nextSend(her));
+    await her.tap(/^Conceição/);
     assert.equal((await her.send("Reenviar")).text, reminderText("Conceição"));
 
     await her.tab("Clientes");

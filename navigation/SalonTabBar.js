@@ -7,14 +7,14 @@ import { useDueList } from "../store/due";
 import { colors, radius, space } from "../theme";
 
 export default function SalonTabBar({ state, descriptors, navigation, insets }) {
-    const dueCount = useDueList()?.dueCount;
+    const { dueCount = 0, declinedCount = 0 } = useDueList() ?? {};
     return (
         <View style={styles.corners}>
             <View style={[styles.bar, { paddingBottom: insets.bottom }]} role="tablist">
                 {state.routes.map(({ key, name, params }, index) => {
                     const { title, icon } = descriptors[key].options;
                     const isCurrent = index === state.index;
-                    const count = name === "Messages" ? dueCount : 0;
+                    const count = name === "Messages" ? dueCount + declinedCount : 0;
                     return (
                         <Tappable
                             key={key}

@@ -5,6 +5,7 @@ import Fastify from "fastify";
 import { Refusal } from "../core/refusal.js";
 import { resetMailer } from "./accounts/mail.js";
 import { accountRoutes } from "./accounts/routes.js";
+import { answerRoutes } from "./answers/routes.js";
 import { bookingRoutes } from "./booking/routes.js";
 import { answerError } from "./errors.js";
 import { fileRoutes } from "./files.js";
@@ -45,6 +46,7 @@ export async function buildApp(db, settings) {
     await app.register(accountRoutes, { db, mailCode: resetMailer(settings) });
     await app.register(syncRoutes, { db });
     await app.register(bookingRoutes, { db });
+    await app.register(answerRoutes, { db });
     await app.register(fileRoutes);
     return app;
 }

@@ -86,4 +86,7 @@ export const MIGRATIONS = {
     "003-changes-by-part": {
         up: ({ schema }) => schema.alterTable("records").addColumn("changes", "text").execute(),
     },
+    "004-link-secrets": {
+        up: ({ schema }) => schema.alterTable("accounts").addColumn("link_secret", "text").execute(),
+    },
 };

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { agendaDay } from "../core/agenda";
+import { answerOf } from "../core/answers";
 import { weekOf } from "../core/calendar";
 import { formatMoney } from "../core/money";
 import { isChargeable, receivedOf } from "../core/payments";
@@ -59,14 +60,17 @@ export function completeVisit(visit) {
         : complete();
 }
 
-const callingOff = (status, question) => async (visit) => {
+async function callOff(visit, status, question, details) {
     const money = await askAboutMoney(visit, question);
-    if (money) await setStatus(visit, status, money);
-};
+    if (money) await setStatus(visit, status, { ...money, ...details });
+    return Boolean(money);
+}
 
-export const cancelVisit = callingOff("cancelled", "Cancelar este horário?");
+/** A client who said that she can't come needs no notice. Resolves to whether it was cancelled. */
+export const cancelVisit = (visit, cancelledBy = answerOf(visit) === false ? "client" : null) =>
+    callOff(visit, "cancelled", "Cancelar este horário?", { cancelledBy });
 
-export const markMissed = callingOff("no_show", "Marcar a falta?");
+export const markMissed = (visit) => callOff(visit, "no_show", "Marcar a falta?");
 
 export const askCancelReason = (visit) =>
     ask("reason", {

@@ -11,6 +11,7 @@ import { clientVisits } from "../data/queries/visits";
 import { readBook, writeBook } from "./book";
 import { salonClock, useSalonClock } from "./clock";
 import { ask, choose, confirmThen } from "./sheets";
+import { showToast } from "./toast";
 import { usePagedQuery, useQuery } from "./useQuery";
 
 export const useClientList = (typed) => usePagedQuery(searchClients, typed);
@@ -65,6 +66,11 @@ export const askGreeting = (client) =>
         client,
         onSave: ({ greeting }) => writeBook(edits.saveClient, { id: client.id, greeting }),
     });
+
+export async function stopCallingBack({ id, name }) {
+    await writeBook(edits.saveClient, { id, isNotCalledBack: true });
+    showToast(`${name} saiu de Hora de voltar. Dá para mudar no cadastro.`);
+}
 
 export async function deleteClient({ id, name }) {
     const { scheduledCount, owedCents } = await readBook(clientById, id, salonClock().today);

@@ -2,10 +2,11 @@
 import { daysFrom } from "../core/calendar";
 import { offersFor } from "../core/messaging/offers";
 import { freeDays } from "../core/slots";
+import { dateIn } from "../core/time";
 import { busyOn } from "../data/queries/freeTimes";
 import { readSituation } from "../data/queries/situation";
 import { useSetup } from "./book";
-import { useSalonClock } from "./clock";
+import { salonClock, useSalonClock } from "./clock";
 import { useActiveServices } from "./setup";
 import { ask } from "./sheets";
 import { useQuery } from "./useQuery";
@@ -16,12 +17,21 @@ export const offerMessages = (clientId, visitId) => ask("messages", { clientId, 
 
 export const offerFreeTimes = (dates) => ask("freeTimes", { dates });
 
+/** The same, for only the time that these cancelled visits of one day held. */
+export const offerFreedTime = (visits) =>
+    ask("freeTimes", {
+        dates: [dateIn(salonClock().zone, visits[0].start)],
+        within: visits.map(({ start, end }) => ({ start, end })),
+    });
+
+export const useBusy = (dates) => useQuery(busyOn, dates, useSalonClock());
+
 /** Her free times on `dates` for `durationMin`, or for her shortest service. The visit `exceptId` takes up none. */
 export function useFreeDays(dates, durationMin, exceptId) {
     const { business, hours } = useSetup();
     const lengths = useActiveServices().map((service) => service.durationMin);
     const clock = useSalonClock();
-    const busy = useQuery(busyOn, dates, clock)?.filter(({ id }) => id !== exceptId);
+    const busy = useBusy(dates)?.filter(({ id }) => id !== exceptId);
     const shortest = lengths.length > 0 ? Math.min(...lengths) : business.slotStepMin;
     return (
         busy &&

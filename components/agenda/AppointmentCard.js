@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { answerOf } from "../../core/answers";
 import { hourWords } from "../../core/dateWords";
 import { dayReminderDraft, reminderDraft } from "../../core/messaging/drafts";
 import { openedStamp } from "../../core/messaging/stamps";
@@ -7,8 +8,10 @@ import { isUpcoming, serviceWords } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
 import { statusTones, tones } from "../../theme";
 import ItemCard from "../ItemCard";
+import Row from "../layout/Row";
 import SendButton from "../messages/SendButton";
 import { StampText } from "../messages/Stamp";
+import { ConfirmButton } from "./Answer";
 import VisitTags from "./VisitTags";
 
 export default function AppointmentCard({ visit, clash, sameDay }) {
@@ -22,7 +25,7 @@ export default function AppointmentCard({ visit, clash, sameDay }) {
         <ItemCard
             title={`${from} · ${visit.client.name}`}
             detail={`${serviceWords(visit)} · até ${to} · ${formatMoney(visit.priceCents)}`}
-            tags={<VisitTags visit={visit} clash={clash} />}
+            tags={<VisitTags visit={visit} clash={clash} isReminded={reminded} />}
             tone={tones[statusTones[visit.status]]}
             action={
                 isRemindable && (
@@ -36,7 +39,12 @@ export default function AppointmentCard({ visit, clash, sameDay }) {
             }
             onPress={() => navigation.navigate("Appointment", { id: visit.id })}
         >
-            {reminded && <StampText message={reminded} />}
+            {reminded && answerOf(visit) === null && (
+                <Row spread wrap>
+                    <StampText message={reminded} />
+                    <ConfirmButton visits={[visit]} />
+                </Row>
+            )}
         </ItemCard>
     );
 }

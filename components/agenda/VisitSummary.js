@@ -4,7 +4,7 @@ import { formatMoney } from "../../core/money";
 import { isOwing, isPaid, paymentWords, receivedOf } from "../../core/payments";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
-import { serviceWords } from "../../core/visits";
+import { isUpcoming, serviceWords } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
 import { statusTones, tones } from "../../theme";
 import AppText from "../AppText";
@@ -13,11 +13,12 @@ import ItemCard from "../ItemCard";
 import Row from "../layout/Row";
 import Note from "../Note";
 import Tag from "../Tag";
+import { AnswerButtons } from "./Answer";
 import VisitTags from "./VisitTags";
 
 export default function VisitSummary({ visit, clash }) {
     const navigation = useNavigation();
-    const { zone, today } = useSalonClock();
+    const { zone, today, now } = useSalonClock();
     const { id, name, phone, deletedAt } = visit.client;
     return (
         <ItemCard
@@ -47,6 +48,7 @@ export default function VisitSummary({ visit, clash }) {
                 )}
             </Row>
             {Boolean(visit.notes) && <Note>{visit.notes}</Note>}
+            {isUpcoming(visit, now) && !deletedAt && <AnswerButtons visits={[visit]} />}
         </ItemCard>
     );
 }

@@ -4,10 +4,12 @@ import { StyleSheet } from "react-native";
 import { isCharge } from "../../core/messaging/charges";
 import { kindOf } from "../../core/messaging/kinds";
 import { capitalize } from "../../core/text";
+import { stopCallingBack } from "../../store/clients";
 import { useSalonClock } from "../../store/clock";
 import { markPaid } from "../../store/payments";
 import { skipMessages } from "../../store/send";
 import { space } from "../../theme";
+import { AnswerButtons } from "../agenda/Answer";
 import AppText from "../AppText";
 import Button from "../Button";
 import Card from "../Card";
@@ -30,6 +32,14 @@ function Actions({ draft }) {
                 onPress={() => skipMessages([draft])}
             />
             <GreetingPrompt client={draft.client} />
+            {draft.kind === "call_back" && (
+                <Button
+                    title="Não chamar mais"
+                    kind="plain"
+                    small
+                    onPress={() => stopCallingBack(draft.client)}
+                />
+            )}
             {isCharge(draft) && (
                 <Button title="Marcar como pago" small onPress={() => markPaid(draft.visits)} />
             )}
@@ -53,11 +63,12 @@ function Source({ draft: { visits, client } }) {
  * One row of Para enviar. "Enviar" is at its top, so the next row's lands where her thumb already is.
  * The row that `isNext` shows its words; the others open on a tap.
  */
-export default function DueCard({ draft, stamp, isNext }) {
+export default function DueCard({ draft, stamp, isNext, asksAnswer }) {
     const clock = useSalonClock();
     const [isTappedOpen, setOpen] = useState(false);
     const { name, phone } = draft.client;
     const isOpen = isNext || isTappedOpen;
+    const isDue = !stamp && !asksAnswer;
     return (
         <Card role="group" aria-label={name} style={styles.card}>
             <Row style={styles.top}>
@@ -70,13 +81,15 @@ export default function DueCard({ draft, stamp, isNext }) {
                         {phone ? "" : " · sem telefone"}
                     </Note>
                 </Tappable>
-                {!stamp && <SendButton draft={draft} title="Enviar" label={`Enviar para ${name}`} small />}
+                {isDue && <SendButton draft={draft} title="Enviar" label={`Enviar para ${name}`} small />}
             </Row>
-            {isOpen && (stamp?.text ? <ChatBubble text={stamp.text} /> : <DraftBubble draft={draft} />)}
-            {stamp && <Stamp stamp={stamp} draft={draft} />}
+            {isOpen && isDue && <DraftBubble draft={draft} />}
+            {isOpen && Boolean(stamp?.text) && <ChatBubble text={stamp.text} />}
+            {asksAnswer && <AnswerButtons visits={draft.visits} />}
+            {stamp && (isOpen || !asksAnswer) && <Stamp stamp={stamp} draft={draft} />}
             {isOpen && (
                 <Row wrap>
-                    {!stamp && <Actions draft={draft} />}
+                    {isDue && <Actions draft={draft} />}
                     <Source draft={draft} />
                 </Row>
             )}

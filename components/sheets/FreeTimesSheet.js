@@ -15,13 +15,17 @@ import SheetFrame from "./SheetFrame";
 
 const MATCHES_SHOWN = 4;
 
-/** Horários livres on `dates`, to a chat that she picks in WhatsApp or to a client from the book. */
-export default function FreeTimesSheet({ dates, answer }) {
+/** Horários livres on `dates`, to a chat that she picks in WhatsApp or to a client from the book. With `within`, only those that start in these spans. */
+export default function FreeTimesSheet({ dates, within, answer }) {
     const services = useActiveServices().sort(ascending((service) => service.durationMin));
     const [chosenId, setChosenId] = useState(null);
     const service = services.find(({ id }) => id === chosenId) ?? services[0];
     const [typed, setTyped] = useState("");
-    const days = useFreeDays(dates, service?.durationMin);
+    const isWithin = (slot) => !within || within.some(({ start, end }) => start <= slot && slot < end);
+    const days = useFreeDays(dates, service?.durationMin)?.map(({ date, slots }) => ({
+        date,
+        slots: slots.filter(isWithin),
+    }));
     const matches = useClientMatches(typed, MATCHES_SHOWN) ?? [];
     if (!days) return null;
 

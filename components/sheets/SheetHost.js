@@ -10,6 +10,7 @@ import ChoiceSheet from "./ChoiceSheet";
 import FreeTimesSheet from "./FreeTimesSheet";
 import GreetingSheet from "./GreetingSheet";
 import MessagesSheet from "./MessagesSheet";
+import NextVisitSheet from "./NextVisitSheet";
 import PaymentSheet from "./PaymentSheet";
 import PhoneSheet from "./PhoneSheet";
 import PixKeySheet from "./PixKeySheet";
@@ -24,6 +25,7 @@ const SHEETS = {
     freeTimes: FreeTimesSheet,
     greeting: GreetingSheet,
     messages: MessagesSheet,
+    nextVisit: NextVisitSheet,
     payment: PaymentSheet,
     phone: PhoneSheet,
     pixKey: PixKeySheet,

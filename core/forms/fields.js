@@ -51,8 +51,9 @@ export const money = ({ missing, min = 0 } = {}) =>
         return cents > MAX_CENTS ? refuse(`O valor vai até ${formatMoney(MAX_CENTS)}.`) : cents;
     });
 
-export const wholeNumber = ([min, max], unit) =>
+export const wholeNumber = ([min, max], unit, { isOptional } = {}) =>
     typed((text, refuse) => {
+        if (isOptional && isBlank(text)) return null;
         const number = Number(text.match(/^\s*(\d+)\s*\p{L}*\s*$/u)?.[1]);
         return number >= min && number <= max ? number : refuse(`Use um número de ${min} a ${max} ${unit}.`);
     });

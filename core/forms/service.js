@@ -2,7 +2,7 @@ import * as z from "zod";
 import { parseDuration } from "../duration.js";
 import { LIMITS } from "../limits.js";
 import { formatAmount } from "../money.js";
-import { money, typed, words } from "./fields.js";
+import { money, typed, wholeNumber, words } from "./fields.js";
 
 const [SHORTEST, LONGEST] = LIMITS.durationMin;
 
@@ -15,6 +15,7 @@ export const serviceForm = z.object({
             : refuse(`Use de ${SHORTEST} a ${LONGEST} minutos.`);
     }),
     priceCents: money({ missing: "Digite o preço, ou 0 se for de graça." }),
+    returnDays: wholeNumber(LIMITS.returnDays, "dias", { isOptional: true }),
     bookable: z.boolean(),
 });
 
@@ -22,5 +23,6 @@ export const serviceValues = (service) => ({
     name: service?.name ?? "",
     durationMin: String(service?.durationMin ?? 60),
     priceCents: service ? formatAmount(service.priceCents) : "",
+    returnDays: String(service?.returnDays ?? ""),
     bookable: service?.bookable ?? true,
 });

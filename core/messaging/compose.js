@@ -1,6 +1,6 @@
 // From a draft to its words. `salon` is `{ business, templates, serverUrl, now }`.
 import { addDays } from "../calendar.js";
-import { whyNoBookingLink, whyNoPaymentLink } from "../links.js";
+import { whyNoBookingLink, whyNoPaymentLink, whyUnreachable } from "../links.js";
 import { instantAt } from "../time.js";
 import { nextStartOf } from "../visits.js";
 import { aboutVisits } from "./drafts.js";
@@ -12,7 +12,7 @@ import { valuesFor } from "./values.js";
 
 const HAS = { pixKey: (business) => business.pixKey, address: (business) => business.address };
 
-const WHY_LEFT_OUT = { link: whyNoBookingLink, pixlink: whyNoPaymentLink };
+const WHY_LEFT_OUT = { answer: whyUnreachable, link: whyNoBookingLink, pixlink: whyNoPaymentLink };
 
 const FOLDED = { pixcode: "[código Pix]", pixlink: "[link do Pix]" };
 
@@ -66,6 +66,7 @@ export function previewDraft(template, { visit: realVisit, sameDay = [] }, clock
         id: "exemplo",
         client: { name: "Maria" },
         start,
+        status: "scheduled",
         serviceNames: ["Manicure"],
         priceCents: 4000,
         messages: [],
@@ -74,7 +75,10 @@ export function previewDraft(template, { visit: realVisit, sameDay = [] }, clock
     return {
         ...aboutVisits(template.kind, [visit], []),
         ...kindOf(template).example?.({ visit, sameDay, clock }),
-        client: { ...visit.client, booked: [nextStartOf(visit.client, clock.now) ?? start] },
+        client: {
+            ...visit.client,
+            booked: nextStartOf(visit.client, clock.now) ? visit.client.booked : [start],
+        },
         template,
     };
 }

@@ -1,14 +1,19 @@
 // Para enviar: which messages are due, worked out from the book and the log.
+import { answerOf } from "../answers.js";
 import { ascending, groupsOf } from "../lists.js";
 import { dateIn, instantAt, toIso } from "../time.js";
+import { isUpcoming } from "../visits.js";
 import { isCharge } from "./charges.js";
-import { replyDraft } from "./drafts.js";
+import { clientDayOf, reminderDraft, replyDraft } from "./drafts.js";
 import { lastUntrue } from "./heard.js";
 import { MESSAGE_KINDS } from "./kinds.js";
 import { noticesFor } from "./notices.js";
-import { isStampOf, settlingStamp } from "./stamps.js";
+import { isStampOf, openedStamp, settlingStamp } from "./stamps.js";
 
-export const SECTIONS = ["Avisos", "Respostas", "Lembretes", "Aniversários", "Agradecimentos", "Cobranças"];
+const SECTIONS = ["Avisos", "Respostas", "Lembretes", "Aniversários", "Agradecimentos", "Cobranças"];
+
+/** Calling back is never urgent, so it comes last and isn't counted. */
+const CALL_BACKS = "Hora de voltar";
 
 const isReachable = ({ client }) => !client.deletedAt;
 
@@ -43,40 +48,73 @@ function bookFrom({ visits, changed, requests, ...rest }, now) {
         ...rest,
         notices,
         visits: visits.filter(isClear),
+        changed: changed.filter(isClear),
         replies: requests.map(replyDraft).filter(Boolean).filter(isUnanswered),
     };
 }
 
+/** Of the reminders for these visits, those that were opened and that the client hasn't answered. */
+const awaitingAnswer = (visits, clock) =>
+    sectionItems("Lembretes", { visits }, clock)
+        .map((item) => ({
+            ...item,
+            key: `awaiting ${item.key}`,
+            stamp: openedStamp(item.draft),
+            asksAnswer: true,
+        }))
+        .filter(({ draft, stamp }) => stamp && draft.visits.some((visit) => answerOf(visit) === null));
+
+const declined = (visits, clock) =>
+    groupsOf(
+        visits.filter(
+            (visit) => isUpcoming(visit, clock.now) && answerOf(visit) === false && isReachable(visit),
+        ),
+        (visit) => clientDayOf(visit, clock.zone),
+    ).map((group) => ({
+        ...itemOf(reminderDraft(group, clock)),
+        key: `declined ${group[0].id}`,
+        stamp: undefined,
+        asksAnswer: true,
+    }));
+
 /**
- * `visits` run from yesterday to the last day that she reminds for, and `changed` are those that may need a notice.
+ * `visits` run from yesterday to the last day that she reminds for, and `changed` are those that may need a notice or an answer.
  * `unpaid` are the debts and the visits charged in advance, `celebrating` the last days' birthday clients and
- * `requests` the ones still ahead. The sections in `sectionsOff` are left out.
+ * `requests` the ones still ahead. `lastVisits` are those of the clients to call back. The sections in `sectionsOff`
+ * are left out.
  */
 export function dueList({ zone, now, sectionsOff = [], ...read }) {
     const clock = { zone, now, today: dateIn(zone, now) };
     const book = bookFrom(read, now);
-    const all = SECTIONS.filter((title) => !sectionsOff.includes(title)).map((title) => ({
-        title,
-        data: sectionItems(title, book, clock),
-    }));
-    const items = all.flatMap(({ data }) => data);
+    const itemsOf = (title) => (sectionsOff.includes(title) ? [] : sectionItems(title, book, clock));
+    const dueIn = (title, data) => ({ title, isDue: true, data: data.filter(({ stamp }) => !stamp) });
+    const counted = SECTIONS.map((title) => ({ title, data: itemsOf(title) }));
+    const [items, callBacks] = [counted.flatMap(({ data }) => data), itemsOf(CALL_BACKS)];
+    const [awaiting, notComing] = [awaitingAnswer(book.changed, clock), declined(book.changed, clock)];
+
     const handled = uniqueBy(
-        items.filter(({ draft, stamp }) => isStampOf(draft, stamp)),
+        [...items, ...callBacks].filter(({ draft, stamp }) => isStampOf(draft, stamp)),
         ({ key }) => key,
     );
     const startOfToday = instantAt(zone, clock.today);
     const isToday = ({ stamp }) => stamp.sentAt >= startOfToday;
-    const opened = handled.filter(({ stamp }) => !stamp.skipped);
+    const opened = handled.filter(
+        ({ stamp }) => !stamp.skipped && !awaiting.some((each) => each.stamp.id === stamp.id),
+    );
     const sections = [
-        ...all.map(({ title, data }) => ({ title, isDue: true, data: data.filter(({ stamp }) => !stamp) })),
+        ...counted.map(({ title, data }) => dueIn(title, data)),
+        { title: "Não vão poder", data: notComing },
+        { title: "Aguardando resposta", data: awaiting },
         { title: "Aguardando pagamento", data: opened.filter(({ draft }) => isCharge(draft)) },
+        dueIn(CALL_BACKS, callBacks),
         { title: "Puladas", data: handled.filter(({ stamp }) => stamp.skipped) },
         { title: "Feitas hoje", data: opened.filter((item) => isToday(item) && !isCharge(item.draft)) },
     ];
     return {
         sections: sections.filter(({ data }) => data.length > 0),
         dueCount: items.filter(({ stamp }) => !stamp).length,
-        doneCount: handled.filter(isToday).length,
+        doneCount: handled.filter((item) => isToday(item) && !callBacks.includes(item)).length,
+        declinedCount: notComing.length,
     };
 }
 

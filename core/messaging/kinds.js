@@ -5,6 +5,7 @@
 // - `offer(situation)`: its draft for "Mensagem", where it fits; `isLikely(situation)` puts it first while unsent.
 // - `due`: by section of Para enviar, its drafts for `(book, clock)`. `why(draft, clock)` is the row's second line.
 // - `example(situation)`: what its preview needs beyond a client and a visit.
+import { answerOf } from "../answers.js";
 import { birthdayIn, wishDates } from "../birthday.js";
 import { addDays, partsOf } from "../calendar.js";
 import { hourWords, nearDateWords } from "../dateWords.js";
@@ -13,7 +14,7 @@ import { formatMoney } from "../money.js";
 import { balanceOf, isOwing, totalBalance, withoutPayments } from "../payments.js";
 import { countOf, joinList } from "../text.js";
 import { addMinutes, dateIn, DAY, instantAt, spanOfDays, toMs } from "../time.js";
-import { isUpcoming } from "../visits.js";
+import { isUpcoming, nextStartOf, serviceWords } from "../visits.js";
 import { chargeDraft, chargesFor } from "./charges.js";
 import {
     birthdayDraft,
@@ -21,6 +22,7 @@ import {
     confirmationDraft,
     dayReminderDraft,
     ofKind,
+    onceFor,
     REMINDER_DAYS,
     reminderDraft,
     thanksDraft,
@@ -90,8 +92,8 @@ export const MESSAGE_KINDS = {
         icon: "alarm-outline",
         moment: "daily",
         isStored: true,
-        fields: ABOUT_A_VISIT,
-        body: "Oi, {client}! Tudo bem? Passando para lembrar do seu horário: {when}, às {time} ({service}).\nPosso confirmar? Se precisar remarcar, é só me avisar 😊",
+        fields: [...ABOUT_A_VISIT, "answer"],
+        body: "Oi, {client}! Tudo bem? Passando para lembrar do seu horário: {when}, às {time} ({service}).\nPosso confirmar? Se precisar remarcar, é só me avisar 😊\nSe preferir, responda por aqui: {answer}",
         offer: ({ visit, sameDay, clock }) =>
             visit?.status === "scheduled" && dayReminderDraft(visit, sameDay, clock),
         isLikely: ({ visit, clock }) =>
@@ -99,7 +101,7 @@ export const MESSAGE_KINDS = {
         due: {
             Lembretes: ({ visits }, clock) =>
                 perClientDay(
-                    visits.filter((visit) => isUpcoming(visit, clock.now)),
+                    visits.filter((visit) => isUpcoming(visit, clock.now) && answerOf(visit) !== false),
                     clock.zone,
                 ).map((group) => reminderDraft(group, clock)),
         },
@@ -166,7 +168,7 @@ export const MESSAGE_KINDS = {
         icon: "checkmark-done",
         moment: "request",
         isStored: true,
-        fields: ABOUT_A_VISIT,
+        fields: [...ABOUT_A_VISIT, "answer"],
         body: "Oi, {client}! Seu horário está confirmado: {date}, às {time} ({service}).\nQualquer imprevisto, é só me avisar. Até lá! 😊",
         offer: ({ visit }) => visit?.status === "scheduled" && confirmationDraft(visit),
         isLikely: ({ visit, clock }) => isUpcoming(visit, clock.now) && stillTrue(visit).length === 0,
@@ -188,7 +190,7 @@ export const MESSAGE_KINDS = {
         label: "Remarcação",
         icon: "swap-horizontal",
         moment: "change",
-        fields: [...ABOUT_A_VISIT, "before"],
+        fields: [...ABOUT_A_VISIT, "before", "answer"],
         body: "Oi, {client}! Seu horário mudou: era {before}, e agora é {when}, às {time} ({service}).\nSe não der para você, é só me avisar 😊",
         offer: followUpOf("reschedule"),
         isLikely: () => true,
@@ -247,11 +249,25 @@ export const MESSAGE_KINDS = {
             };
         },
     },
+    call_back: {
+        label: "Retorno",
+        icon: "refresh-outline",
+        moment: "filling",
+        fields: ["client", "service", "date", ...OF_THE_SALON],
+        body: "Oi, {client}! Tudo bem? Já faz um tempinho desde a última vez. Vamos marcar o seu próximo horário? 💛\nSe preferir, escolha pelo link: {link}",
+        offer: ({ client, served, clock }) =>
+            served && !nextStartOf(client, clock.now) && onceFor("call_back", [served]),
+        due: {
+            "Hora de voltar": ({ lastVisits }) => lastVisits.map((visit) => onceFor("call_back", [visit])),
+        },
+        why: ({ visits: [visit] }, { now }) =>
+            `Veio há ${countOf(Math.round((now - toMs(visit.start)) / DAY), "dia")} · ${serviceWords(visit)}`,
+    },
     own: {
         label: "Mensagem",
         icon: "chatbubble-ellipses-outline",
         moment: "own",
-        fields: [...ABOUT_A_VISIT, "next", "pixkey"],
+        fields: [...ABOUT_A_VISIT, "next", "pixkey", "answer"],
     },
     chat: { label: "Só abrir a conversa", icon: "logo-whatsapp", fields: [] },
 };

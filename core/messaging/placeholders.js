@@ -81,6 +81,13 @@ export const PLACEHOLDERS = {
         also: ["horarioslivres"],
         lack: "Não há horário livre nesse período.",
     },
+    answer: {
+        label: "Link para confirmar",
+        tag: "{confirmar}",
+        also: ["confirm", "linkconfirmacao"],
+        isLink: true,
+        isEverydayWord: true,
+    },
     salutation: { label: "Bom dia", tag: "{saudação}", also: ["cumprimento"] },
     address: {
         label: "Endereço",

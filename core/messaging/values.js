@@ -1,13 +1,14 @@
 // What each placeholder stands for in a draft. `salon` is `{ business, templates, serverUrl, now }`.
+import { answerToken } from "../answers.js";
 import { dateWords, hourWords, salutationAt, whenWords } from "../dateWords.js";
-import { bookingLink, paymentLink, whyNoBookingLink } from "../links.js";
+import { answerLink, bookingLink, paymentLink, whyNoBookingLink, whyUnreachable } from "../links.js";
 import { formatMoney } from "../money.js";
 import { totalBalance, totalPrice } from "../payments.js";
 import { buildPixCode } from "../pixCode.js";
 import { pixKeyWords } from "../pixKey.js";
 import { joinList } from "../text.js";
 import { dateIn } from "../time.js";
-import { nextStartOf, serviceWords } from "../visits.js";
+import { isUpcoming, nextStartOf, serviceWords } from "../visits.js";
 import { freeTimesWords } from "./freeTimes.js";
 import { greetingOf } from "./greeting.js";
 import { kindOf } from "./kinds.js";
@@ -40,7 +41,20 @@ function pixLink(draft, { business, serverUrl }, body) {
     return paymentLink(serverUrl, code) || (usesPlaceholder(body, "pixcode") ? "" : code);
 }
 
+/** It covers all her visits of that day. */
+function linkToAnswer({ client, visits: [visit] }, { business, serverUrl, now }) {
+    if (!visit || !isUpcoming(visit, now) || whyUnreachable(serverUrl, business)) return "";
+    const date = dateIn(business.timezone, visit.start);
+    const starts = client.booked.filter((start) => dateIn(business.timezone, start) === date);
+    return answerLink(
+        serverUrl,
+        business.bookingSlug,
+        answerToken(business.linkSecret, { clientId: client.id, date, starts }),
+    );
+}
+
 const VALUES = {
+    answer: linkToAnswer,
     client: ({ client }) => greetingOf(client),
     when: eachStart(whenWords),
     date: eachStart((start, zone) => dateWords(dateIn(zone, start))),

@@ -5,6 +5,7 @@ import { addMinutes } from "../../core/time.js";
 import { findClash, holdsTime, visitTotals } from "../../core/visits.js";
 import { visitsDuring } from "../queries/visits.js";
 import { mustFind, patch, put, remove } from "../writes.js";
+import { clearAnswer } from "./answers.js";
 import { saveClient } from "./clients.js";
 import { receivePayment, returnPayments } from "./payments.js";
 
@@ -48,6 +49,7 @@ export async function saveAppointment(tx, { id, client, priceCents, isReturned, 
     const isNewTime = saved?.start !== appointment.start;
     if (saved && saved.clientId !== appointment.clientId) appointment.movedFrom = null;
     else if (saved && isNewTime) appointment.movedFrom = saved.start;
+    if (saved && (isNewTime || saved.clientId !== appointment.clientId)) await clearAnswer(tx, id);
     // An overlap made offline on two phones mustn't stop her from editing a note.
     if (isNewTime || saved.end !== appointment.end) await refuseClash(tx, appointment);
     return put(tx, "appointment", appointment);
@@ -64,7 +66,10 @@ export async function setStatus(
     { payment, isReturned, cancelledBy = null, cancelReason = null } = {},
 ) {
     const current = await mustFind(tx, "appointment", id);
-    if (!holdsTime(current)) await refuseClash(tx, { ...current, status });
+    if (!holdsTime(current)) {
+        await refuseClash(tx, { ...current, status });
+        await clearAnswer(tx, id);
+    }
     await patch(tx, "appointment", id, { status, cancelledBy, cancelReason });
     if (payment) await receivePayment(tx, [id], payment);
     if (isReturned) await returnPayments(tx, id);

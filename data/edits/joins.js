@@ -5,7 +5,7 @@ import { toIso } from "../../core/time.js";
 import { IN_LIST } from "../sql.js";
 import { mustFind, patch, put, putCorrected } from "../writes.js";
 
-const OF_A_CLIENT = ["appointment", "messageLog"];
+const OF_A_CLIENT = ["appointment", "messageLog", "visitAnswer"];
 
 export const JOINED_TYPES = ["client", ...OF_A_CLIENT];
 

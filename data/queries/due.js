@@ -4,6 +4,7 @@ import { addDays } from "../../core/calendar.js";
 import { REMINDER_DAYS } from "../../core/messaging/drafts.js";
 import { dueList } from "../../core/messaging/due.js";
 import { dateIn, spanOfDays, toIso } from "../../core/time.js";
+import { visitsToCallBack } from "./callBacks.js";
 import { celebratingOn, clientsWithBirthday } from "./clients.js";
 import { requestsAhead } from "./requests.js";
 import { changedVisits, nextScheduledVisit, unpaidVisits, visitsDuring } from "./visits.js";
@@ -23,6 +24,7 @@ export async function readDueList(sql, { zone, now, remindThrough, sectionsOff }
         visits: await visitsDuring(sql, span),
         changed: await changedVisits(sql, toIso(now)),
         unpaid: await unpaidVisits(sql, span.from),
+        lastVisits: await visitsToCallBack(sql, { zone, today }),
         celebrating: await celebratingOn(sql, wishDates(today)),
         requests: await requestsAhead(sql, now),
     });

@@ -10,7 +10,9 @@ export async function readSetup(sql) {
     );
     const deleted = await sql.rows("SELECT id FROM ledger WHERE type = 'messageTemplate' AND deleted");
     return {
-        business: await sql.record("SELECT data FROM business WHERE id = (SELECT ownerId FROM syncState)"),
+        business: await sql.record(
+            "SELECT json_set(data, '$.linkSecret', linkSecret) AS data FROM business JOIN syncState ON id = ownerId",
+        ),
         hours: await sql.records("SELECT data FROM workingHours"),
         services: await sql.records("SELECT data FROM service ORDER BY searchKey"),
         templates: templatesFrom(

@@ -21,6 +21,7 @@ export const VISIT = `json_set(a.data,
     '$.client', json(coalesce(
         (SELECT ${CLIENT} FROM client c WHERE c.id = a.clientId),
         json_object('id', a.clientId, 'name', 'Cliente', 'deletedAt', a.start))),
+    '$.answer', json((SELECT data FROM visitAnswer WHERE appointmentId = a.id)),
     '$.formerClients', ${clientsTold("a.id", "a.clientId")},
     '$.serviceNames', json((
         SELECT json_group_array(s.data ->> 'name') FROM json_each(a.data, '$.serviceIds') AS chosen
@@ -96,12 +97,14 @@ export const unpaidVisits = async (sql, since) => [
 
 const TOLD_AHEAD = "SELECT subjectId FROM messageSubject WHERE told > ?";
 
-/** The visits that may need a notice: told of a time that is ahead, or ahead themselves and told of or called off. */
+/** The visits that may need a notice or an answer: told of a time that is ahead, or ahead and answered, told of or called off. */
 export const changedVisits = async (sql, now) => [
     ...(await sql.records(
-        `${VISITS} WHERE a.id IN (${TOLD_AHEAD} UNION SELECT id FROM appointment WHERE start > ? AND (
+        `${VISITS} WHERE a.id IN (${TOLD_AHEAD} UNION SELECT appointmentId FROM visitAnswer WHERE start > ?
+            UNION SELECT id FROM appointment WHERE start > ? AND (
             data ->> 'cancelledBy' = 'dayOff' OR EXISTS (SELECT 1 FROM messageSubject WHERE subjectId = id AND told != start)))
          ORDER BY a.start`,
+        now,
         now,
         now,
     )),

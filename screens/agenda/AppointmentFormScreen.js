@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useWatch } from "react-hook-form";
 import ClientPicker from "../../components/agenda/ClientPicker";
 import ServicePicker from "../../components/agenda/ServicePicker";
+import { useShowBooked } from "../../components/agenda/useBookNext";
 import ClockField from "../../components/inputs/ClockField";
 import MoneyField from "../../components/inputs/MoneyField";
 import TextField from "../../components/inputs/TextField";
@@ -15,32 +16,28 @@ import { hourWords } from "../../core/dateWords";
 import { durationWords } from "../../core/duration";
 import { appointmentForm, appointmentValues } from "../../core/forms/appointment";
 import { formatAmount } from "../../core/money";
-import { addMinutes, dateIn, instantAt } from "../../core/time";
+import { addMinutes, instantAt } from "../../core/time";
 import { visitTotals } from "../../core/visits";
 import { saveAppointment } from "../../store/appointments";
 import { useAreaCode, useSetup } from "../../store/book";
 import { useSalonClock } from "../../store/clock";
 
-/** Edits `visit`, or books a new one at `start`, perhaps for a known `client`. */
+/** Edits `visit`, or books a new one at `start`, perhaps with its `client`, `serviceIds` and `priceCents`. */
 export default function AppointmentFormScreen({ navigation, route }) {
-    const { visit, start, client, addedServiceId } = route.params;
+    const { visit, addedServiceId, ...preset } = route.params;
     const { services } = useSetup();
     const { zone, today } = useSalonClock();
 
+    const showBooked = useShowBooked();
     const form = useTypedForm({
         schema: appointmentForm({ areaCode: useAreaCode(), zone }),
-        values: appointmentValues(visit ?? { start, client }, zone),
+        values: appointmentValues(visit ?? preset, zone),
         isEdit: Boolean(visit),
         async onSubmit(fields, all) {
             const id = await saveAppointment(fields, visit);
             if (!id) return;
-            const day = dateIn(zone, all.start);
             if (visit) navigation.popTo("Appointment", { id });
-            else
-                navigation.popTo("Tabs", {
-                    screen: "Agenda",
-                    params: { date: day === today ? undefined : day, view: "day", bookedId: id },
-                });
+            else showBooked(id, all.start);
         },
     });
     const [serviceIds, date, time] = useWatch({

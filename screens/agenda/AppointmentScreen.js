@@ -1,3 +1,4 @@
+import { useBookNext } from "../../components/agenda/useBookNext";
 import VisitFollowUps from "../../components/agenda/VisitFollowUps";
 import VisitMessages from "../../components/agenda/VisitMessages";
 import VisitSummary from "../../components/agenda/VisitSummary";
@@ -12,6 +13,7 @@ import { standingCharge } from "../../core/messaging/charges";
 import { thanksDraft } from "../../core/messaging/drafts";
 import { openedStamp } from "../../core/messaging/stamps";
 import { isChargeable, receivedOf } from "../../core/payments";
+import { toIso } from "../../core/time";
 import { findClash } from "../../core/visits";
 import {
     cancelVisit,
@@ -21,6 +23,8 @@ import {
     setStatus,
     useVisit,
 } from "../../store/appointments";
+import { useSalonClock } from "../../store/clock";
+import { offerFreedTime } from "../../store/offers";
 import { chargeWithPix, markPaid, undoPayment } from "../../store/payments";
 
 /** The next thing to do: finish the visit, then thank the client. */
@@ -39,11 +43,19 @@ function nextStep(visit) {
 export default function AppointmentScreen({ navigation, route }) {
     const { id } = route.params;
     const { visit, sameDay, namedWith } = useVisit(id);
+    const bookNext = useBookNext();
+    const { now } = useSalonClock();
     if (!visit) return <GoneScreen title="Agendamento" record={visit} />;
 
     const isScheduled = visit.status === "scheduled";
     const charge = standingCharge(visit, namedWith);
     const actions = [
+        visit.status === "completed" &&
+            !visit.client.deletedAt && {
+                title: "Agendar a próxima",
+                icon: "calendar-outline",
+                onPress: () => bookNext(visit),
+            },
         isChargeable(visit) && {
             title: "Cobrar com Pix",
             icon: "qr-code-outline",
@@ -77,6 +89,17 @@ export default function AppointmentScreen({ navigation, route }) {
             {/* A new status starts again at the top, where its message is offered. */}
             <Scroll key={visit.status}>
                 <VisitFollowUps visit={visit} />
+                {visit.status === "cancelled" &&
+                    visit.start > toIso(now) &&
+                    visit.cancelledBy !== "dayOff" && (
+                        <Button
+                            title="Oferecer este horário"
+                            kind="chat"
+                            icon="logo-whatsapp"
+                            small
+                            onPress={() => offerFreedTime([visit])}
+                        />
+                    )}
                 <VisitSummary visit={visit} clash={findClash(visit, sameDay)} />
                 <VisitMessages visit={visit} sameDay={sameDay} charge={charge} />
                 <Row wrap>

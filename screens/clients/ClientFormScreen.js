@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import Icon from "../../components/Icon";
 import ClockPicker from "../../components/inputs/ClockPicker";
 import PhoneField from "../../components/inputs/PhoneField";
+import SwitchField from "../../components/inputs/SwitchField";
 import TextField from "../../components/inputs/TextField";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
@@ -80,6 +81,13 @@ export default function ClientFormScreen({ navigation, route }) {
                 trailing={calendar}
             />
             <TextField name="notes" label="Observações" multiline />
+            {client && (
+                <SwitchField
+                    name="isNotCalledBack"
+                    title="Não chamar de volta"
+                    detail="Fica fora de Hora de voltar."
+                />
+            )}
         </FormScreen>
     );
 }

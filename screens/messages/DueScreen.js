@@ -52,13 +52,15 @@ function renderRow({ item: { key: _key, section, ...due } }) {
 }
 
 export default function DueScreen({ navigation }) {
-    const { sections, dueCount, doneCount, furtherDate } = useDueList() ?? {};
+    const { sections, dueCount, doneCount, declinedCount, furtherDate } = useDueList() ?? {};
     const sectionsOff = usePreferences((state) => state.sectionsOff);
     const pull = usePullToSync();
     const total = dueCount + doneCount;
-    const rows = useSteadySections(sections).flatMap((section, place) => [
+    const steady = useSteadySections(sections);
+    const next = steady.find(({ isDue }) => isDue)?.data[0];
+    const rows = steady.flatMap((section) => [
         { key: section.title, section },
-        ...section.data.map((item, index) => ({ ...item, isNext: section.isDue && place + index === 0 })),
+        ...section.data.map((item) => ({ ...item, isNext: item === next })),
     ]);
 
     const more = (
@@ -115,7 +117,7 @@ export default function DueScreen({ navigation }) {
                 initialNumToRender={8}
                 contentContainerStyle={[page.list, styles.list]}
                 ListHeaderComponent={
-                    dueCount === 0 && (
+                    dueCount + declinedCount === 0 && (
                         <EmptyState
                             icon="checkmark-done-circle-outline"
                             title="Tudo em dia"
@@ -125,7 +127,7 @@ export default function DueScreen({ navigation }) {
                         </EmptyState>
                     )
                 }
-                ListFooterComponent={dueCount > 0 && more}
+                ListFooterComponent={dueCount + declinedCount > 0 && more}
                 {...pull}
             />
             <UndoBar />

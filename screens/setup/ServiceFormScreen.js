@@ -4,6 +4,7 @@ import TextField from "../../components/inputs/TextField";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import { serviceForm, serviceValues } from "../../core/forms/service";
+import { USUAL_RETURN_DAYS } from "../../core/limits";
 import { removeService, saveService } from "../../store/setup";
 
 /** With `forAppointment`, the new service goes back to the appointment being booked, already chosen. */
@@ -34,6 +35,14 @@ export default function ServiceFormScreen({ navigation, route }) {
                 selectTextOnFocus
             />
             <MoneyField name="priceCents" label="Preço" />
+            <TextField
+                name="returnDays"
+                label="Retorno em quantos dias"
+                icon="refresh-outline"
+                inputMode="numeric"
+                placeholder="Opcional"
+                hint={`Quando chamar de volta quem fez este serviço. Em branco, ${USUAL_RETURN_DAYS} dias.`}
+            />
             <SwitchField name="bookable" title="Oferecer no link de agendamento" />
         </FormScreen>
     );

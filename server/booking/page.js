@@ -1,13 +1,10 @@
-import { readFileSync } from "node:fs";
-import escapeHtml from "escape-html";
 import { durationWords } from "../../core/duration.js";
 import { formatMoney } from "../../core/money.js";
 import { Refusal } from "../../core/refusal.js";
+import { pageFrom } from "../pages.js";
 import { accountBySlug, CLOSED, freeDays, readSalon } from "./offer.js";
 
-const PAGE = readFileSync(new URL("page.html", import.meta.url), "utf8");
-
-const render = (values) => PAGE.replace(/\{\{(\w+)\}\}/g, (_, name) => escapeHtml(values[name] ?? ""));
+const render = pageFrom(new URL("page.html", import.meta.url));
 
 /** The page comes with its offer, and with the free times when there is only one service to choose. */
 export async function bookingPage(db, slug) {

@@ -4,6 +4,7 @@ import { date } from "../../core/forms/fields.js";
 import { recordId } from "../../core/records.js";
 import { MINUTE } from "../../core/time.js";
 import { parseInput } from "../errors.js";
+import { sendPage } from "../pages.js";
 import { accountBySlug, readOffer } from "./offer.js";
 import { bookingPage } from "./page.js";
 import { requestBooking } from "./requests.js";
@@ -46,8 +47,7 @@ export async function bookingRoutes(app, { db }) {
         return reply.code(201).send(await requestBooking(db, id, body, ip));
     });
 
-    app.get("/agendar/:slug", async ({ params }, reply) => {
-        const { status, html } = await bookingPage(db, params.slug);
-        return reply.code(status).type("text/html; charset=utf-8").send(html);
-    });
+    app.get("/agendar/:slug", async ({ params }, reply) =>
+        sendPage(reply, await bookingPage(db, params.slug)),
+    );
 }

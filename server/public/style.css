@@ -189,3 +189,20 @@ button:disabled {
     font: 0.75rem monospace;
     user-select: all;
 }
+.absent {
+    display: none !important;
+}
+.lines {
+    white-space: pre-line;
+}
+.second {
+    display: grid;
+    place-items: center;
+    min-height: 50px;
+    border: 1px solid var(--line);
+    border-radius: 25px;
+    background: #fff;
+    box-shadow: none;
+    color: var(--brown);
+    text-decoration: none;
+}

@@ -3,6 +3,7 @@ import { SYNC_LIMITS } from "../../core/limits.js";
 import { withAccountLock } from "../accounts/accounts.js";
 import { requireSession } from "../accounts/sessions.js";
 import { parseInput } from "../errors.js";
+import { newToken } from "../secrets.js";
 import { fromRow, ownRecords } from "./records.js";
 import { takeUploads } from "./upload.js";
 
@@ -11,6 +12,14 @@ const syncRequest = z.object({
     syncCount: z.int().min(0).default(0),
     records: z.array(z.unknown()).max(SYNC_LIMITS.recordsUp).default([]),
 });
+
+/** What the phone signs answer links with. It is given at the account's first sync, and never changes. */
+async function linkSecretOf(trx, account) {
+    if (account.link_secret) return account.link_secret;
+    const secret = newToken();
+    await trx.updateTable("accounts").set({ link_secret: secret }).where("id", "=", account.id).execute();
+    return secret;
+}
 
 async function sync(trx, account, session, request) {
     // A phone that has seen more than this database remembers means that it came from an older backup.
@@ -37,6 +46,7 @@ async function sync(trx, account, session, request) {
         latest,
         syncCount,
         restored,
+        linkSecret: await linkSecretOf(trx, account),
         serverTime: Date.now(),
         records: rows.map(fromRow),
         refused,

@@ -11,6 +11,7 @@ const listAt = (wallClock, book) =>
         visits: [],
         unpaid: [],
         changed: [],
+        lastVisits: [],
         celebrating: [],
         requests: [],
         zone: ZONE,

@@ -23,7 +23,7 @@ const visit = aVisit("v", "2027-05-14 14:00", {
 const own = (body, client = visit.client, named = visit) => ownDraft({ kind: "own", body }, client, named);
 const PUBLIC = {
     serverUrl: "https://agenda.example",
-    business: aBusiness({ bookingSlug: "bela", address: "Rua A, 1" }),
+    business: aBusiness({ bookingSlug: "bela", linkSecret: "s", address: "Rua A, 1" }),
 };
 
 test("every default fills every field of its kind, with nothing missing", () => {

@@ -34,7 +34,10 @@ test("a move is one Remarcação from the time that she heard, which also serves
         "Oi, Ana! Seu horário mudou: era amanhã, 14/05, às 8h, e agora é amanhã, 14/05, às 9h30 (Manicure).",
     ]);
     await desk.sendFirst("Avisos");
-    assert.deepEqual([await desk.outline(), (await desk.list()).doneCount], [{ "Feitas hoje": ["Ana"] }, 1]);
+    assert.deepEqual(
+        [await desk.outline(), (await desk.list()).doneCount],
+        [{ "Aguardando resposta": ["Ana"] }, 1],
+    );
 });
 
 test("a move that she never heard of is offered with the time before it, and isn't due", async () => {

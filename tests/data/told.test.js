@@ -39,7 +39,7 @@ test("a visit given to another client brings her no stamp, and her undo leaves t
     assert.deepEqual([openedStamp(thanksDraft([visit])), standingCharge(visit, [])], [undefined, null]);
 
     await desk.sendFirst("Lembretes");
-    await desk.takeBack((await desk.rows("Feitas hoje"))[0].stamp);
+    await desk.takeBack((await desk.rows("Aguardando resposta"))[0].stamp);
     assert.deepEqual(await desk.history(ana), ["pix", "thanks", "reminder"]);
 });
 
@@ -97,7 +97,7 @@ test("Não enviei takes back a message however many times she opened it, and no 
     const { desk, ana, id } = await reminded();
     await desk.move(id, "2027-05-14 09:30");
     for (const _ of [1, 2, 3]) await desk.send(reminderDraft([await desk.visit(id)], desk.clock()));
-    await desk.takeBack((await desk.rows("Feitas hoje"))[0].stamp);
+    await desk.takeBack((await desk.rows("Aguardando resposta"))[0].stamp);
     assert.deepEqual([await isDone(desk), await desk.history(ana)], [false, ["reminder"]]);
 });
 
@@ -155,7 +155,10 @@ test("joining two clients keeps what each was told", async () => {
     await desk.sendFirst("Lembretes");
     await desk.sendFirst("Aniversários");
     await desk.book.write(mergeClient, kept, { id: twin, ...birthday });
-    assert.deepEqual(await desk.outline(), { "Feitas hoje": ["Ana Souza", "Ana Souza"] });
+    assert.deepEqual(await desk.outline(), {
+        "Aguardando resposta": ["Ana Souza"],
+        "Feitas hoje": ["Ana Souza"],
+    });
 });
 
 test("the preview of a reminder names the client's whole day, as the real one does", async () => {

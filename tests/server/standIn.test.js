@@ -12,6 +12,7 @@ test("the stand-in answers a sync as the real server does", async (t) => {
     const [real, standIn] = [await server.signUp(), standInApi()];
     const comparable = (reply) => ({
         ...reply,
+        linkSecret: typeof reply.linkSecret,
         serverTime: typeof reply.serverTime,
         syncCount: typeof reply.syncCount,
     });

@@ -21,6 +21,7 @@ export function standInApi() {
                 latest,
                 syncCount: syncCount + 1,
                 restored: false,
+                linkSecret: "stand-in-secret",
                 serverTime: Date.now(),
                 records: newer,
                 refused: [],

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import { addDays } from "../../core/calendar";
+import { dateIn, instantAt, timeIn } from "../../core/time";
+import { visitTotals } from "../../core/visits";
+import { saveAppointment } from "../../store/appointments";
+import { useSetup } from "../../store/book";
+import { useSalonClock } from "../../store/clock";
+import { ask } from "../../store/sheets";
+
+/** Goes to the agenda's day of a visit that was just booked, where its confirmation is offered. */
+export function useShowBooked() {
+    const navigation = useNavigation();
+    const { zone, today } = useSalonClock();
+    return (bookedId, start) => {
+        const day = dateIn(zone, start);
+        navigation.popTo("Tabs", {
+            screen: "Agenda",
+            params: { date: day === today ? undefined : day, view: "day", bookedId },
+        });
+    };
+}
+
+/** "Agendar a próxima": the same client and services, at today's prices. */
+export function useBookNext() {
+    const navigation = useNavigation();
+    const { services } = useSetup();
+    const { zone, today } = useSalonClock();
+    const showBooked = useShowBooked();
+    return async (visit) => {
+        const chosen = await ask("nextVisit", { visit });
+        if (!chosen) return undefined;
+        const { client, serviceIds } = visit;
+        const start = chosen.start ?? instantAt(zone, addDays(today, 7), timeIn(zone, visit.start));
+        const next = { client, serviceIds, start, priceCents: visitTotals(serviceIds, services).priceCents };
+        if (!chosen.start) return navigation.navigate("AppointmentForm", next);
+        const id = await saveAppointment(next);
+        return id && showBooked(id, start);
+    };
+}

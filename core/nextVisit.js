@@ -1,0 +1,38 @@
+// "Agendar a próxima": the same hour, some days after a visit.
+import { addDays, daysFrom, weekdayOf } from "./calendar.js";
+import { ascending } from "./lists.js";
+import { freeDays, overlaps, workingPeriods } from "./slots.js";
+import { addMinutes, dateIn, instantAt, timeIn, toIso, toMs } from "./time.js";
+
+const USUAL_GAPS = [7, 14, 21, 28];
+const DAYS_AROUND = 3;
+const NEAREST_SHOWN = 6;
+
+/** `{ days, start }` for her services' own interval and then the usual ones, leaving out those already past. */
+export function nextVisitChoices(visit, services, { zone, now }) {
+    const own = services
+        .filter(({ id, returnDays }) => returnDays && visit.serviceIds.includes(id))
+        .map(({ returnDays }) => returnDays);
+    return [...new Set([...(own.length > 0 ? [Math.min(...own)] : []), ...USUAL_GAPS])]
+        .map((days) => ({
+            days,
+            start: instantAt(zone, addDays(dateIn(zone, visit.start), days), timeIn(zone, visit.start)),
+        }))
+        .filter(({ start }) => start > toIso(now));
+}
+
+export const datesAround = (date) => daysFrom(addDays(date, -DAYS_AROUND), 2 * DAYS_AROUND + 1);
+
+/** Null when `start` can be booked; otherwise the nearest free starts, in order. `salon` is as for `freeDays`. */
+export function insteadOf(start, salon) {
+    const { business, hours, busy, durationMin } = salon;
+    const date = dateIn(business.timezone, start);
+    const wanted = { start, end: addMinutes(start, durationMin) };
+    if (workingPeriods(hours, weekdayOf(date)).length > 0 && !busy.some((span) => overlaps(span, wanted)))
+        return null;
+    return freeDays({ ...salon, dates: datesAround(date) })
+        .flatMap(({ slots }) => slots)
+        .sort(ascending((slot) => Math.abs(toMs(slot) - toMs(start))))
+        .slice(0, NEAREST_SHOWN)
+        .sort();
+}

@@ -1,0 +1,60 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { daysFrom } from "../../core/calendar.js";
+import { setStatus } from "../../data/edits/appointments.js";
+import { saveService } from "../../data/edits/setup.js";
+import { openDesk } from "../support/desk.js";
+
+async function came(desk, clientId, wallClock, money = { payment: { method: "pix" } }) {
+    const id = await desk.add(clientId, wallClock);
+    await desk.book.write(setStatus, id, "completed", money);
+    return id;
+}
+
+async function calledOn(desk, date) {
+    desk.setClock(`${date} 09:00`);
+    return (await desk.outline())["Hora de voltar"] ?? [];
+}
+
+test("a client is called back once, not once she has booked, and again after her next absence", async () => {
+    const desk = await openDesk("2027-01-01 09:00");
+    const ana = await desk.addClient("Ana", "+5521987654321");
+    await came(desk, ana, "2027-01-01 23:00");
+    assert.deepEqual([await calledOn(desk, "2027-02-14"), await calledOn(desk, "2027-02-15")], [[], ["Ana"]]);
+    assert.equal((await desk.list()).dueCount, 0);
+
+    const booked = await desk.add(ana, "2027-03-01 10:00");
+    assert.deepEqual(await calledOn(desk, "2027-02-16"), []);
+    await desk.book.write(setStatus, booked, "no_show");
+    assert.deepEqual(await calledOn(desk, "2027-03-02"), ["Ana"]);
+    await desk.sendFirst("Hora de voltar");
+    assert.deepEqual(
+        [await desk.outline(), await calledOn(desk, "2027-04-20")],
+        [{ "Feitas hoje": ["Ana"] }, []],
+    );
+
+    await came(desk, ana, "2027-05-01 10:00");
+    await desk.book.write(saveService, { id: desk.serviceId, returnDays: 15 });
+    assert.deepEqual([await calledOn(desk, "2027-05-15"), await calledOn(desk, "2027-05-16")], [[], ["Ana"]]);
+});
+
+test("never someone with no visit, with a debt, gone over six months, or left out for good", async () => {
+    const desk = await openDesk();
+    await desk.addClient("Nova");
+    await came(desk, await desk.addClient("Deve"), "2027-03-01 10:00", {});
+    await came(desk, await desk.addClient("Sumiu"), "2026-11-12 10:00");
+    await came(desk, await desk.addClient("Fora", null, { isNotCalledBack: true }), "2027-03-02 10:00");
+    await came(desk, await desk.addClient("Volta"), "2026-11-13 10:00");
+    assert.deepEqual(await calledOn(desk, "2027-05-13"), ["Volta"]);
+});
+
+test("ten a day at most, and skips count", async () => {
+    const desk = await openDesk();
+    for (const day of daysFrom("2027-03-01", 13)) await came(desk, await desk.addClient(day), `${day} 10:00`);
+    assert.equal((await calledOn(desk, "2027-05-13")).length, 10);
+    for (const { draft } of await desk.rows("Hora de voltar")) await desk.skip(draft);
+    assert.deepEqual(
+        [(await calledOn(desk, "2027-05-13")).length, (await calledOn(desk, "2027-05-14")).length],
+        [0, 3],
+    );
+});
