@@ -90,6 +90,7 @@ test("Pular, Não enviei and Reenviar keep the record honest, and the client's s
     await her.sees(/^Você pulou às/);
     await her.tap("Desfazer");
     await her.send(nextSend(her));
+    await her.sees("Aguardando resposta");
     await her.tap(/^Conceição/);
     await her.send("Reenviar");
     await eventually(async () =>
@@ -98,6 +99,7 @@ test("Pular, Não enviei and Reenviar keep the record honest, and the client's s
     await her.tap("Não enviei");
     await her.sees("0 de 1 feitas hoje");
     await her.send(nextSend(her));
+    await her.sees("Aguardando resposta");
     await her.tap(/^Conceição/);
     assert.equal((await her.send("Reenviar")).text, reminderText("Conceição"));
 
