@@ -4,6 +4,9 @@ import { dateIn, HOUR, instantAt, MINUTE, toIso, toMs } from "./time.js";
 /** Back-to-back is no overlap. Works on ISO strings and on milliseconds. */
 export const overlaps = (a, b) => a.start < b.end && b.start < a.end;
 
+/** Midnight is stored as "00:00", which every release reads. As the end of a day it comes after every other time. */
+export const asClosingTime = (time) => (time === "00:00" ? "24:00" : time);
+
 /** The stretches of wall time in which she works on a weekday: none, one, or two around a break. */
 export function workingPeriods(hours, weekday) {
     return hours
@@ -12,9 +15,9 @@ export function workingPeriods(hours, weekday) {
             breakStart && breakEnd
                 ? [
                       { start, end: breakStart },
-                      { start: breakEnd, end },
+                      { start: breakEnd, end: asClosingTime(end) },
                   ]
-                : [{ start, end }],
+                : [{ start, end: asClosingTime(end) }],
         );
 }
 

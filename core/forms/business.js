@@ -3,6 +3,7 @@ import { LIMITS, SLOT_STEPS } from "../limits.js";
 import { formatPhone } from "../phone.js";
 import { pixText } from "../pixCode.js";
 import { normalizePixKey, PIX_KEY_TYPES, pixKeyDoubt } from "../pixKey.js";
+import { asClosingTime } from "../slots.js";
 import { cut, oneLine } from "../text.js";
 import { phone, refuseField, time, wholeNumber, words } from "./fields.js";
 
@@ -65,8 +66,9 @@ const workingDay = z
         breakEnd: time,
     })
     .transform(({ weekday, open, start, end, hasBreak, breakStart, breakEnd }, context) => {
-        if (open && end <= start) return refuseField(context, "end", "Feche depois de abrir.");
-        if (open && hasBreak && !(start < breakStart && breakStart < breakEnd && breakEnd < end)) {
+        const closing = asClosingTime(end);
+        if (open && closing <= start) return refuseField(context, "end", "Feche depois de abrir.");
+        if (open && hasBreak && !(start < breakStart && breakStart < breakEnd && breakEnd < closing)) {
             return refuseField(context, "breakEnd", "A pausa precisa caber dentro do expediente.");
         }
         const pause = hasBreak ? { breakStart, breakEnd } : { breakStart: null, breakEnd: null };

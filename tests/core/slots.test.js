@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import { agendaDay } from "../../core/agenda.js";
-import { bookableDays } from "../../core/slots.js";
+import { hoursForm, hoursValues } from "../../core/forms/business.js";
+import { bookableDays, freeSlots } from "../../core/slots.js";
 import { twoDigits } from "../../core/text.js";
 import { timeIn } from "../../core/time.js";
 import { holds } from "../support/property.js";
@@ -16,7 +17,7 @@ const UTC_OFFSETS = {
 };
 const EPOCH = Date.UTC(2027, 11, 28) / 60_000;
 const iso = (minute) => new Date(minute * 60_000).toISOString();
-const wall = (minute) => `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
+const wall = (minute) => `${twoDigits(Math.floor(minute / 60) % 24)}:${twoDigits(minute % 60)}`;
 
 /** Tries every minute of every day, with fixed offsets and none of the product's date code. */
 function bruteForce({ zone, step, notice, ahead, week, busy, duration, now }) {
@@ -48,7 +49,7 @@ function bruteForce({ zone, step, notice, ahead, week, busy, duration, now }) {
 test("the booking link's slots equal those found by brute force", () => {
     const fives = (min, max) => fc.integer({ min: min / 5, max: max / 5 }).map((count) => count * 5);
     const marks = fc
-        .uniqueArray(fives(0, 1435), { minLength: 4, maxLength: 4 })
+        .uniqueArray(fc.oneof(fives(0, 1435), fc.constant(1440)), { minLength: 4, maxLength: 4 })
         .map((list) => list.sort((a, b) => a - b));
     const salon = fc.record({
         zone: fc.constantFrom(...Object.keys(UTC_OFFSETS)),
@@ -89,6 +90,19 @@ test("the booking link's slots equal those found by brute force", () => {
         });
         assert.deepEqual(offered, bruteForce(given));
     });
+});
+
+test("she can close at midnight, and its last hour can be booked", () => {
+    const closingAt = (end) =>
+        hoursForm.safeParse({
+            slotStepMin: 60,
+            days: [{ ...hoursValues([]).days[0], end, hasBreak: true }],
+        });
+    const { days: hours } = closingAt("00:00").data;
+    assert.equal(hours[0].end, "00:00");
+    const slots = freeSlots({ business: aBusiness(), hours, busy: [], date: "2027-05-10", durationMin: 60 });
+    assert.equal(timeIn(ZONE, slots.at(-1)), "23:00");
+    assert.equal(closingAt("00:30").error.issues[0].message, "Feche depois de abrir.");
 });
 
 test("the agenda shows free time between visits, frees a cancelled one and flags an overlap", () => {
