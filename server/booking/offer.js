@@ -49,7 +49,7 @@ export function serviceOf({ services }, serviceId) {
     return service;
 }
 
-/** Appointments and held requests. A pending request lets go when its start passes, for then it has expired. */
+/** Appointments, blocks and held requests. A pending request lets go when its start passes, for then it has expired. */
 function busySpans(db, { id, maxDaysAhead }, now) {
     const releasingAppointment = (query) =>
         query
@@ -65,7 +65,7 @@ function busySpans(db, { id, maxDaysAhead }, now) {
         .where((query) => query.not(query.exists(releasingAppointment)))
         .where((query) =>
             query.or([
-                query("type", "=", "appointment"),
+                query("type", "!=", "bookingRequest"),
                 query("released_by", "is not", null),
                 query("busy_from", ">", now),
             ]),

@@ -7,10 +7,15 @@ import { holdsTime } from "../../core/visits.js";
 const FREE = { busy_from: null, busy_until: null, released_by: null };
 const REPLACED = ["updated_at", "rev", "changes", "deleted", "data", "seq", ...Object.keys(FREE)];
 
+const HOLDS_TIME = {
+    appointment: holdsTime,
+    bookingRequest: ({ status }) => status === "pending" || status === "accepted",
+    timeBlock: () => true,
+};
+
 /** The time that a record keeps off the booking page. An accepted request keeps it until its appointment arrives. */
 function busyColumns({ type, deleted, data }) {
-    const isHeldRequest = type === "bookingRequest" && ["pending", "accepted"].includes(data.status);
-    if (deleted || !(isHeldRequest || (type === "appointment" && holdsTime(data)))) return FREE;
+    if (deleted || !HOLDS_TIME[type]?.(data)) return FREE;
     return {
         busy_from: toMs(data.start),
         busy_until: data.end ? toMs(data.end) : toMs(data.start) + 1,
