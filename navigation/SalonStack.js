@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import AppointmentFormScreen from "../screens/agenda/AppointmentFormScreen";
 import AppointmentScreen from "../screens/agenda/AppointmentScreen";
+import BlockFormScreen from "../screens/agenda/BlockFormScreen";
 import BookingLinkScreen from "../screens/booking/BookingLinkScreen";
 import BookingRulesScreen from "../screens/booking/BookingRulesScreen";
 import RequestsScreen from "../screens/booking/RequestsScreen";
@@ -28,6 +29,7 @@ const SCREENS = {
     Tabs: () => SalonTabs,
     Appointment: () => AppointmentScreen,
     AppointmentForm: () => AppointmentFormScreen,
+    BlockForm: () => BlockFormScreen,
     Client: () => ClientScreen,
     ClientForm: () => ClientFormScreen,
     Birthdays: () => BirthdaysScreen,

@@ -1,40 +1,13 @@
-import { useMemo } from "react";
-import { agendaDay } from "../core/agenda";
 import { answerOf } from "../core/answers";
-import { weekOf } from "../core/calendar";
 import { formatMoney } from "../core/money";
 import { isChargeable, receivedOf } from "../core/payments";
-import { spanOfDays } from "../core/time";
 import * as edits from "../data/edits/appointments";
-import { visitInContext, visitsByIds, visitsDuring } from "../data/queries/visits";
-import { useSetup, useZone, writeBook } from "./book";
+import { visitInContext, visitsByIds } from "../data/queries/visits";
+import { useZone, writeBook } from "./book";
 import { askSamePerson } from "./clients";
-import { useSalonClock } from "./clock";
 import { askAboutMoney } from "./payments";
-import { usePendingRequests } from "./requests";
 import { ask, confirmThen } from "./sheets";
 import { useQuery } from "./useQuery";
-
-const readWeek = async (sql, zone, dates) => ({
-    dates,
-    visits: await visitsDuring(sql, spanOfDays(zone, dates[0], dates[6])),
-});
-
-/** The seven agenda days around `date`. The week is read at once, so that changing the day reads nothing. */
-export function useAgendaWeek(date) {
-    const { business, hours } = useSetup();
-    const { zone, now } = useSalonClock();
-    const week = useQuery(readWeek, zone, weekOf(date));
-    const requests = usePendingRequests();
-    return useMemo(
-        () =>
-            requests &&
-            week?.dates.map((each) =>
-                agendaDay({ business, hours, visits: week.visits, requests, date: each, now }),
-            ),
-        [week, requests, business, hours, now],
-    );
-}
 
 /** `{ visit, sameDay, namedWith }`; `visit` is null once it is deleted. */
 export const useVisit = (id) => useQuery(visitInContext, id, useZone()) ?? {};

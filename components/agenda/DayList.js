@@ -13,16 +13,18 @@ import List from "../layout/List";
 import Row from "../layout/Row";
 import SectionTitle from "../layout/SectionTitle";
 import AppointmentCard from "./AppointmentCard";
+import BlockCard from "./BlockCard";
 import FreeSlots from "./FreeSlots";
 
-/** One day's appointments, pending requests and free times, in order. `offer` goes above them. */
+/** One day's appointments, blocks, pending requests and free times, in order. `offer` goes above them. */
 export default function DayList({ day, offer, onAdd, onToday, ...list }) {
     const navigation = useNavigation();
     const { today, zone } = useSalonClock();
     const isToday = day.date === today;
 
-    function renderRow({ item: { slots, visit, clash, request } }) {
+    function renderRow({ item: { slots, block, visit, clash, request } }) {
         if (slots) return <FreeSlots slots={slots} />;
+        if (block) return <BlockCard block={block} />;
         if (visit) return <AppointmentCard visit={visit} clash={clash} sameDay={day.visits} />;
         return (
             <ItemCard
@@ -48,7 +50,7 @@ export default function DayList({ day, offer, onAdd, onToday, ...list }) {
                     onPress={() => offerFreeTimes([day.date])}
                 />
             </Row>
-            {day.visits.length === 0 && (
+            {day.visits.length === 0 && day.blocks.length === 0 && (
                 <EmptyState
                     icon="calendar-clear-outline"
                     title={`Nenhum agendamento ${isToday ? "hoje" : "neste dia"}`}
@@ -60,7 +62,24 @@ export default function DayList({ day, offer, onAdd, onToday, ...list }) {
         </Column>
     );
 
-    return <List data={day.rows} renderItem={renderRow} ListHeaderComponent={heading} {...list} />;
+    const blocking = (
+        <Button
+            title="Bloquear horário"
+            icon="lock-closed-outline"
+            small
+            onPress={() => navigation.navigate("BlockForm", { date: day.date })}
+        />
+    );
+
+    return (
+        <List
+            data={day.rows}
+            renderItem={renderRow}
+            ListHeaderComponent={heading}
+            ListFooterComponent={blocking}
+            {...list}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { blockTitle, blockWords } from "../../core/blocks";
 import { hourWords, nearDateWords } from "../../core/dateWords";
 import { capitalize, countOf } from "../../core/text";
 import { STATUS_LABELS } from "../../core/visits";
@@ -25,6 +26,11 @@ export default function WeekDayCard({ day, onOpen }) {
                 <SectionTitle>{capitalize(name)}</SectionTitle>
                 <Button title={free} label={`${free}: ${name}`} kind="plain" small onPress={onOpen} />
             </Row>
+            {day.blocks.map((block) => (
+                <Note key={block.id}>
+                    {blockTitle(block)}: {blockWords(block, zone)}
+                </Note>
+            ))}
             {day.visits.length === 0 && <Note>{day.isClosed ? "Fechado" : "Nenhum agendamento"}</Note>}
             {day.rows
                 .filter((row) => row.visit)

@@ -7,6 +7,7 @@ import { radius, space } from "../../theme";
 import AddressSheet from "./AddressSheet";
 import ChargeSheet from "./ChargeSheet";
 import ChoiceSheet from "./ChoiceSheet";
+import DayOffSheet from "./DayOffSheet";
 import FreeTimesSheet from "./FreeTimesSheet";
 import GreetingSheet from "./GreetingSheet";
 import MessagesSheet from "./MessagesSheet";
@@ -22,6 +23,7 @@ const SHEETS = {
     address: AddressSheet,
     charge: ChargeSheet,
     choice: ChoiceSheet,
+    dayOff: DayOffSheet,
     freeTimes: FreeTimesSheet,
     greeting: GreetingSheet,
     messages: MessagesSheet,

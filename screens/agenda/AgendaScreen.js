@@ -8,7 +8,7 @@ import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import { weekOf } from "../../core/calendar";
 import { instantAt } from "../../core/time";
-import { useAgendaWeek } from "../../store/appointments";
+import { useAgendaWeek } from "../../store/agenda";
 import { useSalonClock } from "../../store/clock";
 import { offerFreeTimes } from "../../store/offers";
 

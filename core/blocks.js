@@ -1,0 +1,22 @@
+// Time that she has closed. A block's label is for her eyes only.
+import { dateWords, hourWords } from "./dateWords.js";
+import { dateIn, timeIn, toMs } from "./time.js";
+
+export const blockTitle = ({ label }) => (label ? `Bloqueado · ${label}` : "Bloqueado");
+
+export const isWholeDays = ({ start, end }, zone) =>
+    [start, end].every((edge) => timeIn(zone, edge) === "00:00");
+
+/** A block that ends at midnight doesn't touch the day that begins then. */
+export const lastDayOf = ({ end }, zone) => dateIn(zone, toMs(end) - 1);
+
+/** "dia inteiro", "das 14h às 16h", or with the dates when it reaches over several days. */
+export function blockWords(block, zone) {
+    const [first, last] = [dateIn(zone, block.start), lastDayOf(block, zone)];
+    if (isWholeDays(block, zone))
+        return first === last ? "dia inteiro" : `de ${dateWords(first)}, até ${dateWords(last)}`;
+    const [from, until] = [block.start, block.end].map((edge) => hourWords(zone, edge));
+    return first === last
+        ? `das ${from} às ${until}`
+        : `de ${dateWords(first)}, às ${from}, até ${dateWords(dateIn(zone, block.end))}, às ${until}`;
+}

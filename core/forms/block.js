@@ -1,0 +1,59 @@
+import * as z from "zod";
+import { isWholeDays, lastDayOf } from "../blocks.js";
+import { LIMITS } from "../limits.js";
+import { asClosingTime } from "../slots.js";
+import { dateIn, instantAt, spanOfDays, timeIn } from "../time.js";
+import { date, refuseField, time, words } from "./fields.js";
+
+function spanOf({ isAllDay, firstDate, lastDate, startTime, endTime }, zone) {
+    if (isAllDay) {
+        const { from, to } = spanOfDays(zone, firstDate, lastDate);
+        return { start: from, end: to };
+    }
+    return {
+        start: instantAt(zone, firstDate, startTime),
+        end: instantAt(zone, lastDate, firstDate === lastDate ? asClosingTime(endTime) : endTime),
+    };
+}
+
+export const blockForm = (zone) =>
+    z
+        .object({
+            isAllDay: z.boolean(),
+            firstDate: date,
+            lastDate: date,
+            startTime: time,
+            endTime: time,
+            label: words(LIMITS.label),
+        })
+        .transform((form, context) => {
+            if (form.lastDate < form.firstDate)
+                return refuseField(context, "lastDate", "O último dia não pode vir antes do primeiro.");
+            const span = spanOf(form, zone);
+            if (span.end <= span.start)
+                return refuseField(context, "endTime", "O fim precisa ser depois do início.");
+            return { span, label: form.label || null };
+        });
+
+/** A new block is the whole of `day`. */
+export const newBlockValues = (day) => ({
+    isAllDay: true,
+    firstDate: day,
+    lastDate: day,
+    startTime: "13:00",
+    endTime: "18:00",
+    label: "",
+});
+
+export const blockValues = (block, zone) => ({
+    ...newBlockValues(dateIn(zone, block.start)),
+    label: block.label ?? "",
+    ...(isWholeDays(block, zone)
+        ? { lastDate: lastDayOf(block, zone) }
+        : {
+              isAllDay: false,
+              lastDate: dateIn(zone, block.end),
+              startTime: timeIn(zone, block.start),
+              endTime: timeIn(zone, block.end),
+          }),
+});

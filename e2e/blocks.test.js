@@ -1,0 +1,84 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { appointment, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
+import { audit } from "./support/audit.js";
+import { PHONE } from "./support/browser.js";
+import { goOffline, showTomorrow, tomorrowAsSaid } from "./support/journeys.js";
+import { eventually, startWorld } from "./support/world.js";
+
+const { owner, server } = await startWorld();
+
+const NAMES = ["Alice", "Bruna", "Carla", "Dora", "Eva", "Flávia", "Gina"];
+/** Opening the date picker and choosing a day, which `fill` doesn't count. */
+const PICKER_TAPS = 2;
+
+const offeredTomorrow = async ({ slug }) =>
+    (await server.call(`GET /public/${slug}?serviceId=manicure&date=${dayFromNow(1)}`)).body.days[0].slots;
+
+async function auditBothWidths({ page }, name) {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await audit(page, `${name}-320`);
+    await page.setViewportSize(PHONE.viewport);
+    await audit(page, name);
+}
+
+test("a holiday is blocked in four taps, then shortened and removed, and the link follows", async (t) => {
+    const { her, salon } = await owner(t);
+    her.taps = PICKER_TAPS;
+    await showTomorrow(her);
+    await her.sees("Amanhã");
+    await her.tap("Bloquear horário");
+    await her.tap("Salvar");
+    await her.sees("Bloqueado");
+    assert.equal(her.taps, 4);
+    assert.equal(await her.find("button", /^Agendar às/).count(), 0);
+    await eventually(async () => assert.deepEqual(await offeredTomorrow(salon), []));
+
+    await her.tap(/Bloqueado/);
+    await her.tap("Dia inteiro", "switch");
+    await her.fill({ Início: "10:00", Fim: "09:00", "Nome (opcional)": "Médico" });
+    await her.tap("Salvar");
+    await her.sees("O fim precisa ser depois do início.");
+    await auditBothWidths(her, "block-form");
+    await her.fill({ Fim: "18:00" });
+    await her.tap("Salvar");
+    await her.sees("Das 10h às 18h");
+    await auditBothWidths(her, "block-agenda");
+    await eventually(async () => assert.deepEqual(await offeredTomorrow(salon), [tomorrowAt("09:00")]));
+
+    await her.tap(/Bloqueado · Médico/);
+    await her.tap("Remover bloqueio");
+    await her.tap("Remover");
+    await her.find("button", "Agendar às 14h").waitFor();
+    await eventually(async () => assert.equal((await offeredTomorrow(salon)).length, 17));
+});
+
+test("offline, a day is called off and seven clients are told in thirteen taps", async (t) => {
+    const records = NAMES.flatMap((name, index) => [
+        client(name, `${name} Lima`, `+551198765000${index}`),
+        appointment(name, name, tomorrowAt(`${10 + index}:00`), index === 0 && { receivedCents: 2000 }),
+    ]);
+    const { her, salon } = await owner(t, { records });
+    await goOffline(her);
+    her.taps = PICKER_TAPS;
+    await showTomorrow(her);
+    await her.sees("Amanhã");
+    await her.tap("Bloquear horário");
+    await her.fill({ "Nome (opcional)": "Médico" });
+    await her.tap("Salvar");
+    await her.sees("Desmarcar 7 horários?");
+    await her.sees(/às 16h · Gina Lima\s+Você já recebeu R\$\s20,00, e o valor continua registrado/);
+    await auditBothWidths(her, "day-off");
+    await her.tap(her.field("Motivo (opcional)"));
+    await her.fill({ "Motivo (opcional)": "Estou doente." });
+    await her.tap("Desmarcar e avisar");
+    for (const [index, name] of NAMES.entries()) {
+        assert.deepEqual(await her.send(`Enviar para ${name} Lima`), {
+            phone: `551198765000${index}`,
+            text: `Oi, ${name}! Precisei cancelar o seu horário de ${tomorrowAsSaid}, às ${10 + index}h. Me desculpa!\nEstou doente.\nVamos remarcar? Me conta quando fica bom para você 💛`,
+        });
+    }
+    assert.equal(her.taps, 13);
+    await her.context.setOffline(false);
+    await eventually(async () => assert.deepEqual(await offeredTomorrow(salon), []));
+});
