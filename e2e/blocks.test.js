@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { appointment, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
+import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
+import { wire } from "../tests/support/samples.js";
 import { audit } from "./support/audit.js";
 import { PHONE } from "./support/browser.js";
-import { goOffline, showTomorrow, tomorrowAsSaid } from "./support/journeys.js";
+import { goOffline, openTomorrows, showTomorrow, tomorrowAsSaid } from "./support/journeys.js";
 import { eventually, startWorld } from "./support/world.js";
 
 const { owner, server } = await startWorld();
@@ -11,6 +12,7 @@ const { owner, server } = await startWorld();
 const NAMES = ["Alice", "Bruna", "Carla", "Dora", "Eva", "Flávia", "Gina"];
 /** Opening the date picker and choosing a day, which `fill` doesn't count. */
 const PICKER_TAPS = 2;
+const QUESTION = "Agendar em horário bloqueado?";
 
 const offeredTomorrow = async ({ slug }) =>
     (await server.call(`GET /public/${slug}?serviceId=manicure&date=${dayFromNow(1)}`)).body.days[0].slots;
@@ -81,4 +83,40 @@ test("offline, a day is called off and seven clients are told in thirteen taps",
     assert.equal(her.taps, 13);
     await her.context.setOffline(false);
     await eventually(async () => assert.deepEqual(await offeredTomorrow(salon), []));
+});
+
+test("she may block and keep a visit; moving it inside the block asks first, and a note doesn't", async (t) => {
+    const { her } = await owner(t, { records: booked() });
+    await showTomorrow(her);
+    await her.sees("Amanhã");
+    await her.tap("Bloquear horário");
+    await her.tap("Salvar");
+    await her.tap("Bloquear sem desmarcar");
+    await her.sees("Bloqueado");
+    await openTomorrows(her);
+    await her.tap(/^Editar/);
+    await her.fill({ Observações: "Francesinha" });
+    await her.tap("Salvar");
+    await her.seesNo("Editar agendamento");
+    await her.tap(/^Editar/);
+    await her.fill({ Início: "16:00" });
+    await her.tap("Salvar");
+    await her.sees(QUESTION);
+    await her.tap("Agendar mesmo assim");
+    await her.seesNo("Editar agendamento");
+    await her.sees(/16h/);
+});
+
+test("accepting a request asks first when another phone has blocked its time", async (t) => {
+    const { her, salon } = await owner(t);
+    await salon.ask();
+    await salon.sync([wire("timeBlock", "away", { start: tomorrowAt("09:30"), end: tomorrowAt("12:00") })]);
+    await her.page.reload();
+    await openTomorrows(her, /^9h · Lia/);
+    await her.tap("Aceitar");
+    await her.sees(QUESTION);
+    await her.tap(her.find("dialog", QUESTION).getByRole("button", { name: "Voltar" }));
+    await her.tap("Aceitar");
+    await her.tap("Agendar mesmo assim");
+    await eventually(async () => assert.equal((await salon.stored("appointment")).length, 1));
 });

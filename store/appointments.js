@@ -3,6 +3,7 @@ import { formatMoney } from "../core/money";
 import { isChargeable, receivedOf } from "../core/payments";
 import * as edits from "../data/edits/appointments";
 import { visitInContext, visitsByIds } from "../data/queries/visits";
+import { confirmIfBlocked } from "./blocks";
 import { useZone, writeBook } from "./book";
 import { askSamePerson } from "./clients";
 import { askAboutMoney } from "./payments";
@@ -16,6 +17,7 @@ export const useVisits = (ids) => useQuery(visitsByIds, ids);
 
 /** Books, or edits the visit `saved`. Resolves to its id, or to undefined when she backs out. */
 export async function saveAppointment(fields, saved) {
+    if (!(await confirmIfBlocked({ ...saved, ...fields }, saved))) return undefined;
     const sameAs = fields.client?.phone ? await askSamePerson(fields.client) : null;
     if (sameAs === undefined) return undefined;
     const client = sameAs ?? fields.client;

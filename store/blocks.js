@@ -1,7 +1,10 @@
+import { blockTitle, blockWords } from "../core/blocks";
+import { addMinutes } from "../core/time";
+import { visitTotals } from "../core/visits";
 import * as edits from "../data/edits/blocks";
-import { visitsUnder } from "../data/queries/blocks";
-import { readBook, writeBook } from "./book";
-import { ask, confirmThen } from "./sheets";
+import { blocksDuring, visitsUnder } from "../data/queries/blocks";
+import { currentSetup, readBook, writeBook } from "./book";
+import { ask, choose, confirmThen } from "./sheets";
 
 /** Asks first about the visits under a new `span`. Resolves to `{ isDayOff }`, or to undefined when she backs out. */
 export async function saveBlock(block) {
@@ -28,3 +31,20 @@ export const deleteBlock = ({ id }) =>
         ],
         () => writeBook(edits.deleteBlock, id),
     );
+
+/** Resolves to whether a visit may take this time: it asks when that meets a block, unless `saved` already has it. */
+export async function confirmIfBlocked({ start, serviceIds }, saved) {
+    const { business, services } = currentSetup();
+    const end = addMinutes(start, visitTotals(serviceIds, services, saved).durationMin);
+    if (start === saved?.start && end <= saved.end) return true;
+    const [block] = await readBook(blocksDuring, { from: start, to: end });
+    if (!block) return true;
+    return choose(
+        "Agendar em horário bloqueado?",
+        `${blockTitle(block)}: ${blockWords(block, business.timezone)}.`,
+        [
+            { label: "Agendar mesmo assim", value: true, kind: "primary" },
+            { label: "Voltar", value: false },
+        ],
+    );
+}

@@ -1,6 +1,7 @@
 import { firstNamesMatch } from "../core/messaging/greeting";
 import * as edits from "../data/edits/requests";
 import { pendingRequests, requestById, requestHistory } from "../data/queries/requests";
+import { confirmIfBlocked } from "./blocks";
 import { writeBook } from "./book";
 import { askSamePerson } from "./clients";
 import { useSalonClock } from "./clock";
@@ -17,8 +18,9 @@ export const useRequestHistory = () => usePagedQuery(requestHistory, useSalonClo
 export const useRequest = (id) => useQuery(requestById, id);
 
 /** Syncs first, in case another phone took the time. Each of these resolves to whether she decided. */
-export async function acceptRequest({ id, clientName: name, clientPhone: phone }) {
+export async function acceptRequest({ id, start, serviceId, clientName: name, clientPhone: phone }) {
     if (!useSync.getState().isOffline) await syncNow(SYNC_PATIENCE_MS);
+    if (!(await confirmIfBlocked({ start, serviceIds: [serviceId] }))) return false;
     const client = await askSamePerson(
         { name, phone },
         { isObvious: (known) => firstNamesMatch(known.name, name) },
