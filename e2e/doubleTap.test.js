@@ -78,6 +78,7 @@ const CASES = {
     "Pular skips one person": {
         async act(her, twice) {
             await her.tab("Mensagens");
+            await her.tap(/^Carla/);
             await twice("Pular Carla");
         },
         observe: (her, salon) => countIn(salon, "messageLog", (data) => data.skipped),

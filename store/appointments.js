@@ -1,6 +1,7 @@
 import { answerOf } from "../core/answers";
 import { formatMoney } from "../core/money";
 import { isChargeable, receivedOf } from "../core/payments";
+import { holdsTime } from "../core/visits";
 import * as edits from "../data/edits/appointments";
 import { visitInContext, visitsByIds } from "../data/queries/visits";
 import { confirmIfBlocked } from "./blocks";
@@ -27,6 +28,10 @@ export async function saveAppointment(fields, saved) {
 }
 
 export const setStatus = (visit, status, money) => writeBook(edits.setStatus, visit.id, status, money);
+
+/** "Voltar para agendado". A visit that had freed its time asks before it takes blocked time. */
+export const reopenVisit = async (visit) =>
+    (holdsTime(visit) || (await confirmIfBlocked(visit))) && setStatus(visit, "scheduled");
 
 export function completeVisit(visit) {
     const complete = (payment) => setStatus(visit, "completed", { payment });

@@ -20,7 +20,7 @@ import {
     completeVisit,
     deleteVisit,
     markMissed,
-    setStatus,
+    reopenVisit,
     useVisit,
 } from "../../store/appointments";
 import { useSalonClock } from "../../store/clock";
@@ -66,7 +66,7 @@ export default function AppointmentScreen({ navigation, route }) {
         receivedOf(visit) > 0 && { title: "Desfazer pagamento", onPress: () => undoPayment(id) },
         isScheduled && { title: "Faltou", onPress: () => markMissed(visit) },
         isScheduled && { title: "Cancelar horário", onPress: () => cancelVisit(visit) },
-        !isScheduled && { title: "Voltar para agendado", onPress: () => setStatus(visit, "scheduled") },
+        !isScheduled && { title: "Voltar para agendado", onPress: () => reopenVisit(visit) },
         {
             title: "Excluir",
             kind: "danger",
