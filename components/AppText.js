@@ -1,15 +1,26 @@
+import { Children } from "react";
 import { Text } from "react-native";
 import { colors, textStyles } from "../theme";
+import { unbroken } from "./unbroken";
 
 const HEADINGS = ["hero", "title", "heading"];
 
-export default function AppText({ variant = "body", color = colors.text, centered, style, ...props }) {
+export default function AppText({
+    variant = "body",
+    color = colors.text,
+    centered,
+    style,
+    children,
+    ...props
+}) {
     return (
         <Text
             role={HEADINGS.includes(variant) ? "heading" : undefined}
             maxFontSizeMultiplier={2}
             style={[textStyles[variant], { color }, centered && { textAlign: "center" }, style]}
             {...props}
-        />
+        >
+            {Children.map(children, (child) => (typeof child === "string" ? unbroken(child) : child))}
+        </Text>
     );
 }

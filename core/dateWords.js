@@ -32,6 +32,9 @@ export const hourWords = (zone, instant) => timeWords(timeIn(zone, instant));
 export const momentWords = (zone, instant, today) =>
     `${nearDateWords(dateIn(zone, instant), today)}, às ${hourWords(zone, instant)}`;
 
+/** "das 9h às 11h" */
+export const spanWords = (zone, { start, end }) => `das ${hourWords(zone, start)} às ${hourWords(zone, end)}`;
+
 /** "às 18h05" for today, "ontem, às 18h05" otherwise. */
 export const stampWords = (zone, instant, today) => momentWords(zone, instant, today).replace(/^hoje, /, "");
 

@@ -27,7 +27,10 @@ export const fold = (text) =>
 export function searchWords(typed) {
     const text = fold(withoutEmoji(typed.slice(0, 200)));
     const isPhone = /^[\d ()+.-]+$/.test(text);
-    return (isPhone ? [text.replace(/^\W*0|\D/g, "")] : text.split(" ")).filter(Boolean);
+    if (!isPhone) return text.split(" ").filter(Boolean);
+    // An old mobile lacks the 9 after its area code, so the two halves are looked for apart.
+    const digits = text.replace(/^\W*0|\D/g, "");
+    return (digits.match(/^((?:55)?\d\d)(\d{8})$/)?.slice(1) ?? [digits]).filter(Boolean);
 }
 
 export const cut = (text, length) => withoutHalfEmoji(text.slice(0, length));
@@ -43,3 +46,6 @@ export function joinList(items) {
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
 export const twoDigits = (number) => String(number).padStart(2, "0");
+
+/** Splits text so that every odd piece is an amount or a phone number, which must not break across lines. */
+export const splitUnbreakable = (text) => text.split(/(-?R\$ [\d.,]*\d|\(\d\d\) \d{4,5}-\d{4})/);

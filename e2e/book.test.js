@@ -4,6 +4,7 @@ import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/su
 import { at, wire } from "../tests/support/samples.js";
 import { audit } from "./support/audit.js";
 import { openTomorrows, showTomorrow } from "./support/journeys.js";
+import { fromMore } from "./support/visit.js";
 import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
@@ -12,28 +13,30 @@ const figure = (her, words) => her.find("group", words).waitFor();
 test("a visit is completed, left owing, paid, and thanked; paid ones ask before they go", async (t) => {
     const { her } = await owner(t, { records: booked() });
     await openTomorrows(her);
-    await her.tap("Concluir");
+    await fromMore(her, "Concluir");
     await her.tap("Ainda não pagou");
     await her.sees("A receber");
-    assert.match((await her.send("Agradecer pelo WhatsApp")).text, /^Oi, Conceição! Adorei te atender/);
+    assert.match((await her.send("Enviar agradecimento")).text, /^Oi, Conceição! Adorei te atender/);
     await her.tap("Marcar como pago");
     await her.tap("Dinheiro");
     await her.tap("Ver cliente");
     await figure(her, "Total gasto: R$ 80,00");
     await her.tap("Voltar");
 
-    await her.tap("Voltar para agendado");
-    await her.tap("Cancelar horário");
+    await fromMore(her, "Voltar para agendado");
+    await her.sees("Agendado");
+    await fromMore(her, "Cancelar horário");
     await her.sees(/já recebeu R\$ 80,00/);
     await her.tap("Fechar");
-    await her.tap("Faltou");
+    await fromMore(her, "Faltou");
     await her.sees(/já recebeu R\$ 80,00/);
     await her.tap("Fechar");
-    await her.tap("Concluir");
+    await fromMore(her, "Concluir");
     await her.sees("Concluído");
-    await her.tap("Desfazer pagamento");
+    await fromMore(her, "Desfazer pagamento");
     await her.sees("A receber");
-    await her.tap("Excluir");
+    await fromMore(her, "Excluir");
+    await her.sees("Não dá para desfazer.");
     await her.tap("Excluir");
     await her.sees("Nenhum agendamento neste dia");
 });
@@ -42,7 +45,7 @@ test("several services add up, and a missed visit frees its time and can't come 
     const pedicure = wire("service", "pedicure", { name: "Pedicure", durationMin: 45, priceCents: 3550 });
     const { her } = await owner(t, { records: [...booked(), pedicure] });
     await openTomorrows(her);
-    await her.tap("Faltou");
+    await fromMore(her, "Faltou");
     await her.tap("Voltar");
     await her.tap("Agendar às 14h30");
     await her.fill({ Cliente: "conceicao d'avila" });
@@ -53,7 +56,7 @@ test("several services add up, and a missed visit frees its time and can't come 
     await her.sees("Manicure e Pedicure · até 16h15 · R$ 115,50");
     await her.tap("Semana", "tab");
     await her.tap(/^14h · .*Faltou/);
-    await her.tap("Voltar para agendado");
+    await fromMore(her, "Voltar para agendado");
     await her.sees(/^Conflito de horário: Conceição D'Ávila já tem das 14h30 às 16h15/);
 });
 

@@ -4,6 +4,7 @@ import { appointment, client, dayFromNow, tomorrowAt } from "../tests/support/sa
 import { at, wire } from "../tests/support/samples.js";
 import { PASSWORD } from "../tests/support/server.js";
 import { showTomorrow } from "./support/journeys.js";
+import { fromMore } from "./support/visit.js";
 import { eventually, startWorld } from "./support/world.js";
 
 const { server, owner, visitor } = await startWorld();
@@ -139,6 +140,7 @@ const CASES = {
     "Concluir asks how she paid, and sends no thank-you": {
         async act(her, twice) {
             await openVisit(her, 11);
+            await twice("Mais opções");
             await twice("Concluir");
             await twice(inSheet(her, /^Dinheiro/));
         },
@@ -148,7 +150,7 @@ const CASES = {
     "Marcar como pago sends no thank-you": {
         async act(her, twice) {
             await openVisit(her, 12);
-            await her.tap("Concluir");
+            await fromMore(her, "Concluir");
             await her.tap("Ainda não pagou");
             await her.tap("Cobrar com Pix");
             await twice(inSheet(her, /^Marcar como pago/));
@@ -159,6 +161,7 @@ const CASES = {
     "Voltar para agendado ends as scheduled": {
         async act(her, twice) {
             await openVisit(her, 13);
+            await her.tap("Mais opções");
             await twice("Voltar para agendado");
         },
         observe: async (her, salon) => (await dataOf(salon, "appointment", "at-13")).status,
@@ -167,6 +170,7 @@ const CASES = {
     "Excluir waits for its confirmation, which only deletes": {
         async act(her, twice) {
             await openVisit(her, 14);
+            await her.tap("Mais opções");
             await twice("Excluir");
             await twice(inSheet(her, "Excluir"));
         },

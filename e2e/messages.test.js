@@ -12,6 +12,7 @@ import {
     tomorrowAsSaid,
     tomorrowWords,
 } from "./support/journeys.js";
+import { fromMore } from "./support/visit.js";
 import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
@@ -94,7 +95,7 @@ test("a move, a cancellation and a no-show are each told in one tap", async (t) 
         `Oi, Conceição! Seu horário mudou: era ${tomorrowAsSaid}, às 14h, e agora é ${tomorrowAsSaid}, às 15h30 (Manicure).\nSe não der para você, é só me avisar 😊`,
     );
 
-    await her.tap("Cancelar horário");
+    await fromMore(her, "Cancelar horário");
     await her.tap("Dizer o motivo");
     await her.fill({ "Motivo (opcional)": "Fiquei gripada." });
     await her.tap("Salvar");
@@ -104,9 +105,9 @@ test("a move, a cancellation and a no-show are each told in one tap", async (t) 
         `Oi, Conceição! Precisei cancelar o seu horário de ${tomorrowAsSaid}, às 15h30. Me desculpa!\nFiquei gripada.\nVamos remarcar? Me conta quando fica bom para você 💛`,
     );
 
-    await her.tap("Voltar para agendado");
+    await fromMore(her, "Voltar para agendado");
     await her.sees("Horário de volta");
-    await her.tap("Faltou");
+    await fromMore(her, "Faltou");
     await her.sees(/Senti sua falta/);
     await tells(
         `Oi, Conceição! Senti sua falta no horário de ${tomorrowAsSaid}, às 15h30. Está tudo bem?\nQuando quiser remarcar, é só me chamar 💛`,

@@ -9,6 +9,7 @@ import { tempFolder } from "../tests/support/storage.js";
 import { audit } from "./support/audit.js";
 import { openTomorrows, tomorrowAsSaid, tomorrowWords } from "./support/journeys.js";
 import { newUser } from "./support/user.js";
+import { fromMore, offered } from "./support/visit.js";
 import { startWorld } from "./support/world.js";
 
 const { server, browser, owner, visitor } = await startWorld();
@@ -69,7 +70,7 @@ test("with an https address the message links to a payment page with the same co
     await her.page.goto(PUBLIC_URL);
     await her.signIn(salon);
     await openTomorrows(her);
-    const { text } = await her.send("Enviar cobrança");
+    const { text } = await her.send(await offered(her, /^Cobrança/));
     const [link, code] = text.split("\n").slice(-2);
     assert.equal(text, `${opening("R$ 80,00")}\n${PUBLIC_URL}/pix#${encodeURIComponent(code)}\n${code}`);
 
@@ -137,7 +138,7 @@ test("a deposit waits for its payment, and the rest is owed once the visit is co
     await her.tab("Agenda");
     await openTomorrows(her);
     await her.sees("Sinal de R$ 30,50");
-    await her.tap("Concluir");
+    await fromMore(her, "Concluir");
     await her.tap("Ainda não pagou");
     await her.sees("Faltam R$ 49,50");
     await her.tap("Ver cliente");
@@ -188,7 +189,7 @@ test("charging is blocked until a valid key is set, then goes on", async (t) => 
     await her.tap("Cobrar com Pix");
     await her.sees("Falta a sua chave Pix");
     await her.tap("Fechar");
-    await her.tap("Enviar cobrança");
+    await her.tap(await offered(her, /^Cobrança/));
     await her.tap("CPF", "radio");
     await her.fill({ "Chave Pix": "246.813.579-29" });
     await her.tap("Salvar e continuar");

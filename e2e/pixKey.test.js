@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { parsePix } from "pix-utils";
 import { booked } from "../tests/support/salon.js";
 import { openTomorrows } from "./support/journeys.js";
+import { offered } from "./support/visit.js";
 import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
@@ -10,7 +11,7 @@ const { owner } = await startWorld();
 test("a CPF typed as a mobile is noticed, and digits that are both wait for her answer", async (t) => {
     const { her } = await owner(t, { records: booked(), business: { pixKey: null } });
     await openTomorrows(her);
-    await her.tap("Enviar cobrança");
+    await her.tap(await offered(her, /^Cobrança/));
     await her.tap("Celular", "radio");
     await her.fill({ "Chave Pix": "319.876.543-90" });
     await her.sees("Isso parece um CPF.");

@@ -6,6 +6,7 @@ import { sampleBook, uploadRecords } from "../scripts/sampleBook.js";
 import { PASSWORD } from "../tests/support/server.js";
 import { audit } from "./support/audit.js";
 import { showTomorrow } from "./support/journeys.js";
+import { fromMore } from "./support/visit.js";
 import { startWorld } from "./support/world.js";
 
 const { server, visitor } = await startWorld();
@@ -44,7 +45,7 @@ function tour(her, isEmpty) {
             ["appointment-sent", () => her.send("Enviar lembrete")],
             ["messages", () => her.tap("Mensagem")],
             ["messages-again", close(() => {})],
-            ["payment", () => her.tap("Concluir")],
+            ["payment", () => fromMore(her, "Concluir")],
             ["charge", close(() => her.tap("Cobrar com Pix"))],
             ["appointment-edit", close(() => her.tap("Editar"))],
             ["appointment-again", back(() => {})],

@@ -1,12 +1,15 @@
 import { answerOf } from "../core/answers";
 import { formatMoney } from "../core/money";
 import { isChargeable, receivedOf } from "../core/payments";
+import { toIso } from "../core/time";
 import { holdsTime } from "../core/visits";
 import * as edits from "../data/edits/appointments";
+import { recentClients, searchClients, usualServiceIds } from "../data/queries/clients";
 import { visitInContext, visitsByIds } from "../data/queries/visits";
 import { confirmIfBlocked } from "./blocks";
 import { useZone, writeBook } from "./book";
 import { askSamePerson } from "./clients";
+import { useSalonClock } from "./clock";
 import { askAboutMoney } from "./payments";
 import { ask, confirmThen } from "./sheets";
 import { useQuery } from "./useQuery";
@@ -76,3 +79,12 @@ export const deleteVisit = (visit) =>
         ],
         () => writeBook(edits.deleteAppointment, visit.id),
     );
+
+/** Whom the booking form offers: the matches for what she typed or, before that, the recent clients. */
+const suggestedClients = (sql, typed, now, limit) =>
+    typed.trim() ? searchClients(sql, typed, limit) : recentClients(sql, now, limit);
+
+export const useSuggestedClients = (typed, limit) =>
+    useQuery(suggestedClients, typed, toIso(useSalonClock().now), limit) ?? [];
+
+export const useUsualServiceIds = (clientId) => useQuery(usualServiceIds, clientId);

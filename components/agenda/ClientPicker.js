@@ -1,8 +1,8 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { formatPhone } from "../../core/phone";
 import { oneLine } from "../../core/text";
+import { useSuggestedClients } from "../../store/appointments";
 import { useAreaCode } from "../../store/book";
-import { useClientMatches } from "../../store/clients";
 import Button from "../Button";
 import Chip from "../inputs/Chip";
 import FieldFrame from "../inputs/FieldFrame";
@@ -15,7 +15,7 @@ import Row from "../layout/Row";
 const MATCHES_SHOWN = 5;
 
 function Matches({ typed, onPick, onAdd }) {
-    const matches = useClientMatches(typed, MATCHES_SHOWN) ?? [];
+    const matches = useSuggestedClients(typed, MATCHES_SHOWN);
     const isNamesake = (client) => matches.some((other) => other !== client && other.name === client.name);
     return (
         <Row wrap>

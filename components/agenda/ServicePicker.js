@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
+import { joinList } from "../../core/text";
+import { useUsualServiceIds } from "../../store/appointments";
 import Chip from "../inputs/Chip";
 import FieldFrame from "../inputs/FieldFrame";
 import Row from "../layout/Row";
@@ -8,6 +10,8 @@ export default function ServicePicker({ services, onChange }) {
     const navigation = useNavigation();
     const { field, fieldState } = useController({ name: "serviceIds" });
     const chosen = field.value;
+    const usualIds = useUsualServiceIds(useWatch({ name: "clientId" })) ?? [];
+    const usual = services.filter(({ id }) => usualIds.includes(id));
     const toggle = (id) =>
         onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
     return (
@@ -28,6 +32,15 @@ export default function ServicePicker({ services, onChange }) {
                     onPress={() => navigation.navigate("ServiceForm", { forAppointment: true })}
                 />
             </Row>
+            {usual.length > 0 && chosen.length === 0 && (
+                <Row>
+                    <Chip
+                        icon="repeat"
+                        title={`O de sempre: ${joinList(usual.map(({ name }) => name))}`}
+                        onPress={() => onChange(usual.map(({ id }) => id))}
+                    />
+                </Row>
+            )}
         </FieldFrame>
     );
 }

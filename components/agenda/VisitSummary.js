@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { hourWords, momentWords } from "../../core/dateWords";
+import { nearDateWords, spanWords } from "../../core/dateWords";
 import { formatMoney } from "../../core/money";
 import { isOwing, isPaid, paymentWords, receivedOf } from "../../core/payments";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
+import { dateIn } from "../../core/time";
 import { isUpcoming, serviceWords } from "../../core/visits";
 import { useSalonClock } from "../../store/clock";
 import { statusTones, tones } from "../../theme";
@@ -12,6 +13,7 @@ import IconButton from "../IconButton";
 import ItemCard from "../ItemCard";
 import Row from "../layout/Row";
 import Note from "../Note";
+import Notice from "../Notice";
 import Tag from "../Tag";
 import { AnswerButtons } from "./Answer";
 import VisitTags from "./VisitTags";
@@ -19,7 +21,7 @@ import VisitTags from "./VisitTags";
 export default function VisitSummary({ visit, clash }) {
     const navigation = useNavigation();
     const { zone, today, now } = useSalonClock();
-    const { id, name, phone, deletedAt } = visit.client;
+    const { id, name, phone, notes, deletedAt } = visit.client;
     return (
         <ItemCard
             title={name}
@@ -36,7 +38,7 @@ export default function VisitSummary({ visit, clash }) {
             }
         >
             <AppText variant="heading">
-                {capitalize(momentWords(zone, visit.start, today))} – {hourWords(zone, visit.end)}
+                {capitalize(nearDateWords(dateIn(zone, visit.start), today))}, {spanWords(zone, visit)}
             </AppText>
             <AppText>
                 {serviceWords(visit)} · {formatMoney(visit.priceCents)}
@@ -47,6 +49,7 @@ export default function VisitSummary({ visit, clash }) {
                     <Tag tone="neutral">{paymentWords(visit)}</Tag>
                 )}
             </Row>
+            <Notice text={notes && `Observações do cadastro: ${notes}`} />
             {Boolean(visit.notes) && <Note>{visit.notes}</Note>}
             {isUpcoming(visit, now) && !deletedAt && <AnswerButtons visits={[visit]} />}
         </ItemCard>

@@ -7,13 +7,14 @@ import { useSalon } from "../../store/send";
 import { colors, radius, space } from "../../theme";
 import Notice from "../Notice";
 import Tappable from "../Tappable";
+import { unbroken } from "../unbroken";
 
 /** A message's words as WhatsApp will draw them, in the phone's own typeface. */
 export const ChatText = ({ text, small }) => (
     <Text style={[styles.text, small && styles.small]} maxFontSizeMultiplier={2}>
         {styledRuns(text).map((run, index) => (
             <Text key={index} style={run.styles.map((name) => styles[name])}>
-                {run.text}
+                {unbroken(run.text)}
             </Text>
         ))}
     </Text>

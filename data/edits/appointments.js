@@ -1,13 +1,15 @@
-import { hourWords } from "../../core/dateWords.js";
+import { spanWords } from "../../core/dateWords.js";
 import { withMoney, withoutPayments } from "../../core/payments.js";
 import { Refusal } from "../../core/refusal.js";
-import { addMinutes } from "../../core/time.js";
+import { addMinutes, toIso } from "../../core/time.js";
 import { findClash, holdsTime, visitTotals } from "../../core/visits.js";
 import { visitsDuring } from "../queries/visits.js";
 import { mustFind, patch, put, remove } from "../writes.js";
 import { clearAnswer } from "./answers.js";
 import { saveClient } from "./clients.js";
 import { receivePayment, returnPayments } from "./payments.js";
+
+const BOOKED = { status: "scheduled", cancelledBy: null, cancelReason: null };
 
 export const NEW_APPOINTMENT = {
     status: "scheduled",
@@ -25,8 +27,7 @@ export async function refuseClash(tx, appointment, lead = "Conflito de horário"
     const clash = findClash(appointment, others);
     if (!clash) return;
     const { timezone } = await tx.find("business", tx.ownerId);
-    const [from, to] = [clash.start, clash.end].map((instant) => hourWords(timezone, instant));
-    throw new Refusal(`${lead}: ${clash.client.name} já tem das ${from} às ${to}.`);
+    throw new Refusal(`${lead}: ${clash.client.name} já tem ${spanWords(timezone, clash)}.`);
 }
 
 /**
@@ -50,6 +51,9 @@ export async function saveAppointment(tx, { id, client, priceCents, isReturned, 
     if (saved && saved.clientId !== appointment.clientId) appointment.movedFrom = null;
     else if (saved && isNewTime) appointment.movedFrom = saved.start;
     if (saved && (isNewTime || saved.clientId !== appointment.clientId)) await clearAnswer(tx, id);
+    // Giving a cancelled or missed visit a time that is ahead books it again.
+    if (isNewTime && !holdsTime(appointment) && appointment.start > toIso(tx.now))
+        Object.assign(appointment, BOOKED);
     // An overlap made offline on two phones mustn't stop her from editing a note.
     if (isNewTime || saved.end !== appointment.end) await refuseClash(tx, appointment);
     return put(tx, "appointment", appointment);

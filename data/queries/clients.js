@@ -1,5 +1,6 @@
 import { birthdayIn, birthdaysKeptOn } from "../../core/birthday.js";
 import { addDays, partsOf } from "../../core/calendar.js";
+import { ascending, groupsOf } from "../../core/lists.js";
 import { searchWords } from "../../core/text.js";
 import { RECENT_MESSAGES } from "./messages.js";
 import { CLIENT, IS_EARNED, IS_OWING, RECEIVED } from "./visits.js";
@@ -9,15 +10,47 @@ const WITH_MESSAGES = `SELECT json_set(${CLIENT}, '$.messages', ${RECENT_MESSAGE
 /** Far enough before `date` for any birthday wish that counts for it, in any zone. */
 const weekBefore = (date) => addDays(date, -9);
 
-/** Clients whose name or phone holds every typed word, ignoring accents and case, by name. */
+/**
+ * Clients whose name or phone holds every typed word, ignoring accents and case. Those whose first name is the first
+ * word come first, then those with a name that starts with it, each by name.
+ */
 export function searchClients(sql, typed, limit) {
     const words = searchWords(typed);
     const filters = words.map(() => "AND instr(searchKey, ?)").join(" ");
+    const closeness = words.slice(0, 1).flatMap((word) => [`${word} `, word, ` ${word}`]);
+    const order =
+        words.length > 0
+            ? "instr(searchKey, ?) != 1, instr(searchKey, ?) != 1, instr(searchKey, ?) = 0,"
+            : "";
     return sql.records(
-        `SELECT data FROM client WHERE deletedAt IS NULL ${filters} ORDER BY searchKey LIMIT ?`,
+        `SELECT data FROM client WHERE deletedAt IS NULL ${filters} ORDER BY ${order} searchKey LIMIT ?`,
         ...words,
+        ...closeness,
         limit,
     );
+}
+
+/** Those who came last, then others by name. */
+export async function recentClients(sql, now, limit) {
+    const recent = await sql.records(
+        `SELECT c.data FROM appointment a CROSS JOIN client c ON c.id = a.clientId
+         WHERE a.start < ? AND c.deletedAt IS NULL ORDER BY a.start DESC LIMIT ?`,
+        now,
+        3 * limit,
+    );
+    return groupsOf([...recent, ...(await searchClients(sql, "", limit))], ({ id }) => id)
+        .map(([client]) => client)
+        .slice(0, limit);
+}
+
+/** The services that a client has had together most often in her last five visits, or null. */
+export async function usualServiceIds(sql, clientId) {
+    const visits = await sql.records(
+        "SELECT data FROM appointment WHERE clientId = ? AND status != 'cancelled' ORDER BY start DESC LIMIT 5",
+        clientId,
+    );
+    const sets = groupsOf(visits, ({ serviceIds }) => [...serviceIds].sort().join());
+    return sets.sort(ascending((set) => -set.length))[0]?.[0].serviceIds ?? null;
 }
 
 /** With her recent messages, what she has paid and owes, and how many visits are still scheduled. */

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
 import ClientPicker from "../../components/agenda/ClientPicker";
 import ServicePicker from "../../components/agenda/ServicePicker";
+import TimeChoices from "../../components/agenda/TimeChoices";
 import { useShowBooked } from "../../components/agenda/useBookNext";
 import ClockField from "../../components/inputs/ClockField";
 import MoneyField from "../../components/inputs/MoneyField";
@@ -15,7 +16,7 @@ import { isDate, isTime } from "../../core/calendar";
 import { hourWords } from "../../core/dateWords";
 import { durationWords } from "../../core/duration";
 import { appointmentForm, appointmentValues } from "../../core/forms/appointment";
-import { formatAmount } from "../../core/money";
+import { formatAmount, formatMoney } from "../../core/money";
 import { addMinutes, instantAt } from "../../core/time";
 import { visitTotals } from "../../core/visits";
 import { saveAppointment } from "../../store/appointments";
@@ -44,11 +45,13 @@ export default function AppointmentFormScreen({ navigation, route }) {
         control: form.control,
         name: ["serviceIds", "date", "time"],
     });
-    const { durationMin } = visitTotals(serviceIds, services, visit);
+    const { durationMin, priceCents } = visitTotals(serviceIds, services, visit);
+    // Once she has typed a price it stands, whatever she ticks.
+    const [isPriceTyped, setPriceTyped] = useState(false);
 
     function chooseServices(ids) {
         form.setValue("serviceIds", ids, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
-        form.setValue("price", formatAmount(visitTotals(ids, services, visit).priceCents));
+        if (!isPriceTyped) form.setValue("price", formatAmount(visitTotals(ids, services, visit).priceCents));
     }
 
     const chooseAdded = useEffectEvent((id) => chooseServices([...new Set([...serviceIds, id])]));
@@ -86,7 +89,15 @@ export default function AppointmentFormScreen({ navigation, route }) {
                     </Note>
                 )}
             </Column>
-            <MoneyField name="price" label="Valor" />
+            {isDate(date) && <TimeChoices date={date} durationMin={durationMin} exceptId={visit?.id} />}
+            <MoneyField
+                name="price"
+                label="Valor"
+                hint={
+                    isPriceTyped && durationMin > 0 && `Sem a sua mudança, seria ${formatMoney(priceCents)}.`
+                }
+                onTyped={(text) => setPriceTyped(text !== "")}
+            />
             <TextField name="notes" label="Observações" multiline />
         </FormScreen>
     );

@@ -1,113 +1,106 @@
-import { useBookNext } from "../../components/agenda/useBookNext";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { useVisitActions } from "../../components/agenda/useVisitActions";
 import VisitFollowUps from "../../components/agenda/VisitFollowUps";
-import VisitMessages from "../../components/agenda/VisitMessages";
 import VisitSummary from "../../components/agenda/VisitSummary";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
 import GoneScreen from "../../components/layout/GoneScreen";
-import Row, { inRow } from "../../components/layout/Row";
+import Row from "../../components/layout/Row";
 import Scroll from "../../components/layout/Scroll";
 import StackScreen from "../../components/layout/StackScreen";
 import SendButton from "../../components/messages/SendButton";
+import { StampCard } from "../../components/messages/Stamp";
+import Shortcut from "../../components/Shortcut";
 import { standingCharge } from "../../core/messaging/charges";
-import { thanksDraft } from "../../core/messaging/drafts";
-import { openedStamp } from "../../core/messaging/stamps";
-import { isChargeable, receivedOf } from "../../core/payments";
-import { toIso } from "../../core/time";
+import { confirmationDraft, dayReminderDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts";
 import { findClash } from "../../core/visits";
-import {
-    cancelVisit,
-    completeVisit,
-    deleteVisit,
-    markMissed,
-    reopenVisit,
-    useVisit,
-} from "../../store/appointments";
+import { useVisit } from "../../store/appointments";
 import { useSalonClock } from "../../store/clock";
-import { offerFreedTime } from "../../store/offers";
-import { chargeWithPix, markPaid, undoPayment } from "../../store/payments";
+import { choose } from "../../store/sheets";
 
-/** The next thing to do: finish the visit, then thank the client. */
-function nextStep(visit) {
-    if (visit.status === "scheduled")
-        return (
-            <Button title="Concluir" kind="primary" icon="checkmark" onPress={() => completeVisit(visit)} />
-        );
-    const thanks = thanksDraft([visit]);
+const TITLE = "Agendamento";
+
+async function offerRare(actions) {
+    const chosen = await choose(
+        "Mais opções",
+        null,
+        actions.map(({ title, kind, onPress }) => ({ label: title, kind, value: onPress })),
+    );
+    await chosen?.();
+}
+
+function NextStep({ draft, label, ...button }) {
+    return draft ? <SendButton draft={draft} title={label} /> : <Button kind="primary" {...button} />;
+}
+
+function Stamps({ visit, sameDay, namedWith }) {
+    const clock = useSalonClock();
+    const charge = standingCharge(visit, namedWith);
     return (
-        visit.status === "completed" &&
-        !openedStamp(thanks) && <SendButton draft={thanks} title="Agradecer pelo WhatsApp" />
+        <>
+            {visit.status === "scheduled" && (
+                <>
+                    <StampCard
+                        draft={reminderDraft([visit], clock)}
+                        resend={dayReminderDraft(visit, sameDay, clock)}
+                    />
+                    <StampCard draft={confirmationDraft(visit)} />
+                </>
+            )}
+            <StampCard draft={thanksDraft([visit])} />
+            {charge && <StampCard draft={charge} />}
+        </>
     );
 }
 
-export default function AppointmentScreen({ navigation, route }) {
-    const { id } = route.params;
-    const { visit, sameDay, namedWith } = useVisit(id);
-    const bookNext = useBookNext();
-    const { now } = useSalonClock();
-    if (!visit) return <GoneScreen title="Agendamento" record={visit} />;
-
-    const isScheduled = visit.status === "scheduled";
-    const charge = standingCharge(visit, namedWith);
-    const actions = [
-        visit.status === "completed" &&
-            !visit.client.deletedAt && {
-                title: "Agendar a próxima",
-                icon: "calendar-outline",
-                onPress: () => bookNext(visit),
-            },
-        isChargeable(visit) && {
-            title: "Cobrar com Pix",
-            icon: "qr-code-outline",
-            onPress: () => chargeWithPix(visit),
-        },
-        isChargeable(visit) &&
-            charge?.visits.length !== 1 && { title: "Marcar como pago", onPress: () => markPaid([visit]) },
-        receivedOf(visit) > 0 && { title: "Desfazer pagamento", onPress: () => undoPayment(id) },
-        isScheduled && { title: "Faltou", onPress: () => markMissed(visit) },
-        isScheduled && { title: "Cancelar horário", onPress: () => cancelVisit(visit) },
-        !isScheduled && { title: "Voltar para agendado", onPress: () => reopenVisit(visit) },
-        {
-            title: "Excluir",
-            kind: "danger",
-            onPress: async () => (await deleteVisit(visit)) && navigation.goBack(),
-        },
-    ].filter(Boolean);
-
+function Visit(context) {
+    const { visit, sameDay } = context;
+    const navigation = useNavigation();
+    const { next, shortcuts, rare } = useVisitActions(context);
     return (
         <StackScreen
-            title="Agendamento"
+            title={TITLE}
             action={
-                <IconButton
-                    icon="create-outline"
-                    label="Editar"
-                    onPress={() => navigation.navigate("AppointmentForm", { visit })}
-                />
+                <>
+                    <IconButton
+                        icon="create-outline"
+                        label="Editar"
+                        onPress={() => navigation.navigate("AppointmentForm", { visit })}
+                    />
+                    <IconButton
+                        icon="ellipsis-horizontal"
+                        label="Mais opções"
+                        onPress={() => offerRare(rare)}
+                    />
+                </>
             }
-            footer={nextStep(visit)}
+            footer={next && <NextStep {...next} />}
         >
             {/* A new status starts again at the top, where its message is offered. */}
             <Scroll key={visit.status}>
                 <VisitFollowUps visit={visit} />
-                {visit.status === "cancelled" &&
-                    visit.start > toIso(now) &&
-                    visit.cancelledBy !== "dayOff" && (
-                        <Button
-                            title="Oferecer este horário"
-                            kind="chat"
-                            icon="logo-whatsapp"
-                            small
-                            onPress={() => offerFreedTime([visit])}
-                        />
-                    )}
                 <VisitSummary visit={visit} clash={findClash(visit, sameDay)} />
-                <VisitMessages visit={visit} sameDay={sameDay} charge={charge} />
-                <Row wrap>
-                    {actions.map((action) => (
-                        <Button key={action.title} small style={inRow.grow} {...action} />
-                    ))}
+                <Row wrap style={styles.shortcuts}>
+                    {shortcuts.map((action) =>
+                        action.draft ? (
+                            <SendButton key={action.title} round {...action} />
+                        ) : (
+                            <Shortcut key={action.title} {...action} />
+                        ),
+                    )}
                 </Row>
+                <Stamps {...context} />
             </Scroll>
         </StackScreen>
     );
 }
+
+export default function AppointmentScreen({ route }) {
+    const context = useVisit(route.params.id);
+    return context.visit ? <Visit {...context} /> : <GoneScreen title={TITLE} record={context.visit} />;
+}
+
+const styles = StyleSheet.create({
+    shortcuts: { justifyContent: "space-around", alignItems: "flex-start", columnGap: 0 },
+});

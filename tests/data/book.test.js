@@ -165,3 +165,30 @@ test("reminders reach tomorrow, turn at the salon's midnight, and can reach furt
     assert.deepEqual(await due("2027-05-16 23:59"), [0, "2027-05-18"]);
     assert.deepEqual(await due("2027-05-17 00:00"), [1, null]);
 });
+
+test("a search puts the name that was typed before those that only hold it, and finds an old eight-digit number", async () => {
+    const { book } = await newBook();
+    for (const name of ["Adriana A", "Adriana B", "Adriana C", "Alana", "Alana B", "Anabela", "Bia Ana"])
+        await book.write(saveClient, { name });
+    await book.write(saveClient, { name: "Ana Souza", phone: "+5521987654321" });
+    assert.deepEqual(names(await book.read(searchClients, " ANA", 4)), [
+        "Ana Souza",
+        "Anabela",
+        "Bia Ana",
+        "Adriana A",
+    ]);
+    for (const typed of ["(21) 8765-4321", "+55 21 8765 4321", "021 8765-4321", "21 98765-432"])
+        assert.deepEqual(names(await book.read(searchClients, typed, 9)), ["Ana Souza"], typed);
+});
+
+test("a cancelled visit that is given a new time is booked again, unless that time is taken", async () => {
+    const { book } = await newBook();
+    const id = await bookAt(book, "2099-05-14 10:00");
+    await bookAt(book, "2099-05-14 15:00");
+    await book.write(setStatus, id, "cancelled");
+    const statusAfter = async (changes) =>
+        (await book.read(visitById, await book.write(saveAppointment, { id, ...changes }))).status;
+    assert.equal(await statusAfter({ notes: "ligou" }), "cancelled");
+    await assert.rejects(statusAfter({ start: at("2099-05-14 15:00") }), /Conflito/);
+    assert.equal(await statusAfter({ start: at("2099-05-14 11:00") }), "scheduled");
+});

@@ -1,0 +1,104 @@
+import { useNavigation } from "@react-navigation/native";
+import { standingCharge } from "../../core/messaging/charges";
+import { dayReminderDraft, thanksDraft } from "../../core/messaging/drafts";
+import { kindOf, labelOf } from "../../core/messaging/kinds";
+import { openedStamp } from "../../core/messaging/stamps";
+import { isChargeable, receivedOf } from "../../core/payments";
+import { dateIn, toIso } from "../../core/time";
+import { holdsTime, isUpcoming } from "../../core/visits";
+import { cancelVisit, completeVisit, deleteVisit, markMissed, reopenVisit } from "../../store/appointments";
+import { useSalonClock } from "../../store/clock";
+import { offerFreedTime, offerMessages } from "../../store/offers";
+import { chargeWithPix, markPaid, undoPayment } from "../../store/payments";
+import { useBookNext } from "./useBookNext";
+
+/**
+ * All that she can do with a visit now: the `next` step, `shortcuts` for what fits this moment, and the `rare` rest.
+ * Each is `{ title, icon, onPress }`, or has a `draft` to send. Any other message is under "Mensagem".
+ */
+export function useVisitActions({ visit, sameDay, namedWith }) {
+    const navigation = useNavigation();
+    const clock = useSalonClock();
+    const bookNext = useBookNext();
+    const { status } = visit;
+    const [isScheduled, isCompleted, hasClient] = [
+        status === "scheduled",
+        status === "completed",
+        !visit.client.deletedAt,
+    ];
+    const isAhead = isUpcoming(visit, clock.now);
+    const isForLater = dateIn(clock.zone, visit.start) > clock.today;
+    const message = (draft) =>
+        hasClient && {
+            title: labelOf(draft),
+            label: `Enviar ${labelOf(draft).toLowerCase()}`,
+            icon: kindOf(draft).icon,
+            draft,
+        };
+    const unsent = (action) => action && !openedStamp(action.draft) && action;
+
+    const remind = isAhead && message(dayReminderDraft(visit, sameDay, clock));
+    const thank = isCompleted && message(thanksDraft([visit]));
+    const complete = isScheduled && {
+        title: "Concluir",
+        icon: "checkmark",
+        onPress: () => completeVisit(visit),
+    };
+    // A charge for this visit alone has its own "Marcar como pago", with its amount.
+    const pay = isChargeable(visit) &&
+        standingCharge(visit, namedWith)?.visits.length !== 1 && {
+            title: "Marcar como pago",
+            icon: "cash-outline",
+            onPress: () => markPaid([visit]),
+        };
+    const again = isCompleted &&
+        hasClient && { title: "Agendar a próxima", icon: "calendar-outline", onPress: () => bookNext(visit) };
+    const next =
+        (isForLater && isScheduled ? unsent(remind) : complete) ||
+        (isCompleted && (pay || unsent(thank) || again));
+    const others = (actions) => actions.filter((action) => action && action !== next);
+
+    return {
+        next,
+        shortcuts: others([
+            unsent(remind),
+            unsent(thank),
+            holdsTime(visit) &&
+                isChargeable(visit) && {
+                    title: "Cobrar com Pix",
+                    icon: "qr-code-outline",
+                    onPress: () => chargeWithPix(visit),
+                },
+            again,
+            status === "cancelled" &&
+                visit.start > toIso(clock.now) &&
+                visit.cancelledBy !== "dayOff" && {
+                    title: "Oferecer o horário",
+                    icon: "time-outline",
+                    isChat: true,
+                    onPress: () => offerFreedTime([visit]),
+                },
+            hasClient && {
+                title: "Mensagem",
+                icon: "chatbubbles-outline",
+                isChat: true,
+                onPress: () => offerMessages(visit.clientId, visit.id),
+            },
+        ]),
+        rare: others([
+            complete,
+            pay,
+            !holdsTime(visit) &&
+                isChargeable(visit) && { title: "Cobrar com Pix", onPress: () => chargeWithPix(visit) },
+            receivedOf(visit) > 0 && { title: "Desfazer pagamento", onPress: () => undoPayment(visit.id) },
+            isScheduled && { title: "Faltou", onPress: () => markMissed(visit) },
+            isScheduled && { title: "Cancelar horário", onPress: () => cancelVisit(visit) },
+            !isScheduled && { title: "Voltar para agendado", onPress: () => reopenVisit(visit) },
+            {
+                title: "Excluir",
+                kind: "danger",
+                onPress: async () => (await deleteVisit(visit)) && navigation.goBack(),
+            },
+        ]),
+    };
+}
