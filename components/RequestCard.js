@@ -2,7 +2,7 @@ import { useState } from "react";
 import { momentWords } from "../core/dateWords";
 import { replyDraft } from "../core/messaging/drafts";
 import { formatPhone } from "../core/phone";
-import { REQUEST_LABELS } from "../core/requests";
+import { REQUEST_LABELS, termsWords } from "../core/requests";
 import { capitalize } from "../core/text";
 import { serviceWords } from "../core/visits";
 import { useSalonClock } from "../store/clock";
@@ -58,6 +58,7 @@ export default function RequestCard({ request, onDecided }) {
             <AppText variant="strong">
                 {capitalize(momentWords(zone, request.start, today))} · {serviceWords(request)}
             </AppText>
+            <Note>{termsWords(request)}</Note>
             {Boolean(request.rejectReason) && <Note>Motivo: {request.rejectReason}</Note>}
             {status === "pending" && <Decision request={request} onDecided={onDecided} />}
             {reply && <SendOrStamp draft={reply} />}

@@ -112,6 +112,7 @@ export const RECORD_SHAPES = {
         serviceId: recordId,
         start: instant,
         end: instant.optional(),
+        priceCents: cents.nullish(),
         clientName: filled(LIMITS.name),
         clientPhone: phone,
         status: z.enum(["pending", "accepted", "rejected", "expired"]),

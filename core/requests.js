@@ -1,4 +1,6 @@
-import { toIso } from "./time.js";
+import { durationWords } from "./duration.js";
+import { formatMoney } from "./money.js";
+import { minutesBetween, toIso } from "./time.js";
 
 export const REQUEST_LABELS = {
     pending: "Pendente",
@@ -10,3 +12,7 @@ export const REQUEST_LABELS = {
 /** Expiry is never stored: a pending request expires when its start passes. */
 export const requestStatus = (request, now) =>
     request.status === "pending" && request.start <= toIso(now) ? "expired" : request.status;
+
+/** "1h · R$ 40,00", for a service, or for the span of a request or a visit. */
+export const termsWords = ({ start, end, durationMin = minutesBetween(start, end), priceCents }) =>
+    `${durationWords(durationMin)} · ${formatMoney(priceCents)}`;

@@ -245,3 +245,16 @@ test("each failure has its own sentence, and the name and phone stay", async (t)
     await sixth.sees(/já fez 5 pedidos hoje/);
     await (await visitor(t, "/agendar/nao-existe")).sees(/^Não encontramos esta agenda/);
 });
+
+test("accepting books the length and price that she asked for, whatever the service has become", async (t) => {
+    const { her, salon } = await withRequest(t);
+    await salon.edit("service", "manicure", { durationMin: 90, priceCents: 5500 });
+    await salon.sync([wire("timeBlock", "after", { start: tomorrowAt("10:00"), end: tomorrowAt("11:00") })]);
+    await her.sees(/^1h · R\$\s80/);
+    await her.tap("Aceitar");
+    await her.sees("Pedido aceito");
+    await eventually(async () => {
+        const [{ data }] = await salon.stored("appointment");
+        assert.deepEqual([data.end, data.priceCents], [tomorrowAt("10:00"), 8000]);
+    });
+});

@@ -1,12 +1,14 @@
 import { Refusal } from "../../core/refusal.js";
 import { REQUEST_LABELS, requestStatus } from "../../core/requests.js";
-import { addMinutes, toIso } from "../../core/time.js";
+import { toIso } from "../../core/time.js";
+import { requestById } from "../queries/requests.js";
 import { byServerClock, mustFind, patch, putBorn } from "../writes.js";
 import { NEW_APPOINTMENT, refuseClash } from "./appointments.js";
 import { newClient } from "./clients.js";
 
 async function mustBePending(tx, id) {
-    const request = await mustFind(tx, "bookingRequest", id);
+    const request = await requestById(tx, id);
+    if (!request) throw new Refusal("Este pedido foi retirado.");
     const status = requestStatus(request, await byServerClock(tx, tx.now));
     if (status !== "pending")
         throw new Refusal(`Este pedido já está ${REQUEST_LABELS[status].toLowerCase()}.`);
@@ -25,9 +27,9 @@ export async function acceptRequest(tx, id, clientId) {
         id,
         clientId: clientId ?? id,
         start: request.start,
-        end: addMinutes(request.start, service.durationMin),
+        end: request.end,
         serviceIds: [service.id],
-        priceCents: service.priceCents,
+        priceCents: request.priceCents,
         bookingRequestId: id,
     };
     await refuseClash(tx, appointment, "Horário não está mais livre");

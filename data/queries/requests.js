@@ -4,10 +4,12 @@ import { byServerClock } from "../writes.js";
 import { messagesAbout } from "./messages.js";
 import { VISIT } from "./visits.js";
 
+/** A request that doesn't carry its own price or end takes the service's. */
 const REQUESTS = `SELECT json_set(r.data,
     '$.serviceNames', json_array(coalesce(s.data ->> 'name', 'Serviço')),
-    '$.priceCents', coalesce(s.data ->> 'priceCents', 0),
-    '$.end', coalesce(r.data ->> 'end', r.start),
+    '$.priceCents', coalesce(r.data ->> 'priceCents', s.data ->> 'priceCents', 0),
+    '$.end', coalesce(r.data ->> 'end',
+        strftime('%Y-%m-%dT%H:%M:%fZ', r.start, coalesce(s.data ->> 'durationMin', 0) || ' minutes')),
     '$.messages', ${messagesAbout("r.id")},
     '$.visit', json((SELECT ${VISIT} FROM appointment a WHERE a.id = r.data ->> 'appointmentId'))) AS data
     FROM bookingRequest r LEFT JOIN service s ON s.id = r.data ->> 'serviceId'`;

@@ -1,6 +1,5 @@
-import { durationWords } from "../../core/duration.js";
-import { formatMoney } from "../../core/money.js";
 import { Refusal } from "../../core/refusal.js";
+import { termsWords } from "../../core/requests.js";
 import { pageFrom } from "../pages.js";
 import { accountBySlug, CLOSED, freeDays, readSalon } from "./offer.js";
 
@@ -18,7 +17,7 @@ export async function bookingPage(db, slug) {
         const choices = services.map((service) => ({
             id: service.id,
             name: service.name,
-            details: `${durationWords(service.durationMin)} · ${formatMoney(service.priceCents)}`,
+            details: termsWords(service),
         }));
         return {
             status: 200,

@@ -56,6 +56,7 @@ export const requestBooking = (db, ownerId, body, address) =>
             serviceId,
             start,
             end: addMinutes(start, service.durationMin),
+            priceCents: service.priceCents,
             clientName: name,
             clientPhone: phone,
             status: "pending",
