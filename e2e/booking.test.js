@@ -258,3 +258,12 @@ test("accepting books the length and price that she asked for, whatever the serv
         assert.deepEqual([data.end, data.priceCents], [tomorrowAt("10:00"), 8000]);
     });
 });
+
+test("Ana Clara, asking from the phone of Ana Paula, is not taken for her", async (t) => {
+    const known = client("known", "Ana Paula", "+5521987654321");
+    const { her } = await withRequest(t, [known], { name: "Ana Clara" });
+    await her.tap("Aceitar");
+    await her.sees("É a mesma pessoa?");
+    await her.tap("Não, é outra pessoa");
+    assert.match((await her.send("Avisar pelo WhatsApp")).text, /^Oi, Ana Clara!/);
+});

@@ -91,10 +91,27 @@ export const greetingOf = (client) => client.greeting || greetingName(client.nam
 /** What the app's own screens call her, which is never nothing. */
 export const shortNameOf = (client) => greetingOf(client) || oneLine(client.name);
 
-const firstNameOf = (name) =>
+const givenNameOf = (name) =>
     greetingName(name)
         .split(" ")
         .map(key)
-        .find((word) => !TITLES.has(word));
+        .filter((word) => !TITLES.has(word))
+        .join(" ");
 
-export const firstNamesMatch = (a, b) => Boolean(firstNameOf(a)) && firstNameOf(a) === firstNameOf(b);
+const namesIn = (name) =>
+    wordsOf(name)
+        .filter(
+            (word) =>
+                !isLabel(word) && !isInitial(word) && !LINKING_WORD.test(word) && !TITLES.has(key(word)),
+        )
+        .map(key);
+
+/** The same given name, double or not, and nothing after it that tells two people apart. In doubt, false. */
+export function firstNamesMatch(a, b) {
+    const [shorter, longer] = [a, b].map(namesIn).sort((one, other) => one.length - other.length);
+    return (
+        Boolean(givenNameOf(a)) &&
+        givenNameOf(a) === givenNameOf(b) &&
+        shorter.every((word) => longer.includes(word))
+    );
+}
