@@ -267,3 +267,10 @@ test("Ana Clara, asking from the phone of Ana Paula, is not taken for her", asyn
     await her.tap("Não, é outra pessoa");
     assert.match((await her.send("Avisar pelo WhatsApp")).text, /^Oi, Ana Clara!/);
 });
+
+test("opening Pedidos fetches the requests that have just come", async (t) => {
+    const { her, salon } = await owner(t);
+    await salon.ask();
+    await her.tap(/^Pedidos/);
+    await her.sees("Lia Reis");
+});

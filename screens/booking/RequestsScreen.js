@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useState } from "react";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
@@ -12,12 +13,15 @@ import RequestCard from "../../components/RequestCard";
 import { replyDraft } from "../../core/messaging/drafts";
 import { REQUEST_LABELS } from "../../core/requests";
 import { usePendingRequests, useRequest, useRequestHistory } from "../../store/requests";
+import { syncNow } from "../../store/sync";
 
 const TABS = { pending: "Pendentes", history: "Histórico" };
 const DELAYS = {
     offline: "Sem conexão. Novos pedidos aparecem quando a internet voltar.",
     server: "O servidor falhou. Novos pedidos aparecem quando ele voltar.",
 };
+
+const fetchNewRequests = () => void syncNow();
 
 export default function RequestsScreen({ navigation }) {
     const [tab, setTab] = useState("pending");
@@ -26,6 +30,7 @@ export default function RequestsScreen({ navigation }) {
     const [history, moreHistory] = useRequestHistory();
     const decided = useRequest(decidedId);
     const reply = tab === "pending" && decided && replyDraft(decided);
+    useFocusEffect(fetchNewRequests);
 
     return (
         <StackScreen title="Pedidos">
