@@ -1,4 +1,5 @@
 import { durationWords } from "./duration.js";
+import { firstNamesMatch } from "./messaging/greeting.js";
 import { formatMoney } from "./money.js";
 import { minutesBetween, toIso } from "./time.js";
 
@@ -16,3 +17,8 @@ export const requestStatus = (request, now) =>
 /** "1h · R$ 40,00", for a service, or for the span of a request or a visit. */
 export const termsWords = ({ start, end, durationMin = minutesBetween(start, end), priceCents }) =>
     `${durationWords(durationMin)} · ${formatMoney(priceCents)}`;
+
+/** Whether a visit may be the one asked for, booked by hand: a client added in a hurry has a name and no phone. */
+export const isForRequester = ({ client }, { clientName, clientPhone }) =>
+    !client.deletedAt &&
+    (client.phone ? client.phone === clientPhone : firstNamesMatch(client.name, clientName));

@@ -274,3 +274,50 @@ test("opening Pedidos fetches the requests that have just come", async (t) => {
     await her.tap(/^Pedidos/);
     await her.sees("Lia Reis");
 });
+
+/** Pedidos, with Lia's request for tomorrow at 09:00 and the `records` that came after it. */
+async function withRequestThen(t, records, options) {
+    const { her, salon } = await owner(t, options);
+    await salon.ask();
+    await salon.sync(records);
+    await her.tap(/^Pedidos/);
+    return { her, salon };
+}
+
+for (const [name, phone, width] of [
+    ["Dona Reis", "+5521987654321", 390],
+    ["Lia", null, 320],
+]) {
+    test(`"Já agendei" answers a request with the visit booked by hand for ${name}`, async (t) => {
+        const { her, salon } = await withRequestThen(
+            t,
+            [client("lia", name, phone), appointment("byHand", "lia", tomorrowAt("09:00"))],
+            { browser: { viewport: { width, height: 700 } } },
+        );
+        await her.sees(`${name} já está na agenda às 9h.`);
+        await her.sees("Pendente");
+        assert.deepEqual(await audit(her.page, `request-booked-${width}`), []);
+        await her.tap("Já agendei");
+        const chat = await her.send("Avisar pelo WhatsApp");
+        assert.deepEqual([chat.phone, /está confirmado/.test(chat.text)], ["5521987654321", true]);
+        await eventually(async () => {
+            const [{ data }] = await salon.stored("bookingRequest");
+            assert.deepEqual([data.status, data.appointmentId], ["accepted", "byHand"]);
+        });
+        assert.equal((await salon.stored("appointment")).length, 1);
+    });
+}
+
+test("a pending card shows someone else's visit or a block in its way, before Aceitar", async (t) => {
+    const { her, salon } = await withRequestThen(t, [
+        client("ana", "Ana"),
+        appointment("a", "ana", tomorrowAt("09:30")),
+        wire("timeBlock", "away", { start: tomorrowAt("09:00"), end: tomorrowAt("09:30"), label: "Médico" }),
+    ]);
+    await her.sees("Conflito com Ana, às 9h30.");
+    assert.equal(await her.find("button", "Já agendei").count(), 0);
+    await salon.edit("appointment", "a", { status: "cancelled" });
+    await her.tap("Voltar");
+    await her.tap(/^Pedidos/);
+    await her.sees(/Médico: /);
+});

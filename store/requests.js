@@ -1,7 +1,7 @@
 import { firstNamesMatch } from "../core/messaging/greeting";
 import { MINUTE, minutesBetween, toIso } from "../core/time";
 import * as edits from "../data/edits/requests";
-import { pendingRequests, requestById, requestHistory } from "../data/queries/requests";
+import { pendingRequests, requestById, requestHistory, requestsToDecide } from "../data/queries/requests";
 import { confirmIfBlocked } from "./blocks";
 import { writeBook } from "./book";
 import { askSamePerson } from "./clients";
@@ -13,6 +13,8 @@ import { usePagedQuery, useQuery } from "./useQuery";
 const SYNC_PATIENCE_MS = 4000;
 
 export const usePendingRequests = () => useQuery(pendingRequests, useSalonClock().now);
+
+export const useRequestsToDecide = () => useQuery(requestsToDecide, useSalonClock().now);
 
 export const useRequestHistory = () => usePagedQuery(requestHistory, useSalonClock().now);
 
@@ -32,6 +34,11 @@ export async function acceptRequest({ id, start, end, clientName: name, clientPh
     );
     if (client === undefined) return false;
     await writeBook(edits.acceptRequest, id, client?.id);
+    return true;
+}
+
+export async function acceptAsBooked({ id }) {
+    await writeBook(edits.acceptAsBooked, id);
     return true;
 }
 

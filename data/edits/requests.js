@@ -1,7 +1,7 @@
 import { Refusal } from "../../core/refusal.js";
 import { REQUEST_LABELS, requestStatus } from "../../core/requests.js";
 import { toIso } from "../../core/time.js";
-import { requestById } from "../queries/requests.js";
+import { inTheWayOf, requestById } from "../queries/requests.js";
 import { byServerClock, mustFind, patch, putBorn } from "../writes.js";
 import { NEW_APPOINTMENT, refuseClash } from "./appointments.js";
 import { newClient } from "./clients.js";
@@ -14,6 +14,9 @@ async function mustBePending(tx, id) {
         throw new Refusal(`Este pedido já está ${REQUEST_LABELS[status].toLowerCase()}.`);
     return request;
 }
+
+const markAccepted = (tx, id, appointmentId) =>
+    patch(tx, "bookingRequest", id, { status: "accepted", decidedAt: toIso(tx.now), appointmentId });
 
 /**
  * Books the request for the client `clientId`, or for a new one. The appointment and the new client take the
@@ -39,11 +42,17 @@ export async function acceptRequest(tx, id, clientId) {
         ]);
     }
     await putBorn(tx, "appointment", [appointment]);
-    await patch(tx, "bookingRequest", id, {
-        status: "accepted",
-        decidedAt: toIso(tx.now),
-        appointmentId: id,
-    });
+    await markAccepted(tx, id, id);
+}
+
+/** "Já agendei": the visit that she booked by hand answers the request, and gives its phone to a client without one. */
+export async function acceptAsBooked(tx, id) {
+    const request = await mustBePending(tx, id);
+    const { booked } = await inTheWayOf(tx, request);
+    if (!booked) throw new Refusal("Esse agendamento não está mais neste horário.");
+    await patch(tx, "client", booked.clientId, { phone: request.clientPhone });
+    await patch(tx, "appointment", booked.id, { bookingRequestId: id });
+    await markAccepted(tx, id, booked.id);
 }
 
 export async function rejectRequest(tx, id, reason) {

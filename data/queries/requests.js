@@ -1,8 +1,10 @@
-import { requestStatus } from "../../core/requests.js";
+import { isForRequester, requestStatus } from "../../core/requests.js";
 import { toIso } from "../../core/time.js";
+import { holdsTime } from "../../core/visits.js";
 import { byServerClock } from "../writes.js";
+import { blocksDuring } from "./blocks.js";
 import { messagesAbout } from "./messages.js";
-import { VISIT } from "./visits.js";
+import { VISIT, visitsDuring } from "./visits.js";
 
 /** A request that doesn't carry its own price or end takes the service's. */
 const REQUESTS = `SELECT json_set(r.data,
@@ -32,3 +34,18 @@ export const requestHistory = (sql, now, limit) =>
     readRequests(sql, now, `WHERE NOT ${IS_WAITING} ORDER BY r.createdAt DESC LIMIT ?`, limit);
 
 export const requestById = (sql, id) => sql.record(`${REQUESTS} WHERE r.id = ?`, id);
+
+/** What has taken a request's time: the visit `booked` by hand for the same person, any `clash`, any `block`. */
+export async function inTheWayOf(sql, request) {
+    const span = { from: request.start, to: request.end };
+    const visits = (await visitsDuring(sql, span)).filter(holdsTime);
+    const [block] = await blocksDuring(sql, span);
+    return { booked: visits.find((visit) => isForRequester(visit, request)), clash: visits[0], block };
+}
+
+export async function requestsToDecide(sql, now) {
+    const requests = [];
+    for (const request of await pendingRequests(sql, now))
+        requests.push({ ...request, inTheWay: await inTheWayOf(sql, request) });
+    return requests;
+}

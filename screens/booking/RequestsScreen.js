@@ -12,7 +12,7 @@ import MessageOffer from "../../components/messages/MessageOffer";
 import RequestCard from "../../components/RequestCard";
 import { replyDraft } from "../../core/messaging/drafts";
 import { REQUEST_LABELS } from "../../core/requests";
-import { usePendingRequests, useRequest, useRequestHistory } from "../../store/requests";
+import { useRequest, useRequestHistory, useRequestsToDecide } from "../../store/requests";
 import { syncNow } from "../../store/sync";
 
 const TABS = { pending: "Pendentes", history: "Histórico" };
@@ -26,7 +26,7 @@ const fetchNewRequests = () => void syncNow();
 export default function RequestsScreen({ navigation }) {
     const [tab, setTab] = useState("pending");
     const [decidedId, setDecidedId] = useState(null);
-    const pending = usePendingRequests();
+    const pending = useRequestsToDecide();
     const [history, moreHistory] = useRequestHistory();
     const decided = useRequest(decidedId);
     const reply = tab === "pending" && decided && replyDraft(decided);

@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { blockTitle, blockWords } from "../core/blocks";
+import { hourWords } from "../core/dateWords";
+import { useSalonClock } from "../store/clock";
+import { explain } from "../store/errors";
+import { acceptAsBooked, acceptRequest, rejectRequest } from "../store/requests";
+import Button from "./Button";
+import Row, { inRow } from "./layout/Row";
+import Notice from "./Notice";
+
+function warningOf({ booked, clash, block }, zone) {
+    if (booked) return `${booked.client.name} já está na agenda às ${hourWords(zone, booked.start)}.`;
+    if (clash) return `Conflito com ${clash.client.name}, às ${hourWords(zone, clash.start)}.`;
+    return block && `${blockTitle(block)}: ${blockWords(block, zone)}.`;
+}
+
+/** The answers to a pending request, under whatever has taken its time. */
+export default function RequestDecision({ request, onDecided }) {
+    const { zone } = useSalonClock();
+    const [problem, setProblem] = useState(null);
+    const { booked } = request.inTheWay;
+
+    const deciding = (decide) => async () => {
+        setProblem(null);
+        try {
+            if (await decide(request)) onDecided();
+        } catch (error) {
+            setProblem(explain(error).message);
+        }
+    };
+
+    return (
+        <>
+            <Notice
+                tone={problem ? "danger" : "warning"}
+                text={problem ?? warningOf(request.inTheWay, zone)}
+            />
+            {booked && <Button title="Já agendei" kind="primary" onPress={deciding(acceptAsBooked)} />}
+            <Row wrap>
+                <Button title="Recusar" style={inRow.grow} onPress={deciding(rejectRequest)} />
+                <Button
+                    title="Aceitar"
+                    kind={booked ? "outline" : "primary"}
+                    isSlow
+                    style={inRow.grow}
+                    onPress={deciding(acceptRequest)}
+                />
+            </Row>
+        </>
+    );
+}
