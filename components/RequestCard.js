@@ -1,5 +1,5 @@
 import { momentWords } from "../core/dateWords";
-import { replyDraft } from "../core/messaging/drafts";
+import { replyDraft, toClient } from "../core/messaging/drafts";
 import { formatPhone } from "../core/phone";
 import { REQUEST_LABELS, termsWords } from "../core/requests";
 import { capitalize } from "../core/text";
@@ -8,6 +8,7 @@ import { useSalonClock } from "../store/clock";
 import { statusTones, tones } from "../theme";
 import AppText from "./AppText";
 import ItemCard from "./ItemCard";
+import SendButton from "./messages/SendButton";
 import { SendOrStamp } from "./messages/Stamp";
 import Note from "./Note";
 import RequestDecision from "./RequestDecision";
@@ -29,7 +30,17 @@ export default function RequestCard({ request, onDecided }) {
             </AppText>
             <Note>{termsWords(request)}</Note>
             {Boolean(request.rejectReason) && <Note>Motivo: {request.rejectReason}</Note>}
-            {status === "pending" && <RequestDecision request={request} onDecided={onDecided} />}
+            {status === "pending" && (
+                <>
+                    <RequestDecision request={request} onDecided={onDecided} />
+                    <SendButton
+                        draft={toClient("chat", { name: request.clientName, phone: request.clientPhone })}
+                        title="Conversar"
+                        label={`Conversar com ${request.clientName}`}
+                        small
+                    />
+                </>
+            )}
             {reply && <SendOrStamp draft={reply} />}
         </ItemCard>
     );

@@ -321,3 +321,10 @@ test("a pending card shows someone else's visit or a block in its way, before Ac
     await her.tap(/^Pedidos/);
     await her.sees(/Médico: /);
 });
+
+test("a pending card opens the visitor's chat, and decides nothing", async (t) => {
+    const { her, salon } = await withRequestThen(t, []);
+    assert.deepEqual(await her.send("Conversar com Lia Reis"), { phone: "5521987654321" });
+    await her.sees("Pendente");
+    assert.deepEqual(await salon.stored("client"), []);
+});
