@@ -328,3 +328,32 @@ test("a pending card opens the visitor's chat, and decides nothing", async (t) =
     await her.sees("Pendente");
     assert.deepEqual(await salon.stored("client"), []);
 });
+
+test("the history follows an accepted request's visit when it is moved or cancelled", async (t) => {
+    const accepted = (id, time) =>
+        wire("bookingRequest", id, {
+            serviceId: "manicure",
+            start: tomorrowAt(time),
+            createdAt: at(`${dayFromNow(-1)} 09:00`),
+            clientName: "Lia Reis",
+            clientPhone: "+5521987654321",
+            status: "accepted",
+            appointmentId: id,
+        });
+    const { her } = await owner(t, {
+        browser: { viewport: { width: 320, height: 800 } },
+        records: [
+            client("lia", "Lia Reis", "+5521987654321"),
+            accepted("moved", "09:00"),
+            appointment("moved", "lia", tomorrowAt("15:00")),
+            accepted("off", "11:00"),
+            appointment("off", "lia", tomorrowAt("11:00"), { status: "cancelled" }),
+            accepted("gone", "13:00"),
+        ],
+    });
+    await her.tap("Pedidos");
+    await her.tap("Histórico", "tab");
+    for (const words of [/^Amanhã, às 15h/, "O pedido era para amanhã, às 9h", "Cancelado", "Excluído"])
+        await her.sees(words);
+    assert.deepEqual(await audit(her.page, "request-history"), []);
+});
