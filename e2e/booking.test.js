@@ -357,3 +357,16 @@ test("the history follows an accepted request's visit when it is moved or cancel
         await her.sees(words);
     assert.deepEqual(await audit(her.page, "request-history"), []);
 });
+
+test("switched off while offline, the link is said to be closed only once the server knows", async (t) => {
+    const { her, salon } = await owner(t, { browser: { viewport: { width: 320, height: 700 } } });
+    await her.menu("Link de agendamento");
+    await her.sees("Você aceita ou recusa cada um.");
+    await her.context.setOffline(true);
+    await her.tap("Receber pedidos", "switch");
+    await her.sees(/^Fecha assim que o aparelho se conectar/);
+    assert.deepEqual(await audit(her.page, "booking-link-offline"), []);
+    await her.context.setOffline(false);
+    await her.sees("O link mostra a agenda fechada.");
+    assert.equal((await salon.ask()).status, 409);
+});

@@ -3,6 +3,7 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import SwitchRow from "../../components/inputs/SwitchRow";
 import ItemCard from "../../components/ItemCard";
+import OfflineBanner from "../../components/layout/OfflineBanner";
 import Row, { inRow } from "../../components/layout/Row";
 import Scroll from "../../components/layout/Scroll";
 import SectionTitle from "../../components/layout/SectionTitle";
@@ -14,11 +15,24 @@ import { whyNoBookingLink } from "../../core/links";
 import { countOf } from "../../core/text";
 import { useSetup } from "../../store/book";
 import { copy, share } from "../../store/clipboard";
+import { useIsLinkBehind } from "../../store/link";
 import { useSalon } from "../../store/send";
 import { saveService, updateBusiness, useActiveServices, useBookingLink } from "../../store/setup";
 import { useLinkDraft } from "../../store/templates";
 
 const COPIED = "Link copiado.";
+const DELAYS = {
+    offline: "Sem conexão. O que você mudar aqui só vale quando a internet voltar.",
+    server: "O servidor falhou. O que você mudar aqui só vale quando ele voltar.",
+};
+
+function switchWords(isOn, isBehind) {
+    if (isBehind)
+        return isOn
+            ? "Vale assim que o aparelho se conectar."
+            : "Fecha assim que o aparelho se conectar. Até lá, ainda podem chegar pedidos.";
+    return isOn ? "Você aceita ou recusa cada um." : "O link mostra a agenda fechada.";
+}
 
 export default function BookingLinkScreen({ navigation }) {
     const { business } = useSetup();
@@ -26,17 +40,15 @@ export default function BookingLinkScreen({ navigation }) {
     const services = useActiveServices();
     const linkDraft = useLinkDraft();
     const salon = useSalon();
+    const isBehind = useIsLinkBehind();
     return (
         <StackScreen title="Link de agendamento">
+            <OfflineBanner words={DELAYS} />
             <Scroll>
                 <Card>
                     <SwitchRow
                         title="Receber pedidos"
-                        detail={
-                            business.bookingEnabled
-                                ? "Você aceita ou recusa cada um."
-                                : "O link mostra a agenda fechada."
-                        }
+                        detail={switchWords(business.bookingEnabled, isBehind)}
                         value={business.bookingEnabled}
                         onChange={(bookingEnabled) => updateBusiness({ bookingEnabled })}
                     />
