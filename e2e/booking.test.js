@@ -370,3 +370,15 @@ test("switched off while offline, the link is said to be closed only once the se
     await her.sees("O link mostra a agenda fechada.");
     assert.equal((await salon.ask()).status, 409);
 });
+
+test("a notice longer than the days ahead is refused, with the days that would do", async (t) => {
+    const { her } = await owner(t);
+    await her.menu("Link de agendamento");
+    await her.tap(/^Prazos/);
+    await her.fill({ "Antecedência mínima (horas)": "72", "Até quantos dias à frente": "2" });
+    await her.tap("Salvar");
+    await her.sees(/^Com 72 horas de antecedência, use 3 dias ou mais/);
+    await her.fill({ "Até quantos dias à frente": "3" });
+    await her.tap("Salvar");
+    await her.sees("Com 72 horas de antecedência, até 3 dias à frente");
+});

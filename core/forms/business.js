@@ -94,10 +94,20 @@ export const hoursValues = (hours, slotStepMin = 30) => ({
     }),
 });
 
-export const bookingRulesForm = z.object({
-    minNoticeHours: wholeNumber(LIMITS.minNoticeHours, "horas"),
-    maxDaysAhead: wholeNumber(LIMITS.maxDaysAhead, "dias"),
-});
+export const bookingRulesForm = z
+    .object({
+        minNoticeHours: wholeNumber(LIMITS.minNoticeHours, "horas"),
+        maxDaysAhead: wholeNumber(LIMITS.maxDaysAhead, "dias"),
+    })
+    .transform((rules, context) => {
+        const fewestDays = Math.ceil(rules.minNoticeHours / 24);
+        if (rules.maxDaysAhead >= fewestDays) return rules;
+        return refuseField(
+            context,
+            "maxDaysAhead",
+            `Com ${rules.minNoticeHours} horas de antecedência, use ${fewestDays} dias ou mais, ou o link fica sem horários.`,
+        );
+    });
 
 export const bookingRulesValues = ({ minNoticeHours, maxDaysAhead }) => ({
     minNoticeHours: String(minNoticeHours),
