@@ -382,3 +382,17 @@ test("a notice longer than the days ahead is refused, with the days that would d
     await her.tap("Salvar");
     await her.sees("Com 72 horas de antecedência, até 3 dias à frente");
 });
+
+test("when the chosen day's last time is taken, the page stays on that day and says that it is full", async (t) => {
+    const rest = wire("timeBlock", "rest", { start: tomorrowAt("10:00"), end: tomorrowAt("18:00") });
+    const salon = await openSalon(server, { records: [rest] });
+    const guest = await onPage(t, salon, { viewport: { width: 320, height: 800 } });
+    await salon.ask({ phone: "31987654321" });
+    await ask(guest);
+    await guest.sees("Este dia não tem mais horários livres. Escolha outro dia.");
+    assert.deepEqual(
+        [await guest.find("radio", TOMORROW).isChecked(), await guest.find("radio", /^\d\d:\d\d$/).count()],
+        [true, 0],
+    );
+    assert.deepEqual(await audit(guest.page, "public-booking-full"), []);
+});

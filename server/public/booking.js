@@ -1,5 +1,6 @@
 // The booking page. Everything that comes from the salon is written as text, never as HTML.
 const LOST_CONNECTION = "Sem conexão. Confira a internet e tente de novo.";
+const DAY_IS_FULL = "Este dia não tem mais horários livres. Escolha outro dia.";
 
 const byId = (id) => document.getElementById(id);
 const form = document.querySelector("form");
@@ -10,6 +11,8 @@ const DAY_AND_MONTH = { day: "2-digit", month: "2-digit" };
 const CLOCK = { hour: "2-digit", minute: "2-digit" };
 
 let days = [];
+/** The day that she picked, or picked a time on. It stays chosen even when full, so no tap lands on another day. */
+let wantedDate;
 /** The last request sent. Sending the same again repeats its id, so a lost answer can't make two. */
 let attempt = {};
 
@@ -32,15 +35,17 @@ function showError(field, message) {
 }
 
 function showSlots() {
-    const slots = days.find((day) => day.date === chosen("date"))?.slots ?? [];
+    const day = days.find(({ date }) => date === chosen("date"));
     byId("slots").replaceChildren(
-        ...slots.map((start) => choice("start", start, words(start, offer.timezone, CLOCK))),
+        ...(day?.slots ?? []).map((start) => choice("start", start, words(start, offer.timezone, CLOCK))),
     );
+    byId("slots-hint").textContent = day?.slots.length === 0 ? DAY_IS_FULL : "";
 }
 
 function showDays(offered, hint) {
-    days = offered.filter((day) => day.slots.length > 0);
-    const selected = days.find((day) => day.date === chosen("date")) ?? days[0];
+    const hasTimes = offered.some((day) => day.slots.length > 0);
+    days = offered.filter((day) => day.slots.length > 0 || (hasTimes && day.date === wantedDate));
+    const selected = days.find((day) => day.date === wantedDate) ?? days[0];
     const dayChoice = ({ date }) =>
         choice(
             "date",
@@ -51,10 +56,9 @@ function showDays(offered, hint) {
         );
     byId("days").replaceChildren(...days.map(dayChoice));
     byId("when").hidden = days.length === 0;
-    byId("slots-hint").textContent =
-        hint ?? (days.length > 0 ? "" : "Não há horários livres nos próximos dias.");
     byId("days").querySelector(":checked")?.scrollIntoView({ block: "nearest", inline: "center" });
     showSlots();
+    if (!hasTimes) byId("slots-hint").textContent = hint ?? "Não há horários livres nos próximos dias.";
 }
 
 /** The server's answer with its `status`; a lost connection reads as an `error` too. */
@@ -121,6 +125,7 @@ function start() {
     form.addEventListener("change", ({ target }) => {
         if (target.type === "radio") showError();
         if (target.name === "serviceId") loadDays();
+        if (target.name === "date" || target.name === "start") wantedDate = chosen("date");
         if (target.name === "date") showSlots();
     });
     form.addEventListener("submit", async (event) => {
