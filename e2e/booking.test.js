@@ -396,3 +396,23 @@ test("when the chosen day's last time is taken, the page stays on that day and s
     );
     assert.deepEqual(await audit(guest.page, "public-booking-full"), []);
 });
+
+test("times that are slow or fail to load leave none of the old service's, and can be tried again", async (t) => {
+    const escova = wire("service", "escova", { name: "Escova", durationMin: 45, priceCents: 6000 });
+    const salon = await openSalon(server, { records: [escova] });
+    const guest = await visitor(t, `/agendar/${salon.slug}`);
+    await guest.tap(/^Manicure/, "radio");
+    await guest.tap(TOMORROW, "radio");
+    let hold;
+    const held = new Promise((resolve) => (hold = resolve));
+    await guest.context.route(/serviceId=escova/, (route) => hold(route), { times: 1 });
+    await guest.tap(/^Escova/, "radio");
+    await guest.sees("Buscando horários…");
+    assert.equal(await guest.find("radio", /\d\d[:/]\d\d/).count(), 0);
+    await (await held).abort();
+    await guest.sees(/^Sem conexão/);
+    assert.deepEqual(await audit(guest.page, "public-booking-retry"), []);
+    await guest.tap("Tentar de novo");
+    await guest.find("radio", "09:00").waitFor();
+    assert.ok(await guest.find("radio", TOMORROW).isChecked());
+});

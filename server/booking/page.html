@@ -34,6 +34,7 @@
                     <legend>Horário</legend>
                     <div id="slots" class="grid"></div>
                     <p id="slots-hint" class="hint" role="status"></p>
+                    <button id="retry" type="button" class="second" hidden>Tentar de novo</button>
                     <p id="start-error" class="error" role="alert"></p>
                 </fieldset>
                 <div>
@@ -53,7 +54,7 @@
                     <p id="phone-error" class="error" role="alert"></p>
                 </div>
                 <p id="form-error" class="error" role="alert"></p>
-                <button>Pedir horário</button>
+                <button id="send">Pedir horário</button>
             </form>
         </main>
     </body>

@@ -13,6 +13,7 @@ const CLOCK = { hour: "2-digit", minute: "2-digit" };
 let days = [];
 /** The day that she picked, or picked a time on. It stays chosen even when full, so no tap lands on another day. */
 let wantedDate;
+let latestLoad = 0;
 /** The last request sent. Sending the same again repeats its id, so a lost answer can't make two. */
 let attempt = {};
 
@@ -77,11 +78,13 @@ async function call(path, options) {
 }
 
 async function loadDays() {
-    const serviceId = chosen("serviceId");
-    byId("slots").replaceChildren();
-    byId("slots-hint").textContent = "Buscando horários…";
-    const answer = await call(`?serviceId=${encodeURIComponent(serviceId)}`);
-    if (serviceId === chosen("serviceId")) showDays(answer.days ?? [], answer.error);
+    const load = ++latestLoad;
+    byId("retry").hidden = true;
+    showDays([], "Buscando horários…");
+    const answer = await call(`?serviceId=${encodeURIComponent(chosen("serviceId"))}`);
+    if (load !== latestLoad) return;
+    showDays(answer.days ?? [], answer.error);
+    byId("retry").hidden = Boolean(answer.days);
 }
 
 function showReceipt(request, phone) {
@@ -128,9 +131,10 @@ function start() {
         if (target.name === "date" || target.name === "start") wantedDate = chosen("date");
         if (target.name === "date") showSlots();
     });
+    byId("retry").addEventListener("click", loadDays);
     form.addEventListener("submit", async (event) => {
         event.preventDefault();
-        const button = form.querySelector("button");
+        const button = byId("send");
         button.disabled = true;
         await send();
         button.disabled = false;

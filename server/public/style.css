@@ -171,6 +171,9 @@ button:disabled {
 .error:not(:empty) {
     margin-top: 6px;
 }
+#retry {
+    margin-top: 8px;
+}
 #form-error:empty {
     position: absolute;
 }
