@@ -115,6 +115,7 @@ export const RECORD_SHAPES = {
         priceCents: cents.nullish(),
         clientName: filled(LIMITS.name),
         clientPhone: phone,
+        formId: recordId.nullish(),
         status: z.enum(["pending", "accepted", "rejected", "expired"]),
         rejectReason: text(LIMITS.reason).nullish(),
         createdAt: instant,

@@ -416,3 +416,22 @@ test("times that are slow or fail to load leave none of the old service's, and c
     await guest.find("radio", "09:00").waitFor();
     assert.ok(await guest.find("radio", TOMORROW).isChecked());
 });
+
+test("a name corrected after a lost reply leaves one request, under the new name", async (t) => {
+    const { her, salon } = await owner(t);
+    const guest = await onPage(t, salon);
+    await guest.context.route("**/requests", (route) => route.fetch().then(() => route.abort()), {
+        times: 1,
+    });
+    await ask(guest, { name: "Lai Reis" });
+    await guest.sees(/^Sem conexão/);
+    await her.tap(/^Pedidos/);
+    await her.sees("Lai Reis");
+    await ask(guest);
+    await guest.sees(SENT);
+    await guest.sees(/^Lia Reis/);
+    await her.tap("Voltar");
+    await her.tap(/^Pedidos/);
+    await her.sees("Lia Reis");
+    assert.equal(await her.find("button", "Aceitar").count(), 1);
+});

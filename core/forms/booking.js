@@ -3,7 +3,7 @@ import { LIMITS } from "../limits.js";
 import { instant, recordId } from "../records.js";
 import { phone, words } from "./fields.js";
 
-/** What a visitor sends from the booking page. */
+/** What a visitor sends from the booking page. Whoever knows a `formId` can correct its request, so it is long. */
 export const bookingRequestForm = (areaCode) =>
     z.object({
         name: words(LIMITS.name, { missing: "Digite o seu nome." }),
@@ -11,6 +11,7 @@ export const bookingRequestForm = (areaCode) =>
         serviceId: recordId,
         start: instant,
         id: recordId.optional(),
+        formId: recordId.min(16).optional(),
     });
 
 export const reasonForm = z.object({ reason: words(LIMITS.reason, { multiline: true }) });

@@ -18,7 +18,7 @@
         </header>
         <main data-offer="{{offer}}">
             <h2 id="notice" tabindex="-1">{{notice}}</h2>
-            <p id="receipt" class="centered"></p>
+            <p id="receipt" class="centered lines"></p>
             <noscript>Ative o JavaScript para ver os horários.</noscript>
             <form hidden novalidate>
                 <fieldset>

@@ -5,7 +5,7 @@ import { Refusal } from "../../core/refusal.js";
 import { addMinutes, dateIn, DAY, toIso } from "../../core/time.js";
 import { withAccountLock } from "../accounts/accounts.js";
 import { parseInput } from "../errors.js";
-import { findRecords, storeRecords } from "../sync/records.js";
+import { findRecords, fromRow, ownRecords, storeRecords } from "../sync/records.js";
 import { countAttempt } from "../throttle.js";
 import { CLOSED, freeDays, readSalon, serviceOf } from "./offer.js";
 
@@ -29,20 +29,54 @@ function countRequest(trx, business, phone, address) {
     });
 }
 
-/** Stores a visitor's request if its start is on offer right now. A refusal rolls back, so it isn't counted. */
+/** The request still ahead, pending or accepted, that an earlier send of the same form made. */
+async function earlierRequest(trx, ownerId, formId) {
+    const rows = await ownRecords(trx, ownerId)
+        .selectAll()
+        .where("type", "=", "bookingRequest")
+        .where("busy_until", ">", Date.now())
+        .execute();
+    return rows.map((row) => fromRow(row).data).find((data) => data.formId === formId);
+}
+
+const versionOf = (id, data) => ({
+    type: "bookingRequest",
+    id,
+    updatedAt: Date.now(),
+    rev: randomUUID(),
+    deleted: !data,
+    data: data ?? {},
+});
+
+const receiptOf = ({ id, status, start, serviceId, clientName, clientPhone }) => ({
+    id,
+    status,
+    start,
+    serviceId,
+    name: clientName,
+    phone: formatPhone(clientPhone),
+});
+
+/**
+ * Stores a visitor's request if its start is on offer right now. A refusal rolls back, so it isn't counted.
+ * A correction deletes the earlier request and doesn't edit it, so the owner never accepts what she hasn't seen.
+ */
 export const requestBooking = (db, ownerId, body, address) =>
     withAccountLock(db, ownerId, async (trx, account) => {
         const salon = await readSalon(trx, ownerId);
         const { business } = salon;
         const form = parseInput(bookingRequestForm(areaCodeOf(business.whatsappPhone)), body);
-        const { id = randomUUID(), name, phone, serviceId, start } = form;
-        const receipt = { id, status: "pending", start, phone: formatPhone(phone) };
-        const key = { type: "bookingRequest", id };
-        if ((await findRecords(trx, ownerId, [key])).size > 0) return receipt;
+        const { id = randomUUID(), formId, name, phone, serviceId, start } = form;
+        const asked = { id, status: "pending", serviceId, start, clientName: name, clientPhone: phone };
+        const [repeated] = (await findRecords(trx, ownerId, [{ type: "bookingRequest", id }])).values();
+        if (repeated) return receiptOf(asked);
+        const earlier = formId && (await earlierRequest(trx, ownerId, formId));
+        if (earlier?.status === "accepted") return receiptOf(earlier);
 
         if (!business.bookingEnabled) throw new Refusal(`${CLOSED}.`, { status: 409 });
         const service = serviceOf(salon, serviceId);
         await countRequest(trx, business, phone, address);
+        const cursor = await storeRecords(trx, account, earlier ? [versionOf(earlier.id, null)] : []);
         const [{ slots }] = await freeDays(trx, salon, service, dateIn(business.timezone, start));
         if (!slots.includes(start)) {
             throw new Refusal("Esse horário não está mais livre. Escolha outro.", {
@@ -51,22 +85,16 @@ export const requestBooking = (db, ownerId, body, address) =>
             });
         }
         const data = {
-            id,
+            ...asked,
+            ...(formId && { formId }),
             businessId: ownerId,
-            serviceId,
-            start,
             end: addMinutes(start, service.durationMin),
             priceCents: service.priceCents,
-            clientName: name,
-            clientPhone: phone,
-            status: "pending",
             rejectReason: null,
             createdAt: toIso(Date.now()),
             decidedAt: null,
             appointmentId: null,
         };
-        await storeRecords(trx, account, [
-            { ...key, updatedAt: Date.now(), rev: randomUUID(), deleted: false, data },
-        ]);
-        return receipt;
+        await storeRecords(trx, { ...account, cursor }, [versionOf(id, data)]);
+        return receiptOf(data);
     });

@@ -1,12 +1,14 @@
 // The booking page. Everything that comes from the salon is written as text, never as HTML.
 const LOST_CONNECTION = "Sem conexão. Confira a internet e tente de novo.";
 const DAY_IS_FULL = "Este dia não tem mais horários livres. Escolha outro dia.";
+const ALREADY_ACCEPTED = "O seu primeiro pedido já foi aceito. Para mudar algo, fale no WhatsApp.";
 
 const byId = (id) => document.getElementById(id);
 const form = document.querySelector("form");
 const offer = JSON.parse(document.querySelector("main").dataset.offer || "null");
 const chosen = (name) => new FormData(form).get(name);
 const words = (value, timeZone, options) => new Date(value).toLocaleString("pt-BR", { timeZone, ...options });
+const randomId = () => crypto.getRandomValues(new Uint32Array(4)).join("-");
 const DAY_AND_MONTH = { day: "2-digit", month: "2-digit" };
 const CLOCK = { hour: "2-digit", minute: "2-digit" };
 
@@ -16,6 +18,8 @@ let wantedDate;
 let latestLoad = 0;
 /** The last request sent. Sending the same again repeats its id, so a lost answer can't make two. */
 let attempt = {};
+/** The same for every send until a receipt, so that a correction takes the place of what a lost answer hid. */
+let formId = randomId();
 
 function choice(name, value, title, detail, checked) {
     const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
@@ -87,12 +91,21 @@ async function loadDays() {
     byId("retry").hidden = Boolean(answer.days);
 }
 
-function showReceipt(request, phone) {
-    const service = offer.services.find(({ id }) => id === request.serviceId);
-    const when = words(request.start, offer.timezone, { weekday: "long", ...DAY_AND_MONTH, ...CLOCK });
+/** It shows what the server holds, which is the first request if that was accepted before her correction came. */
+function showReceipt({ status, name, phone, serviceId, start }) {
+    const service = offer.services.find(({ id }) => id === serviceId);
+    const when = words(start, offer.timezone, { weekday: "long", ...DAY_AND_MONTH, ...CLOCK });
+    const isAccepted = status === "accepted";
+    attempt = {};
+    formId = randomId();
     form.hidden = true;
-    byId("notice").textContent = "Pedido enviado! Aguarde a confirmação.";
-    byId("receipt").textContent = `${service.name}, ${when}. A resposta chega no WhatsApp ${phone}.`;
+    byId("notice").textContent = isAccepted ? ALREADY_ACCEPTED : "Pedido enviado! Aguarde a confirmação.";
+    byId("receipt").textContent = [
+        name,
+        service.name,
+        when,
+        `A resposta chega no WhatsApp ${phone.replace(" ", "\u00a0")}.`,
+    ].join("\n");
     byId("notice").focus();
 }
 
@@ -105,14 +118,13 @@ async function send() {
     if (!request.start) return showError("start", "Escolha um horário.");
 
     const content = JSON.stringify(request);
-    if (attempt.content !== content)
-        attempt = { content, id: crypto.getRandomValues(new Uint32Array(4)).join("-") };
+    if (attempt.content !== content) attempt = { content, id: randomId() };
     const answer = await call("/requests", {
         method: "POST",
         headers: { "content-type": "application/json" },
-        body: JSON.stringify({ ...request, id: attempt.id }),
+        body: JSON.stringify({ ...request, id: attempt.id, formId }),
     });
-    if (answer.status === 201) return showReceipt(request, answer.phone);
+    if (answer.status === 201) return showReceipt(answer);
     if (answer.status === 409) await loadDays();
     return showError(answer.field, answer.error);
 }
