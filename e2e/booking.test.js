@@ -435,3 +435,25 @@ test("a name corrected after a lost reply leaves one request, under the new name
     await her.sees("Lia Reis");
     assert.equal(await her.find("button", "Aceitar").count(), 1);
 });
+
+test("the receipt has the address, the salon's chat and a way to ask for another time", async (t) => {
+    const salon = await openSalon(server, { business: { address: "Rua das <b>Flores</b>, 12" } });
+    const guest = await onPage(t, salon, { viewport: { width: 320, height: 700 } });
+    assert.doesNotMatch(await guest.page.content(), /Flores/);
+    await ask(guest);
+    await guest.sees("Endereço: Rua das <b>Flores</b>, 12");
+    await guest.sees(/1h · R\$\s80/);
+    assert.equal(
+        await guest.find("link", "Falar no WhatsApp").getAttribute("href"),
+        "https://wa.me/5511912345678",
+    );
+    assert.deepEqual(await audit(guest.page, "public-booking-receipt"), []);
+    await guest.tap("Pedir outro horário");
+    await guest.tap("11:00", "radio");
+    await guest.tap("Pedir horário");
+    await guest.sees(SENT);
+    assert.deepEqual(
+        (await salon.stored("bookingRequest")).map(({ data }) => data.start),
+        [tomorrowAt("09:00"), tomorrowAt("11:00")],
+    );
+});

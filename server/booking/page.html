@@ -18,7 +18,13 @@
         </header>
         <main data-offer="{{offer}}">
             <h2 id="notice" tabindex="-1">{{notice}}</h2>
-            <p id="receipt" class="centered lines"></p>
+            <div id="receipt" class="stack" hidden>
+                <p id="asked" class="summary lines"></p>
+                <p id="address" class="summary"></p>
+                <p id="reply" class="centered"></p>
+                <a id="chat" class="second">Falar no WhatsApp</a>
+                <button id="again" type="button" class="second">Pedir outro horário</button>
+            </div>
             <noscript>Ative o JavaScript para ver os horários.</noscript>
             <form hidden novalidate>
                 <fieldset>

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { bookingRequestForm } from "../../core/forms/booking.js";
+import { chatLinks } from "../../core/links.js";
 import { areaCodeOf, formatPhone } from "../../core/phone.js";
 import { Refusal } from "../../core/refusal.js";
+import { termsWords } from "../../core/requests.js";
 import { addMinutes, dateIn, DAY, toIso } from "../../core/time.js";
 import { withAccountLock } from "../accounts/accounts.js";
 import { parseInput } from "../errors.js";
@@ -48,13 +50,17 @@ const versionOf = (id, data) => ({
     data: data ?? {},
 });
 
-const receiptOf = ({ id, status, start, serviceId, clientName, clientPhone }) => ({
-    id,
-    status,
-    start,
-    serviceId,
-    name: clientName,
-    phone: formatPhone(clientPhone),
+/** The address and the chat are told only here, to someone who has asked for a time. */
+const receiptOf = (business, request, stored = request) => ({
+    id: request.id,
+    status: request.status,
+    start: request.start,
+    serviceId: request.serviceId,
+    name: request.clientName,
+    phone: formatPhone(request.clientPhone),
+    terms: stored.end && Number.isInteger(stored.priceCents) ? termsWords(stored) : null,
+    address: business.address || null,
+    chat: chatLinks(business.whatsappPhone, "").universal,
 });
 
 /**
@@ -69,9 +75,9 @@ export const requestBooking = (db, ownerId, body, address) =>
         const { id = randomUUID(), formId, name, phone, serviceId, start } = form;
         const asked = { id, status: "pending", serviceId, start, clientName: name, clientPhone: phone };
         const [repeated] = (await findRecords(trx, ownerId, [{ type: "bookingRequest", id }])).values();
-        if (repeated) return receiptOf(asked);
+        if (repeated) return receiptOf(business, asked, repeated.data);
         const earlier = formId && (await earlierRequest(trx, ownerId, formId));
-        if (earlier?.status === "accepted") return receiptOf(earlier);
+        if (earlier?.status === "accepted") return receiptOf(business, earlier);
 
         if (!business.bookingEnabled) throw new Refusal(`${CLOSED}.`, { status: 409 });
         const service = serviceOf(salon, serviceId);
@@ -96,5 +102,5 @@ export const requestBooking = (db, ownerId, body, address) =>
             appointmentId: null,
         };
         await storeRecords(trx, { ...account, cursor }, [versionOf(id, data)]);
-        return receiptOf(data);
+        return receiptOf(business, data);
     });

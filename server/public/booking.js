@@ -92,7 +92,7 @@ async function loadDays() {
 }
 
 /** It shows what the server holds, which is the first request if that was accepted before her correction came. */
-function showReceipt({ status, name, phone, serviceId, start }) {
+function showReceipt({ status, name, phone, serviceId, start, terms, address, chat }) {
     const service = offer.services.find(({ id }) => id === serviceId);
     const when = words(start, offer.timezone, { weekday: "long", ...DAY_AND_MONTH, ...CLOCK });
     const isAccepted = status === "accepted";
@@ -100,13 +100,22 @@ function showReceipt({ status, name, phone, serviceId, start }) {
     formId = randomId();
     form.hidden = true;
     byId("notice").textContent = isAccepted ? ALREADY_ACCEPTED : "Pedido enviado! Aguarde a confirmação.";
-    byId("receipt").textContent = [
-        name,
-        service.name,
-        when,
-        `A resposta chega no WhatsApp ${phone.replace(" ", "\u00a0")}.`,
-    ].join("\n");
+    byId("asked").textContent = [name, when, service.name, terms].filter(Boolean).join("\n");
+    byId("address").textContent = address ? `Endereço: ${address}` : "";
+    byId("reply").textContent =
+        `A resposta chega no WhatsApp ${phone.replace(" ", "\u00a0").replace("-", "-\u2060")}.`;
+    byId("chat").href = chat;
+    byId("receipt").hidden = false;
     byId("notice").focus();
+}
+
+function askAgain() {
+    byId("notice").textContent = "";
+    byId("receipt").hidden = true;
+    form.hidden = false;
+    showError();
+    byId("services").querySelector(":checked").focus();
+    loadDays();
 }
 
 async function send() {
@@ -143,6 +152,7 @@ function start() {
         if (target.name === "date" || target.name === "start") wantedDate = chosen("date");
         if (target.name === "date") showSlots();
     });
+    byId("again").addEventListener("click", askAgain);
     byId("retry").addEventListener("click", loadDays);
     form.addEventListener("submit", async (event) => {
         event.preventDefault();

@@ -171,6 +171,14 @@ button:disabled {
 .error:not(:empty) {
     margin-top: 6px;
 }
+.summary {
+    padding: 12px 16px;
+    border-radius: 10px;
+    background: var(--blush);
+}
+#reply {
+    margin: 8px 0;
+}
 #retry {
     margin-top: 8px;
 }
