@@ -1,13 +1,13 @@
 import { answerOf } from "../core/answers";
 import { formatMoney } from "../core/money";
 import { isChargeable, receivedOf } from "../core/payments";
-import { toIso } from "../core/time";
-import { holdsTime } from "../core/visits";
+import { addMinutes, toIso } from "../core/time";
+import { holdsTime, visitTotals } from "../core/visits";
 import * as edits from "../data/edits/appointments";
 import { recentClients, searchClients, usualServiceIds } from "../data/queries/clients";
 import { visitInContext, visitsByIds } from "../data/queries/visits";
 import { confirmIfBlocked } from "./blocks";
-import { useZone, writeBook } from "./book";
+import { currentSetup, useZone, writeBook } from "./book";
 import { askSamePerson } from "./clients";
 import { useSalonClock } from "./clock";
 import { askAboutMoney } from "./payments";
@@ -21,7 +21,10 @@ export const useVisits = (ids) => useQuery(visitsByIds, ids);
 
 /** Books, or edits the visit `saved`. Resolves to its id, or to undefined when she backs out. */
 export async function saveAppointment(fields, saved) {
-    if (!(await confirmIfBlocked({ ...saved, ...fields }, saved))) return undefined;
+    const { start, serviceIds } = { ...saved, ...fields };
+    const end = addMinutes(start, visitTotals(serviceIds, currentSetup().services, saved).durationMin);
+    const takesNewTime = start !== saved?.start || end > saved.end;
+    if (takesNewTime && !(await confirmIfBlocked({ start, end }))) return undefined;
     const sameAs = fields.client?.phone ? await askSamePerson(fields.client) : null;
     if (sameAs === undefined) return undefined;
     const client = sameAs ?? fields.client;

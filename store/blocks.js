@@ -1,6 +1,4 @@
 import { blockTitle, blockWords } from "../core/blocks";
-import { addMinutes } from "../core/time";
-import { visitTotals } from "../core/visits";
 import * as edits from "../data/edits/blocks";
 import { blocksDuring, visitsUnder } from "../data/queries/blocks";
 import { currentSetup, readBook, writeBook } from "./book";
@@ -32,16 +30,13 @@ export const deleteBlock = ({ id }) =>
         () => writeBook(edits.deleteBlock, id),
     );
 
-/** Resolves to whether a visit may take this time: it asks when that meets a block, unless `saved` already has it. */
-export async function confirmIfBlocked({ start, serviceIds }, saved) {
-    const { business, services } = currentSetup();
-    const end = addMinutes(start, visitTotals(serviceIds, services, saved).durationMin);
-    if (start === saved?.start && end <= saved.end) return true;
+/** Resolves to whether a visit may take this time: it asks when that meets a block. */
+export async function confirmIfBlocked({ start, end }) {
     const [block] = await readBook(blocksDuring, { from: start, to: end });
     if (!block) return true;
     return choose(
         "Agendar em horário bloqueado?",
-        `${blockTitle(block)}: ${blockWords(block, business.timezone)}.`,
+        `${blockTitle(block)}: ${blockWords(block, currentSetup().business.timezone)}.`,
         [
             { label: "Agendar mesmo assim", value: true, kind: "primary" },
             { label: "Voltar", value: false },

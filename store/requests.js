@@ -1,5 +1,4 @@
 import { firstNamesMatch } from "../core/messaging/greeting";
-import { MINUTE, minutesBetween, toIso } from "../core/time";
 import * as edits from "../data/edits/requests";
 import { pendingRequests, requestById, requestHistory, requestsToDecide } from "../data/queries/requests";
 import { confirmIfBlocked } from "./blocks";
@@ -20,14 +19,10 @@ export const useRequestHistory = () => usePagedQuery(requestHistory, useSalonClo
 
 export const useRequest = (id) => useQuery(requestById, id);
 
-/** A visit of this length at no real time, so that blocks are met for the length she asked for, not the service's. */
-const lasting = (minutes) => ({ serviceIds: [], start: toIso(0), end: toIso(minutes * MINUTE) });
-
 /** Syncs first, in case another phone took the time. Each of these resolves to whether she decided. */
 export async function acceptRequest({ id, start, end, clientName: name, clientPhone: phone }) {
     if (!useSync.getState().isOffline) await syncNow(SYNC_PATIENCE_MS);
-    if (!(await confirmIfBlocked({ start, serviceIds: [] }, lasting(minutesBetween(start, end)))))
-        return false;
+    if (!(await confirmIfBlocked({ start, end }))) return false;
     const client = await askSamePerson(
         { name, phone },
         { isObvious: (known) => firstNamesMatch(known.name, name) },
