@@ -69,3 +69,7 @@ export function refuseField(context, path, message) {
     context.addIssue({ code: "custom", path: [path].flat(), message });
     return z.NEVER;
 }
+
+/** A hidden field must not block saving, so `schema` reads `standIns(values)` in place of what such fields hold. */
+export const skippingHidden = (standIns, schema) =>
+    z.preprocess((values) => ({ ...values, ...standIns(values) }), schema);
