@@ -1,11 +1,13 @@
 import * as z from "zod";
+import { isTime } from "../calendar.js";
 import { LIMITS, SLOT_STEPS } from "../limits.js";
+import { pick } from "../lists.js";
 import { formatPhone } from "../phone.js";
 import { pixText } from "../pixCode.js";
 import { normalizePixKey, PIX_KEY_TYPES, pixKeyDoubt } from "../pixKey.js";
 import { asClosingTime } from "../slots.js";
 import { cut, oneLine } from "../text.js";
-import { phone, refuseField, time, wholeNumber, words } from "./fields.js";
+import { phone, refuseField, skippingHidden, time, wholeNumber, words } from "./fields.js";
 
 export const businessForm = z.object({
     name: words(LIMITS.businessName, { missing: "Digite o nome do seu negócio." }),
@@ -55,8 +57,21 @@ export const pixValues = (business) => ({
     merchantCity: business.merchantCity ?? "",
 });
 
-const workingDay = z
-    .object({
+const USUAL_HOURS = { start: "09:00", end: "18:00", breakStart: "12:00", breakEnd: "13:00" };
+
+/** A closed day keeps its hours for when it opens again; only those left blank are replaced. */
+function hiddenHours(day) {
+    const unusedBreak = day.hasBreak ? [] : ["breakStart", "breakEnd"];
+    const hidden = day.open ? unusedBreak : Object.keys(USUAL_HOURS);
+    return pick(
+        USUAL_HOURS,
+        hidden.filter((field) => !isTime(day[field])),
+    );
+}
+
+const workingDay = skippingHidden(
+    hiddenHours,
+    z.object({
         weekday: z.int(),
         open: z.boolean(),
         start: time,
@@ -64,16 +79,16 @@ const workingDay = z
         hasBreak: z.boolean(),
         breakStart: time,
         breakEnd: time,
-    })
-    .transform(({ weekday, open, start, end, hasBreak, breakStart, breakEnd }, context) => {
-        const closing = asClosingTime(end);
-        if (open && closing <= start) return refuseField(context, "end", "Feche depois de abrir.");
-        if (open && hasBreak && !(start < breakStart && breakStart < breakEnd && breakEnd < closing)) {
-            return refuseField(context, "breakEnd", "A pausa precisa caber dentro do expediente.");
-        }
-        const pause = hasBreak ? { breakStart, breakEnd } : { breakStart: null, breakEnd: null };
-        return { weekday, closed: !open, start, end, ...pause };
-    });
+    }),
+).transform(({ weekday, open, start, end, hasBreak, breakStart, breakEnd }, context) => {
+    const closing = asClosingTime(end);
+    if (open && closing <= start) return refuseField(context, "end", "Feche depois de abrir.");
+    if (open && hasBreak && !(start < breakStart && breakStart < breakEnd && breakEnd < closing)) {
+        return refuseField(context, "breakEnd", "A pausa precisa caber dentro do expediente.");
+    }
+    const pause = hasBreak ? { breakStart, breakEnd } : { breakStart: null, breakEnd: null };
+    return { weekday, closed: !open, start, end, ...pause };
+});
 
 export const hoursForm = z.object({ days: z.array(workingDay), slotStepMin: z.literal(SLOT_STEPS) });
 
@@ -85,11 +100,11 @@ export const hoursValues = (hours, slotStepMin = 30) => ({
         return {
             weekday,
             open: saved ? !saved.closed : hours.length === 0 && weekday !== 0,
-            start: saved?.start ?? "09:00",
-            end: saved?.end ?? "18:00",
+            start: saved?.start ?? USUAL_HOURS.start,
+            end: saved?.end ?? USUAL_HOURS.end,
             hasBreak: Boolean(saved?.breakStart),
-            breakStart: saved?.breakStart ?? "12:00",
-            breakEnd: saved?.breakEnd ?? "13:00",
+            breakStart: saved?.breakStart ?? USUAL_HOURS.breakStart,
+            breakEnd: saved?.breakEnd ?? USUAL_HOURS.breakEnd,
         };
     }),
 });
