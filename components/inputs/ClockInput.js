@@ -15,7 +15,7 @@ function shown(mode, value, today) {
 /** A date, which needs `today` to know when to show its year, or a time. `spoken` replaces the label aloud. */
 export default function ClockInput({ mode, label, spoken = label, value, today, onChange, error, style }) {
     return (
-        <FieldFrame label={label} error={error} style={style}>
+        <FieldFrame label={label} spoken={spoken} error={error} style={style}>
             <ClockPicker mode={mode} label={spoken} value={value} onChange={onChange}>
                 <Pill icon={mode === "date" ? "calendar-outline" : "time-outline"} isInvalid={Boolean(error)}>
                     <AppText style={inRow.fill}>{shown(mode, value, today) || "Escolher"}</AppText>

@@ -2,9 +2,11 @@ import { colors } from "../../theme";
 import AppText from "../AppText";
 import Column from "../layout/Column";
 import Note from "../Note";
+import { useListedInError } from "./fieldsInError";
 
-/** A field's label above it, and its error or hint below. */
-export default function FieldFrame({ label, error, hint, style, children }) {
+/** A field's label above it, and its error or hint below. `spoken` is a fuller name, for away from the field. */
+export default function FieldFrame({ label, spoken = label, error, hint, style, children }) {
+    useListedInError(spoken, Boolean(error));
     return (
         <Column gap="xs" style={style}>
             <AppText variant="label" color={colors.accent}>

@@ -1,20 +1,34 @@
 import { useContext } from "react";
 import { useFormState } from "react-hook-form";
+import { tones } from "../../theme";
+import AppText from "../AppText";
 import Button from "../Button";
 import Notice from "../Notice";
+import { errorList } from "./errorList";
+import { useNamesInError } from "./fieldsInError";
 import { SubmitContext } from "./Form";
+
+function Problem() {
+    const { errors, isSubmitted } = useFormState();
+    const names = useNamesInError();
+    if (errors.root || !isSubmitted) return <Notice tone="danger" text={errors.root?.message} />;
+    // With nothing in red to point at, the error is said here.
+    if (names.length === 0) return <Notice tone="danger" text={errorList(errors)[0]?.message} />;
+    return (
+        <Notice tone="danger" text="Confira o que está em vermelho.">
+            <AppText variant="label" color={tones.danger.ink} numberOfLines={2}>
+                {names.join(" · ")}
+            </AppText>
+        </Notice>
+    );
+}
 
 /** Submits the form around it, and says above itself why that failed. */
 export default function SubmitButton(props) {
     const submit = useContext(SubmitContext);
-    const { errors, isSubmitted } = useFormState();
-    const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
     return (
         <>
-            <Notice
-                tone="danger"
-                text={errors.root?.message ?? (hasFieldErrors && "Confira o que está em vermelho.")}
-            />
+            <Problem />
             <Button kind="primary" isSlow onPress={submit} {...props} />
         </>
     );
