@@ -4,17 +4,27 @@ import AppText from "../AppText";
 import Icon from "../Icon";
 import Tappable from "../Tappable";
 
+const ICON_SIZE = 16;
+
 /** A small button or, with the role "radio" or "checkbox", one option among several. */
 export default function Chip({ title, icon, isOn, style, ...props }) {
     const shownIcon = isOn ? "checkmark" : icon;
+    const isBareOption = !icon && ["radio", "checkbox"].includes(props.role);
     return (
         <Tappable
             takesQuickTaps
             aria-checked={isOn}
-            style={[styles.chip, isOn && styles.on, style]}
+            style={[
+                styles.chip,
+                isOn && styles.on,
+                isBareOption && (isOn ? styles.ticked : styles.unticked),
+                style,
+            ]}
             {...props}
         >
-            {shownIcon && <Icon name={shownIcon} size={16} color={isOn ? colors.text : colors.accent} />}
+            {shownIcon && (
+                <Icon name={shownIcon} size={ICON_SIZE} color={isOn ? colors.text : colors.accent} />
+            )}
             <AppText
                 variant="label"
                 color={isOn ? colors.text : colors.accent}
@@ -41,5 +51,8 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     on: { borderColor: colors.primary, backgroundColor: colors.primary },
+    // The tick takes its room from the padding, so that the chip keeps its width and its neighbours stay put.
+    ticked: { paddingHorizontal: space.sm },
+    unticked: { paddingHorizontal: space.sm + (ICON_SIZE + space.xs) / 2 },
     title: { flexShrink: 1 },
 });
