@@ -37,6 +37,12 @@ export const clientValues = (client = { name: "" }) => ({
     isNotCalledBack: Boolean(client.isNotCalledBack),
 });
 
+/** A new client starts from what was `searched` for: a number is her phone, and anything else her name. */
+export const newClientValues = (searched) =>
+    /\d/.test(searched) && !/\p{L}/u.test(searched)
+        ? { ...clientValues(), phone: searched.trim() }
+        : clientValues({ name: searched });
+
 export const missingPhoneForm = (areaCode) =>
     z.object({ phone: phone(areaCode, { missing: "Digite o telefone." }) });
 

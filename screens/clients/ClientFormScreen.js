@@ -7,7 +7,7 @@ import TextField from "../../components/inputs/TextField";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import { birthdayIn, parseBirthday } from "../../core/birthday";
-import { clientForm, clientValues } from "../../core/forms/client";
+import { clientForm, clientValues, newClientValues } from "../../core/forms/client";
 import { greetingName } from "../../core/messaging/greeting";
 import { useAreaCode } from "../../store/book";
 import { saveClient } from "../../store/clients";
@@ -15,15 +15,15 @@ import { useSalonClock } from "../../store/clock";
 
 const PICKER_YEAR = 1992;
 
-/** Edits `client`, or adds one, starting from a `name` that she searched for. */
+/** Edits `client`, or adds one, starting from the name or number that she `searched` for. */
 export default function ClientFormScreen({ navigation, route }) {
-    const { client, name = "" } = route.params;
+    const { client, searched = "" } = route.params;
     const areaCode = useAreaCode();
     const { today } = useSalonClock();
 
     const form = useTypedForm({
         schema: clientForm({ areaCode, today }),
-        values: clientValues(client ?? { name }),
+        values: client ? clientValues(client) : newClientValues(searched),
         isEdit: Boolean(client),
         async onSubmit(fields) {
             const id = await saveClient(fields, client);

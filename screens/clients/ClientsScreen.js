@@ -25,7 +25,7 @@ export default function ClientsScreen({ navigation }) {
     const celebrating = useWeekBirthdays() ?? [];
     const pull = usePullToSync();
 
-    const add = () => navigation.navigate("ClientForm", { name: clients?.length === 0 ? typed : "" });
+    const add = () => navigation.navigate("ClientForm", { searched: clients?.length === 0 ? typed : "" });
     const importContacts = () => navigation.navigate("ImportContacts");
 
     const empty = typed ? (
