@@ -19,6 +19,13 @@ export function ask(name, props) {
 
 export const dismissSheets = () => useSheets.getState().sheets.forEach((sheet) => sheet.answer(undefined));
 
+/** Returns whether there was one. */
+export function closeTopSheet() {
+    const top = useSheets.getState().sheets.at(-1);
+    top?.answer(undefined);
+    return Boolean(top);
+}
+
 /** `options` are `{ label, value, kind }`, where `kind` is a Button's. */
 export const choose = (title, message, options) => ask("choice", { title, message, options });
 

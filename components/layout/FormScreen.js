@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
+import { useAskBeforeClosing } from "../../store/leaving";
 import { confirm } from "../../store/sheets";
 import Button from "../Button";
 import Form from "../inputs/Form";
@@ -15,6 +16,7 @@ export default function FormScreen({ title, form, removal, pinned, children }) {
     const navigation = useNavigation();
     const { isDirty } = useFormState({ control: form.control });
 
+    useAskBeforeClosing(isDirty);
     usePreventRemove(isDirty, async ({ data }) => {
         const question = [
             "Sair sem salvar?",

@@ -1,3 +1,4 @@
+import { useAskBeforeClosing } from "../../store/leaving";
 import Form from "../inputs/Form";
 import SubmitButton from "../inputs/SubmitButton";
 import { useTypedForm } from "../inputs/useTypedForm";
@@ -10,6 +11,7 @@ export default function FormSheet({ schema, values, onSave, submit, after, child
         values,
         onSubmit: (parsed) => onSave(parsed).then(() => frame.answer(true)),
     });
+    useAskBeforeClosing(form.formState.isDirty);
     return (
         <Form form={form}>
             <SheetFrame {...frame}>
