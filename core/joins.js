@@ -1,8 +1,11 @@
 // Two records of one person. The twin stays, hidden, and points to the kept one through `joinedTo`.
-import { NO_BIRTHDAY } from "./birthday.js";
+import { formatBirthday, NO_BIRTHDAY } from "./birthday.js";
 import { digestOf } from "./digest.js";
 import { pick } from "./lists.js";
+import { greetingName } from "./messaging/greeting.js";
 import { BIRTHDAY } from "./parts.js";
+import { formatPhone } from "./phone.js";
+import { searchWords } from "./text.js";
 
 const linesOf = (notes) => notes?.split("\n") ?? [];
 
@@ -21,6 +24,47 @@ export const joinedDetails = (kept, twin) => ({
         .filter(Boolean)
         .join("\n"),
 });
+
+/** How each detail reads, or "" when she hasn't it. */
+const DETAILS = {
+    name: ["Nome", ({ name }) => name],
+    phone: ["Telefone", ({ phone }) => formatPhone(phone ?? "")],
+    greeting: ["Chamar de", ({ greeting }) => greeting ?? ""],
+    birthday: ["Aniversário", formatBirthday],
+    notes: ["Observações", ({ notes }) => notes ?? ""],
+    isNotCalledBack: ["Hora de voltar", ({ isNotCalledBack }) => (isNotCalledBack ? "não chamar" : "")],
+    visitCount: ["Atendimentos", ({ visitCount }) => String(visitCount ?? "")],
+};
+
+const detailsOf = (client) =>
+    Object.entries(DETAILS)
+        .map(([field, [label, read]]) => ({ field, label, text: read(client) }))
+        .filter(({ text }) => text !== "");
+
+/** The details, as `{ field, label, text }`, that the joined client has (`stays`) and that the twin loses (`goes`). */
+export function joinOutcome(kept, twin) {
+    const visitCount = kept.visitCount + (twin.visitCount ?? 0);
+    const stays = detailsOf({ ...kept, ...joinedDetails(kept, twin), visitCount });
+    function isKept({ field, text }) {
+        const staying = stays.find((detail) => detail.field === field)?.text;
+        if (field === "birthday") return staying.startsWith(text);
+        return field === "notes" || field === "visitCount" || staying === text;
+    }
+    return { stays, goes: detailsOf(twin).filter((detail) => !isKept(detail)) };
+}
+
+/** The word that two records of one person are likeliest to share: her first name, past any label. */
+export const nameKeyOf = ({ name }) => searchWords(greetingName(name) || name)[0];
+
+/** Of `others`, those with her phone and then those with her first name, by how much of the name they share. */
+export function likelyTwins(client, others) {
+    const [key, words] = [nameKeyOf(client), searchWords(client.name)];
+    const hasHerPhone = ({ phone }) => Boolean(phone) && phone === client.phone;
+    const sharedWords = ({ name }) => searchWords(name).filter((word) => words.includes(word)).length;
+    return others
+        .filter((other) => hasHerPhone(other) || searchWords(other.name).includes(key))
+        .sort((a, b) => hasHerPhone(b) - hasHerPhone(a) || sharedWords(b) - sharedWords(a));
+}
 
 /** Changes whenever the twin gains something more to pass on. */
 export const detailsDigest = (twin) => digestOf(joinedDetails({}, twin));

@@ -9,6 +9,7 @@ import BirthdaysScreen from "../screens/clients/BirthdaysScreen";
 import ClientFormScreen from "../screens/clients/ClientFormScreen";
 import ClientScreen from "../screens/clients/ClientScreen";
 import ImportContactsScreen from "../screens/clients/ImportContactsScreen";
+import JoinClientScreen from "../screens/clients/JoinClientScreen";
 import ExpenseFormScreen from "../screens/finance/ExpenseFormScreen";
 import TemplateScreen from "../screens/messages/TemplateScreen";
 import TemplatesScreen from "../screens/messages/TemplatesScreen";
@@ -32,6 +33,7 @@ const SCREENS = {
     BlockForm: () => BlockFormScreen,
     Client: () => ClientScreen,
     ClientForm: () => ClientFormScreen,
+    JoinClient: () => JoinClientScreen,
     Birthdays: () => BirthdaysScreen,
     ImportContacts: () => ImportContactsScreen,
     ExpenseForm: () => ExpenseFormScreen,

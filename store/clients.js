@@ -1,11 +1,14 @@
 import { wishDates } from "../core/birthday";
 import { daysFrom, weekOf } from "../core/calendar";
+import { joinOutcome } from "../core/joins";
 import { formatMoney } from "../core/money";
 import { formatPhone } from "../core/phone";
+import { Refusal } from "../core/refusal";
 import { countOf } from "../core/text";
 import * as edits from "../data/edits/clients";
 import { mergeClient } from "../data/edits/joins";
 import { celebratingOn, clientById, clientsWithPhone, searchClients } from "../data/queries/clients";
+import { clientToJoin, suggestedTwins } from "../data/queries/joins";
 import { clientMessages } from "../data/queries/messages";
 import { clientVisits } from "../data/queries/visits";
 import { readBook, writeBook } from "./book";
@@ -25,6 +28,8 @@ export const useClientVisits = (id) => usePagedQuery(clientVisits, id);
 export const useClientMessages = (id) => usePagedQuery(clientMessages, id);
 
 export const usePhoneOwners = (phone) => useQuery(clientsWithPhone, phone) ?? [];
+
+export const useSuggestedTwins = ({ id, name, phone }) => useQuery(suggestedTwins, { id, name, phone });
 
 /** Birthdays from this Monday, or the ones just missed, to six days from today. */
 export function useWeekBirthdays() {
@@ -53,12 +58,40 @@ export async function askSamePerson({ id, name, phone }, { isObvious = () => fal
     );
 }
 
+async function readToJoin(id) {
+    const client = await readBook(clientToJoin, id);
+    if (!client) throw new Refusal("Este cadastro foi excluído.");
+    return client;
+}
+
+/** Shows what joining two clients keeps. Resolves to the id of the one that stands, or to undefined when she backs out. */
+export async function joinClients(id, otherId) {
+    const pair = await ask("join", {
+        kept: await readToJoin(id),
+        twin: await readToJoin(otherId),
+        canSwap: true,
+    });
+    if (!pair) return undefined;
+    await writeBook(mergeClient, pair.kept.id, { id: pair.twin.id });
+    showToast("Os dois cadastros agora são um só.");
+    return pair.kept.id;
+}
+
+/** "Sim, é Ana" already gives up a newly typed name. Any other loss, or a saved record's end, is shown first. */
+async function joinTyped(keptId, typed) {
+    const kept = await readToJoin(keptId);
+    const twin = { ...(typed.id && (await readToJoin(typed.id))), ...typed };
+    const losesMore = typed.id || joinOutcome(kept, twin).goes.some(({ field }) => field !== "name");
+    if (losesMore && !(await ask("join", { kept, twin }))) return undefined;
+    return writeBook(mergeClient, keptId, typed);
+}
+
 /** Resolves to the id of the client that stands, or to undefined when she backs out. */
 export async function saveClient(fields, saved) {
     const client = { ...fields, id: saved?.id };
     const sameAs = await askSamePerson({ name: saved?.name, ...client });
     if (sameAs === undefined) return undefined;
-    return sameAs ? writeBook(mergeClient, sameAs.id, client) : writeBook(edits.saveClient, client);
+    return sameAs ? joinTyped(sameAs.id, client) : writeBook(edits.saveClient, client);
 }
 
 export const askGreeting = (client) =>

@@ -10,6 +10,7 @@ import ChoiceSheet from "./ChoiceSheet";
 import DayOffSheet from "./DayOffSheet";
 import FreeTimesSheet from "./FreeTimesSheet";
 import GreetingSheet from "./GreetingSheet";
+import JoinSheet from "./JoinSheet";
 import MessagesSheet from "./MessagesSheet";
 import NextVisitSheet from "./NextVisitSheet";
 import PaymentSheet from "./PaymentSheet";
@@ -26,6 +27,7 @@ const SHEETS = {
     dayOff: DayOffSheet,
     freeTimes: FreeTimesSheet,
     greeting: GreetingSheet,
+    join: JoinSheet,
     messages: MessagesSheet,
     nextVisit: NextVisitSheet,
     payment: PaymentSheet,

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import VisitTags from "../../components/agenda/VisitTags";
 import AppText from "../../components/AppText";
+import Button from "../../components/Button";
 import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
 import Figure from "../../components/finance/Figure";
@@ -101,6 +102,12 @@ export default function ClientScreen({ navigation, route }) {
                     onPress={async () => (await deleteClient(client)) && navigation.goBack()}
                 />
             </Row>
+            <Button
+                title="Juntar com outro cadastro"
+                kind="plain"
+                small
+                onPress={() => navigation.navigate("JoinClient", { client })}
+            />
             <StampCard draft={birthday} />
             <Segments options={TABS} value={tab} onChange={setTab} />
         </Column>
