@@ -40,14 +40,13 @@ function Matches({ typed, onPick, onAdd }) {
 
 /** The appointment form's client: search the book, or quick-add the name typed, with a phone if she has it. */
 export default function ClientPicker() {
-    const { setValue, clearErrors } = useFormContext();
+    const { setValue } = useFormContext();
     const [clientId, isNewClient, clientName] = useWatch({ name: ["clientId", "isNewClient", "clientName"] });
     const areaCode = useAreaCode();
 
     function set(changes) {
         const values = { clientId: "", isNewClient: false, clientName: "", clientPhone: "", ...changes };
         for (const [name, value] of Object.entries(values)) setValue(name, value, { shouldDirty: true });
-        clearErrors(["clientName", "clientPhone"]);
     }
 
     const swap = <Button title="Trocar" label="Trocar cliente" kind="plain" small onPress={() => set({})} />;

@@ -3,7 +3,7 @@ import { isWholeDays, lastDayOf } from "../blocks.js";
 import { LIMITS } from "../limits.js";
 import { asClosingTime } from "../slots.js";
 import { dateIn, instantAt, spanOfDays, timeIn } from "../time.js";
-import { date, refuseField, time, words } from "./fields.js";
+import { date, refuseField, skippingHidden, time, words } from "./fields.js";
 
 function spanOf({ isAllDay, firstDate, lastDate, startTime, endTime }, zone) {
     if (isAllDay) {
@@ -16,32 +16,34 @@ function spanOf({ isAllDay, firstDate, lastDate, startTime, endTime }, zone) {
     };
 }
 
+const USUAL_HOURS = { startTime: "13:00", endTime: "18:00" };
+
 export const blockForm = (zone) =>
-    z
-        .object({
+    skippingHidden(
+        (form) => form.isAllDay && USUAL_HOURS,
+        z.object({
             isAllDay: z.boolean(),
             firstDate: date,
             lastDate: date,
             startTime: time,
             endTime: time,
             label: words(LIMITS.label),
-        })
-        .transform((form, context) => {
-            if (form.lastDate < form.firstDate)
-                return refuseField(context, "lastDate", "O último dia não pode vir antes do primeiro.");
-            const span = spanOf(form, zone);
-            if (span.end <= span.start)
-                return refuseField(context, "endTime", "O fim precisa ser depois do início.");
-            return { span, label: form.label || null };
-        });
+        }),
+    ).transform((form, context) => {
+        if (form.lastDate < form.firstDate)
+            return refuseField(context, "lastDate", "O último dia não pode vir antes do primeiro.");
+        const span = spanOf(form, zone);
+        if (span.end <= span.start)
+            return refuseField(context, "endTime", "O fim precisa ser depois do início.");
+        return { span, label: form.label || null };
+    });
 
 /** A new block is the whole of `day`. */
 export const newBlockValues = (day) => ({
     isAllDay: true,
     firstDate: day,
     lastDate: day,
-    startTime: "13:00",
-    endTime: "18:00",
+    ...USUAL_HOURS,
     label: "",
 });
 

@@ -50,7 +50,7 @@ export default function AppointmentFormScreen({ navigation, route }) {
     const [isPriceTyped, setPriceTyped] = useState(false);
 
     function chooseServices(ids) {
-        form.setValue("serviceIds", ids, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+        form.setValue("serviceIds", ids, { shouldDirty: true });
         if (!isPriceTyped) form.setValue("price", formatAmount(visitTotals(ids, services, visit).priceCents));
     }
 

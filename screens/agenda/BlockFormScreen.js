@@ -44,7 +44,7 @@ export default function BlockFormScreen({ navigation, route }) {
 
     /** A block of one day stays one day long when she moves it. */
     function moveFirstDate(picked) {
-        const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+        const options = { shouldDirty: true };
         form.setValue("firstDate", picked, options);
         form.setValue("lastDate", lastDate === firstDate ? picked : lastDate, options);
     }
