@@ -4,11 +4,13 @@ import { formatAmount } from "../money.js";
 import { formatQuantity, MOVEMENT_REASONS, parseQuantity } from "../stock.js";
 import { filledIn, money, words } from "./fields.js";
 
-const quantity = filledIn({ blank: 0 }, (text, refuse) => {
-    const amount = parseQuantity(text);
-    if (amount === null) return refuse("Quantidade inválida. Escreva como 2 ou 0,5, com até três casas.");
-    return amount > LIMITS.quantity ? refuse("A quantidade vai até um milhão.") : amount;
-});
+const amountOfStock = (missing) =>
+    filledIn({ missing, blank: 0 }, (text, refuse) => {
+        const amount = parseQuantity(text);
+        if (amount === null) return refuse("Quantidade inválida. Escreva como 2 ou 0,5, com até três casas.");
+        return amount > LIMITS.quantity ? refuse("A quantidade vai até um milhão.") : amount;
+    });
+const quantity = amountOfStock();
 
 export const productForm = z.object({
     name: words(LIMITS.name, { missing: "Digite o nome do produto." }),
@@ -16,6 +18,11 @@ export const productForm = z.object({
     quantity,
     minQuantity: quantity,
     unitCostCents: money(),
+});
+
+/** A new product may start with none, but a cleared field must not throw away a count. */
+export const savedProductForm = productForm.extend({
+    quantity: amountOfStock("Digite a quantidade, ou 0 se acabou."),
 });
 
 export const productValues = (product) => ({

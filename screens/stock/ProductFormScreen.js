@@ -2,13 +2,13 @@ import MoneyField from "../../components/inputs/MoneyField";
 import TextField from "../../components/inputs/TextField";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
-import { productForm, productValues } from "../../core/forms/product";
+import { productForm, productValues, savedProductForm } from "../../core/forms/product";
 import { deleteProduct, saveProduct } from "../../store/stock";
 
 export default function ProductFormScreen({ navigation, route }) {
     const { product } = route.params;
     const form = useTypedForm({
-        schema: productForm,
+        schema: product ? savedProductForm : productForm,
         values: productValues(product),
         isEdit: Boolean(product),
         onSubmit: (fields) => saveProduct({ ...fields, id: product?.id }).then(navigation.goBack),

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays, dateOf } from "../../core/calendar.js";
+import { productForm, productValues, savedProductForm } from "../../core/forms/product.js";
 import { range, sum } from "../../core/lists.js";
 import { setStatus } from "../../data/edits/appointments.js";
 import { deleteClient } from "../../data/edits/clients.js";
@@ -89,4 +90,11 @@ test("stock never goes below zero, and its alert fires once until it is armed ag
     await assert.rejects(alertsAfter(-2), { message: "Só há 1,5 l no estoque." });
     await book.write(saveProduct, { id, quantity: 0.3 });
     assert.equal((await book.read(productById, id)).quantity, 0.3);
+});
+
+test("a saved product's cleared quantity is asked for, not read as zero", () => {
+    const cleared = { ...productValues(), name: "Acetona" };
+    assert.deepEqual(savedProductForm.safeParse(cleared).error.issues[0].path, ["quantity"]);
+    assert.equal(savedProductForm.parse({ ...cleared, quantity: "0" }).quantity, 0);
+    assert.equal(productForm.parse(cleared).quantity, 0);
 });
