@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startMailbox } from "../tests/support/mailbox.js";
-import { booked, tomorrowAt } from "../tests/support/salon.js";
+import { booked, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { dumpDatabase, PASSWORD, withDatabase } from "../tests/support/server.js";
 import { addAndBookConceicao, showTomorrow, signUpAndOnboard } from "./support/journeys.js";
 import { eventually, startWorld } from "./support/world.js";
@@ -139,6 +139,7 @@ test("deleting the account empties this device, and her other one at its next sy
 test("a wrong password is named, and a mailed code sets a new one", async (t) => {
     const { email } = await server.signUp();
     const her = await visitor(t);
+    await her.goToSignIn();
     await her.fill({ "E-mail": email, Senha: "esquecida" });
     await her.tap("Entrar");
     await her.sees("E-mail ou senha incorretos.");
@@ -181,6 +182,7 @@ test("a Wi-Fi login page neither signs her in nor deletes her account", async (t
     assert.match(await deviceContents(her), /Conceição/);
 
     const other = await visitor(t);
+    await other.goToSignIn();
     await other.fill({ "E-mail": salon.email, Senha: PASSWORD });
     for (const [reply, words] of [
         [portal(200), /^Sem conexão com o servidor/],
@@ -286,4 +288,15 @@ test("a record that an older server refused goes up at the launch after its upgr
     await her.context.unroute("**/sync");
     await her.page.reload();
     await reachesServer(salon);
+});
+
+test("a new phone opens on creating an account, and on signing in once it has had one", async (t) => {
+    const her = await visitor(t);
+    await her.sees("Vamos começar?");
+    await her.signIn(await openSalon(server));
+    await her.menu("Ajustes");
+    await her.tap("Sair");
+    await her.sees("Que bom te ver!");
+    await her.page.reload();
+    await her.sees("Que bom te ver!");
 });

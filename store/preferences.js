@@ -21,9 +21,12 @@ const DEFAULTS = {
     unsaved: {},
 };
 
-/** `bookFiles` maps an e-mail to its database file, which outlives a session that the server forgot. */
+/**
+ * `bookFiles` maps an e-mail to its database file, which outlives a session that the server forgot.
+ * `hasHadAccount` outlives a sign-out too, and names nobody.
+ */
 export const usePreferences = create(
-    persist(() => ({ ...DEFAULTS, bookFiles: {} }), {
+    persist(() => ({ ...DEFAULTS, bookFiles: {}, hasHadAccount: false }), {
         name: "preferences",
         storage: createJSONStorage(() => keyValueStorage),
         skipHydration: true,

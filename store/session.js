@@ -106,7 +106,10 @@ async function expire(session) {
 
 async function open(session, prepare) {
     const fileName = fileOf(session);
-    await setPreferences({ bookFiles: { ...preferences().bookFiles, [session.email]: fileName } });
+    await setPreferences({
+        bookFiles: { ...preferences().bookFiles, [session.email]: fileName },
+        hasHadAccount: true,
+    });
     await loadBook(fileName, session.ownerId);
     await prepare();
     api = createApi(serverUrl, session.token);

@@ -27,7 +27,6 @@ export async function openTomorrows(her, title = /^14h · /) {
 
 export async function signUpAndOnboard(her) {
     const email = `${randomUUID()}@example.com`;
-    await her.tap("Criar uma conta");
     await her.fill({ "E-mail": email, Senha: PASSWORD });
     await her.tap("Criar conta");
     await her.fill({ "Nome do negócio": "Studio Bela", "Seu WhatsApp, com DDD": "11 91234-5678" });

@@ -40,7 +40,13 @@ export function actionsOn(page) {
             await user.tap("Menu");
             await user.tap(new RegExp(`^${entry}`));
         },
+        /** A phone that has never had an account opens on creating one. */
+        async goToSignIn() {
+            await field("Senha").waitFor();
+            if (await find("button", "Já tenho conta").isVisible()) await user.tap("Já tenho conta");
+        },
         async signIn({ email, password = PASSWORD }) {
+            await user.goToSignIn();
             await user.fill({ "E-mail": email, Senha: password });
             await user.tap("Entrar");
             await find("button", "Menu").waitFor({ timeout: 300_000 });

@@ -9,12 +9,13 @@ import HeroScreen from "../../components/layout/HeroScreen";
 import Row from "../../components/layout/Row";
 import Notice from "../../components/Notice";
 import { signInForm, signUpForm } from "../../core/forms/account";
+import { preferences } from "../../store/preferences";
 import { signIn, signUp, useSession } from "../../store/session";
 
 /** Sign-in and sign-up share their two fields, so what she typed stays when she switches. */
 export default function CredentialsScreen({ navigation }) {
     const { email, notice } = useSession();
-    const [isNew, setNew] = useState(false);
+    const [isNew, setNew] = useState(!email && !preferences().hasHadAccount);
     const form = useTypedForm({
         schema: isNew ? signUpForm : signInForm,
         values: { email, password: "" },

@@ -83,6 +83,7 @@ export async function openApp(records = []) {
     render(<App />);
     await type("E-mail", email);
     await type("Senha", PASSWORD);
+    if (screen.queryByText("Já tenho conta")) await tap("Já tenho conta");
     await tap("Entrar");
     await find("Menu");
     return api;
