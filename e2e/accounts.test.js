@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { range } from "../core/lists.js";
 import { startMailbox } from "../tests/support/mailbox.js";
 import { booked, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { dumpDatabase, PASSWORD, withDatabase } from "../tests/support/server.js";
@@ -299,4 +300,22 @@ test("a new phone opens on creating an account, and on signing in once it has ha
     await her.sees("Que bom te ver!");
     await her.page.reload();
     await her.sees("Que bom te ver!");
+});
+
+test("a code that she holds can be typed after a restart, and when no more are given", async (t) => {
+    const { email } = await server.signUp();
+    let code;
+    for (const _ of range(5))
+        [{ code }] = await Promise.all([mailbox.next(), server.call("POST /auth/reset", { email })]);
+    const her = await visitor(t);
+    await her.goToSignIn();
+    await her.tap("Esqueci a senha");
+    await her.fill({ "E-mail": email });
+    await her.tap("Pedir código");
+    await her.sees(/^Muitos códigos pedidos/);
+    await her.tap("Já tenho um código");
+    await her.seesNo(/^Muitos códigos pedidos/);
+    await her.fill({ Código: code, "Nova senha": "outra senha boa" });
+    await her.tap("Salvar senha e entrar");
+    await her.sees("Seu negócio");
 });

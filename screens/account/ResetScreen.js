@@ -12,6 +12,7 @@ import { resetForm, resetRequestForm } from "../../core/forms/account";
 import { requestResetCode, resetPassword } from "../../store/session";
 
 const MAILED = "Se este e-mail tiver conta, o código chega em instantes e vale por 15 minutos.";
+const HELD = "Digite o último código que você recebeu. Ele vale por 15 minutos.";
 const NO_MAIL = "Este servidor não envia e-mails. Peça o código a quem cuida dele e digite-o aqui.";
 
 export default function ResetScreen({ navigation, route }) {
@@ -26,6 +27,11 @@ export default function ResetScreen({ navigation, route }) {
     function askAgain() {
         form.reset({ ...form.getValues(), code: "" });
         setNotice(null);
+    }
+
+    function typeHeldCode() {
+        form.reset(form.getValues());
+        setNotice(HELD);
     }
 
     return (
@@ -46,7 +52,12 @@ export default function ResetScreen({ navigation, route }) {
                     </>
                 )}
                 <SubmitButton title={notice ? "Salvar senha e entrar" : "Pedir código"} />
-                {notice && <Button title="Pedir outro código" kind="plain" small onPress={askAgain} />}
+                <Button
+                    title={notice ? "Pedir outro código" : "Já tenho um código"}
+                    kind="plain"
+                    small
+                    onPress={notice ? askAgain : typeHeldCode}
+                />
                 <Button title="Voltar" kind="plain" small onPress={() => navigation.goBack()} />
             </HeroScreen>
         </Form>
