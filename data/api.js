@@ -81,6 +81,7 @@ export function createApi(baseURL, token) {
         requestCode: post("/auth/reset", mailReply),
         reset: post("/auth/reset", sessionReply),
         signOut: post("/auth/signout", emptyReply),
+        changePassword: post("/account/password", emptyReply),
         sync: post("/sync", syncReply),
         deleteAccount: () => call(emptyReply, { method: "DELETE", url: "/account" }),
     };

@@ -4,6 +4,7 @@ import { range } from "../core/lists.js";
 import { startMailbox } from "../tests/support/mailbox.js";
 import { booked, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { dumpDatabase, PASSWORD, withDatabase } from "../tests/support/server.js";
+import { audit } from "./support/audit.js";
 import { addAndBookConceicao, showTomorrow, signUpAndOnboard } from "./support/journeys.js";
 import { eventually, startWorld } from "./support/world.js";
 
@@ -318,4 +319,29 @@ test("a code that she holds can be typed after a restart, and when no more are g
     await her.fill({ Código: code, "Nova senha": "outra senha boa" });
     await her.tap("Salvar senha e entrar");
     await her.sees("Seu negócio");
+});
+
+test("Ajustes changes the password, and her unsent work still goes up", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await bookOffline(her);
+    await her.context.route("**/sync", portal(502));
+    await her.context.setOffline(false);
+    await her.menu("Ajustes");
+    await her.tap("Trocar senha");
+    await her.fill({ "Senha atual": "esquecida", "Nova senha": "outra senha boa" });
+    await her.tap("Salvar");
+    await her.sees("Esta não é a sua senha atual.");
+    assert.deepEqual(await audit(her.page, "password"), []);
+    await her.fill({ "Senha atual": PASSWORD });
+    await her.tap("Salvar");
+    await her.sees("Senha alterada.");
+    await her.sees("1 alteração por enviar");
+    await her.context.unroute("**/sync");
+    await her.tap("Sincronizar agora");
+    await her.sees("Tudo enviado");
+
+    const other = await visitor(t);
+    await other.signIn({ email: salon.email, password: "outra senha boa" });
+    await showTomorrow(other);
+    await other.find("button", /^9h · Conceição/).waitFor();
 });

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import PasswordScreen from "../screens/account/PasswordScreen";
 import AppointmentFormScreen from "../screens/agenda/AppointmentFormScreen";
 import AppointmentScreen from "../screens/agenda/AppointmentScreen";
 import BlockFormScreen from "../screens/agenda/BlockFormScreen";
@@ -50,6 +51,7 @@ const SCREENS = {
     Business: () => BusinessScreen,
     Hours: () => HoursScreen,
     Pix: () => PixScreen,
+    Password: () => PasswordScreen,
 };
 
 export default function SalonStack() {

@@ -19,6 +19,7 @@ import { writeWaitingRow } from "./messageLog";
 import { forgetPreferencesOf, loadPreferences, preferences, setPreferences } from "./preferences";
 import { confirm, dismissSheets } from "./sheets";
 import { startSync, syncNow } from "./sync";
+import { showToast } from "./toast";
 
 export { reportFailure, startCrashReports } from "../device/crashReports";
 
@@ -153,6 +154,11 @@ export const resetPassword = (form) => enter(visitorApi.reset, form);
 
 /** Resolves to whether the server can send mail. */
 export const requestResetCode = async (email) => (await visitorApi.requestCode({ email })).mail;
+
+export async function changePassword(form) {
+    await api.changePassword(form);
+    showToast("Senha alterada.");
+}
 
 /** What to ask before signing out, or null when she loses nothing and can come straight back. */
 function signOutWarning(unsent, trouble) {

@@ -30,3 +30,7 @@ export const signInForm = z.object({ email, password: password(1, "Digite a sua 
 export const signUpForm = z.object({ email, password: newPassword });
 export const resetRequestForm = z.object({ email });
 export const resetForm = z.object({ email, code, password: newPassword });
+export const passwordChangeForm = z.object({
+    currentPassword: password(1, "Digite a sua senha atual."),
+    password: newPassword,
+});

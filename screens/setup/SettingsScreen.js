@@ -42,6 +42,11 @@ export default function SettingsScreen({ navigation }) {
                 <AlertSettings />
                 <SyncStatus />
                 <Note centered>{email}</Note>
+                <Button
+                    title="Trocar senha"
+                    icon="lock-closed-outline"
+                    onPress={() => navigation.navigate("Password")}
+                />
                 <Button title="Sair" icon="log-out-outline" isSlow onPress={signOut} />
                 <Button title="Excluir conta e dados" kind="danger" isSlow onPress={deleteAccount} />
             </Scroll>

@@ -4,7 +4,7 @@ import { MINUTE } from "../../core/time.js";
 import { dropDeletedPages } from "../database.js";
 import { hashPassword, passwordMatches } from "../secrets.js";
 import { countAttempt, forgetAttempt, forgetSubjects } from "../throttle.js";
-import { accountGone, retireTokens, startSession } from "./sessions.js";
+import { accountGone, endOtherSessions, retireTokens, startSession } from "./sessions.js";
 
 const TOO_MANY = "Muitas tentativas. Espere 15 minutos ou redefina a senha.";
 
@@ -38,7 +38,8 @@ export async function signUp(db, { email, password }) {
     return startSession(db, account.id);
 }
 
-export async function signIn(db, { email, password }, address) {
+/** The account, if this is its password. Wrong guesses share one set of limits, wherever they are made. */
+async function accountWithPassword(db, { email, password }, address) {
     const attempt = await countAttempt(db, {
         subject: email,
         windowMs: 15 * MINUTE,
@@ -49,11 +50,46 @@ export async function signIn(db, { email, password }, address) {
         ],
     });
     const account = await findAccount(db, email);
-    if (!(await passwordMatches(password, account?.password_hash))) {
-        throw new Refusal("E-mail ou senha incorretos.", { field: "password", status: 401 });
-    }
+    if (!(await passwordMatches(password, account?.password_hash))) return null;
     await forgetAttempt(db, attempt);
+    return account;
+}
+
+export async function signIn(db, credentials, address) {
+    const account = await accountWithPassword(db, credentials, address);
+    if (!account) throw new Refusal("E-mail ou senha incorretos.", { field: "password", status: 401 });
     return startSession(db, account.id);
+}
+
+/** Whatever was got with the old password goes with it: any reset code, and every session but `keptSession`. */
+export async function replacePassword(trx, ownerId, passwordHash, keptSession) {
+    await trx
+        .updateTable("accounts")
+        .set({ password_hash: passwordHash })
+        .where("id", "=", ownerId)
+        .execute();
+    await trx.deleteFrom("reset_codes").where("owner_id", "=", ownerId).execute();
+    await endOtherSessions(trx, ownerId, keptSession);
+}
+
+// Not a 401, which tells a phone that its session has ended.
+const wrongPassword = () => new Refusal("Esta não é a sua senha atual.", { field: "currentPassword" });
+
+export async function changePassword(db, session, { currentPassword, password }, address) {
+    const owner = await db
+        .selectFrom("accounts")
+        .select("email")
+        .where("id", "=", session.owner_id)
+        .executeTakeFirst();
+    if (!owner) throw accountGone();
+    const checked = await accountWithPassword(db, { email: owner.email, password: currentPassword }, address);
+    if (!checked) throw wrongPassword();
+    const passwordHash = await hashPassword(password);
+    await withAccountLock(db, session.owner_id, (trx, account) => {
+        // Hashing is too slow to do under the lock, so a reset or another change may have come first.
+        if (account.password_hash !== checked.password_hash) throw wrongPassword();
+        return replacePassword(trx, account.id, passwordHash, session);
+    });
 }
 
 /** Records, sessions and reset codes go by cascade. Only ownerless hashes of the tokens stay. */

@@ -4,8 +4,8 @@ import { Refusal } from "../../core/refusal.js";
 import { HOUR, MINUTE } from "../../core/time.js";
 import { digest, hashPassword } from "../secrets.js";
 import { countAttempt, forgetSubjects } from "../throttle.js";
-import { findAccount, withAccountLock } from "./accounts.js";
-import { endAllSessions, startSession } from "./sessions.js";
+import { findAccount, replacePassword, withAccountLock } from "./accounts.js";
+import { startSession } from "./sessions.js";
 
 export const CODE_MINUTES = 15;
 const TRIES = 5;
@@ -58,12 +58,7 @@ export async function completeReset(db, { email, code, password }) {
     return withAccountLock(db, ownerId, async (trx) => {
         const used = await trx.deleteFrom("reset_codes").where("owner_id", "=", ownerId).executeTakeFirst();
         if (!used.numDeletedRows) throw wrongCode();
-        await trx
-            .updateTable("accounts")
-            .set({ password_hash: passwordHash })
-            .where("id", "=", ownerId)
-            .execute();
-        await endAllSessions(trx, ownerId);
+        await replacePassword(trx, ownerId, passwordHash);
         await forgetSubjects(trx, [email]);
         return startSession(trx, ownerId);
     });

@@ -1,6 +1,12 @@
-import { resetForm, resetRequestForm, signInForm, signUpForm } from "../../core/forms/account.js";
+import {
+    passwordChangeForm,
+    resetForm,
+    resetRequestForm,
+    signInForm,
+    signUpForm,
+} from "../../core/forms/account.js";
 import { loggable, parseInput } from "../errors.js";
-import { deleteAccount, signIn, signUp } from "./accounts.js";
+import { changePassword, deleteAccount, signIn, signUp } from "./accounts.js";
 import { completeReset, countResetRequest, issueResetCode } from "./reset.js";
 import { endSession, requireSession } from "./sessions.js";
 
@@ -25,6 +31,11 @@ export async function accountRoutes(app, { db, mailCode }) {
 
     app.post("/auth/signout", signedIn, async (request, reply) => {
         await endSession(db, request.session);
+        return reply.code(204).send();
+    });
+
+    app.post("/account/password", signedIn, async (request, reply) => {
+        await changePassword(db, request.session, parseInput(passwordChangeForm, request.body), request.ip);
         return reply.code(204).send();
     });
 

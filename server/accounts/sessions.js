@@ -14,13 +14,12 @@ export const endSession = (db, session) =>
     db.deleteFrom("sessions").where("token_hash", "=", session.token_hash).execute();
 
 /** Their phones still hold the book, so the tokens are remembered for `retireTokens`. */
-export async function endAllSessions(trx, ownerId) {
-    const sessions = trx
-        .selectFrom("sessions")
-        .select(["token_hash", "owner_id"])
-        .where("owner_id", "=", ownerId);
+export async function endOtherSessions(trx, ownerId, keptSession) {
+    const isOther = (row) =>
+        row("owner_id", "=", ownerId).and("token_hash", "!=", keptSession?.token_hash ?? "");
+    const sessions = trx.selectFrom("sessions").select(["token_hash", "owner_id"]).where(isOther);
     await trx.insertInto("ended_sessions").columns(["token_hash", "owner_id"]).expression(sessions).execute();
-    await trx.deleteFrom("sessions").where("owner_id", "=", ownerId).execute();
+    await trx.deleteFrom("sessions").where(isOther).execute();
 }
 
 /** Keeps an ownerless hash of every token that a phone may still hold, so that each gets 410. */

@@ -117,3 +117,43 @@ test("requests past RATE_LIMIT get 429", async (t) => {
     for (const _ of range(4)) statuses.push((await limited.call("GET /public/nada")).status);
     assert.deepEqual(statuses, [404, 404, 404, 429]);
 });
+
+const changePassword = (token, currentPassword, password = "senha nova 123") =>
+    call(
+        "POST /account/password",
+        { currentPassword, password },
+        { token, headers: { "x-forwarded-for": "192.0.2.9" } },
+    );
+
+test("changing the password keeps this session and ends her others, which still learn of a deletion", async () => {
+    const [{ email, token }, neighbour] = [await server.signUp(), await server.signUp()];
+    const other = (await signIn(email, PASSWORD)).body.token;
+    assert.equal((await changePassword(undefined, PASSWORD)).status, 401);
+    assert.equal((await changePassword(token, PASSWORD, "curta")).body.field, "password");
+    assert.equal((await changePassword(token, PASSWORD)).status, 204);
+    assert.deepEqual(await Promise.all([token, other, neighbour.token].map(syncStatus)), [200, 401, 200]);
+    assert.equal((await signIn(email, PASSWORD)).status, 401);
+    assert.equal((await signIn(email, "senha nova 123")).status, 200);
+    await call("DELETE /account", undefined, { token });
+    assert.equal(await syncStatus(other), 410);
+});
+
+test("a wrong current password changes nothing, and counts as a failed sign-in", async () => {
+    const { email, token } = await server.signUp();
+    for (const _ of range(10)) {
+        const { status, body } = await changePassword(token, "errada");
+        assert.deepEqual([status, body.field], [400, "currentPassword"]);
+    }
+    assert.equal((await changePassword(token, PASSWORD)).status, 429);
+    assert.equal((await signIn(email, PASSWORD, "192.0.2.9")).status, 429);
+    assert.equal((await signIn(email, PASSWORD)).status, 200);
+    assert.equal(await syncStatus(token), 200);
+});
+
+test("of two phones that change the password at once, one wins and stays signed in", async () => {
+    const { email, token } = await server.signUp();
+    const tokens = [token, (await signIn(email, PASSWORD)).body.token];
+    const replies = await Promise.all(tokens.map((each) => changePassword(each, PASSWORD)));
+    const winners = tokens.filter((_, index) => replies[index].status === 204);
+    assert.deepEqual(await Promise.all(winners.map(syncStatus)), [200]);
+});

@@ -80,3 +80,14 @@ test("without SMTP_URL the answer says so, and the operator's command issues the
     });
     assert.equal(answer.status, 200);
 });
+
+test("changing the password cancels a code that was on its way", async () => {
+    const owner = await server.signUp();
+    const code = await mailedCode(owner.email);
+    await server.call(
+        "POST /account/password",
+        { currentPassword: PASSWORD, password: "outra senha boa" },
+        owner,
+    );
+    assert.equal(await complete(owner.email, code), 400);
+});
