@@ -3,14 +3,23 @@ import { updateBusiness } from "../../store/setup";
 import { useTypedForm } from "../inputs/useTypedForm";
 import FormScreen from "../layout/FormScreen";
 
-/** A screen that saves one part of the business, then goes back. */
-export default function SetupForm({ title, schema, values, onSave = updateBusiness, children }) {
+/** A screen that saves one part of the business, then goes back. She stays if `maySave` resolves to false. */
+export default function SetupForm({
+    title,
+    schema,
+    values,
+    maySave = () => true,
+    onSave = updateBusiness,
+    children,
+}) {
     const navigation = useNavigation();
     const form = useTypedForm({
         schema,
         values,
         isEdit: true,
-        onSubmit: (fields) => onSave(fields).then(navigation.goBack),
+        async onSubmit(fields) {
+            if (await maySave(fields)) await onSave(fields).then(navigation.goBack);
+        },
     });
     return (
         <FormScreen title={title} form={form}>

@@ -2,12 +2,14 @@ import BusinessFields from "../../components/business/BusinessFields";
 import SetupForm from "../../components/business/SetupForm";
 import { businessForm, businessValues } from "../../core/forms/business";
 import { useSetup } from "../../store/book";
+import { confirmZone } from "../../store/setup";
 
 export default function BusinessScreen() {
     return (
         <SetupForm
             title="Dados do negócio"
             schema={businessForm}
+            maySave={({ timezone }) => !timezone || confirmZone(timezone)}
             values={businessValues(useSetup().business)}
         >
             <BusinessFields />
