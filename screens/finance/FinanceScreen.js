@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
 import ExpenseList from "../../components/finance/ExpenseList";
@@ -16,11 +16,15 @@ export default function FinanceScreen({ navigation, route }) {
     const { date = today } = route.params ?? {};
     const [tab, setTab] = useState("expenses");
     const Content = tab === "expenses" ? ExpenseList : ProfitReport;
+    const thisMonth = firstOf(today, "month");
+
+    // A month chosen before this one began is no longer a choice that she remembers making.
+    useEffect(() => navigation.setParams({ date: undefined }), [navigation, thisMonth]);
 
     function addExpense() {
         const month = firstOf(date, "month");
         navigation.navigate("ExpenseForm", {
-            expense: { date: month === firstOf(today, "month") ? today : month },
+            expense: { date: month === thisMonth ? today : month },
         });
     }
 
