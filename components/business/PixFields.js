@@ -1,13 +1,20 @@
 import { useFormContext, useWatch } from "react-hook-form";
-import { PIX_KEY_TYPES, pixKeyDoubt } from "../../core/pixKey";
+import { formatPhone } from "../../core/phone";
+import { normalizePixKey, PIX_KEY_TYPES, pixKeyDoubt } from "../../core/pixKey";
+import { useSetup } from "../../store/book";
 import Button from "../Button";
 import ChoiceField from "../inputs/ChoiceField";
 import TextField from "../inputs/TextField";
+import Column from "../layout/Column";
+import Note from "../Note";
 
 const KEYPADS = { phone: "tel", cpf: "numeric", email: "email" };
 const TYPES = Object.entries(PIX_KEY_TYPES).map(([type, { label }]) => [type, label]);
 
-export default function PixFields() {
+/** `ownPhone` is her WhatsApp number, for when the business isn't saved yet. */
+export default function PixFields({ ownPhone }) {
+    const { business } = useSetup();
+    const ownKey = normalizePixKey("phone", formatPhone(ownPhone ?? business.whatsappPhone));
     const { formState, setValue, trigger } = useFormContext();
     const [type, typed, confirmedKey] = useWatch({ name: ["pixKeyType", "pixKey", "confirmedKey"] });
     const doubt = pixKeyDoubt(type, typed, confirmedKey);
@@ -18,8 +25,19 @@ export default function PixFields() {
         trigger("pixKey");
     }
 
+    function fillOwnKey() {
+        setValue("pixKey", formatPhone(ownKey), { shouldDirty: true });
+        settle({ type: "phone", key: ownKey });
+    }
+
     return (
         <>
+            {ownKey && !typed && (
+                <Column gap="xs">
+                    <Button title="Usar meu celular" icon="phone-portrait-outline" onPress={fillOwnKey} />
+                    <Note centered>{formatPhone(ownKey)}, se ele já é sua chave no banco.</Note>
+                </Column>
+            )}
             <ChoiceField
                 name="pixKeyType"
                 label="Tipo da chave"

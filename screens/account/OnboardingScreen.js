@@ -47,24 +47,24 @@ export default function OnboardingScreen() {
     const steps = [
         {
             form: business,
-            Fields: BusinessFields,
+            fields: <BusinessFields />,
             title: "Seu negócio",
             text: "É assim que você aparece nas mensagens.",
         },
         {
             form: hours,
-            Fields: HoursFields,
+            fields: <HoursFields />,
             title: "Seus horários",
             text: "Dá para mudar depois, em Ajustes.",
         },
         {
             form: pix,
-            Fields: PixFields,
+            fields: <PixFields ownPhone={answers.whatsappPhone} />,
             title: "Seu Pix",
             text: "A chave pode ficar para a primeira cobrança.",
         },
     ];
-    const { form, Fields, title, text } = steps[step];
+    const { form, fields, title, text } = steps[step];
 
     return (
         <Form key={step} form={form}>
@@ -74,7 +74,7 @@ export default function OnboardingScreen() {
                 compact
                 footer={<SubmitButton title={step < steps.length - 1 ? "Continuar" : "Abrir minha agenda"} />}
             >
-                <Fields />
+                {fields}
                 <Button
                     title={step > 0 ? "Voltar" : "Sair"}
                     kind="plain"

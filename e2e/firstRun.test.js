@@ -1,0 +1,40 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { PASSWORD } from "../tests/support/server.js";
+import { eventually, startWorld } from "./support/world.js";
+
+const { server, visitor } = await startWorld();
+
+async function startFirstRun(t, phone) {
+    const account = await server.signUp();
+    const her = await visitor(t);
+    await her.goToSignIn();
+    await her.fill({ "E-mail": account.email, Senha: PASSWORD });
+    await her.tap("Entrar");
+    await her.fill({ "Nome do negócio": "Studio Bela", "Seu WhatsApp, com DDD": phone });
+    const stored = async (type) =>
+        (await account.sync()).records.filter((record) => record.type === type).map(({ data }) => data);
+    return { her, stored };
+}
+
+async function goOnToPix(her) {
+    await her.tap("Continuar");
+    await her.sees("Seus horários");
+    await her.tap("Continuar");
+    await her.sees("Seu Pix");
+}
+
+test("one tap makes her mobile the key, even when its digits are also a CPF", async (t) => {
+    const { her, stored } = await startFirstRun(t, "11987654374");
+    await goOnToPix(her);
+    await her.tap("Usar meu celular");
+    await her.fill({ Cidade: "Santos" });
+    await her.tap("Abrir minha agenda");
+    await eventually(async () => assert.equal((await stored("business"))[0].pixKey, "+5511987654374"));
+});
+
+test("a landline isn't offered as the key", async (t) => {
+    const { her } = await startFirstRun(t, "11 3123-4567");
+    await goOnToPix(her);
+    assert.equal(await her.find("button", "Usar meu celular").count(), 0);
+});
