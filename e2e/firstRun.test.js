@@ -38,3 +38,21 @@ test("a landline isn't offered as the key", async (t) => {
     await goOnToPix(her);
     assert.equal(await her.find("button", "Usar meu celular").count(), 0);
 });
+
+test("the services that she ticks are saved at the prices that she sees or types", async (t) => {
+    const { her, stored } = await startFirstRun(t, "11 91234-5678");
+    await her.tap(/^Manicure/, "checkbox");
+    await her.fill({ "Preço de Pedicure (R$)": "", "Preço de Corte (R$)": "" });
+    await her.tap(/^Corte/, "checkbox");
+    await her.tap("Continuar");
+    await her.sees("Digite o preço, ou 0 se for de graça.");
+    await her.fill({ "Preço de Pedicure (R$)": "47,50" });
+    await goOnToPix(her);
+    await her.tap("Abrir minha agenda");
+    await eventually(async () =>
+        assert.deepEqual((await stored("service")).map(({ name, priceCents }) => [name, priceCents]).sort(), [
+            ["Manicure", 3500],
+            ["Pedicure", 4750],
+        ]),
+    );
+});

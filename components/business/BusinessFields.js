@@ -4,20 +4,15 @@ import ChoiceField from "../inputs/ChoiceField";
 import PhoneField from "../inputs/PhoneField";
 import TextField from "../inputs/TextField";
 
-export default function BusinessFields() {
+/** `children` go between her phone and her time zone. */
+export default function BusinessFields({ children }) {
     const { defaultValues } = useFormState();
     const zones = [...new Set([defaultValues.timezone, ...Object.keys(BRAZIL_ZONES)])];
     return (
         <>
             <TextField name="name" label="Nome do negócio" icon="storefront-outline" autoCapitalize="words" />
             <PhoneField name="whatsappPhone" label="Seu WhatsApp, com DDD" autoComplete="tel" />
-            <TextField
-                name="address"
-                label="Endereço"
-                icon="location-outline"
-                placeholder="Opcional"
-                autoComplete="street-address"
-            />
+            {children}
             <ChoiceField
                 name="timezone"
                 label="Fuso horário"

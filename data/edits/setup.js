@@ -1,3 +1,4 @@
+import { commonService } from "../../core/commonServices.js";
 import { hoursForm, hoursValues, pixForm, pixValues } from "../../core/forms/business.js";
 import { LIMITS } from "../../core/limits.js";
 import { kindOf } from "../../core/messaging/kinds.js";
@@ -11,7 +12,7 @@ import { patch, put, putBorn, remove, save } from "../writes.js";
 const hoursRecord = (day) => ({ id: `hours-${day.weekday}`, ...day });
 
 /** Only what she chose beats another phone's first run. */
-export async function openBusiness(tx, { days, ...business }) {
+export async function openBusiness(tx, { days, services = [], ...business }) {
     const { days: usualDays, slotStepMin } = hoursForm.parse(hoursValues([]));
     const usual = pixForm({ keyRequired: false }).parse(pixValues({ name: business.name }));
     await putBorn(tx, "business", [{ ...business, id: tx.ownerId }], () => ({
@@ -22,6 +23,12 @@ export async function openBusiness(tx, { days, ...business }) {
     }));
     await putBorn(tx, "workingHours", days.map(hoursRecord), (day) =>
         usualDays.find(({ weekday }) => weekday === day.weekday),
+    );
+    await putBorn(
+        tx,
+        "service",
+        services.map((service) => ({ ...commonService(service.id), ...service })),
+        ({ id }) => commonService(id),
     );
     await putBorn(
         tx,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import BusinessFields from "../../components/business/BusinessFields";
+import CommonServicesField from "../../components/business/CommonServicesField";
 import HoursFields from "../../components/business/HoursFields";
 import PixFields from "../../components/business/PixFields";
 import Button from "../../components/Button";
@@ -7,14 +8,8 @@ import Form from "../../components/inputs/Form";
 import SubmitButton from "../../components/inputs/SubmitButton";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import HeroScreen from "../../components/layout/HeroScreen";
-import {
-    businessForm,
-    businessValues,
-    hoursForm,
-    hoursValues,
-    pixForm,
-    pixValues,
-} from "../../core/forms/business";
+import { hoursForm, hoursValues, pixForm, pixValues } from "../../core/forms/business";
+import { firstBusinessForm, firstBusinessValues } from "../../core/forms/firstRun";
 import { guessZone } from "../../core/time";
 import { signOut } from "../../store/session";
 import { openBusiness } from "../../store/setup";
@@ -36,8 +31,8 @@ export default function OnboardingScreen() {
     });
     const hours = useTypedForm({ schema: hoursForm, values: hoursValues([]), onSubmit: goOn });
     const business = useTypedForm({
-        schema: businessForm,
-        values: businessValues({ timezone: guessZone() }),
+        schema: firstBusinessForm,
+        values: firstBusinessValues(guessZone()),
         onSubmit(values) {
             if (!pix.getValues("merchantName")) pix.setValue("merchantName", pixValues(values).merchantName);
             goOn(values);
@@ -47,7 +42,11 @@ export default function OnboardingScreen() {
     const steps = [
         {
             form: business,
-            fields: <BusinessFields />,
+            fields: (
+                <BusinessFields>
+                    <CommonServicesField />
+                </BusinessFields>
+            ),
             title: "Seu negócio",
             text: "É assim que você aparece nas mensagens.",
         },

@@ -1,5 +1,6 @@
 import BusinessFields from "../../components/business/BusinessFields";
 import SetupForm from "../../components/business/SetupForm";
+import TextField from "../../components/inputs/TextField";
 import { businessForm, businessValues } from "../../core/forms/business";
 import { useSetup } from "../../store/book";
 import { confirmZone } from "../../store/setup";
@@ -12,7 +13,15 @@ export default function BusinessScreen() {
             maySave={({ timezone }) => !timezone || confirmZone(timezone)}
             values={businessValues(useSetup().business)}
         >
-            <BusinessFields />
+            <BusinessFields>
+                <TextField
+                    name="address"
+                    label="Endereço"
+                    icon="location-outline"
+                    placeholder="Opcional"
+                    autoComplete="street-address"
+                />
+            </BusinessFields>
         </SetupForm>
     );
 }
