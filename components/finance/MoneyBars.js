@@ -1,22 +1,33 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
-import { colors, fonts } from "../../theme";
+import { moneyScale, scaleWords } from "../../core/moneyScale";
+import { colors, textStyles } from "../../theme";
+import AppText from "../AppText";
+import { inRow } from "../layout/Row";
 
-const HEIGHT = 170;
-const SECTIONS = 4;
+const HEIGHT = 150;
+const SCALE_WIDTH = 54;
 
-/** `bars` are `{ label, cents, color }`. A loss hangs below the axis. The figures are given as text beside it. */
-export default function MoneyBars({ bars, label }) {
+/**
+ * `groups` are `{ label, bars }`, with as many `{ cents, color }` in each. A loss hangs below the axis.
+ * The figures are given as text beside it.
+ */
+export default function MoneyBars({ groups, label }) {
     const [width, setWidth] = useState(0);
-    const values = bars.map((bar) => bar.cents);
-    const [highest, lowest] = [Math.max(0, ...values), Math.min(0, ...values)];
-    const step = Math.max(1, Math.ceil((highest - lowest) / SECTIONS));
-    const [above, below] = [
-        Math.ceil(highest / step) || (lowest < 0 ? 1 : SECTIONS),
-        Math.ceil(-lowest / step),
-    ];
-    const slot = width / bars.length;
+    const scaleWidth = SCALE_WIDTH * Math.min(useWindowDimensions().fontScale, 1.5);
+    const { step, above, below } = moneyScale(groups.flatMap(({ bars }) => bars.map((bar) => bar.cents)));
+    const stepHeight = HEIGHT / (above + below);
+    const slot = (width - scaleWidth) / groups.length;
+    const gap = slot * 0.3;
+    const data = groups.flatMap(({ bars }) =>
+        bars.map(({ cents, color }, index) => ({
+            value: cents,
+            frontColor: color,
+            barWidth: (slot - gap) / bars.length,
+            spacing: index === bars.length - 1 ? gap : 0,
+        })),
+    );
     return (
         <View
             accessible
@@ -25,39 +36,51 @@ export default function MoneyBars({ bars, label }) {
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
             {width > 0 && (
-                <View aria-hidden inert style={{ paddingLeft: slot * 0.2 }}>
+                <View aria-hidden inert>
                     <BarChart
-                        data={bars.map((bar) => ({
-                            value: bar.cents,
-                            label: bar.label,
-                            frontColor: bar.color,
-                        }))}
-                        width={width - slot * 0.4}
-                        barWidth={slot * 0.6}
-                        spacing={slot * 0.4}
+                        data={data}
+                        width={width - scaleWidth}
                         initialSpacing={0}
                         endSpacing={0}
                         maxValue={above * step}
                         stepValue={step}
-                        stepHeight={HEIGHT / (above + below)}
+                        stepHeight={stepHeight}
                         noOfSections={above}
                         noOfSectionsBelowXAxis={below}
                         mostNegativeValue={-below * step}
                         negativeStepValue={step}
-                        negativeStepHeight={HEIGHT / (above + below)}
-                        xAxisLabelsAtBottom
-                        hideYAxisText
-                        yAxisLabelWidth={0}
+                        negativeStepHeight={stepHeight}
+                        formatYLabel={(cents) => scaleWords(Number(cents))}
+                        yAxisLabelWidth={scaleWidth}
+                        yAxisTextStyle={styles.mark}
                         yAxisThickness={0}
                         xAxisColor={colors.inputLine}
+                        xAxisLabelsHeight={0}
                         rulesColor={colors.line}
-                        xAxisLabelTextStyle={{ fontFamily: fonts.strong, fontSize: 11, color: colors.quiet }}
-                        barBorderRadius={4}
+                        barBorderRadius={3}
                         disablePress
                         disableScroll
                     />
+                    <View style={[styles.labels, { marginLeft: scaleWidth - gap / 2, marginRight: gap / 2 }]}>
+                        {groups.map((group, index) => (
+                            <AppText
+                                key={index}
+                                variant="caption"
+                                color={colors.quiet}
+                                centered
+                                style={inRow.fill}
+                            >
+                                {group.label}
+                            </AppText>
+                        ))}
+                    </View>
                 </View>
             )}
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    mark: { ...textStyles.caption, color: colors.quiet },
+    labels: { flexDirection: "row" },
+});

@@ -2,11 +2,11 @@ import { EXPENSE_CATEGORIES, monthSpan, profitReport, reportSpans } from "../../
 import { IS_EARNED, IS_OWING, RECEIVED } from "./visits.js";
 
 export function expensesOfMonth(sql, zone, date) {
-    const { month, nextMonth } = monthSpan(zone, date);
+    const { first, next } = monthSpan(zone, date);
     return sql.records(
         "SELECT data FROM expense WHERE date >= ? AND date < ? ORDER BY date DESC, id",
-        month,
-        nextMonth,
+        first,
+        next,
     );
 }
 
@@ -25,15 +25,15 @@ const ofVisits = (amount, condition) => `(SELECT total(${amount}) FROM appointme
  * `held` is all that she has received outside the revenue. `period` is "month" or "year".
  */
 export async function readReport(sql, zone, date, period) {
-    const months = await sql.rows(
-        `SELECT value ->> 'month' AS month,
+    const parts = await sql.rows(
+        `SELECT value ->> 'first' AS first, value ->> 'next' AS next,
             ${ofVisits("priceCents", IS_EARNED)} AS revenue,
             ${ofVisits(`priceCents - ${RECEIVED}`, IS_OWING)} AS owed,
             ${ofVisits(`${RECEIVED} - iif(${IS_EARNED}, priceCents, 0)`, "TRUE")} AS held,
             (SELECT total(amountCents) FROM expense
-                WHERE date >= value ->> 'month' AND date < value ->> 'nextMonth') AS expenses
-         FROM json_each(?) ORDER BY month`,
+                WHERE date >= value ->> 'first' AND date < value ->> 'next') AS expenses
+         FROM json_each(?) ORDER BY key`,
         reportSpans(zone, date, period),
     );
-    return profitReport(months);
+    return { period, ...profitReport(parts) };
 }

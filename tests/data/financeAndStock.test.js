@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { addDays, dateOf } from "../../core/calendar.js";
 import { productForm, productValues, savedProductForm } from "../../core/forms/product.js";
 import { range, sum } from "../../core/lists.js";
+import { moneyScale, scaleWords } from "../../core/moneyScale.js";
 import { setStatus } from "../../data/edits/appointments.js";
 import { deleteClient } from "../../data/edits/clients.js";
 import { saveExpense } from "../../data/edits/expenses.js";
@@ -59,14 +60,36 @@ test("a year's twelve months add up to its totals, and each equals its own repor
         expected.revenue += revenue;
         expected.expenses += expenses;
     }
-    const { months, total } = await book.read(readReport, ZONE, "2027-07-04", "year");
+    const { parts: months, total } = await book.read(readReport, ZONE, "2027-07-04", "year");
     assert.deepEqual(total, { ...expected, profit: sum(months, (month) => month.profit) });
     for (const index of range(12)) {
+        const { first: _first, next: _next, ...figures } = months[index];
         assert.deepEqual(
-            [months[index]],
-            (await book.read(readReport, ZONE, dateOf(2027, index + 1, 9), "month")).months,
+            figures,
+            (await book.read(readReport, ZONE, dateOf(2027, index + 1, 9), "month")).total,
         );
     }
+});
+
+test("a month is told in weeks from Monday, in the salon's zone and cut to the month", async () => {
+    const book = await openPhone();
+    await onboard(book);
+    await earn(book, "2027-05-02 23:30", 1000);
+    await earn(book, "2027-05-03 00:30", 2000);
+    for (const date of ["2027-04-30", "2027-05-31", "2027-06-01"])
+        await book.write(saveExpense, { date, category: "Materiais", amountCents: 300 });
+    const { parts } = await book.read(readReport, ZONE, "2027-05-15", "month");
+    assert.deepEqual(
+        parts.map(({ first, profit }) => `${first.slice(-2)}: ${profit}`),
+        ["01: 1000", "03: 2000", "10: 0", "17: 0", "24: 0", "31: -300"],
+    );
+});
+
+test("a chart's scale has round marks that hold every bar", () => {
+    assert.deepEqual(moneyScale([163000, 2000]), { step: 50000, above: 4, below: 0 });
+    assert.deepEqual(moneyScale([12000, -20000]), { step: 10000, above: 2, below: 2 });
+    assert.deepEqual(moneyScale([-1]), { step: 100, above: 1, below: 1 });
+    assert.deepEqual([0, 50000, -150000, 2e8].map(scaleWords), ["0", "500", "-1,5 mil", "2 mi"]);
 });
 
 test("stock never goes below zero, and its alert fires once until it is armed again", async () => {
