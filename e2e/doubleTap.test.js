@@ -310,6 +310,7 @@ for (const { name, gapMs, browser } of HANDS) {
 
     test(`Continuar takes one onboarding step, with ${name}`, async (t) => {
         const her = await visitor(t, "/", browser);
+        await her.goToSignIn();
         await her.fill({ "E-mail": (await server.signUp()).email, Senha: PASSWORD });
         await her.tap("Entrar");
         await her.fill({ "Nome do negócio": "Studio Bela", "Seu WhatsApp, com DDD": "11 91234-5678" });

@@ -100,7 +100,7 @@ function tour(her, isEmpty) {
 }
 
 const firstRun = (her, email) => [
-    ["sign-in", () => her.sees("Que bom te ver!")],
+    ["sign-in", () => her.goToSignIn()],
     [
         "reset",
         () =>

@@ -51,7 +51,7 @@ test("the report draws, and the booking link goes to the share sheet", async () 
     await tap("Relatórios", "tab");
     const chart = await screen.findByLabelText(/^Gráfico/);
     await act(async () => chart.props.onLayout({ nativeEvent: { layout: { width: 300 } } }));
-    expect(screen.getAllByText("Lucro", { includeHiddenElements: true })).toHaveLength(2);
+    expect(screen.getAllByText("200", { includeHiddenElements: true })).toHaveLength(1);
 
     // The chart starts a timer that it never clears, and that mustn't outlive this file.
     await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
