@@ -109,7 +109,12 @@ function* visitWithMessages(random, { id, start, daysAgo, client }) {
             random.chance(daysAgo > 1 ? 50 : 80) && [thanksDraft([visit]), toMs(visit.end)],
     ];
     for (const [draft, sentAt] of drafts.filter(Boolean)) {
-        const text = composeMessage(draft, { business: BUSINESS, templates: DEFAULT_TEMPLATES, now: sentAt });
+        const text = composeMessage(draft, {
+            business: BUSINESS,
+            templates: DEFAULT_TEMPLATES,
+            serverUrl: "http://localhost",
+            now: sentAt,
+        });
         yield ["messageLog", { id: `${draft.kind}-${id}`, ...logEntry(draft, text, sentAt) }];
     }
 }
