@@ -93,6 +93,7 @@ const STEPS = [
     CREATE TABLE parked (type TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (type, id));
 
     CREATE INDEX appointmentScheduled ON appointment (clientId, start) WHERE status = 'scheduled';
+    CREATE INDEX appointmentOpen ON appointment ("end", priceCents) WHERE status = 'scheduled';
 
     ALTER TABLE messageSubject ADD COLUMN told TEXT;
     DELETE FROM messageSubject;
