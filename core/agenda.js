@@ -1,7 +1,8 @@
 import { weekdayOf } from "./calendar.js";
 import { ascending } from "./lists.js";
+import { totalPrice } from "./payments.js";
 import { freeSlots, overlaps, workingPeriods } from "./slots.js";
-import { dateIn, MINUTE, spanOfDays } from "./time.js";
+import { MINUTE, spanOfDays, toIso } from "./time.js";
 import { findClash, holdsTime } from "./visits.js";
 
 /**
@@ -9,9 +10,9 @@ import { findClash, holdsTime } from "./visits.js";
  * `blocks`, `visits` and the pending `requests` may reach outside the day. The slot under way still counts as free.
  */
 export function agendaDay({ business, hours, visits, blocks, requests, date, now }) {
-    const startsToday = ({ start }) => dateIn(business.timezone, start) === date;
-    const ownVisits = visits.filter(startsToday);
     const { from, to } = spanOfDays(business.timezone, date);
+    const startsToday = ({ start }) => start >= from && start < to;
+    const ownVisits = visits.filter(startsToday);
     const ownBlocks = blocks.filter((block) => overlaps(block, { start: from, end: to }));
     const slots = freeSlots({
         business,
@@ -40,12 +41,24 @@ export function agendaDay({ business, hours, visits, blocks, requests, date, now
         if (entry.slots && rows.at(-1)?.slots) rows.at(-1).slots.push(entry.start);
         else rows.push(entry);
     }
+    const periods = workingPeriods(hours, weekdayOf(date));
     return {
         date,
+        from,
         rows,
         slots,
         visits: ownVisits,
         blocks: ownBlocks,
-        isClosed: workingPeriods(hours, weekdayOf(date)).length === 0,
+        periods,
+        isClosed: periods.length === 0,
     };
 }
+
+/** How many of the visits hold their time, and what they are worth. */
+export function bookedTotals(visits) {
+    const held = visits.filter(holdsTime);
+    return { count: held.length, totalCents: totalPrice(held) };
+}
+
+/** Its time is over, and she hasn't said how it went. */
+export const isLeftOpen = (visit, now) => visit.status === "scheduled" && visit.end <= toIso(now);
