@@ -3,6 +3,7 @@ import PasswordScreen from "../screens/account/PasswordScreen";
 import AppointmentFormScreen from "../screens/agenda/AppointmentFormScreen";
 import AppointmentScreen from "../screens/agenda/AppointmentScreen";
 import BlockFormScreen from "../screens/agenda/BlockFormScreen";
+import OpenVisitsScreen from "../screens/agenda/OpenVisitsScreen";
 import BookingLinkScreen from "../screens/booking/BookingLinkScreen";
 import BookingRulesScreen from "../screens/booking/BookingRulesScreen";
 import RequestsScreen from "../screens/booking/RequestsScreen";
@@ -32,6 +33,7 @@ const SCREENS = {
     Appointment: () => AppointmentScreen,
     AppointmentForm: () => AppointmentFormScreen,
     BlockForm: () => BlockFormScreen,
+    OpenVisits: () => OpenVisitsScreen,
     Client: () => ClientScreen,
     ClientForm: () => ClientFormScreen,
     JoinClient: () => JoinClientScreen,

@@ -1,13 +1,14 @@
 import { useMemo } from "react";
 import { agendaDay } from "../core/agenda";
 import { weekOf } from "../core/calendar";
-import { spanOfDays } from "../core/time";
+import { spanOfDays, toIso } from "../core/time";
 import { blocksDuring } from "../data/queries/blocks";
+import { openTotals, openVisits } from "../data/queries/openVisits";
 import { visitsDuring } from "../data/queries/visits";
 import { useSetup } from "./book";
 import { useSalonClock } from "./clock";
 import { usePendingRequests } from "./requests";
-import { useQuery } from "./useQuery";
+import { usePagedQuery, useQuery } from "./useQuery";
 
 async function readWeek(sql, zone, dates) {
     const span = spanOfDays(zone, dates[0], dates[6]);
@@ -37,3 +38,7 @@ export function useAgendaWeek(date) {
         [week, requests, business, hours, now],
     );
 }
+
+export const useOpenTotals = () => useQuery(openTotals, toIso(useSalonClock().now));
+
+export const useOpenVisits = () => usePagedQuery(openVisits, toIso(useSalonClock().now));

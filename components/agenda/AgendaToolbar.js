@@ -8,6 +8,7 @@ import Segments from "../inputs/Segments";
 import Stepper from "../inputs/Stepper";
 import { page } from "../layout/page";
 import Row from "../layout/Row";
+import { WEEK_MARGIN } from "./measures";
 import WeekStrip from "./WeekStrip";
 
 const VIEWS = { day: "Dia", week: "Semana" };
@@ -35,6 +36,7 @@ export default function AgendaToolbar({ date, today, week, view, onShow }) {
             </Row>
             <WeekStrip
                 date={date}
+                picked={view === "day" ? date : undefined}
                 today={today}
                 week={week}
                 onPick={(picked) => onShow({ date: picked, view: "day" })}
@@ -44,6 +46,6 @@ export default function AgendaToolbar({ date, today, week, view, onShow }) {
 }
 
 const styles = StyleSheet.create({
-    toolbar: { gap: space.sm, paddingHorizontal: 6, paddingTop: space.md, paddingBottom: space.xs },
+    toolbar: { gap: space.xs, paddingHorizontal: WEEK_MARGIN, paddingTop: 6 },
     controls: { paddingRight: 10 },
 });

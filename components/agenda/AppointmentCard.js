@@ -1,50 +1,63 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { isLeftOpen } from "../../core/agenda";
 import { answerOf } from "../../core/answers";
 import { hourWords } from "../../core/dateWords";
 import { dayReminderDraft, reminderDraft } from "../../core/messaging/drafts";
 import { openedStamp } from "../../core/messaging/stamps";
 import { formatMoney } from "../../core/money";
 import { isUpcoming, serviceWords } from "../../core/visits";
+import { completeVisit } from "../../store/appointments";
 import { useSalonClock } from "../../store/clock";
-import { statusTones, tones } from "../../theme";
-import ItemCard from "../ItemCard";
-import Row from "../layout/Row";
+import { statusTones } from "../../theme";
+import Button from "../Button";
 import SendButton from "../messages/SendButton";
-import { StampText } from "../messages/Stamp";
+import AgendaRow from "./AgendaRow";
 import { ConfirmButton } from "./Answer";
-import VisitTags from "./VisitTags";
+import { agenda } from "./measures";
+import { visitMarks } from "./visitMarks";
 
-export default function AppointmentCard({ visit, clash, sameDay }) {
+/** A visit's row, with its one next step: remind, note the answer, or finish. */
+function AppointmentCard({ visit, clash, sameDay }) {
     const navigation = useNavigation();
     const clock = useSalonClock();
     const [from, to] = [visit.start, visit.end].map((instant) => hourWords(clock.zone, instant));
-    const isRemindable = isUpcoming(visit, clock.now) && !visit.client.deletedAt;
-    const reminded = isRemindable && openedStamp(reminderDraft([visit], clock));
-    const verb = reminded ? "Reenviar" : "Lembrar";
+    const isAhead = isUpcoming(visit, clock.now);
+    const isRemindable = isAhead && !visit.client.deletedAt;
+    const isReminded = isRemindable && Boolean(openedStamp(reminderDraft([visit], clock)));
+
+    function nextStep() {
+        const look = { small: true, style: [agenda.stacked, styles.action] };
+        const named = (title) => ({ ...look, title, label: `${title}: ${visit.client.name}, ${from}` });
+        if (visit.status === "scheduled" && !isAhead)
+            return (
+                <Button {...named("Concluir")} icon="checkmark-done" onPress={() => completeVisit(visit)} />
+            );
+        if (isReminded) return answerOf(visit) === null && <ConfirmButton visits={[visit]} {...look} />;
+        return (
+            isRemindable && (
+                <SendButton {...named("Lembrar")} draft={dayReminderDraft(visit, sameDay, clock)} />
+            )
+        );
+    }
+
     return (
-        <ItemCard
-            title={`${from} · ${visit.client.name}`}
-            detail={`${serviceWords(visit)} · até ${to} · ${formatMoney(visit.priceCents)}`}
-            tags={<VisitTags visit={visit} clash={clash} isReminded={reminded} />}
-            tone={tones[statusTones[visit.status]]}
-            action={
-                isRemindable && (
-                    <SendButton
-                        round
-                        draft={dayReminderDraft(visit, sameDay, clock)}
-                        title={verb}
-                        label={`${verb}: ${visit.client.name}, ${from}`}
-                    />
-                )
-            }
+        <AgendaRow
+            from={from}
+            until={`até ${to}`}
+            title={visit.client.name}
+            marks={visitMarks({ visit, clash, isReminded, isOpen: isLeftOpen(visit, clock.now) })}
+            detail={`${serviceWords(visit)} · ${formatMoney(visit.priceCents)}`}
+            tone={clash ? "danger" : statusTones[visit.status]}
+            action={nextStep()}
             onPress={() => navigation.navigate("Appointment", { id: visit.id })}
-        >
-            {reminded && answerOf(visit) === null && (
-                <Row spread wrap>
-                    <StampText message={reminded} />
-                    <ConfirmButton visits={[visit]} />
-                </Row>
-            )}
-        </ItemCard>
+        />
     );
 }
+
+export default memo(AppointmentCard);
+
+const styles = StyleSheet.create({
+    action: { minWidth: 82 },
+});

@@ -1,19 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { blockTitle, blockWords } from "../../core/blocks";
+import { blockTitle, blockWords, isWholeDays } from "../../core/blocks";
+import { hourWords } from "../../core/dateWords";
 import { capitalize } from "../../core/text";
 import { useZone } from "../../store/book";
-import { tones } from "../../theme";
-import ItemCard from "../ItemCard";
+import AgendaRow from "./AgendaRow";
 
-export default function BlockCard({ block }) {
+/** `dayStart` is where a block that began on an earlier day begins on this one. */
+export default function BlockCard({ block, dayStart }) {
     const navigation = useNavigation();
     const zone = useZone();
     return (
-        <ItemCard
-            icon="lock-closed-outline"
+        <AgendaRow
+            from={
+                isWholeDays(block, zone)
+                    ? "Dia"
+                    : hourWords(zone, block.start < dayStart ? dayStart : block.start)
+            }
             title={blockTitle(block)}
             detail={capitalize(blockWords(block, zone))}
-            tone={tones.neutral}
+            tone="neutral"
             onPress={() => navigation.navigate("BlockForm", { block })}
         />
     );

@@ -1,39 +1,49 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
 import { hourWords } from "../../core/dateWords";
 import { useZone } from "../../store/book";
-import { colors } from "../../theme";
-import Chip from "../inputs/Chip";
-import Row from "../layout/Row";
+import { colors, radius, space } from "../../theme";
+import AppText from "../AppText";
+import Tappable from "../Tappable";
+import { ROW_GAP } from "./measures";
 
-export default function FreeSlots({ slots }) {
+/** A gap in the day. Each pill is drawn smaller than its target, so that the lines need no room between them. */
+function FreeSlots({ slots }) {
     const navigation = useNavigation();
     const zone = useZone();
     return (
-        <Row wrap>
+        <View style={styles.gap}>
             {slots.map((start) => {
                 const hour = hourWords(zone, start);
                 return (
-                    <Chip
+                    <Tappable
                         key={start}
-                        title={hour}
+                        takesQuickTaps
                         label={`Agendar às ${hour}`}
-                        icon="add"
-                        style={styles.slot}
                         onPress={() => navigation.navigate("AppointmentForm", { start })}
-                    />
+                    >
+                        <AppText variant="label" color={colors.accent} centered style={styles.slot}>
+                            + {hour}
+                        </AppText>
+                    </Tappable>
                 );
             })}
-        </Row>
+        </View>
     );
 }
 
+export default memo(FreeSlots);
+
 const styles = StyleSheet.create({
+    gap: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, marginVertical: -ROW_GAP },
     slot: {
-        minWidth: 83,
-        paddingHorizontal: 6,
+        minWidth: 70,
+        paddingHorizontal: space.xs,
+        paddingVertical: 6,
+        borderWidth: 1,
+        borderRadius: radius.pill,
         borderStyle: "dashed",
         borderColor: colors.primaryDeep,
-        backgroundColor: "transparent",
     },
 });

@@ -2,12 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { partsOf, weekdayOf, weekOf } from "../../core/calendar";
 import { WEEKDAYS } from "../../core/dateWords";
 import { holdsTime } from "../../core/visits";
-import { colors, radius, space } from "../../theme";
+import { colors, radius } from "../../theme";
 import AppText from "../AppText";
 import Tappable from "../Tappable";
 
 /** Monday to Sunday, with a dot under the days that have someone booked. */
-export default function WeekStrip({ date, today, week, onPick }) {
+export default function WeekStrip({ date, picked, today, week, onPick }) {
     const isBooked = (day) => week?.some((each) => each.date === day && each.visits.some(holdsTime));
     return (
         <View style={styles.strip} role="tablist">
@@ -16,8 +16,8 @@ export default function WeekStrip({ date, today, week, onPick }) {
                     key={day}
                     role="tab"
                     takesQuickTaps
-                    aria-selected={day === date}
-                    style={[styles.day, day === today && styles.today, day === date && styles.picked]}
+                    aria-selected={day === picked}
+                    style={[styles.day, day === today && styles.today, day === picked && styles.picked]}
                     onPress={() => onPick(day)}
                 >
                     <AppText variant="caption" maxFontSizeMultiplier={1.3}>
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     day: {
         flex: 1,
         alignItems: "center",
-        paddingVertical: space.xs,
+        paddingVertical: 2,
         borderRadius: radius.card,
         borderWidth: 1,
         borderColor: "transparent",

@@ -1,14 +1,16 @@
+import { View } from "react-native";
+import AgendaActions from "../../components/agenda/AgendaActions";
 import AgendaToolbar from "../../components/agenda/AgendaToolbar";
 import ConfirmationOffer from "../../components/agenda/ConfirmationOffer";
 import DayList from "../../components/agenda/DayList";
-import WeekDayCard from "../../components/agenda/WeekDayCard";
-import Button from "../../components/Button";
-import List from "../../components/layout/List";
+import OpenVisitsNotice from "../../components/agenda/OpenVisitsNotice";
+import WeekChart from "../../components/agenda/WeekChart";
+import { inRow } from "../../components/layout/Row";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import { weekOf } from "../../core/calendar";
 import { instantAt } from "../../core/time";
-import { useAgendaWeek } from "../../store/agenda";
+import { useAgendaWeek, useOpenTotals } from "../../store/agenda";
 import { useSalonClock } from "../../store/clock";
 import { offerFreeTimes } from "../../store/offers";
 
@@ -18,6 +20,7 @@ export default function AgendaScreen({ navigation, route }) {
     const { date = today, view = "day", bookedId } = route.params ?? {};
     const week = useAgendaWeek(date);
     const day = week?.find((each) => each.date === date);
+    const leftOpen = useOpenTotals();
     const pull = usePullToSync();
 
     function show(changes) {
@@ -29,45 +32,42 @@ export default function AgendaScreen({ navigation, route }) {
         navigation.navigate("AppointmentForm", { start: day?.slots[0] ?? instantAt(zone, date, "09:00") });
 
     return (
-        <TabScreen add={{ title: "Agendar", onPress: add }}>
+        <TabScreen>
             <AgendaToolbar date={date} today={today} week={week} view={view} onShow={show} />
-            {day && view === "day" && (
-                <DayList
-                    key={`${date} ${bookedId}`}
-                    day={day}
-                    offer={
-                        bookedId && (
-                            <ConfirmationOffer
-                                visitId={bookedId}
-                                title="Horário marcado"
-                                onDismiss={() => show({})}
-                            />
-                        )
-                    }
-                    onAdd={add}
-                    onToday={() => show({ date: today })}
-                    {...pull}
-                />
-            )}
-            {day && view === "week" && (
-                <List
-                    data={week}
-                    ListHeaderComponent={
-                        <Button
-                            title="Horários livres"
-                            icon="logo-whatsapp"
-                            kind="chat"
-                            small
-                            onPress={() => offerFreeTimes(weekOf(date))}
-                        />
-                    }
-                    keyExtractor={(each) => each.date}
-                    renderItem={({ item }) => (
-                        <WeekDayCard day={item} onOpen={() => show({ date: item.date, view: "day" })} />
-                    )}
-                    {...pull}
-                />
-            )}
+            <View style={inRow.fill}>
+                {day && view === "day" && (
+                    <DayList
+                        key={`${date} ${bookedId}`}
+                        day={day}
+                        offer={
+                            bookedId && (
+                                <ConfirmationOffer
+                                    visitId={bookedId}
+                                    title="Horário marcado"
+                                    onDismiss={() => show({})}
+                                />
+                            )
+                        }
+                        notice={date === today && <OpenVisitsNotice {...leftOpen} />}
+                        onAdd={add}
+                        onToday={() => show({ date: today })}
+                        {...pull}
+                    />
+                )}
+                {week && view === "week" && (
+                    <WeekChart
+                        week={week}
+                        onOpen={(picked) => show({ date: picked, view: "day" })}
+                        onToday={weekOf(date).includes(today) ? undefined : () => show({ date: today })}
+                        {...pull}
+                    />
+                )}
+            </View>
+            <AgendaActions
+                onFreeTimes={() => offerFreeTimes(view === "week" ? weekOf(date) : [date])}
+                onBlock={() => navigation.navigate("BlockForm", { date })}
+                onAdd={add}
+            />
         </TabScreen>
     );
 }

@@ -1,0 +1,57 @@
+import { useMemo, useState } from "react";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { partsOf } from "../../core/calendar";
+import { dayAndMonth } from "../../core/dateWords";
+import { weekChart } from "../../core/weekChart";
+import { useSetup } from "../../store/book";
+import { space } from "../../theme";
+import { page } from "../layout/page";
+import { inRow } from "../layout/Row";
+import AgendaHeading from "./AgendaHeading";
+import { WEEK_MARGIN } from "./measures";
+import WeekColumn from "./WeekColumn";
+
+/** An hour's visit needs this much for its time and name. Only when the day doesn't fit at that does the chart scroll. */
+const LEAST_HOUR_HEIGHT = 27;
+
+/** The whole week on one screen: a column under each day of the strip, with time running down. */
+export default function WeekChart({ week, onOpen, onToday, ...pull }) {
+    const { business } = useSetup();
+    const [room, setRoom] = useState(0);
+    const { from, to, columns } = useMemo(() => weekChart(week, business.slotStepMin), [week, business]);
+    const height = Math.max(room, ((to - from) / 60) * LEAST_HOUR_HEIGHT);
+    const yOf = (minute) => Math.round(((minute - from) / (to - from)) * height);
+    return (
+        <View style={[page.column, styles.frame]}>
+            <ScrollView
+                style={inRow.fill}
+                contentContainerStyle={[styles.columns, { height }]}
+                refreshControl={<RefreshControl {...pull} />}
+                onLayout={({ nativeEvent }) =>
+                    nativeEvent.layout.height > 0 && setRoom(nativeEvent.layout.height)
+                }
+            >
+                {columns.map(({ day, pieces }, index) => (
+                    <WeekColumn
+                        key={index}
+                        day={day}
+                        pieces={pieces}
+                        yOf={yOf}
+                        zone={business.timezone}
+                        onOpen={() => onOpen(day.date)}
+                    />
+                ))}
+            </ScrollView>
+            <AgendaHeading
+                title={[week[0], week[6]].map(({ date }) => dayAndMonth(partsOf(date))).join(" a ")}
+                visits={week.flatMap((day) => day.visits)}
+                onToday={onToday}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: { flex: 1, paddingHorizontal: WEEK_MARGIN, paddingTop: space.xs },
+    columns: { flexDirection: "row" },
+});

@@ -1,0 +1,24 @@
+import { answerOf } from "../../core/answers";
+import { isOwing, isPaid, paymentWords, receivedOf } from "../../core/payments";
+import { STATUS_LABELS } from "../../core/visits";
+import { statusTones } from "../../theme";
+
+/** What is worth saying about a visit, most pressing first, as `{ words, tone }`. Being scheduled goes without saying. */
+export function visitMarks({ visit, clash, isReminded, isOpen }) {
+    const answer = isOpen ? null : answerOf(visit);
+    return [
+        clash && { words: `Conflito com ${clash.client.name}`, tone: "danger" },
+        isOpen && { words: "Em aberto", tone: "warning" },
+        visit.status !== "scheduled" && {
+            words: STATUS_LABELS[visit.status],
+            tone: statusTones[visit.status],
+        },
+        answer === true && { words: "Confirmou", tone: "good" },
+        answer === false && { words: "Não vai poder", tone: "danger" },
+        answer === null && isReminded && { words: "Sem resposta", tone: "warning" },
+        (isPaid(visit) || isOwing(visit) || receivedOf(visit) > 0) && {
+            words: paymentWords(visit),
+            tone: isOwing(visit) ? "warning" : "good",
+        },
+    ].filter(Boolean);
+}
