@@ -67,8 +67,9 @@ test("a second browser skips onboarding and shows the same book, edited template
     const second = await visitor(t);
     await second.signIn({ email: ` ${account.email.toUpperCase()} ` });
     await showTomorrow(second);
+    await second.tap(/^14h · .*Sem resposta/);
     await second.sees(/^Você abriu o WhatsApp/);
-    assert.deepEqual(await second.send(/^Reenviar: /), {
+    assert.deepEqual(await second.send("Reenviar"), {
         phone: "5521987654321",
         text: "Até amanhã, Conceição!",
     });

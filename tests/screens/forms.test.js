@@ -25,7 +25,7 @@ test("the system's pickers book in the salon's zone, and the PIX sheet opens on 
     await pick("Início", "2001-01-15T09:45:00");
     await tap("Salvar");
     await sees("Segunda, 14/05/2040");
-    await tap(/^9h45 · Conceição/);
+    await tap(/^9h45 ·/);
     await tap("Cobrar com Pix");
     await sees(/br\.gov\.bcb\.pix.*540580\.00/);
 });
