@@ -131,11 +131,25 @@ const firstRun = (her, email) => [
     ["first-agenda", () => her.tap("Abrir minha agenda")],
 ];
 
-for (const [width, height] of [
-    [390, 844],
-    [320, 568],
+/** Runs in the page: as a phone's large text would, but for the tabs, which cap their own. */
+function enlargeText() {
+    for (const text of document.querySelectorAll(
+        "[dir=auto]:not([aria-hidden], [data-large], [role=tab] *)",
+    )) {
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        Object.assign(text.style, {
+            fontSize: `calc(${fontSize} * 1.4)`,
+            lineHeight: `calc(${lineHeight} * 1.4)`,
+        });
+        text.dataset.large = "";
+    }
+}
+
+for (const [width, height, books] of [
+    [390, 844, ["empty", "full", "long"]],
+    [320, 568, ["empty", "full", "long", "large-text"]],
 ]) {
-    for (const book of ["empty", "full", "long"]) {
+    for (const book of books) {
         test(`every screen at ${width} points, with the ${book} book`, async (t) => {
             const her = await visitor(t, "/", { viewport: { width, height } });
             const isEmpty = book === "empty";
@@ -156,6 +170,8 @@ for (const [width, height] of [
                 ...tour(her, isEmpty),
             ]) {
                 await getThere();
+                if (book === "large-text")
+                    await her.page.waitForTimeout(300).then(() => her.page.evaluate(enlargeText));
                 if (!name.endsWith("-again"))
                     faults.push(...(await audit(her.page, `${width}-${book}-${name}`)));
             }

@@ -1,16 +1,8 @@
-// Whether the client is coming: how it shows, and how she notes it.
+// How she notes whether the client is coming.
 import { answerOf } from "../../core/answers";
 import { cancelForClient, setAnswer } from "../../store/answers";
 import Button from "../Button";
 import Row, { inRow } from "../layout/Row";
-import Tag from "../Tag";
-
-/** `isReminded` makes silence worth showing. */
-export function AnswerTag({ visit, isReminded }) {
-    const answer = answerOf(visit);
-    if (answer === null) return isReminded ? <Tag tone="warning">Sem resposta</Tag> : null;
-    return <Tag tone={answer ? "good" : "danger"}>{answer ? "Confirmou" : "Não vai poder"}</Tag>;
-}
 
 export const ConfirmButton = ({ visits, ...props }) => (
     <Button

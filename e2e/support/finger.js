@@ -16,7 +16,10 @@ function rememberTaps() {
 export async function spotOf(locator) {
     if (!locator.hover) return locator;
     await locator.hover();
-    const { x, y, width, height } = await locator.boundingBox();
+    const box = await locator.boundingBox();
+    // It was drawn again between the two calls.
+    if (!box) return spotOf(locator);
+    const { x, y, width, height } = box;
     return { x: x + width / 2, y: y + height / 2 };
 }
 
