@@ -7,7 +7,7 @@ export default function Row({ wrap, spread, style, ...props }) {
 }
 
 /** For a child of a Row: `fill` takes the room that is left, `grow` shares it and may wrap. */
-export const inRow = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });
+export const inRow = StyleSheet.create({ fill: { flex: 1, minWidth: 0 }, grow: { flexGrow: 1 } });
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: space.sm },
