@@ -62,7 +62,13 @@ export async function sendMessage(draft, business = currentSetup().business) {
     const isOpened = await openOrCopy(client.phone, text, recorded);
     const id = await recorded;
     if (id && isOpened)
-        useLastHandled.setState({ words: `Você abriu a conversa de ${client.name}`, ids: [id] }, true);
+        useLastHandled.setState(
+            {
+                words: client.name ? `Você abriu a conversa de ${client.name}` : "Você abriu o WhatsApp",
+                ids: [id],
+            },
+            true,
+        );
     else if (id) await writeBook(retractMessages, [id]);
     return isOpened;
 }

@@ -15,14 +15,13 @@ const TYPES = Object.entries(PIX_KEY_TYPES).map(([type, { label }]) => [type, la
 export default function PixFields({ ownPhone }) {
     const { business } = useSetup();
     const ownKey = normalizePixKey("phone", formatPhone(ownPhone ?? business.whatsappPhone));
-    const { formState, setValue, trigger } = useFormContext();
+    const { setValue } = useFormContext();
     const [type, typed, confirmedKey] = useWatch({ name: ["pixKeyType", "pixKey", "confirmedKey"] });
     const doubt = pixKeyDoubt(type, typed, confirmedKey);
 
     function settle(answer) {
         setValue("pixKeyType", answer.type, { shouldDirty: true });
         setValue("confirmedKey", answer.key);
-        trigger("pixKey");
     }
 
     function fillOwnKey() {
@@ -38,12 +37,7 @@ export default function PixFields({ ownPhone }) {
                     <Note centered>{formatPhone(ownKey)}, se ele já é sua chave no banco.</Note>
                 </Column>
             )}
-            <ChoiceField
-                name="pixKeyType"
-                label="Tipo da chave"
-                options={TYPES}
-                onChosen={() => formState.errors.pixKey && trigger("pixKey")}
-            />
+            <ChoiceField name="pixKeyType" label="Tipo da chave" options={TYPES} />
             <TextField
                 name="pixKey"
                 label="Chave Pix"

@@ -20,7 +20,13 @@ export default function StackScreen({ title, action, footer, children }) {
                     style={styles.back}
                     onPress={() => navigation.goBack()}
                 />
-                <AppText variant="heading" color={colors.accent} numberOfLines={2} style={inRow.fill}>
+                <AppText
+                    variant="heading"
+                    color={colors.accent}
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.15}
+                    style={inRow.fill}
+                >
                     {title}
                 </AppText>
                 {action}

@@ -12,7 +12,7 @@ const DAYS_BETWEEN_CHARGES = 3;
 /** A charge opened again before it could be due again is the same message. */
 const REPEAT_MS = (DAYS_BETWEEN_CHARGES - 1) * DAY;
 
-export const CHARGE_KINDS = ["pix", "deposit"];
+const CHARGE_KINDS = ["pix", "deposit"];
 
 export const isCharge = ({ kind }) => CHARGE_KINDS.includes(kind);
 

@@ -37,13 +37,13 @@ export const cancellationDraft = (visits) => ({
     reason: visits[0].cancelReason,
 });
 
-export const rescheduleDraft = (visit) => ({
+const rescheduleDraft = (visit) => ({
     ...notice("reschedule", [visit]),
     before: startHeard(visit) ?? visit.movedFrom,
 });
 
 /** The notice that a view of a visit needs or has had, while the time that she heard or the new one is ahead. */
-export function noticeDraft(visit, now) {
+function noticeDraft(visit, now) {
     const isAhead = (start) => start > toIso(now);
     const wrong = lastUntrue(visit);
     if (visit.status === "cancelled") {
