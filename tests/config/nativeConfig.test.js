@@ -30,3 +30,19 @@ test("contacts are only read, and the reason is given in Portuguese", () => {
     );
     assert.match(ios.infoPlist.NSContactsUsageDescription, /contatos/);
 });
+
+test("iOS starts through a scene, which the iOS 27 SDK requires", () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    assert.ok(UISceneConfigurations.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName);
+});
+
+test("iOS doesn't ask for push", () => {
+    assert.equal(ios.entitlements["aps-environment"], undefined);
+});
+
+test("both platforms stay light when the phone is dark", () => {
+    const style = android.strings.resources.string.find(
+        ({ $ }) => $.name === "expo_system_ui_user_interface_style",
+    );
+    assert.deepEqual([ios.infoPlist.UIUserInterfaceStyle, style?._], ["Light", "light"]);
+});
