@@ -7,6 +7,9 @@ const OUTPUT = join(ROOT, ".out/bundles");
 // Hermes ships no compiler for Linux on Arm.
 const lacksHermes = process.platform === "linux" && process.arch !== "x64";
 
+// These bundles are only measured, so any address will do.
+process.env.EXPO_PUBLIC_API_URL ||= "https://agenda.example.com";
+
 ensureInstalled();
 exportApp(
     "--platform",
