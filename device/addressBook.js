@@ -10,15 +10,15 @@ const entryOf = ({ fullName, phones, birthday, dates }) => ({
     birthday: birthday ?? dates?.find((date) => date.label === "birthday")?.date,
 });
 
+const readContacts = (...extraFields) =>
+    Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES, ...extraFields]);
+
 /** `access` is "all", "limited" (iOS, where she shares only some contacts), "denied" or "absent". */
 export async function readAddressBook({ mayAsk }) {
     const { granted, accessPrivileges } = await (mayAsk ? requestPermissionsAsync() : getPermissionsAsync());
     if (!granted) return { access: "denied", entries: [] };
-    const contacts = await Contact.getAllDetails([
-        ContactField.FULL_NAME,
-        ContactField.PHONES,
-        BIRTHDAY_FIELD,
-    ]);
+    // On Android one date stored as "19780310" rejects the whole read, and the phones matter more than the birthdays.
+    const contacts = await readContacts(BIRTHDAY_FIELD).catch(() => readContacts());
     return { access: accessPrivileges === "limited" ? "limited" : "all", entries: contacts.map(entryOf) };
 }
 

@@ -33,6 +33,13 @@ test("acceptance check 11: of three contacts, one already a client, two are adde
     await sees("(11) 97777-0001");
 });
 
+test("a contact with an oddly written date doesn't stop the import", async () => {
+    await importing("all", [...THREE, { fullName: "Dora", numbers: ["97777-0003"], storedDate: "19780310" }]);
+    await tap("Marcar todos");
+    await tap("Importar 3 contatos");
+    await sees("3 contatos importados.");
+});
+
 test("a denial is explained, and the list appears when she comes back from the settings", async () => {
     await importing("none", THREE);
     await sees("Sem acesso aos contatos");

@@ -3,7 +3,10 @@ import { Platform } from "react-native";
 
 const { ContactField } = jest.requireActual("../../../node_modules/expo-contacts/src/types/Contact.props");
 
-/** `people` are `{ fullName, numbers, birthday }`; `access` is "all", "limited" or "none". */
+/**
+ * `people` are `{ fullName, numbers, birthday, storedDate }`, the last as Android's database holds it.
+ * `access` is "all", "limited" or "none".
+ */
 export const addressBook = { access: "all", people: [] };
 
 async function permission() {
@@ -30,6 +33,9 @@ function detailsOf({ fullName, numbers, birthday }, index) {
     };
 }
 
+// From ContactDate.kt.
+const isUnreadable = ({ storedDate }) => storedDate && !/^(-|\d{4})-\d\d-\d\d$/.test(storedDate);
+
 export const expoContacts = {
     ContactField,
     getPermissionsAsync: permission,
@@ -39,6 +45,12 @@ export const expoContacts = {
         async getAllDetails(fields) {
             if (Platform.OS === "android" && fields.includes("birthday"))
                 throw new Error("'birthday' is not present in ContactField enum");
+            if (
+                Platform.OS === "android" &&
+                fields.includes("dates") &&
+                addressBook.people.some(isUnreadable)
+            )
+                throw new Error("Invalid date format. Expected '--MM-DD' or 'YYYY-MM-DD'");
             return addressBook.people
                 .map(detailsOf)
                 .map((all) => Object.fromEntries(["id", ...fields].map((field) => [field, all[field]])));
