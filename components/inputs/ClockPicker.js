@@ -8,14 +8,17 @@ import Button from "../Button";
 import Footer from "../layout/Footer";
 import Tappable from "../Tappable";
 
+const dayOnPhone = (date) => dateOf(date.getFullYear(), date.getMonth() + 1, date.getDate());
+
 // The pickers work in the phone's zone, so only their wall-clock digits are carried in and out.
 const MODES = {
     date: {
         toDate: (date) => new Date(`${date}T12:00:00`),
-        fromDate: (date) => dateOf(date.getFullYear(), date.getMonth() + 1, date.getDate()),
+        fromDate: dayOnPhone,
     },
     time: {
-        toDate: (time) => new Date(`2001-01-15T${time}:00`),
+        // Hermes applies today's standard offset to every year, so on another day it may disagree with the picker.
+        toDate: (time) => new Date(`${dayOnPhone(new Date())}T${time}:00`),
         fromDate: (date) => `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`,
     },
 };
