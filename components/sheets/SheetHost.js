@@ -55,7 +55,8 @@ export default function SheetHost({ children }) {
 
     return (
         <>
-            <View style={styles.app} aria-hidden={isOpen} inert={isOpen}>
+            {/* If it could be flattened, each change of aria-hidden would move all its native children. */}
+            <View style={styles.app} collapsable={false} aria-hidden={isOpen} inert={isOpen}>
                 {children}
             </View>
             {isOpen && <Scrim isLeaving={isLeaving} fadeMs={RISE_MS} onPress={() => modal.current.close()} />}
