@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from "expo";
 import * as Notifications from "expo-notifications";
 
 const CHANNEL = "avisos";
@@ -18,6 +19,9 @@ export async function notificationsAllowed({ mayAsk }) {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
         name: "Avisos",
         importance: Notifications.AndroidImportance.HIGH,
+    }).catch((error) => {
+        // Expo Go on Android can't make channels. There the library falls back to one of its own.
+        if (!isRunningInExpoGo()) throw error;
     });
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     return granted || (mayAsk && canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
@@ -37,16 +41,24 @@ export const postAlert = ({ id, at, title, body, opens }) =>
             : { channelId: CHANNEL },
     });
 
+// A force-stop clears Android's alarms but not the library's list, so only what this launch posted is trusted.
+const postedIds = new Set();
+
 /** Makes the waiting notifications exactly `alerts`, touching only those that differ. */
 export async function scheduleAlerts(alerts) {
     const waiting = await Notifications.getAllScheduledNotificationsAsync();
     const matches = (alert, { identifier, content }) =>
-        identifier === alert.id && content.body === alert.body && content.data?.at === alert.at;
+        identifier === alert.id &&
+        postedIds.has(identifier) &&
+        content.body === alert.body &&
+        content.data?.at === alert.at;
     for (const stale of waiting.filter((request) => !alerts.some((alert) => matches(alert, request)))) {
         await Notifications.cancelScheduledNotificationAsync(stale.identifier);
     }
-    for (const alert of alerts.filter((each) => !waiting.some((request) => matches(each, request))))
+    for (const alert of alerts.filter((each) => !waiting.some((request) => matches(each, request)))) {
         await postAlert(alert);
+        postedIds.add(alert.id);
+    }
 }
 
 export const dismissShownAlerts = () => Notifications.dismissAllNotificationsAsync();
