@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { KeyboardProvider } from "./components/layout/keyboard";
 import SheetHost from "./components/sheets/SheetHost";
 import DoubleTapGuard from "./components/taps/DoubleTapGuard";
 import Toast from "./components/Toast";
@@ -26,9 +27,11 @@ export default function App() {
                 {(hasFonts || fontError) && (
                     <DoubleTapGuard>
                         <CrashBoundary>
-                            <SheetHost>
-                                <SessionGate />
-                            </SheetHost>
+                            <KeyboardProvider>
+                                <SheetHost>
+                                    <SessionGate />
+                                </SheetHost>
+                            </KeyboardProvider>
                         </CrashBoundary>
                     </DoubleTapGuard>
                 )}

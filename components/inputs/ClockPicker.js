@@ -64,7 +64,7 @@ export default function ClockPicker({ mode, label, value, onChange, children }) 
                             onValueChange={(_event, date) => setTurning(date)}
                         />
                     </View>
-                    <Footer>
+                    <Footer inModal>
                         <Button title="Pronto" kind="primary" onPress={finish} />
                     </Footer>
                 </Modal>

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space } from "../../theme";
 import AppText from "../AppText";
@@ -7,6 +7,7 @@ import Wordmark from "../Wordmark";
 import Footer from "./Footer";
 import Ground from "./Ground";
 import { page } from "./page";
+import Scroll from "./Scroll";
 
 /** The frame of everything before the agenda: a coral hero over a white sheet. `compact` leaves more room for a form. */
 export default function HeroScreen({ title, subtitle, compact, footer, children }) {
@@ -15,11 +16,7 @@ export default function HeroScreen({ title, subtitle, compact, footer, children 
         <Ground shades={[colors.primary, colors.primarySoft, colors.surface]}>
             <View style={[styles.circle, styles.leftCircle]} />
             <View style={[styles.circle, styles.rightCircle]} />
-            <ScrollView
-                style={{ marginTop: top }}
-                contentContainerStyle={styles.scroll}
-                keyboardShouldPersistTaps="handled"
-            >
+            <Scroll style={{ marginTop: top }} contentContainerStyle={styles.scroll}>
                 <View style={[styles.hero, !compact && styles.tallHero]}>
                     <Wordmark large />
                 </View>
@@ -34,7 +31,7 @@ export default function HeroScreen({ title, subtitle, compact, footer, children 
                         {children}
                     </View>
                 </View>
-            </ScrollView>
+            </Scroll>
             <Footer>{footer}</Footer>
         </Ground>
     );

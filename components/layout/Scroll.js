@@ -1,6 +1,8 @@
-import { ScrollView } from "react-native";
+import { FieldScroll } from "./keyboard";
 import { page } from "./page";
 
 export default function Scroll(props) {
-    return <ScrollView contentContainerStyle={page.content} keyboardShouldPersistTaps="handled" {...props} />;
+    return (
+        <FieldScroll contentContainerStyle={page.content} keyboardShouldPersistTaps="handled" {...props} />
+    );
 }

@@ -17,6 +17,12 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+// The library's own mock, with its views named so that a test can tell them from plain ones.
+jest.mock("react-native-keyboard-controller", () => ({
+    ...require("react-native-keyboard-controller/jest"),
+    KeyboardAvoidingView: "KeyboardAvoidingView",
+    KeyboardAwareScrollView: "KeyboardAwareScrollView",
+}));
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-sqlite", () => require("./fakeFiles").sqlite);
