@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Contact } from "expo-contacts";
 import { Linking, Platform } from "react-native";
+import { unbroken } from "../../components/unbroken";
 import { range } from "../../core/lists.js";
 import { booked } from "../support/salon.js";
 import { find, openApp, returnToApp, sees, tap, type } from "./support/app";
@@ -30,7 +31,7 @@ test("acceptance check 11: of three contacts, one already a client, two are adde
     expect(screen.getAllByText(/^\(\d\d\) /)).toHaveLength(3);
     await tap(/Bia Lima/);
     await sees("Aniversário: 14/05");
-    await sees("(11) 97777-0001");
+    await sees(unbroken("(11) 97777-0001"));
 });
 
 test("a contact with an oddly written date doesn't stop the import", async () => {
