@@ -6,7 +6,7 @@ import { find, openApp, sees, tap } from "./support/app";
 import { disk, secrets } from "./support/fakeFiles";
 
 const REMINDER = /^Oi, Conceição! Tudo bem\? .* às 14h \(Manicure\)\.\nPosso confirmar\? .* 😊$/;
-const STAMP = /^Você abriu o WhatsApp às/;
+const OPENED = /^Você abriu a conversa de/;
 
 const openedLinks = () => Linking.openURL.mock.calls.map(([link]) => link);
 const textOf = (link) => decodeURIComponent(link.split("text=")[1]);
@@ -25,7 +25,7 @@ test("one tap opens the wa.me link, with the row already in the log", async () =
     await readyToRemind();
     expect(JSON.parse(secrets.get("session")).token).toMatch(/^[\w-]{43}$/);
     await tap(/^Enviar para/);
-    await sees(STAMP);
+    await sees(OPENED);
     expect(Linking.canOpenURL).toHaveBeenCalledWith("whatsapp://send");
     expect(openedLinks()).toEqual([expect.stringMatching(/^https:\/\/wa\.me\/5521987654321\?text=[^ ]+$/)]);
     expect(textOf(openedLinks()[0])).toMatch(REMINDER);
@@ -36,7 +36,7 @@ test("a false no from canOpenURL still opens WhatsApp, by its own scheme", async
     Linking.canOpenURL.mockResolvedValue(false);
     await readyToRemind();
     await tap(/^Enviar para/);
-    await sees(STAMP);
+    await sees(OPENED);
     expect(openedLinks()).toEqual([expect.stringMatching(/^whatsapp:\/\/send\?phone=5521987654321&text=/)]);
     expect(setStringAsync).not.toHaveBeenCalled();
 });
@@ -49,7 +49,7 @@ test("with WhatsApp missing the text is copied, a toast says so, and nothing is 
     await sees("WhatsApp não encontrado neste aparelho. A mensagem foi copiada.");
     expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(REMINDER));
     await find(/^Enviar para/);
-    expect([await loggedRows(), screen.queryByText(STAMP)]).toEqual([[], null]);
+    expect([await loggedRows(), screen.queryByText(OPENED)]).toEqual([[], null]);
 });
 
 test("a full disk doesn't keep her from the chat", async () => {
@@ -69,6 +69,6 @@ test.each([
     await tap("Mensagens, 1 para enviar", "tab");
     await tap("Enviar para Ana");
     await tap("Escolher a conversa no WhatsApp");
-    await sees(STAMP);
+    await sees(OPENED);
     expect(openedLinks()).toEqual([start + encodeURIComponent((await loggedRows())[0].text)]);
 });
