@@ -18,8 +18,12 @@ export async function readAddressBook({ mayAsk }) {
     const { granted, accessPrivileges } = await (mayAsk ? requestPermissionsAsync() : getPermissionsAsync());
     if (!granted) return { access: "denied", entries: [] };
     // On Android one date stored as "19780310" rejects the whole read, and the phones matter more than the birthdays.
-    const contacts = await readContacts(BIRTHDAY_FIELD).catch(() => readContacts());
-    return { access: accessPrivileges === "limited" ? "limited" : "all", entries: contacts.map(entryOf) };
+    const whole = await readContacts(BIRTHDAY_FIELD).catch(() => null);
+    return {
+        access: accessPrivileges === "limited" ? "limited" : "all",
+        entries: (whole ?? (await readContacts())).map(entryOf),
+        lacksBirthdays: !whole,
+    };
 }
 
 export const shareMoreContacts = () => Contact.presentAccessPicker();

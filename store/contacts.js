@@ -11,7 +11,7 @@ import { explain } from "./errors";
 import { showToast } from "./toast";
 
 /**
- * The phone's contacts as import candidates: `{ access, candidates, skipped }`, or `{ failure }`.
+ * The phone's contacts as import candidates: `{ access, lacksBirthdays, candidates, skipped }`, or `{ failure }`.
  * They are read again when she comes back from the phone's settings.
  */
 export function useAddressBook() {
@@ -22,8 +22,8 @@ export function useAddressBook() {
     const load = useCallback(
         (mayAsk) =>
             Promise.all([readAddressBook({ mayAsk }), readBook(knownPhones)])
-                .then(([{ access, entries }, known]) => ({
-                    access,
+                .then(([{ entries, ...reading }, known]) => ({
+                    ...reading,
                     ...importCandidates(entries, { areaCode, today, knownPhones: known }),
                 }))
                 .catch((error) => ({ failure: explain(error) }))

@@ -46,7 +46,7 @@ function Unavailable({ access, failure, retry }) {
 
 export default function ImportContactsScreen({ navigation }) {
     const addressBook = useAddressBook();
-    const { access, candidates, skipped, shareMore } = addressBook;
+    const { access, candidates, skipped, lacksBirthdays, shareMore } = addressBook;
     const [phones, setPhones] = useState(new Set());
 
     if (access !== "all" && access !== "limited") {
@@ -78,6 +78,12 @@ export default function ImportContactsScreen({ navigation }) {
                 <Notice text={access === "limited" && "Você liberou só alguns contatos."}>
                     <Button title="Liberar outros" small onPress={shareMore} />
                 </Notice>
+                <Notice
+                    text={
+                        lacksBirthdays &&
+                        "Não deu para ler os aniversários. Os nomes e os telefones vêm normalmente."
+                    }
+                />
                 <Notice
                     tone="neutral"
                     text={skipped > 0 && `Sem telefone válido: ${countOf(skipped, "contato")}.`}

@@ -37,6 +37,9 @@ test("acceptance check 11: of three contacts, one already a client, two are adde
 test("a contact with an oddly written date doesn't stop the import", async () => {
     await importing("all", [...THREE, { fullName: "Dora", numbers: ["97777-0003"], storedDate: "19780310" }]);
     await tap("Marcar todos");
+    expect(screen.queryAllByText(/^Não deu para ler os aniversários/)).toHaveLength(
+        Platform.OS === "android" ? 1 : 0,
+    );
     await tap("Importar 3 contatos");
     await sees("3 contatos importados.");
 });
