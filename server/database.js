@@ -23,8 +23,10 @@ async function postgresDialect(connectionString) {
     // Every bigint here is milliseconds or a counter, well inside a JavaScript number.
     pg.types.setTypeParser(pg.types.builtins.INT8, Number);
     const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
-    // The pool replaces an idle connection that the database drops; unheard, the event would end the process.
+    // A dropped connection fails its query and is replaced. It also emits an event, on the pool when idle and on
+    // itself when in use, which would end the process if unheard.
     pool.on("error", () => {});
+    pool.on("connect", (client) => client.on("error", () => {}));
     return new PostgresDialect({ pool });
 }
 
