@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { resetRequestForm } from "../core/forms/account.js";
 import { CODE_MINUTES, issueResetCode } from "./accounts/reset.js";
@@ -21,10 +22,16 @@ Settings, as environment variables:
   TRUST_PROXY   true for a reverse proxy on this machine or a private network, or its addresses
   RATE_LIMIT    requests a minute per address; default 1200, 0 for none`;
 
+const EXIT_WITHIN_MS = 8000;
+
 async function serve() {
     const { url, stop } = await startServer(readSettings(process.env));
+    const stopped = Promise.race(["SIGINT", "SIGTERM"].map((signal) => once(process, signal)));
     console.log(`Salon Booking Finance is at ${url}`);
-    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, stop);
+    await stopped;
+    // A silent database or mail host can't hold the exit. Whatever was acknowledged is already committed.
+    setTimeout(() => process.exit(), EXIT_WITHIN_MS).unref();
+    await stop();
 }
 
 async function printResetCode(typedEmail) {

@@ -1,5 +1,8 @@
 // The server when its database or its process is taken away.
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { connect } from "node:net";
+import { text } from "node:stream/consumers";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
@@ -32,3 +35,32 @@ test("syncs that lose PostgreSQL get errors, and the next ones work", { skip: !i
     assert.deepEqual(cut, [500, 500, 500, 500]);
     assert.deepEqual(await statuses(), [200, 200, 200, 200]);
 });
+
+/** A sync on a kept-alive connection, which the server has begun and whose body is still to come. */
+async function beginSync(t, { url }, { token }) {
+    const socket = connect(new URL(url).port, "127.0.0.1").on("error", () => {});
+    t.after(() => socket.destroy());
+    socket.write(
+        `POST /sync HTTP/1.1\r\nhost: salon\r\nauthorization: Bearer ${token}\r\nexpect: 100-continue\r\n` +
+            "content-type: application/json\r\ncontent-length: 2\r\n\r\n",
+    );
+    await once(socket, "data");
+    return socket;
+}
+
+test(
+    "SIGTERM answers a request under way, and doesn't wait for one that never ends",
+    { timeout: 40_000 },
+    async (t) => {
+        const server = await startTestServer();
+        t.after(() => server.stop("SIGKILL"));
+        const owner = await server.signUp();
+        const slow = await beginSync(t, server, owner);
+        await beginSync(t, server, owner);
+        const stopped = server.stop();
+        await sleep(200);
+        slow.write("{}");
+        assert.match(await text(slow), /^HTTP\/1.1 200/);
+        assert.equal(await stopped, 0);
+    },
+);

@@ -21,9 +21,10 @@ export async function spawnServer(command, args, { env, cwd } = {}) {
         url,
         pid: child.pid,
         output: () => output,
+        /** Resolves to the exit code. */
         async stop(signal = "SIGTERM") {
             child.kill(signal);
-            await closed;
+            return (await closed)[0];
         },
     };
 }
