@@ -1,6 +1,6 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import rateLimit from "@fastify/rate-limit";
+import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import Fastify from "fastify";
 import { Refusal } from "../core/refusal.js";
 import { resetMailer } from "./accounts/mail.js";
@@ -24,6 +24,12 @@ export async function buildApp(db, settings) {
         routerOptions: { ignoreTrailingSlash: true },
     });
     app.decorateRequest("session", null);
+    // What every limit counts by. One IPv6 subscriber holds a whole /64, so that is one address.
+    app.decorateRequest("address", {
+        getter() {
+            return normalizeIP(this.ip ?? "");
+        },
+    });
     app.setErrorHandler(answerError);
     app.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: "Endereço não encontrado." }));
 
@@ -37,6 +43,7 @@ export async function buildApp(db, settings) {
     if (settings.RATE_LIMIT > 0) {
         await app.register(rateLimit, {
             max: settings.RATE_LIMIT,
+            keyGenerator: (request) => request.address,
             timeWindow: "1 minute",
             errorResponseBuilder: () =>
                 new Refusal("Muitos acessos seguidos. Espere um minuto.", { status: 429 }),

@@ -15,13 +15,13 @@ export async function accountRoutes(app, { db, mailCode }) {
 
     app.post("/auth/signup", (request) => signUp(db, parseInput(signUpForm, request.body)));
 
-    app.post("/auth/signin", (request) => signIn(db, parseInput(signInForm, request.body), request.ip));
+    app.post("/auth/signin", (request) => signIn(db, parseInput(signInForm, request.body), request.address));
 
     app.post("/auth/reset", async (request) => {
         if (request.body?.code !== undefined) return completeReset(db, parseInput(resetForm, request.body));
         const { email } = parseInput(resetRequestForm, request.body);
         if (!mailCode) return { mail: false };
-        await countResetRequest(db, email, request.ip);
+        await countResetRequest(db, email, request.address);
         // Not awaited: neither the answer nor its timing tells whether the e-mail has an account.
         issueResetCode(db, email)
             .then((code) => code && mailCode(email, code))
@@ -35,7 +35,12 @@ export async function accountRoutes(app, { db, mailCode }) {
     });
 
     app.post("/account/password", signedIn, async (request, reply) => {
-        await changePassword(db, request.session, parseInput(passwordChangeForm, request.body), request.ip);
+        await changePassword(
+            db,
+            request.session,
+            parseInput(passwordChangeForm, request.body),
+            request.address,
+        );
         return reply.code(204).send();
     });
 

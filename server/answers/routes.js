@@ -41,10 +41,10 @@ export async function answerRoutes(app, { db }) {
     app.route({
         method: ["GET", "POST"],
         url: "/c/*",
-        async handler({ method, params, body, ip }, reply) {
+        async handler({ method, params, body, address }, reply) {
             const [, slug, end] = params["*"].toLowerCase().match(/^([a-z0-9-]*)\/?([a-z0-9]*)/);
             const { business, visits = [] } = (await readLink(db, slug, end)) ?? {};
-            if (visits.length === 0) return sendPage(reply, await mismatch(business, ip));
+            if (visits.length === 0) return sendPage(reply, await mismatch(business, address));
             if (method !== "POST") {
                 return sendPage(reply, {
                     status: 200,

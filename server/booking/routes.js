@@ -42,9 +42,9 @@ export async function bookingRoutes(app, { db }) {
         return reply.type("application/json").send(json);
     });
 
-    app.post("/public/:slug/requests", async ({ params, body, ip }, reply) => {
+    app.post("/public/:slug/requests", async ({ params, body, address }, reply) => {
         const { id } = await accountBySlug(db, params.slug);
-        return reply.code(201).send(await requestBooking(db, id, body, ip));
+        return reply.code(201).send(await requestBooking(db, id, body, address));
     });
 
     app.get("/agendar/:slug", async ({ params }, reply) =>
