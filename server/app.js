@@ -50,7 +50,11 @@ export async function buildApp(db, settings) {
         });
     }
 
-    await app.register(accountRoutes, { db, mailCode: resetMailer(settings) });
+    await app.register(accountRoutes, {
+        db,
+        mailCode: resetMailer(settings),
+        limitsSignUps: settings.RATE_LIMIT > 0,
+    });
     await app.register(syncRoutes, { db });
     await app.register(bookingRoutes, { db });
     await app.register(answerRoutes, { db });

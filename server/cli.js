@@ -20,7 +20,7 @@ Settings, as environment variables:
   SMTP_URL      smtp://… or smtps://… to mail reset codes
   MAIL_FROM     the sender of that mail; default the SMTP user
   TRUST_PROXY   true for a reverse proxy on this machine or a private network, or its addresses
-  RATE_LIMIT    requests a minute per address; default 1200, 0 for none`;
+  RATE_LIMIT    requests a minute per address; default 1200; 0 lifts it and the limit on sign-ups`;
 
 const EXIT_WITHIN_MS = 8000;
 

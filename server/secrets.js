@@ -4,7 +4,14 @@ import { promisify } from "node:util";
 /** One of OWASP's scrypt settings, the one that needs 16 MB. Each hash records its own, so it can be raised. */
 const COST = { N: 2 ** 14, r: 8, p: 5 };
 
-const derive = (password, salt, cost) => promisify(scrypt)(password.normalize("NFKC"), salt, 32, cost);
+/** Hashes queue for two of Node's four worker threads. Compression and files, and so every page, need the others. */
+const lanes = [Promise.resolve(), Promise.resolve()];
+
+function derive(password, salt, cost) {
+    const hash = lanes.shift().then(() => promisify(scrypt)(password.normalize("NFKC"), salt, 32, cost));
+    lanes.push(hash.catch(() => {}));
+    return hash;
+}
 
 export const digest = (text) => createHash("sha256").update(text).digest("base64url");
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "../../core/refusal.js";
-import { MINUTE } from "../../core/time.js";
+import { HOUR, MINUTE } from "../../core/time.js";
 import { dropDeletedPages } from "../database.js";
 import { hashPassword, passwordMatches } from "../secrets.js";
 import { countAttempt, forgetAttempt, forgetSubjects } from "../throttle.js";
@@ -25,6 +25,19 @@ export const withAccountLock = (db, ownerId, work) =>
             .executeTakeFirst();
         if (!account) throw accountGone();
         return work(trx, account);
+    });
+
+export const countSignUp = (db, address) =>
+    countAttempt(db, {
+        subject: address,
+        windowMs: HOUR,
+        limits: [
+            {
+                key: `signup ${address}`,
+                max: 40,
+                message: "Muitas contas foram criadas desta conexão. Tente de novo em uma hora.",
+            },
+        ],
     });
 
 export async function signUp(db, { email, password }) {

@@ -6,14 +6,18 @@ import {
     signUpForm,
 } from "../../core/forms/account.js";
 import { loggable, parseInput } from "../errors.js";
-import { changePassword, deleteAccount, signIn, signUp } from "./accounts.js";
+import { changePassword, countSignUp, deleteAccount, signIn, signUp } from "./accounts.js";
 import { completeReset, countResetRequest, issueResetCode } from "./reset.js";
 import { endSession, requireSession } from "./sessions.js";
 
-export async function accountRoutes(app, { db, mailCode }) {
+export async function accountRoutes(app, { db, mailCode, limitsSignUps }) {
     const signedIn = { onRequest: requireSession(db) };
 
-    app.post("/auth/signup", (request) => signUp(db, parseInput(signUpForm, request.body)));
+    app.post("/auth/signup", async (request) => {
+        const form = parseInput(signUpForm, request.body);
+        if (limitsSignUps) await countSignUp(db, request.address);
+        return signUp(db, form);
+    });
 
     app.post("/auth/signin", (request) => signIn(db, parseInput(signInForm, request.body), request.address));
 

@@ -1,7 +1,11 @@
 // Limits per address. The addresses are documentation ranges, and appear only in a header.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { setImmediate } from "node:timers/promises";
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
 import { range } from "../../core/lists.js";
+import { hashPassword } from "../../server/secrets.js";
 import { at } from "../support/samples.js";
 import { dayFromNow, openSalon } from "../support/salon.js";
 import { PASSWORD, startTestServer } from "../support/server.js";
@@ -37,4 +41,32 @@ test("an IPv6 /64 is one address when it tries answer links", async () => {
 test("an IPv6 /64 is one address when it guesses a password", async () => {
     const guess = { email: "rosa@example.com", password: PASSWORD };
     assert.equal(await letThrough(11, (options) => server.call("POST /auth/signin", guess, options)), 10);
+});
+
+test("one address gets 40 sign-ups an hour, however many it sends at once", async () => {
+    const signUp = async (name, address) =>
+        (
+            await server.call(
+                "POST /auth/signup",
+                { email: `${name}@example.com`, password: PASSWORD },
+                from(address),
+            )
+        ).status;
+    const statuses = await Promise.all(range(300).map((index) => signUp(`flood${index}`, "192.0.2.1")));
+    // Simultaneous attempts may refuse each other below the limit, and a refused one doesn't count.
+    for (const index of range(41)) statuses.push(await signUp(`later${index}`, "::ffff:192.0.2.1"));
+    assert.deepEqual(
+        [200, 429].map((wanted) => statuses.filter((status) => status === wanted).length),
+        [40, 301],
+    );
+    assert.equal(await signUp("neighbour", "192.0.2.2"), 200);
+});
+
+test("passwords waiting to be hashed leave threads for compressing pages", async () => {
+    let hashed = 0;
+    const hashes = range(12).map(() => hashPassword(PASSWORD).then(() => hashed++));
+    await setImmediate();
+    await promisify(gzip)("page");
+    assert.ok(hashed < 6, `${hashed} hashes went first`);
+    await Promise.all(hashes);
 });
