@@ -21,10 +21,48 @@ async function linkSecretOf(trx, account) {
     return secret;
 }
 
+/** A phone that has seen more than this database remembers means that it came from an older backup. */
+const isRestored = (account, session, request) =>
+    request.syncCount > session.sync_count || request.cursor > account.cursor;
+
+function replyOf({ latest, rows = [], refused = [], restored = false, syncCount, linkSecret }) {
+    const cursor = rows.at(-1)?.seq ?? latest;
+    return {
+        cursor,
+        more: cursor < latest,
+        latest,
+        syncCount,
+        restored,
+        linkSecret,
+        serverTime: Date.now(),
+        records: rows.map(fromRow),
+        refused,
+    };
+}
+
+/**
+ * The reply to a poll with nothing to send or fetch, or null. It teaches the phone nothing that a restore could lose,
+ * so it isn't counted and writes nothing.
+ */
+async function emptyPoll(db, session, request) {
+    if (request.records.length > 0) return null;
+    const account = await db
+        .selectFrom("accounts")
+        .select(["cursor", "link_secret"])
+        .where("id", "=", session.owner_id)
+        .executeTakeFirst();
+    if (!account?.link_secret || request.cursor < account.cursor || isRestored(account, session, request))
+        return null;
+    return replyOf({
+        latest: account.cursor,
+        syncCount: session.sync_count,
+        linkSecret: account.link_secret,
+    });
+}
+
 async function sync(trx, account, session, request) {
-    // A phone that has seen more than this database remembers means that it came from an older backup.
-    // The count then stands still, so that a phone which misses this reply is told again.
-    const restored = request.syncCount > session.sync_count || request.cursor > account.cursor;
+    const restored = isRestored(account, session, request);
+    // After a restore the count stands still, so that a phone which misses this reply is told again.
     const syncCount = session.sync_count + (restored ? 0 : 1);
     await trx
         .updateTable("sessions")
@@ -39,28 +77,25 @@ async function sync(trx, account, session, request) {
         .orderBy("seq")
         .limit(SYNC_LIMITS.recordsDown)
         .execute();
-    const cursor = rows.at(-1)?.seq ?? latest;
-    return {
-        cursor,
-        more: cursor < latest,
+    return replyOf({
         latest,
-        syncCount,
-        restored,
-        linkSecret: await linkSecretOf(trx, account),
-        serverTime: Date.now(),
-        records: rows.map(fromRow),
+        rows,
         refused,
-    };
+        restored,
+        syncCount,
+        linkSecret: await linkSecretOf(trx, account),
+    });
 }
 
 export async function syncRoutes(app, { db }) {
     app.post(
         "/sync",
         { onRequest: requireSession(db), bodyLimit: SYNC_LIMITS.bytesUp },
-        ({ session, body }) => {
+        async ({ session, body }) => {
             const request = parseInput(syncRequest, body);
-            return withAccountLock(db, session.owner_id, (trx, account) =>
-                sync(trx, account, session, request),
+            return (
+                (await emptyPoll(db, session, request)) ??
+                withAccountLock(db, session.owner_id, (trx, account) => sync(trx, account, session, request))
             );
         },
     );
