@@ -27,8 +27,18 @@ export const SYNC_LIMITS = {
     recordsUp: 200,
     bytesUp: 512 * 1024,
     recordsDown: 500,
+    bytesDown: 2 ** 20,
     recordLength: 100_000,
     fields: 100,
+};
+
+/** What one account may store on the server. The types listed are read whole for each visitor of her public pages. */
+export const QUOTAS = {
+    accountBytes: 256 * 2 ** 20,
+    byType: {
+        workingHours: { records: 50, bytes: 2 ** 20 },
+        service: { records: 2000, bytes: 2 * 2 ** 20 },
+    },
 };
 
 export const SLOT_STEPS = [15, 30, 60];

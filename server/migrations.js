@@ -1,5 +1,6 @@
 // The server's schema, the same on SQLite and PostgreSQL. A released step never changes: add one to the end.
 // Times are milliseconds.
+import { sql } from "kysely";
 
 const required = (column) => column.notNull();
 const key = (column) => column.primaryKey();
@@ -88,5 +89,20 @@ export const MIGRATIONS = {
     },
     "004-link-secrets": {
         up: ({ schema }) => schema.alterTable("accounts").addColumn("link_secret", "text").execute(),
+    },
+    "005-storage-use": {
+        async up(db) {
+            await db.schema
+                .createTable("storage_use")
+                .addColumn("owner_id", "text", owned)
+                .addColumn("type", "text", required)
+                .addColumn("live", "bigint", required)
+                .addColumn("bytes", "bigint", required)
+                .addPrimaryKeyConstraint("storage_use_key", ["owner_id", "type"])
+                .execute();
+            await sql`INSERT INTO storage_use
+                SELECT owner_id, type, sum(1 - deleted), sum(octet_length(data) + coalesce(octet_length(changes), 0) + 200)
+                FROM records GROUP BY owner_id, type`.execute(db);
+        },
     },
 };

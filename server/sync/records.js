@@ -1,8 +1,10 @@
 // The `records` table: every owner's book, one row a record, in the order of the account's cursor.
+import { SYNC_LIMITS } from "../../core/limits.js";
 import { groupBy } from "../../core/lists.js";
 import { keyOf } from "../../core/merge.js";
 import { toMs } from "../../core/time.js";
 import { holdsTime } from "../../core/visits.js";
+import { addUse, growthOf, storedBytes, storeGrowth } from "./storageUse.js";
 
 const FREE = { busy_from: null, busy_until: null, released_by: null };
 const REPLACED = ["updated_at", "rev", "changes", "deleted", "data", "seq", ...Object.keys(FREE)];
@@ -50,9 +52,26 @@ export async function findRecords(db, ownerId, keys) {
     return found;
 }
 
-/** Stores records under the account's lock, each at the next cursor value. Returns the new cursor. */
-export async function storeRecords(trx, account, records) {
+/** The rows of one reply. Sizes are read first, so that what doesn't fit is never in memory. */
+export async function pageAfter(db, ownerId, cursor) {
+    const newer = ownRecords(db, ownerId).where("seq", ">", cursor).orderBy("seq");
+    const sizes = await newer.select(storedBytes.as("bytes")).limit(SYNC_LIMITS.recordsDown).execute();
+    let total = 0;
+    const fitting = sizes.filter(({ bytes }) => (total += bytes) <= SYNC_LIMITS.bytesDown);
+    return newer.selectAll().limit(Math.max(fitting.length, 1)).execute();
+}
+
+/**
+ * Stores records under the account's lock, each at the next cursor value. Returns the new cursor.
+ * `replaced` is what `findRecords` gives for them, from a caller that has it already.
+ */
+export async function storeRecords(trx, account, records, replaced) {
     if (records.length === 0) return account.cursor;
+    const stored = replaced ?? (await findRecords(trx, account.id, records));
+    const growth = new Map();
+    for (const record of records) addUse(growth, record.type, growthOf(record, stored.get(keyOf(record))));
+    await storeGrowth(trx, account.id, growth);
+
     const rows = records.map((record, index) => ({
         owner_id: account.id,
         type: record.type,

@@ -4,7 +4,7 @@ import { withAccountLock } from "../accounts/accounts.js";
 import { requireSession } from "../accounts/sessions.js";
 import { parseInput } from "../errors.js";
 import { newToken } from "../secrets.js";
-import { fromRow, ownRecords } from "./records.js";
+import { fromRow, pageAfter } from "./records.js";
 import { takeUploads } from "./upload.js";
 
 const syncRequest = z.object({
@@ -71,12 +71,7 @@ async function sync(trx, account, session, request) {
         .execute();
 
     const { latest, refused } = await takeUploads(trx, account, request.records);
-    const rows = await ownRecords(trx, account.id)
-        .selectAll()
-        .where("seq", ">", restored ? 0 : request.cursor)
-        .orderBy("seq")
-        .limit(SYNC_LIMITS.recordsDown)
-        .execute();
+    const rows = await pageAfter(trx, account.id, restored ? 0 : request.cursor);
     return replyOf({
         latest,
         rows,

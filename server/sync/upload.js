@@ -1,12 +1,14 @@
 import { randomInt } from "node:crypto";
 import { LIMITS } from "../../core/limits.js";
-import { range } from "../../core/lists.js";
+import { ascending, range } from "../../core/lists.js";
 import { keyOf, merge } from "../../core/merge.js";
 import { DECISION } from "../../core/parts.js";
 import { withPlainPayment } from "../../core/payments.js";
 import { checkRecord } from "../../core/records.js";
 import { fold } from "../../core/text.js";
+import { quotaFault } from "./quota.js";
 import { findRecords, storeRecords } from "./records.js";
+import { addUse, growthOf, readUse } from "./storageUse.js";
 
 const SLUG_LETTERS = "abcdefghjkmnpqrstuvwxyz23456789";
 
@@ -55,18 +57,25 @@ export async function takeUploads(trx, account, uploads) {
     const { valid, refused } = sortOut(uploads, account.id);
     const stored = await findRecords(trx, account.id, valid);
     const changed = new Map();
-    for (const upload of valid) {
+    const use = await readUse(trx, account.id);
+    // Deletes go first, to make room for the rest.
+    for (const upload of valid.sort(ascending(({ deleted }) => !deleted))) {
         const rival = changed.get(keyOf(upload)) ?? stored.get(keyOf(upload));
         const sent =
             upload.deleted || rival?.deleted ? upload : { ...upload, data: dataMeant(upload, rival?.data) };
         const merged = rival ? merge(rival, sent) : sent;
+        if (merged === rival) continue;
         // Two versions within the size limits may add up to one that isn't.
-        const { reason } = merged === rival || merged === sent ? {} : checkRecord(merged);
-        if (reason) refused.push({ type: upload.type, id: upload.id, reason });
-        else if (merged !== rival) changed.set(keyOf(upload), merged);
+        const { reason = quotaFault(use, merged, rival) } = merged === sent ? {} : checkRecord(merged);
+        if (!reason) {
+            changed.set(keyOf(upload), merged);
+            addUse(use, merged.type, growthOf(merged, rival));
+        }
+        // A delete lacks room only when its record was never stored, so it is done without a tombstone.
+        else if (!merged.deleted) refused.push({ type: upload.type, id: upload.id, reason });
     }
     const business = changed.get(keyOf({ type: "business", id: account.id }));
     if (business)
         business.data.bookingSlug = account.slug ?? (await giveSlug(trx, account, business.data.name));
-    return { refused, latest: await storeRecords(trx, account, [...changed.values()]) };
+    return { refused, latest: await storeRecords(trx, account, [...changed.values()], stored) };
 }
