@@ -2,13 +2,16 @@
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { resetRequestForm } from "../core/forms/account.js";
+import { countOf } from "../core/text.js";
 import { CODE_MINUTES, issueResetCode } from "./accounts/reset.js";
-import { openDatabase } from "./database.js";
+import { backUp } from "./backup.js";
+import { mustHaveDatabase, openDatabase } from "./database.js";
 import { readSettings, SetupError } from "./settings.js";
 import { startServer } from "./start.js";
 
 const HELP = `Usage:
   salon-booking-finance                   serve the web app, the API and the public pages
+  salon-booking-finance backup FILE       copy the database to a new file, and check the copy
   salon-booking-finance reset-code EMAIL  print a password reset code for an account
   salon-booking-finance --help | --version
 
@@ -37,14 +40,23 @@ async function serve() {
 async function printResetCode(typedEmail) {
     const { data } = resetRequestForm.safeParse({ email: typedEmail });
     if (!data) throw new SetupError("reset-code needs the account's e-mail.");
-    const db = await openDatabase(readSettings(process.env));
+    const settings = readSettings(process.env);
+    mustHaveDatabase(settings);
+    const db = await openDatabase(settings);
     const code = await issueResetCode(db, data.email).finally(() => db.destroy());
     if (!code) throw new SetupError("No account has that e-mail.");
     console.log(`${code} (valid for ${CODE_MINUTES} minutes)`);
 }
 
+function saveBackup(file) {
+    if (!file || file.startsWith("-")) throw new SetupError("backup needs the name of a new file.");
+    const { path, accounts } = backUp(readSettings(process.env), file);
+    console.log(`Copied ${countOf(accounts, "account")} to ${path}, and checked the copy.`);
+}
+
 async function run([command, argument]) {
     if (command === undefined) return serve();
+    if (command === "backup") return saveBackup(argument);
     if (command === "reset-code") return printResetCode(argument);
     if (["--help", "-h", "help"].includes(command)) return console.log(HELP);
     if (command !== "--version") throw new SetupError(`Unknown command "${command}". See --help.`);

@@ -1,4 +1,4 @@
-import { mkdirSync } from "node:fs";
+import { existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { Kysely, Migrator, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from "kysely";
@@ -6,9 +6,33 @@ import { LRUCache } from "lru-cache";
 import { MIGRATIONS } from "./migrations.js";
 import { SetupError } from "./settings.js";
 
+export const sqliteFile = (folder) => join(folder, "salon.sqlite");
+
+export const placeOf = ({ DATABASE_URL, DATA_DIR }) =>
+    DATABASE_URL ? "at DATABASE_URL" : `in DATA_DIR (${DATA_DIR})`;
+
+/** For an operator's commands: given the wrong folder, they must not start an empty database there. */
+export function mustHaveDatabase(settings) {
+    if (!settings.DATABASE_URL && !existsSync(sqliteFile(settings.DATA_DIR)))
+        throw new SetupError(
+            `There is no database ${placeOf(settings)}. Use the server's own user and settings.`,
+        );
+}
+
+export function openSqlite(file, options) {
+    try {
+        return new Sqlite(file, options);
+    } catch (error) {
+        if (!/bindings file|NODE_MODULE_VERSION/.test(error.message)) throw error;
+        throw new Error(
+            "SQLite's driver isn't built for this Node. Install again, letting npm run the script of better-sqlite3 as docs/hosting.md shows",
+        );
+    }
+}
+
 function sqliteDialect(folder) {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
-    const database = new Sqlite(join(folder, "salon.sqlite"));
+    const database = openSqlite(sqliteFile(folder));
     // An acknowledged write survives a power cut, and a deleted account leaves no bytes behind.
     database.exec("PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON");
     // Kysely prepares every query anew, and a statement's native memory is freed only at a full garbage collection.
@@ -62,8 +86,9 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }) {
         return db;
     } catch (error) {
         await db?.destroy();
-        const place = DATABASE_URL ? "at DATABASE_URL" : `in DATA_DIR (${DATA_DIR})`;
-        throw new SetupError(`Can't open the database ${place}: ${error.message || error.code}.`);
+        throw new SetupError(
+            `Can't open the database ${placeOf({ DATABASE_URL, DATA_DIR })}: ${error.message || error.code}.`,
+        );
     }
 }
 

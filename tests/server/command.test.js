@@ -32,7 +32,9 @@ test("a taken port, a wrong setting or an unknown command gets one clear line", 
         [{ TRUST_PROXY: "maybe" }, /^TRUST_PROXY must/],
         [{ DATA_DIR: CLI }, /^Can't open the database in DATA_DIR/],
         [{}, /^Unknown command "serv"/, "serv"],
-        [{}, /^No account has that e-mail/, "reset-code", "a@example.com"],
+        [{}, /^backup needs the name/, "backup"],
+        [{}, /^There is no database in DATA_DIR/, "reset-code", "a@example.com"],
+        [server.env, /^No account has that e-mail/, "reset-code", "a@example.com"],
     ]) {
         const { status, stderr } = run(env, ...args);
         assert.deepEqual([status, stderr.trim().split("\n").length], [1, 1], stderr);
