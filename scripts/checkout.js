@@ -2,7 +2,7 @@
 import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { dirname, join, relative } from "node:path";
 import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
@@ -26,7 +26,7 @@ function filesUnder(path) {
 function fingerprint(paths, settings = []) {
     const hash = createHash("sha256").update(JSON.stringify(settings));
     for (const file of paths.flatMap((path) => filesUnder(join(ROOT, path))))
-        hash.update(file).update(readFileSync(file));
+        hash.update(relative(ROOT, file)).update(readFileSync(file));
     return hash.digest("hex");
 }
 
