@@ -9,7 +9,7 @@ export const CLI = fileURLToPath(new URL("../../server/cli.js", import.meta.url)
 export const PASSWORD = "uma senha comprida";
 
 /** `call("POST /sync", body, { token })` gives `{ status, body }`. A string body is sent as it is. */
-function callerOf(url) {
+export function callerOf(url) {
     return async (route, body, { token, headers } = {}) => {
         const [method, path] = route.split(" ");
         const response = await fetch(url + path, {
