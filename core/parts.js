@@ -4,7 +4,7 @@ import { PAYMENT, receivedOf, withMoney } from "./payments.js";
 
 export const PIX_KEY = ["pixKeyType", "pixKey"];
 export const BIRTHDAY = ["birthDay", "birthMonth", "birthYear"];
-export const DECISION = ["status", "rejectReason", "decidedAt", "appointmentId"];
+export const DECISION = ["status", "rejectReason", "decidedAt", "appointmentId", "isReplySkipped"];
 
 const TOGETHER = {
     business: [PIX_KEY],

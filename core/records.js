@@ -118,6 +118,7 @@ export const RECORD_SHAPES = {
         formId: recordId.nullish(),
         status: z.enum(["pending", "accepted", "rejected", "expired"]),
         rejectReason: text(LIMITS.reason).nullish(),
+        isReplySkipped: z.boolean().nullish(),
         createdAt: instant,
         decidedAt: instant.nullish(),
         appointmentId: recordId.nullish(),

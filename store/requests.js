@@ -5,7 +5,7 @@ import { confirmIfBlocked } from "./blocks";
 import { writeBook } from "./book";
 import { askSamePerson } from "./clients";
 import { useSalonClock } from "./clock";
-import { ask } from "./sheets";
+import { ask, confirmThen } from "./sheets";
 import { syncNow, useSync } from "./sync";
 import { usePagedQuery, useQuery } from "./useQuery";
 
@@ -45,3 +45,17 @@ export const rejectRequest = (request) =>
         submit: { title: "Recusar pedido" },
         onSave: ({ reason }) => writeBook(edits.rejectRequest, request.id, reason),
     });
+
+export const rejectAllRequests = (requests) =>
+    confirmThen(
+        [
+            `Recusar os ${requests.length} pedidos?`,
+            "Os horários voltam a ficar livres e ninguém é avisado. Não dá para desfazer: aceite antes os pedidos que você quer atender.",
+            "Recusar todos",
+        ],
+        () =>
+            writeBook(
+                edits.rejectWithoutReply,
+                requests.map(({ id }) => id),
+            ),
+    );

@@ -1,7 +1,7 @@
 import { Refusal } from "../../core/refusal.js";
 import { REQUEST_LABELS, requestStatus } from "../../core/requests.js";
 import { toIso } from "../../core/time.js";
-import { inTheWayOf, requestById } from "../queries/requests.js";
+import { inTheWayOf, pendingRequests, requestById } from "../queries/requests.js";
 import { byServerClock, mustFind, patch, putBorn } from "../writes.js";
 import { NEW_APPOINTMENT, refuseClash } from "./appointments.js";
 import { newClient } from "./clients.js";
@@ -55,11 +55,17 @@ export async function acceptAsBooked(tx, id) {
     await markAccepted(tx, id, booked.id);
 }
 
+const markRejected = (tx, id, how) =>
+    patch(tx, "bookingRequest", id, { status: "rejected", decidedAt: toIso(tx.now), ...how });
+
 export async function rejectRequest(tx, id, reason) {
     await mustBePending(tx, id);
-    await patch(tx, "bookingRequest", id, {
-        status: "rejected",
-        decidedAt: toIso(tx.now),
-        rejectReason: reason || null,
-    });
+    await markRejected(tx, id, { rejectReason: reason || null });
+}
+
+/** Rejects those of the requests she was shown that are still pending. One that has come since stays. */
+export async function rejectWithoutReply(tx, ids) {
+    const shown = new Set(ids);
+    for (const { id } of await pendingRequests(tx, tx.now))
+        if (shown.has(id)) await markRejected(tx, id, { isReplySkipped: true });
 }

@@ -12,7 +12,7 @@ import MessageOffer from "../../components/messages/MessageOffer";
 import RequestCard from "../../components/RequestCard";
 import { replyDraft } from "../../core/messaging/drafts";
 import { REQUEST_LABELS } from "../../core/requests";
-import { useRequest, useRequestHistory, useRequestsToDecide } from "../../store/requests";
+import { rejectAllRequests, useRequest, useRequestHistory, useRequestsToDecide } from "../../store/requests";
 import { syncNow } from "../../store/sync";
 
 const TABS = { pending: "Pendentes", history: "Histórico" };
@@ -50,6 +50,15 @@ export default function RequestsScreen({ navigation }) {
                                 title={`Pedido ${REQUEST_LABELS[decided.status].toLowerCase()}`}
                                 draft={reply}
                                 onDismiss={() => setDecidedId(null)}
+                            />
+                        )}
+                        {tab === "pending" && pending?.length > 1 && (
+                            <Button
+                                title="Recusar todos, sem responder"
+                                kind="plain"
+                                icon="close-circle-outline"
+                                small
+                                onPress={() => rejectAllRequests(pending)}
                             />
                         )}
                     </Column>

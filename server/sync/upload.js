@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import { LIMITS } from "../../core/limits.js";
-import { ascending, range } from "../../core/lists.js";
+import { ascending, pick, range } from "../../core/lists.js";
 import { keyOf, merge } from "../../core/merge.js";
 import { DECISION } from "../../core/parts.js";
 import { withPlainPayment } from "../../core/payments.js";
@@ -49,7 +49,8 @@ function sortOut(uploads, ownerId) {
 function dataMeant({ type, changes, data }, stored) {
     if (type === "appointment" && !changes) return withPlainPayment(data, stored);
     if (type !== "bookingRequest" || !stored) return data;
-    return { ...stored, ...Object.fromEntries(DECISION.map((field) => [field, data[field] ?? null])) };
+    const { isReplySkipped: _earlier, ...asked } = stored;
+    return { ...asked, rejectReason: null, decidedAt: null, appointmentId: null, ...pick(data, DECISION) };
 }
 
 /** Merges the uploads with what the server has. Returns the account's cursor and the refusals. */
