@@ -9,7 +9,7 @@ export const storedBytes = sql`octet_length(data) + coalesce(octet_length(change
 
 const jsonBytes = (value) => (value ? Buffer.byteLength(JSON.stringify(value)) : 0);
 
-const useOf = (record) =>
+const footprintOf = (record) =>
     record
         ? {
               live: Number(!record.deleted),
@@ -19,7 +19,7 @@ const useOf = (record) =>
 
 /** The `{ live, bytes }` that storing `record` adds, in place of `replaced` if there is one. */
 export function growthOf(record, replaced) {
-    const [is, was] = [useOf(record), useOf(replaced)];
+    const [is, was] = [footprintOf(record), footprintOf(replaced)];
     return { live: is.live - was.live, bytes: is.bytes - was.bytes };
 }
 

@@ -6,8 +6,8 @@ import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 import { range } from "../../core/lists.js";
 import { hashPassword } from "../../server/secrets.js";
-import { at } from "../support/samples.js";
 import { dayFromNow, openSalon } from "../support/salon.js";
+import { at } from "../support/samples.js";
 import { PASSWORD, startTestServer } from "../support/server.js";
 
 const server = await startTestServer({ TRUST_PROXY: "true", RATE_LIMIT: "1200" });
