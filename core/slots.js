@@ -1,5 +1,5 @@
-import { daysFrom, weekdayOf } from "./calendar.js";
-import { dateIn, HOUR, instantAt, MINUTE, toIso, toMs } from "./time.js";
+import { addDays, daysFrom, weekdayOf } from "./calendar.js";
+import { dateIn, HOUR, MINUTE, msAt, toIso, toMs } from "./time.js";
 
 /** Back-to-back is no overlap. Works on ISO strings and on milliseconds. */
 export const overlaps = (a, b) => a.start < b.end && b.start < a.end;
@@ -21,13 +21,10 @@ export function workingPeriods(hours, weekday) {
         );
 }
 
-/**
- * The starts on `date` at which `durationMin` fits inside a working period and meets nothing `busy`.
- * Each period counts its steps from its own start.
- */
-export function freeSlots({ business, hours, busy, date, durationMin, notBefore = -Infinity }) {
-    const at = (time) => toMs(instantAt(business.timezone, date, time));
-    const taken = busy.map(({ start, end }) => ({ start: toMs(start), end: toMs(end) }));
+const inMilliseconds = (busy) => busy.map(({ start, end }) => ({ start: toMs(start), end: toMs(end) }));
+
+function startsOn(date, taken, { business, hours, durationMin, notBefore = -Infinity }) {
+    const at = (time) => msAt(business.timezone, date, time);
     const length = durationMin * MINUTE;
     const starts = new Set();
     for (const period of workingPeriods(hours, weekdayOf(date))) {
@@ -41,21 +38,26 @@ export function freeSlots({ business, hours, busy, date, durationMin, notBefore 
     return [...starts].sort((a, b) => a - b).map(toIso);
 }
 
-/** Today and each of the days ahead that the booking link offers. */
-const bookableDates = (business, now) => daysFrom(dateIn(business.timezone, now), business.maxDaysAhead + 1);
+/**
+ * The starts on `date` at which `durationMin` fits inside a working period and meets nothing `busy`.
+ * Each period counts its steps from its own start.
+ */
+export const freeSlots = ({ date, busy, ...rules }) => startsOn(date, inMilliseconds(busy), rules);
 
-/** What the booking link offers for one service: `[{ date, slots }]`, for every day ahead or for `onlyDate`. */
-export function bookableDays({ business, hours, busy, durationMin, now, onlyDate }) {
-    const offered = bookableDates(business, now);
-    const notBefore = now + business.minNoticeHours * HOUR;
-    return (onlyDate ? [onlyDate] : offered).map((date) => ({
-        date,
-        slots: offered.includes(date)
-            ? freeSlots({ business, hours, busy, date, durationMin, notBefore })
-            : [],
-    }));
+function slotsByDay(dates, { busy, ...rules }) {
+    const taken = inMilliseconds(busy);
+    return dates.map((date) => ({ date, slots: startsOn(date, taken, rules) }));
+}
+
+/** What the booking link offers for one service: `[{ date, slots }]`, for today and every day ahead or for `onlyDate`. */
+export function bookableDays({ now, onlyDate, ...salon }) {
+    const { timezone, maxDaysAhead, minNoticeHours } = salon.business;
+    const today = dateIn(timezone, now);
+    if (onlyDate && (onlyDate < today || onlyDate > addDays(today, maxDaysAhead)))
+        return [{ date: onlyDate, slots: [] }];
+    const dates = onlyDate ? [onlyDate] : daysFrom(today, maxDaysAhead + 1);
+    return slotsByDay(dates, { ...salon, notBefore: now + minNoticeHours * HOUR });
 }
 
 /** Her own free times on `dates`, as `[{ date, slots }]`: the link's notice, horizon and switch don't apply. */
-export const freeDays = ({ dates, now, ...salon }) =>
-    dates.map((date) => ({ date, slots: freeSlots({ ...salon, date, notBefore: now }) }));
+export const freeDays = ({ dates, now, ...salon }) => slotsByDay(dates, { ...salon, notBefore: now });

@@ -1,6 +1,7 @@
 // Instants (ISO strings in UTC, or milliseconds) and how they fall in the business's zone.
 import moment from "moment-timezone";
-import { addDays } from "./calendar.js";
+import { addDays, isTime, utcDate, utcMidnight } from "./calendar.js";
+import { twoDigits } from "./text.js";
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -27,11 +28,28 @@ export const addMinutes = (instant, minutes) => toIso(toMs(instant) + minutes * 
 
 export const minutesBetween = (start, end) => (toMs(end) - toMs(start)) / MINUTE;
 
-export const dateIn = (zone, instant) => moment.tz(toMs(instant), zone).format("YYYY-MM-DD");
+/** What the zone's clocks show, as a UTC clock's milliseconds. Asking the zone's table spares building a moment. */
+function wallClock(zone, instant) {
+    const ms = toMs(instant);
+    return ms - (moment.tz.zone(zone)?.utcOffset(ms) ?? 0) * MINUTE;
+}
 
-export const timeIn = (zone, instant) => moment.tz(toMs(instant), zone).format("HH:mm");
+export const dateIn = (zone, instant) => utcDate(wallClock(zone, instant));
 
-export const instantAt = (zone, date, time = "00:00") => moment.tz(`${date}T${time}`, zone).toISOString();
+export function timeIn(zone, instant) {
+    const wall = new Date(wallClock(zone, instant));
+    return `${twoDigits(wall.getUTCHours())}:${twoDigits(wall.getUTCMinutes())}`;
+}
+
+/** A time that the clocks skip moves forward, and one that they repeat is the first. NaN for no date or time. */
+export function msAt(zone, date, time = "00:00") {
+    if (!isTime(time) && time !== "24:00") return NaN;
+    const wall = utcMidnight(date) + Number(time.slice(0, 2)) * HOUR + Number(time.slice(3)) * MINUTE;
+    return wall + (moment.tz.zone(zone)?.parse(wall) ?? 0) * MINUTE;
+}
+
+/** Null while a form's date or time is incomplete. */
+export const instantAt = (zone, date, time) => new Date(msAt(zone, date, time)).toJSON();
 
 /** From the start of `first` up to, and not including, the day after `last`. */
 export const spanOfDays = (zone, first, last = first) => ({

@@ -3,8 +3,8 @@ import { ascending } from "../../core/lists.js";
 import { Refusal } from "../../core/refusal.js";
 import { bookableDays } from "../../core/slots.js";
 import { fold } from "../../core/text.js";
-import { DAY } from "../../core/time.js";
-import { fromRow, ownRecords } from "../sync/records.js";
+import { DAY, msAt } from "../../core/time.js";
+import { ownRecords } from "../sync/records.js";
 
 export const CLOSED = "Agenda fechada no momento";
 
@@ -23,12 +23,12 @@ export async function accountBySlug(db, slug) {
 
 export async function readSalon(db, ownerId) {
     const rows = await ownRecords(db, ownerId)
-        .selectAll()
+        .select(["type", "id", "data"])
         .where("type", "in", ["business", "workingHours", "service"])
         .where("deleted", "=", 0)
         .execute();
     const ofType = (type) =>
-        rows.filter((row) => row.type === type).map((row) => ({ ...fromRow(row).data, id: row.id }));
+        rows.filter((row) => row.type === type).map((row) => ({ ...JSON.parse(row.data), id: row.id }));
     const [business] = ofType("business");
     const services = ofType("service").filter(
         (service) => business.bookingEnabled && service.active && service.bookable,
@@ -50,7 +50,10 @@ export function serviceOf({ services }, serviceId) {
 }
 
 /** Appointments, blocks and held requests. A pending request lets go when its start passes, for then it has expired. */
-function busySpans(db, { id, maxDaysAhead }, now) {
+function busySpans(db, { id, maxDaysAhead, timezone }, now, onlyDate) {
+    const [from, until] = onlyDate
+        ? ["00:00", "24:00"].map((time) => msAt(timezone, onlyDate, time))
+        : [now, now + (maxDaysAhead + 2) * DAY];
     const releasingAppointment = (query) =>
         query
             .selectFrom("records as visit")
@@ -60,8 +63,8 @@ function busySpans(db, { id, maxDaysAhead }, now) {
             .whereRef("visit.id", "=", "records.released_by");
     return ownRecords(db, id)
         .select(["busy_from as start", "busy_until as end"])
-        .where("busy_until", ">", now)
-        .where("busy_from", "<", now + (maxDaysAhead + 2) * DAY)
+        .where("busy_until", ">", from)
+        .where("busy_from", "<", until)
         .where((query) => query.not(query.exists(releasingAppointment)))
         .where((query) =>
             query.or([
@@ -78,7 +81,7 @@ export async function freeDays(db, { business, hours }, { durationMin }, onlyDat
     return bookableDays({
         business,
         hours,
-        busy: await busySpans(db, business, now),
+        busy: await busySpans(db, business, now, onlyDate),
         durationMin,
         now,
         onlyDate,
