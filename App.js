@@ -15,6 +15,8 @@ import { colors, fontFiles } from "./theme";
 
 export default function App() {
     const [hasFonts, fontError] = useFonts(fontFiles);
+    // A browser redraws the text when a font arrives; a phone doesn't.
+    const canDraw = hasFonts || fontError || Platform.OS === "web";
 
     useEffect(() => {
         launch();
@@ -24,7 +26,7 @@ export default function App() {
         <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <StatusBar style="dark" />
-                {(hasFonts || fontError) && (
+                {canDraw && (
                     <DoubleTapGuard>
                         <CrashBoundary>
                             <KeyboardProvider>
