@@ -11,7 +11,7 @@ export const EXPO = join(ROOT, "node_modules/expo/bin/cli");
 const INSTALL_STAMP = join(ROOT, "node_modules/.installed-from");
 const BUILD_STAMP = join(ROOT, ".expo/web-built-from");
 const APP_SOURCES =
-    "App.js index.js app.json babel.config.js metro.config.js package-lock.json assets components core data device navigation screens scripts/web store theme".split(
+    "App.js index.js app.json babel.config.js metro.config.js package-lock.json assets components core data device navigation public screens scripts/web store theme".split(
         " ",
     );
 
@@ -70,5 +70,6 @@ export function ensureWebBuild() {
     console.error("Building the web app…");
     run(process.execPath, ["scripts/web/fonts.js"]);
     exportApp("--platform", "web");
+    run(process.execPath, ["scripts/web/finish.js"]);
     stamp(BUILD_STAMP, sources);
 }

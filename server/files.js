@@ -32,7 +32,9 @@ export async function fileRoutes(app) {
     await app.register(fastifyStatic, {
         root: fileURLToPath(own("../dist")),
         cacheControl: false,
+        preCompressed: true,
         setHeaders(response, path) {
+            response.setHeader("vary", "accept-encoding");
             const isNamedByContent = /[.-][0-9a-f]{32}[.@]/.test(path);
             response.setHeader(
                 "cache-control",

@@ -5,9 +5,11 @@ import { createApi } from "../data/api";
 import { markPulled, queueStatus, startOver } from "../data/queue";
 import { deleteBookFile, openBookFile } from "../device/bookFile";
 import { dismissShownAlerts } from "../device/notifications";
+import { keepForOffline } from "../device/offlineCopy";
 import { serverUrl } from "../device/serverAddress";
 import { emptyVault, readVault, writeVault } from "../device/sessionVault";
 import { onConnection, onForeground } from "../device/signals";
+import { hideSplash } from "../device/splash";
 import { claimStorage } from "../device/storageClaim";
 import { refillAlerts, startAlerts } from "./alerts";
 import { loadBook, readBook, unloadBook, writeBook } from "./book";
@@ -121,6 +123,10 @@ async function open(session, prepare) {
 }
 
 export async function launch() {
+    function block(error) {
+        useSession.setState({ phase: "blocked", notice: explain(error).message });
+        hideSplash();
+    }
     try {
         await Promise.all([claimStorage(), loadPreferences()]);
         const session = JSON.parse(await readVault(VAULT_KEY));
@@ -128,8 +134,12 @@ export async function launch() {
         if (session) await open(session, writeWaitingRow);
         else if (ended) askToSignInAgain(ended);
         else showSignedOut();
+        hideSplash();
+        keepForOffline(() =>
+            showToast("Há uma versão nova. Ela entra quando você abrir o aplicativo de novo."),
+        );
     } catch (error) {
-        useSession.setState({ phase: "blocked", notice: explain(error).message });
+        block(error);
     }
 }
 

@@ -28,5 +28,7 @@ export const PHONE = {
     viewport: { width: 390, height: 844 },
     locale: "pt-BR",
     timezoneId: "America/Sao_Paulo",
+    // Routes set by a test do not see what a service worker answers.
+    serviceWorkers: "block",
     permissions: ["clipboard-read", "clipboard-write"],
 };
