@@ -4,6 +4,7 @@ import { countOf } from "../core/text";
 import { createApi } from "../data/api";
 import { markPulled, queueStatus, startOver } from "../data/queue";
 import { deleteBookFile, openBookFile } from "../device/bookFile";
+import { watchDatabaseEngine } from "../device/databaseEngine";
 import { dismissShownAlerts } from "../device/notifications";
 import { keepForOffline } from "../device/offlineCopy";
 import { serverUrl } from "../device/serverAddress";
@@ -128,7 +129,7 @@ export async function launch() {
         hideSplash();
     }
     try {
-        await Promise.all([claimStorage(), loadPreferences()]);
+        await Promise.all([watchDatabaseEngine(block), claimStorage(), loadPreferences()]);
         const session = JSON.parse(await readVault(VAULT_KEY));
         const ended = (await endedSessions()).at(-1);
         if (session) await open(session, writeWaitingRow);
