@@ -45,6 +45,8 @@ const MONTHLY_EXPENSES = {
 };
 const STARTS = ["09:00", "10:00", "11:00", "13:00", "14:00", "15:00", "16:00", "17:00", "18:00"];
 const DAYS_BOOKED_AHEAD = 10;
+const LAPSED_DAYS_AGO = [46, 175];
+const AFTER_HOURS = ["19:00", "20:00", "21:00", "22:00", "08:00", "07:00", "06:00", "05:00"];
 
 const BUSINESS = {
     name: "Studio Bela",
@@ -75,19 +77,22 @@ function sampleClient(random, index, today) {
     };
 }
 
+const OWING = { status: "completed", paymentStatus: "unpaid" };
+
+const paid = (random, start) => ({
+    status: "completed",
+    paymentStatus: "paid",
+    paidAt: start,
+    paymentMethod: random.pick(["pix", "pix", "card", "cash"]),
+});
+
 function outcome(random, start, daysAgo) {
     if (toMs(start) > Date.now()) return { status: "scheduled", paymentStatus: "unpaid" };
     if (random.chance(8)) return { status: random.pick(["cancelled", "no_show"]), paymentStatus: "unpaid" };
-    if (daysAgo < 5 && random.chance(10)) return { status: "completed", paymentStatus: "unpaid" };
-    return {
-        status: "completed",
-        paymentStatus: "paid",
-        paidAt: start,
-        paymentMethod: random.pick(["pix", "pix", "card", "cash"]),
-    };
+    return daysAgo < 5 && random.chance(10) ? OWING : paid(random, start);
 }
 
-function* visitWithMessages(random, { id, start, daysAgo, client }) {
+function* visitWithMessages(random, { id, start, daysAgo, client, ending }) {
     const service = random.pick(SERVICES);
     const { priceCents, durationMin } = visitTotals([service.id], SERVICES);
     const appointment = {
@@ -97,7 +102,7 @@ function* visitWithMessages(random, { id, start, daysAgo, client }) {
         end: addMinutes(start, durationMin),
         serviceIds: [service.id],
         priceCents,
-        ...outcome(random, start, daysAgo),
+        ...(ending ?? outcome(random, start, daysAgo)),
     };
     yield ["appointment", appointment];
 
@@ -179,13 +184,31 @@ function* setup(ownerId, today) {
     ];
 }
 
-/** Yields `[type, data]`. Days run backwards from ten days ahead, so a larger book has a longer past. */
-export function* sampleBook({ ownerId, seed, clients: clientCount, appointments }) {
+/** One visit for each client, 46 to 175 days ago. Her working hours have no room for so many. */
+function* visitsLongAgo(random, today, clients, isOwing) {
+    const [nearest, furthest] = LAPSED_DAYS_AGO;
+    const days = furthest - nearest + 1;
+    for (const [index, client] of clients.entries()) {
+        const daysAgo = nearest + (index % days);
+        const time = AFTER_HOURS[Math.floor(index / days) % AFTER_HOURS.length];
+        const start = instantAt(ZONE, addDays(today, -daysAgo), time);
+        const ending = isOwing(index) ? OWING : paid(random, start);
+        yield* visitWithMessages(random, { id: `old-visit-${index}`, start, daysAgo, client, ending });
+    }
+}
+
+/**
+ * Yields `[type, data]`. Days run backwards from ten days ahead, so a larger book has a longer past.
+ * Besides its `appointments`, `debts` of the clients owe for an old visit and `lapsed` others haven't been back since one.
+ */
+export function* sampleBook({ ownerId, seed, clients: clientCount, appointments, debts = 0, lapsed = 0 }) {
     const today = dateIn(ZONE, Date.now());
     const [people, diary, chooser] = range(3).map((stream) => seededRandom(seed * 3 + stream));
     const clients = range(clientCount).map((index) => sampleClient(people, index, today));
     yield* setup(ownerId, today);
     for (const client of clients) yield ["client", client];
+    const regulars = clients.slice(0, clientCount - debts - lapsed);
+    yield* visitsLongAgo(people, today, clients.slice(regulars.length), (index) => index < debts);
     for (let daysAgo = -DAYS_BOOKED_AHEAD, made = 0; made < appointments; daysAgo++) {
         const date = addDays(today, -daysAgo);
         for (const time of STARTS.filter(() => diary.chance(daysAgo < -1 ? 40 : 75))) {
@@ -193,7 +216,7 @@ export function* sampleBook({ ownerId, seed, clients: clientCount, appointments 
                 id: `visit-${made++}`,
                 start: instantAt(ZONE, date, time),
                 daysAgo,
-                client: chooser.pick(clients),
+                client: chooser.pick(daysAgo > LAPSED_DAYS_AGO[1] ? clients : regulars),
             });
         }
         if (daysAgo > 0) yield* costsOfDay(diary, date, daysAgo);
