@@ -68,6 +68,7 @@ export async function openBook(database, { ownerId, newId, now = Date.now, onCha
     return {
         read: (query, ...args) => takeTurn(() => query(sql, ...args)),
         write,
+        now,
         writeQuietly,
         close: () => takeTurn(() => database.closeAsync()),
     };

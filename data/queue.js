@@ -30,6 +30,7 @@ export const hasQueued = async (sql) =>
 
 /** Takes sent records off the queue, each with its `refusal` if it has one, unless she has edited them since. */
 export const markAnswered = (tx, answers) =>
+    answers.length > 0 &&
     tx.run(
         `UPDATE ledger SET queued = 0, refusal = answer.value ->> 'refusal' FROM json_each(?) AS answer
          WHERE ledger.type = answer.value ->> 'type' AND ledger.id = answer.value ->> 'id'
