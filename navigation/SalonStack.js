@@ -23,6 +23,7 @@ import ServicesScreen from "../screens/setup/ServicesScreen";
 import SettingsScreen from "../screens/setup/SettingsScreen";
 import ProductFormScreen from "../screens/stock/ProductFormScreen";
 import StockScreen from "../screens/stock/StockScreen";
+import { screenLayout, STACK_OPTIONS } from "./covered";
 import SalonTabs from "./SalonTabs";
 
 const Stack = createNativeStackNavigator();
@@ -58,7 +59,7 @@ const SCREENS = {
 
 export default function SalonStack() {
     return (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false, ...STACK_OPTIONS }} screenLayout={screenLayout}>
             {Object.entries(SCREENS).map(([name, getComponent]) => (
                 <Stack.Screen key={name} name={name} getComponent={getComponent} />
             ))}

@@ -3,13 +3,18 @@ import AgendaScreen from "../screens/agenda/AgendaScreen";
 import ClientsScreen from "../screens/clients/ClientsScreen";
 import FinanceScreen from "../screens/finance/FinanceScreen";
 import DueScreen from "../screens/messages/DueScreen";
+import { screenLayout } from "./covered";
 import SalonTabBar from "./SalonTabBar";
 
 const Tab = createBottomTabNavigator();
 
 export default function SalonTabs() {
     return (
-        <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <SalonTabBar {...props} />}>
+        <Tab.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={screenLayout}
+            tabBar={(props) => <SalonTabBar {...props} />}
+        >
             <Tab.Screen
                 name="Agenda"
                 getComponent={() => AgendaScreen}
