@@ -1,45 +1,55 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../components/AppText";
 import CountBadge from "../components/CountBadge";
 import Icon from "../components/Icon";
 import Tappable from "../components/Tappable";
-import { useDueList } from "../store/due";
+import { useDueCount } from "../store/due";
 import { colors, radius, space } from "../theme";
 
+/** The bar is drawn again at every move between screens, which changes two tabs at most. */
+const Tab = memo(function Tab({ name, title, icon, count, isCurrent, navigation }) {
+    return (
+        <Tappable
+            role="tab"
+            aria-selected={isCurrent}
+            label={count ? `${title}, ${count} para enviar` : title}
+            style={styles.tab}
+            onPress={() => navigation.navigate(name)}
+        >
+            <Icon
+                name={isCurrent ? icon : `${icon}-outline`}
+                size={26}
+                color={isCurrent ? colors.accent : colors.primaryDeep}
+            />
+            <AppText
+                variant="caption"
+                color={isCurrent ? colors.accent : colors.quiet}
+                maxFontSizeMultiplier={1.2}
+            >
+                {title}
+            </AppText>
+            <CountBadge count={count} />
+        </Tappable>
+    );
+});
+
 export default function SalonTabBar({ state, descriptors, navigation, insets }) {
-    const { dueCount = 0, declinedCount = 0 } = useDueList() ?? {};
+    const dueCount = useDueCount();
     return (
         <View style={styles.corners}>
             <View style={[styles.bar, { paddingBottom: insets.bottom }]} role="tablist">
-                {state.routes.map(({ key, name, params }, index) => {
-                    const { title, icon } = descriptors[key].options;
-                    const isCurrent = index === state.index;
-                    const count = name === "Messages" ? dueCount + declinedCount : 0;
-                    return (
-                        <Tappable
-                            key={key}
-                            role="tab"
-                            aria-selected={isCurrent}
-                            label={count ? `${title}, ${count} para enviar` : title}
-                            style={styles.tab}
-                            onPress={() => navigation.navigate(name, params)}
-                        >
-                            <Icon
-                                name={isCurrent ? icon : `${icon}-outline`}
-                                size={26}
-                                color={isCurrent ? colors.accent : colors.primaryDeep}
-                            />
-                            <AppText
-                                variant="caption"
-                                color={isCurrent ? colors.accent : colors.quiet}
-                                maxFontSizeMultiplier={1.2}
-                            >
-                                {title}
-                            </AppText>
-                            <CountBadge count={count} />
-                        </Tappable>
-                    );
-                })}
+                {state.routes.map(({ key, name }, index) => (
+                    <Tab
+                        key={key}
+                        name={name}
+                        title={descriptors[key].options.title}
+                        icon={descriptors[key].options.icon}
+                        count={name === "Messages" ? dueCount : 0}
+                        isCurrent={index === state.index}
+                        navigation={navigation}
+                    />
+                ))}
             </View>
         </View>
     );

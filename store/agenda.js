@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { agendaDay } from "../core/agenda";
-import { weekOf } from "../core/calendar";
+import { addDays, weekOf } from "../core/calendar";
 import { spanOfDays, toIso } from "../core/time";
 import { blocksDuring } from "../data/queries/blocks";
 import { openTotals, openVisits } from "../data/queries/openVisits";
@@ -8,18 +8,21 @@ import { visitsDuring } from "../data/queries/visits";
 import { useSetup } from "./book";
 import { useSalonClock } from "./clock";
 import { usePendingRequests } from "./requests";
-import { usePagedQuery, useQuery } from "./useQuery";
+import { usePagedQuery, useQuery, useReadAhead } from "./useQuery";
 
 async function readWeek(sql, zone, dates) {
     const span = spanOfDays(zone, dates[0], dates[6]);
-    return { dates, visits: await visitsDuring(sql, span), blocks: await blocksDuring(sql, span) };
+    const [visits, blocks] = await Promise.all([visitsDuring(sql, span), blocksDuring(sql, span)]);
+    return { dates, visits, blocks };
 }
 
-/** The seven agenda days around `date`. The week is read at once, so that changing the day reads nothing. */
+/** The seven agenda days around `date`. The week is read at once, and its neighbours ahead, so that a step reads nothing. */
 export function useAgendaWeek(date) {
     const { business, hours } = useSetup();
     const { zone, now } = useSalonClock();
     const week = useQuery(readWeek, zone, weekOf(date));
+    useReadAhead(readWeek, zone, weekOf(addDays(date, -7)));
+    useReadAhead(readWeek, zone, weekOf(addDays(date, 7)));
     const requests = usePendingRequests();
     return useMemo(
         () =>

@@ -2,11 +2,12 @@
 import { create } from "zustand";
 import { areaCodeOf } from "../core/phone";
 import { openBook } from "../data/book";
+import { liveQueries } from "../data/liveQueries";
 import { readSetup, SETUP_TYPES } from "../data/queries/setup";
 import { newId, openBookFile } from "../device/bookFile";
 
-/** `revision` rises with every change; `setup` is the business, its hours, services and templates. */
-export const useBook = create(() => ({ book: null, revision: 0, setup: null }));
+/** `queries` keeps the screens' answers; `setup` is the business, its hours, services and templates. */
+export const useBook = create(() => ({ book: null, queries: null, setup: null }));
 
 const listeners = new Set();
 
@@ -30,8 +31,6 @@ export function onBookChange(listener) {
     return () => listeners.delete(listener);
 }
 
-const publish = (changes) => useBook.setState(({ revision }) => ({ ...changes, revision: revision + 1 }));
-
 export async function loadBook(fileName, ownerId) {
     const database = await openBookFile(fileName);
     try {
@@ -39,12 +38,14 @@ export async function loadBook(fileName, ownerId) {
             ownerId,
             newId,
             async onChange(change) {
-                const touchesSetup = SETUP_TYPES.some((type) => change.types.has(type));
-                publish(touchesSetup && { setup: await book.read(readSetup) });
+                if (SETUP_TYPES.some((type) => change.types.has(type)))
+                    useBook.setState({ setup: await book.read(readSetup) });
+                queries.noteChange(change.types);
                 for (const listener of listeners) listener(change);
             },
         });
-        publish({ book, setup: await book.read(readSetup) });
+        const queries = liveQueries(book);
+        useBook.setState({ book, queries, setup: await book.read(readSetup) });
     } catch (error) {
         await database.closeAsync();
         throw error;
@@ -53,8 +54,9 @@ export async function loadBook(fileName, ownerId) {
 
 /** `setup` stays until the next book replaces it, for the screens that are still leaving. */
 export async function unloadBook() {
-    const book = currentBook();
-    publish({ book: null });
+    const { book, queries } = useBook.getState();
+    queries?.stop();
+    useBook.setState({ book: null, queries: null });
     await book?.close();
 }
 

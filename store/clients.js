@@ -15,17 +15,26 @@ import { readBook, writeBook } from "./book";
 import { salonClock, useSalonClock } from "./clock";
 import { ask, choose, confirmThen } from "./sheets";
 import { showToast } from "./toast";
-import { usePagedQuery, useQuery } from "./useQuery";
+import { usePagedQuery, usePaging, useQuery } from "./useQuery";
 
 export const useClientList = (typed) => usePagedQuery(searchClients, typed);
 
 export const useClientMatches = (typed, limit) => useQuery(searchClients, typed, limit);
 
-export const useClient = (id) => useQuery(clientById, id, useSalonClock().today);
+async function readClientPage(sql, id, today, limit) {
+    const [client, visits, messages] = await Promise.all([
+        clientById(sql, id, today),
+        clientVisits(sql, id, limit),
+        clientMessages(sql, id, limit),
+    ]);
+    return { client, visits, messages };
+}
 
-export const useClientVisits = (id) => usePagedQuery(clientVisits, id);
-
-export const useClientMessages = (id) => usePagedQuery(clientMessages, id);
+/** Read at once, so that her page is drawn once. `moreAfter(rows)` asks for more of either list. */
+export function useClientPage(id) {
+    const [limit, moreAfter] = usePaging();
+    return { ...useQuery(readClientPage, id, useSalonClock().today, limit), moreAfter };
+}
 
 export const usePhoneOwners = (phone) => useQuery(clientsWithPhone, phone) ?? [];
 

@@ -3,13 +3,21 @@ import { useSalonClock } from "./clock";
 import { preferences, setPreferences, usePreferences } from "./preferences";
 import { skipMessages } from "./send";
 import { choose } from "./sheets";
-import { useQuery } from "./useQuery";
+import { useLateQuery, useQuery } from "./useQuery";
 
-export function useDueList() {
+function useDueChoices() {
     const { zone, now } = useSalonClock();
     const remindThrough = usePreferences((state) => state.remindThrough);
     const sectionsOff = usePreferences((state) => state.sectionsOff);
-    return useQuery(readDueList, { zone, now, remindThrough, sectionsOff });
+    return { zone, now, remindThrough, sectionsOff };
+}
+
+export const useDueList = () => useQuery(readDueList, useDueChoices());
+
+/** The tab's badge. Reading it also leaves the list at hand for when she opens the tab. */
+export function useDueCount() {
+    const { dueCount = 0, declinedCount = 0 } = useLateQuery(readDueList, useDueChoices()) ?? {};
+    return dueCount + declinedCount;
 }
 
 export const remindThrough = (date) => setPreferences({ remindThrough: date });

@@ -1,54 +1,65 @@
-import { useEffect, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useState } from "react";
 import { useBook } from "./book";
 
-/** Each query's latest run, so that two components that ask the same (a tab's count and its list) read once. */
-const latestRuns = new WeakMap();
+const isNews = (next, last) => (next.error ? next !== last : next.text !== last.text);
 
-function run(query, args, { book, revision }) {
-    const key = `${revision} ${args}`;
-    if (latestRuns.get(query)?.key !== key) {
-        const outcome = book.read(query, ...JSON.parse(args)).then(
-            (data) => ({ data, text: JSON.stringify(data) }),
-            (error) => ({ error }),
-        );
-        latestRuns.set(query, { key, outcome });
-    }
-    return latestRuns.get(query).outcome;
+function useAnswer(query, args, canWait) {
+    const queries = useBook((state) => state.queries);
+    // Sheets and the menu are on no screen, and always count as in view.
+    const screen = useContext(NavigationContext);
+    const argsText = JSON.stringify(args);
+    const [outcome, setOutcome] = useState({});
+    const atHand = queries?.peek(query, argsText);
+    if (atHand && isNews(atHand, outcome)) setOutcome(atHand);
+
+    useEffect(() => {
+        if (!queries) return undefined;
+        const stops = [
+            queries.watch(query, argsText, {
+                isInView: () => !canWait && (screen?.isFocused() ?? true),
+                onOutcome: (next) => setOutcome((last) => (isNews(next, last) ? next : last)),
+            }),
+            screen?.addListener("focus", queries.refresh),
+        ];
+        return () => stops.forEach((stop) => stop?.());
+    }, [queries, query, argsText, screen, canWait]);
+
+    if (outcome.error) throw outcome.error;
+    return outcome.data;
 }
 
 /**
- * The answer of `query(sql, ...args)`, read again whenever the book or the arguments change.
+ * The answer of `query(sql, ...args)`, read again whenever the arguments, or the tables that it read, change.
  * It is undefined until the first answer, and keeps the last one while the next is on its way.
  * An answer equal to the last one draws nothing again.
  */
-export function useQuery(query, ...args) {
-    const [{ data, error }, setOutcome] = useState({});
+export const useQuery = (query, ...args) => useAnswer(query, args, false);
+
+/** The same, for an answer that nobody is waiting for, such as a badge's: it is read after the screen's own. */
+export const useLateQuery = (query, ...args) => useAnswer(query, args, true);
+
+/** Keeps at hand an answer that she is likely to ask for next, without drawing anything. */
+export function useReadAhead(query, ...args) {
+    const queries = useBook((state) => state.queries);
     const argsText = JSON.stringify(args);
-
-    useEffect(() => {
-        let isWanted = true;
-        async function refresh(state) {
-            if (!state.book) return;
-            const next = await run(query, argsText, state);
-            if (isWanted) setOutcome((last) => (next.error || next.text !== last.text ? next : last));
-        }
-        refresh(useBook.getState());
-        const unsubscribe = useBook.subscribe(refresh);
-        return () => {
-            isWanted = false;
-            unsubscribe();
-        };
-    }, [query, argsText]);
-
-    if (error) throw error;
-    return data;
+    useEffect(
+        () => queries?.watch(query, argsText, { isInView: () => false, onOutcome() {} }),
+        [queries, query, argsText],
+    );
 }
 
 const PAGE = 30;
 
+/** A query's limit, and a function that raises it when the rows that it is given have reached it. */
+export function usePaging() {
+    const [limit, setLimit] = useState(PAGE);
+    return [limit, (rows) => rows?.length === limit && setLimit(limit * 2)];
+}
+
 /** For a query whose last argument is a limit: its rows so far, and a function that asks for more. */
 export function usePagedQuery(query, ...args) {
-    const [limit, setLimit] = useState(PAGE);
+    const [limit, moreAfter] = usePaging();
     const rows = useQuery(query, ...args, limit);
-    return [rows, () => rows?.length === limit && setLimit(limit * 2)];
+    return [rows, () => moreAfter(rows)];
 }

@@ -30,11 +30,13 @@ import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
 import { instantAt } from "../../core/time";
 import { serviceWords } from "../../core/visits";
-import { deleteClient, useClient, useClientMessages, useClientVisits } from "../../store/clients";
+import { deleteClient, useClientPage } from "../../store/clients";
 import { useSalonClock } from "../../store/clock";
 import { offerMessages } from "../../store/offers";
 
 const TABS = { visits: "Atendimentos", messages: "Mensagens" };
+
+const ROWS_IN_VIEW = 3;
 
 const renderMessage = ({ item: message }) => (
     <Card>
@@ -47,9 +49,7 @@ const renderMessage = ({ item: message }) => (
 export default function ClientScreen({ navigation, route }) {
     const { id } = route.params;
     const { zone, today } = useSalonClock();
-    const client = useClient(id);
-    const [visits, moreVisits] = useClientVisits(id);
-    const [messages, moreMessages] = useClientMessages(id);
+    const { client, visits, messages, moreAfter } = useClientPage(id);
     const [tab, setTab] = useState("visits");
     if (!client) return <GoneScreen title="Cliente" record={client} />;
 
@@ -117,13 +117,13 @@ export default function ClientScreen({ navigation, route }) {
         visits: {
             data: visits,
             renderItem: renderVisit,
-            onEndReached: moreVisits,
+            onEndReached: () => moreAfter(visits),
             empty: <EmptyState icon="calendar-clear-outline" title="Nenhum atendimento ainda" />,
         },
         messages: {
             data: messages,
             renderItem: renderMessage,
-            onEndReached: moreMessages,
+            onEndReached: () => moreAfter(messages),
             empty: <EmptyState icon="chatbubbles-outline" title="Nenhuma mensagem ainda" />,
         },
     };
@@ -139,7 +139,7 @@ export default function ClientScreen({ navigation, route }) {
                 />
             }
         >
-            <List ListHeaderComponent={profile} {...history[tab]} />
+            <List ListHeaderComponent={profile} initialNumToRender={ROWS_IN_VIEW} {...history[tab]} />
         </StackScreen>
     );
 }
