@@ -33,7 +33,7 @@ export function agendaDay({ business, hours, visits, blocks, requests, date, now
         ...requests
             .filter(startsToday)
             .map((request) => ({ key: `request ${request.id}`, start: request.start, request })),
-        ...slots.map((start) => ({ key: start, start, slots: [start] })),
+        ...slots.map((start) => ({ start, slots: [start] })),
     ].sort(ascending((entry) => entry.start));
 
     const rows = [];
@@ -41,6 +41,8 @@ export function agendaDay({ business, hours, visits, blocks, requests, date, now
         if (entry.slots && rows.at(-1)?.slots) rows.at(-1).slots.push(entry.start);
         else rows.push(entry);
     }
+    // A gap is known by its end, so that booking its first time leaves it the same row.
+    for (const row of rows) if (row.slots) row.key = row.slots.at(-1);
     const periods = workingPeriods(hours, weekdayOf(date));
     return {
         date,

@@ -1,4 +1,5 @@
 import { DrawerContentScrollView, useDrawerStatus } from "@react-navigation/drawer";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../components/AppText";
 import Icon from "../components/Icon";
@@ -25,7 +26,7 @@ function LowStockTag() {
     return count > 0 && <Tag tone="danger">{count} acabando</Tag>;
 }
 
-export default function DrawerMenu({ navigation }) {
+function DrawerMenu({ navigation }) {
     const { business } = useSetup();
     const isOpen = useDrawerStatus() === "open";
 
@@ -57,6 +58,8 @@ export default function DrawerMenu({ navigation }) {
         </DrawerContentScrollView>
     );
 }
+
+export default memo(DrawerMenu);
 
 const styles = StyleSheet.create({
     brand: {

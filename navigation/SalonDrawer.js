@@ -41,7 +41,10 @@ export default function SalonDrawer() {
 
     return (
         <Container ref={navigation} onReady={() => setReady(true)}>
-            <Drawer.Navigator screenOptions={OPTIONS} drawerContent={(props) => <DrawerMenu {...props} />}>
+            <Drawer.Navigator
+                screenOptions={OPTIONS}
+                drawerContent={(drawer) => <DrawerMenu navigation={drawer.navigation} />}
+            >
                 <Drawer.Screen name="Salon" component={SalonStack} />
             </Drawer.Navigator>
         </Container>

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { create } from "zustand";
 import { dateIn, MINUTE } from "../core/time";
 import { onForeground } from "../device/signals";
@@ -28,8 +27,15 @@ const clockIn = (zone, now) => ({ now, zone, today: dateIn(zone, now) });
 /** The time in the salon: `{ now, zone, today }`. */
 export const salonClock = () => clockIn(currentSetup().business.timezone, Date.now());
 
+let shared = {};
+
+/** Every row of a list asks, so the date is worked out once for all. */
+function sharedClock(zone, now) {
+    if (shared.zone !== zone || shared.now !== now) shared = clockIn(zone, now);
+    return shared;
+}
+
 export function useSalonClock() {
     const now = useClock((state) => state.now);
-    const zone = useZone();
-    return useMemo(() => clockIn(zone, now), [now, zone]);
+    return sharedClock(useZone(), now);
 }

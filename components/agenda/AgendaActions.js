@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../theme";
 import Button from "../Button";
@@ -6,7 +7,7 @@ import Row, { inRow } from "../layout/Row";
 import { agenda } from "./measures";
 
 /** Under the list and not over it, so that it never covers a row's action. */
-export default function AgendaActions({ onFreeTimes, onBlock, onAdd }) {
+function AgendaActions({ onFreeTimes, onBlock, onAdd }) {
     const quiet = { kind: "plain", small: true, style: agenda.stacked };
     return (
         <View style={styles.bar}>
@@ -24,6 +25,8 @@ export default function AgendaActions({ onFreeTimes, onBlock, onAdd }) {
         </View>
     );
 }
+
+export default memo(AgendaActions);
 
 const styles = StyleSheet.create({
     bar: { borderTopWidth: 1, borderTopColor: colors.line },

@@ -1,6 +1,8 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { addDays, isDate } from "../../core/calendar";
 import { monthWords } from "../../core/dateWords";
+import { showDay, showOnAgenda } from "../../store/agendaPlace";
 import { colors, space } from "../../theme";
 import AppText from "../AppText";
 import ClockPicker from "../inputs/ClockPicker";
@@ -13,33 +15,39 @@ import WeekStrip from "./WeekStrip";
 
 const VIEWS = { day: "Dia", week: "Semana" };
 
-export default function AgendaToolbar({ date, today, week, view, onShow }) {
+const Controls = memo(function Controls({ date, view }) {
+    return (
+        <Row spread wrap style={styles.controls}>
+            <Stepper
+                labels={["Semana anterior", "Próxima semana"]}
+                onStep={(step) => showOnAgenda({ date: addDays(date, 7 * step) })}
+            >
+                <ClockPicker
+                    mode="date"
+                    label="Ir para a data"
+                    value={date}
+                    onChange={(picked) => isDate(picked) && showOnAgenda({ date: picked })}
+                >
+                    <AppText variant="strong" color={colors.accent} maxFontSizeMultiplier={1.4}>
+                        {monthWords(date).replace(/^(...).* de/, "$1")}
+                    </AppText>
+                </ClockPicker>
+            </Stepper>
+            <Segments options={VIEWS} value={view} onChange={(chosen) => showOnAgenda({ view: chosen })} />
+        </Row>
+    );
+});
+
+export default function AgendaToolbar({ date, today, week, view }) {
     return (
         <View style={[page.column, styles.toolbar]}>
-            <Row spread wrap style={styles.controls}>
-                <Stepper
-                    labels={["Semana anterior", "Próxima semana"]}
-                    onStep={(step) => onShow({ date: addDays(date, 7 * step) })}
-                >
-                    <ClockPicker
-                        mode="date"
-                        label="Ir para a data"
-                        value={date}
-                        onChange={(picked) => isDate(picked) && onShow({ date: picked })}
-                    >
-                        <AppText variant="strong" color={colors.accent} maxFontSizeMultiplier={1.4}>
-                            {monthWords(date).replace(/^(...).* de/, "$1")}
-                        </AppText>
-                    </ClockPicker>
-                </Stepper>
-                <Segments options={VIEWS} value={view} onChange={(chosen) => onShow({ view: chosen })} />
-            </Row>
+            <Controls date={date} view={view} />
             <WeekStrip
                 date={date}
                 picked={view === "day" ? date : undefined}
                 today={today}
                 week={week}
-                onPick={(picked) => onShow({ date: picked, view: "day" })}
+                onPick={showDay}
             />
         </View>
     );

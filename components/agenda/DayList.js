@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { useEffect, useRef } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
 import { hourWords, nearDateWords } from "../../core/dateWords";
 import { capitalize } from "../../core/text";
 import { useSalonClock } from "../../store/clock";
 import { space } from "../../theme";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
-import List from "../layout/List";
+import Scroll from "../layout/Scroll";
 import AgendaHeading from "./AgendaHeading";
 import AgendaRow from "./AgendaRow";
 import AppointmentCard from "./AppointmentCard";
@@ -14,15 +15,23 @@ import BlockCard from "./BlockCard";
 import FreeSlots from "./FreeSlots";
 import { agenda } from "./measures";
 
-const ROWS_IN_VIEW = 12;
-
-/** One day's appointments, blocks, pending requests and free times, in order. `offer` and `notice` go above them. */
-export default function DayList({ day, offer, notice, onAdd, onToday, ...list }) {
+/**
+ * One day's appointments, blocks, pending requests and free times, in order. `offer` and `notice` go above them.
+ * A day is too short to gain from a virtualised list, which measures every row.
+ */
+export default function DayList({ day, offer, offerId, notice, onAdd, onToday, ...pull }) {
     const navigation = useNavigation();
     const { today, zone } = useSalonClock();
     const isToday = day.date === today;
 
-    function renderRow({ item: { slots, block, visit, clash, request } }) {
+    const scroll = useRef(null);
+    const isScrolled = useRef(false);
+    useEffect(() => {
+        // Scrolling makes a browser lay the page out at once, even when there is nowhere to go.
+        if (isScrolled.current) scroll.current.scrollTo({ y: 0, animated: false });
+    }, [day.date, offerId]);
+
+    function renderRow({ slots, block, visit, clash, request }) {
         if (slots) return <FreeSlots slots={slots} />;
         if (block) return <BlockCard block={block} dayStart={day.from} />;
         if (visit) return <AppointmentCard visit={visit} clash={clash} sameDay={day.visits} />;
@@ -60,14 +69,18 @@ export default function DayList({ day, offer, notice, onAdd, onToday, ...list })
     );
 
     return (
-        <List
-            data={day.rows}
-            renderItem={renderRow}
-            initialNumToRender={ROWS_IN_VIEW}
+        <Scroll
+            ref={scroll}
+            scrollEventThrottle={100}
+            onScroll={() => (isScrolled.current = true)}
             contentContainerStyle={[agenda.list, offer && styles.withOffer]}
-            ListHeaderComponent={heading}
-            {...list}
-        />
+            refreshControl={<RefreshControl {...pull} />}
+        >
+            <View>{heading}</View>
+            {day.rows.map((row) => (
+                <View key={row.key}>{renderRow(row)}</View>
+            ))}
+        </Scroll>
     );
 }
 

@@ -8,32 +8,33 @@ import AppText from "../AppText";
 import Tappable from "../Tappable";
 import { ROW_GAP } from "./measures";
 
-/** A gap in the day. Each pill is drawn smaller than its target, so that the lines need no room between them. */
-function FreeSlots({ slots }) {
+/** Drawn smaller than its target, so that the lines need no room between them. */
+const Slot = memo(function Slot({ start }) {
     const navigation = useNavigation();
-    const zone = useZone();
+    const hour = hourWords(useZone(), start);
+    return (
+        <Tappable
+            takesQuickTaps
+            label={`Agendar às ${hour}`}
+            onPress={() => navigation.navigate("AppointmentForm", { start })}
+        >
+            <AppText variant="label" color={colors.accent} centered style={styles.slot}>
+                + {hour}
+            </AppText>
+        </Tappable>
+    );
+});
+
+/** A gap in the day. */
+export default function FreeSlots({ slots }) {
     return (
         <View style={styles.gap}>
-            {slots.map((start) => {
-                const hour = hourWords(zone, start);
-                return (
-                    <Tappable
-                        key={start}
-                        takesQuickTaps
-                        label={`Agendar às ${hour}`}
-                        onPress={() => navigation.navigate("AppointmentForm", { start })}
-                    >
-                        <AppText variant="label" color={colors.accent} centered style={styles.slot}>
-                            + {hour}
-                        </AppText>
-                    </Tappable>
-                );
-            })}
+            {slots.map((start) => (
+                <Slot key={start} start={start} />
+            ))}
         </View>
     );
 }
-
-export default memo(FreeSlots);
 
 const styles = StyleSheet.create({
     gap: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, marginVertical: -ROW_GAP },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { hourWords } from "../../core/dateWords";
 import { timeIn } from "../../core/time";
@@ -6,6 +7,19 @@ import { useFreeDays } from "../../store/offers";
 import Chip from "../inputs/Chip";
 import FieldFrame from "../inputs/FieldFrame";
 import Row from "../layout/Row";
+
+/** The form is drawn again at each step of a save, and these are most of it. */
+const TimeChip = memo(function TimeChip({ start, zone, chosen, onChoose }) {
+    const time = timeIn(zone, start);
+    return (
+        <Chip
+            role="radio"
+            title={hourWords(zone, start)}
+            isOn={time === chosen}
+            onPress={() => onChoose(time)}
+        />
+    );
+});
 
 /** The day's free times for `durationMin`, to fill the form's hour in a tap. The visit `exceptId` takes up none. */
 export default function TimeChoices({ date, durationMin, exceptId }) {
@@ -20,12 +34,12 @@ export default function TimeChoices({ date, durationMin, exceptId }) {
         >
             <Row wrap role="radiogroup" aria-label="Horários livres">
                 {slots.map((start) => (
-                    <Chip
+                    <TimeChip
                         key={start}
-                        role="radio"
-                        title={hourWords(zone, start)}
-                        isOn={timeIn(zone, start) === field.value}
-                        onPress={() => field.onChange(timeIn(zone, start))}
+                        start={start}
+                        zone={zone}
+                        chosen={field.value}
+                        onChoose={field.onChange}
                     />
                 ))}
             </Row>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { partsOf, weekdayOf, weekOf } from "../../core/calendar";
 import { WEEKDAYS } from "../../core/dateWords";
@@ -6,28 +7,40 @@ import { colors, radius } from "../../theme";
 import AppText from "../AppText";
 import Tappable from "../Tappable";
 
-/** Monday to Sunday, with a dot under the days that have someone booked. */
+const Day = memo(function Day({ day, isToday, isPicked, isBooked, onPick }) {
+    return (
+        <Tappable
+            role="tab"
+            takesQuickTaps
+            aria-selected={isPicked}
+            style={[styles.day, isToday && styles.today, isPicked && styles.picked]}
+            onPress={() => onPick(day)}
+        >
+            <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+                {WEEKDAYS[weekdayOf(day)].slice(0, 3)}
+            </AppText>
+            <AppText variant="strong" maxFontSizeMultiplier={1.3}>
+                {partsOf(day).day}
+            </AppText>
+            <View style={[styles.dot, isBooked && styles.booked]} />
+        </Tappable>
+    );
+});
+
+/** Monday to Sunday, with a dot under the days that have someone booked. Another week reuses the same seven columns. */
 export default function WeekStrip({ date, picked, today, week, onPick }) {
-    const isBooked = (day) => week?.some((each) => each.date === day && each.visits.some(holdsTime));
+    const isBooked = (day) => Boolean(week?.some((each) => each.date === day && each.visits.some(holdsTime)));
     return (
         <View style={styles.strip} role="tablist">
-            {weekOf(date).map((day) => (
-                <Tappable
-                    key={day}
-                    role="tab"
-                    takesQuickTaps
-                    aria-selected={day === picked}
-                    style={[styles.day, day === today && styles.today, day === picked && styles.picked]}
-                    onPress={() => onPick(day)}
-                >
-                    <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-                        {WEEKDAYS[weekdayOf(day)].slice(0, 3)}
-                    </AppText>
-                    <AppText variant="strong" maxFontSizeMultiplier={1.3}>
-                        {partsOf(day).day}
-                    </AppText>
-                    <View style={[styles.dot, isBooked(day) && styles.booked]} />
-                </Tappable>
+            {weekOf(date).map((day, column) => (
+                <Day
+                    key={column}
+                    day={day}
+                    isToday={day === today}
+                    isPicked={day === picked}
+                    isBooked={isBooked(day)}
+                    onPick={onPick}
+                />
             ))}
         </View>
     );

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { addDays } from "../../core/calendar";
 import { dateIn, instantAt, timeIn } from "../../core/time";
 import { visitTotals } from "../../core/visits";
+import { showOnAgenda } from "../../store/agendaPlace";
 import { saveAppointment } from "../../store/appointments";
 import { useSetup } from "../../store/book";
 import { useSalonClock } from "../../store/clock";
@@ -10,13 +11,10 @@ import { ask } from "../../store/sheets";
 /** Goes to the agenda's day of a visit that was just booked, where its confirmation is offered. */
 export function useShowBooked() {
     const navigation = useNavigation();
-    const { zone, today } = useSalonClock();
+    const { zone } = useSalonClock();
     return (bookedId, start) => {
-        const day = dateIn(zone, start);
-        navigation.popTo("Tabs", {
-            screen: "Agenda",
-            params: { date: day === today ? undefined : day, view: "day", bookedId },
-        });
+        showOnAgenda({ date: dateIn(zone, start), view: "day", bookedId });
+        navigation.popTo("Tabs", { screen: "Agenda" });
     };
 }
 

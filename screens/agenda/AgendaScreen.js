@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useLayoutEffect, useMemo, useRef } from "react";
 import { View } from "react-native";
 import AgendaActions from "../../components/agenda/AgendaActions";
 import AgendaToolbar from "../../components/agenda/AgendaToolbar";
@@ -11,63 +13,84 @@ import { usePullToSync } from "../../components/layout/usePullToSync";
 import { weekOf } from "../../core/calendar";
 import { instantAt } from "../../core/time";
 import { useAgendaWeek, useOpenTotals } from "../../store/agenda";
+import { resetAgendaPlace, showDay, showOnAgenda, useAgendaPlace } from "../../store/agendaPlace";
 import { useSalonClock } from "../../store/clock";
 import { offerFreeTimes } from "../../store/offers";
 
-export default function AgendaScreen({ navigation, route }) {
+const showToday = () => showOnAgenda({ date: undefined });
+
+function Agenda() {
+    const navigation = useNavigation();
     const { today, zone } = useSalonClock();
-    // Today is never kept as a date, so that the agenda follows it across midnight.
-    const { date = today, view = "day", bookedId } = route.params ?? {};
+    const { date = today, view, bookedId } = useAgendaPlace();
     const week = useAgendaWeek(date);
     const day = week?.find((each) => each.date === date);
+    const booked = day?.visits.find(({ id }) => id === bookedId);
     const leftOpen = useOpenTotals();
     const pull = usePullToSync();
 
-    function show(changes) {
-        const next = { date, view, bookedId: undefined, ...changes };
-        navigation.setParams({ ...next, date: next.date === today ? undefined : next.date });
-    }
-
-    const add = () =>
-        navigation.navigate("AppointmentForm", { start: day?.slots[0] ?? instantAt(zone, date, "09:00") });
+    // The same functions on every day, so that the bar below is drawn once.
+    const shown = useRef(null);
+    useLayoutEffect(() => {
+        shown.current = {
+            date,
+            dates: view === "week" ? weekOf(date) : [date],
+            start: day?.slots[0] ?? instantAt(zone, date, "09:00"),
+        };
+    });
+    const actions = useMemo(
+        () => ({
+            onFreeTimes: () => offerFreeTimes(shown.current.dates),
+            onBlock: () => navigation.navigate("BlockForm", { date: shown.current.date }),
+            onAdd: () => navigation.navigate("AppointmentForm", { start: shown.current.start }),
+        }),
+        [navigation],
+    );
 
     return (
-        <TabScreen>
-            <AgendaToolbar date={date} today={today} week={week} view={view} onShow={show} />
+        <>
+            <AgendaToolbar date={date} today={today} week={week} view={view} />
             <View style={inRow.fill}>
                 {day && view === "day" && (
                     <DayList
-                        key={`${date} ${bookedId}`}
                         day={day}
+                        offerId={bookedId}
                         offer={
-                            bookedId && (
+                            booked && (
                                 <ConfirmationOffer
-                                    visitId={bookedId}
+                                    key={bookedId}
+                                    visit={booked}
                                     title="Horário marcado"
-                                    onDismiss={() => show({})}
+                                    onDismiss={() => showOnAgenda({})}
                                 />
                             )
                         }
                         notice={date === today && <OpenVisitsNotice {...leftOpen} />}
-                        onAdd={add}
-                        onToday={() => show({ date: today })}
+                        onAdd={actions.onAdd}
+                        onToday={showToday}
                         {...pull}
                     />
                 )}
                 {week && view === "week" && (
                     <WeekChart
                         week={week}
-                        onOpen={(picked) => show({ date: picked, view: "day" })}
-                        onToday={weekOf(date).includes(today) ? undefined : () => show({ date: today })}
+                        onOpen={showDay}
+                        onToday={weekOf(date).includes(today) ? undefined : showToday}
                         {...pull}
                     />
                 )}
             </View>
-            <AgendaActions
-                onFreeTimes={() => offerFreeTimes(view === "week" ? weekOf(date) : [date])}
-                onBlock={() => navigation.navigate("BlockForm", { date })}
-                onAdd={add}
-            />
+            <AgendaActions {...actions} />
+        </>
+    );
+}
+
+/** The frame is apart from the agenda, so that changing the day doesn't draw it again. */
+export default function AgendaScreen() {
+    useEffect(() => resetAgendaPlace, []);
+    return (
+        <TabScreen>
+            <Agenda />
         </TabScreen>
     );
 }

@@ -7,6 +7,7 @@ import FormScreen from "../../components/layout/FormScreen";
 import Row from "../../components/layout/Row";
 import { blockForm, blockValues, newBlockValues } from "../../core/forms/block";
 import { dateIn } from "../../core/time";
+import { showDay } from "../../store/agendaPlace";
 import { deleteBlock, saveBlock } from "../../store/blocks";
 import { useSalonClock } from "../../store/clock";
 
@@ -33,8 +34,8 @@ export default function BlockFormScreen({ navigation, route }) {
             const saved = await saveBlock({ ...fields, id: block?.id });
             if (!saved) return;
             const day = dateIn(zone, span.start);
-            const agenda = { screen: "Agenda", params: { date: day > today ? day : undefined, view: "day" } };
-            navigation.popTo("Tabs", saved.isDayOff ? { screen: "Messages" } : agenda);
+            if (!saved.isDayOff) showDay(day > today ? day : today);
+            navigation.popTo("Tabs", { screen: saved.isDayOff ? "Messages" : "Agenda" });
         },
     });
     const [isAllDay, firstDate, lastDate] = useWatch({
