@@ -1,5 +1,5 @@
 // Left alone, the stack takes a covered screen out of the page, so every row of every tab is measured and drawn again
-// on the way out and on the way back. Here it stays laid out, and the browser skips it.
+// on the way out and on the way back. Here it stays laid out, out of sight and out of reach.
 import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../theme";
@@ -14,5 +14,6 @@ export const screenLayout = ({ children }) => <Coverable>{children}</Coverable>;
 
 const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.ground },
-    covered: { contentVisibility: "hidden" },
+    // Not `content-visibility`: a list whose rows are never measured goes on to draw them all.
+    covered: { visibility: "hidden" },
 });

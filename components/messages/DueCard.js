@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useState, memo } from "react";
 import { StyleSheet } from "react-native";
 import { isCharge } from "../../core/messaging/charges";
 import { kindOf } from "../../core/messaging/kinds";
@@ -63,7 +63,7 @@ function Source({ draft: { visits, client } }) {
  * One row of Para enviar. "Enviar" is at its top, so the next row's lands where her thumb already is.
  * The row that `isNext` shows its words; the others open on a tap.
  */
-export default function DueCard({ draft, stamp, isNext, asksAnswer }) {
+function DueCard({ draft, stamp, isNext, asksAnswer }) {
     const clock = useSalonClock();
     const [isTappedOpen, setOpen] = useState(false);
     const { name, phone } = draft.client;
@@ -96,6 +96,8 @@ export default function DueCard({ draft, stamp, isNext, asksAnswer }) {
         </Card>
     );
 }
+
+export default memo(DueCard);
 
 const styles = StyleSheet.create({
     card: { gap: space.xs, paddingVertical: space.sm },
