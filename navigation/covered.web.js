@@ -14,6 +14,6 @@ export const screenLayout = ({ children }) => <Coverable>{children}</Coverable>;
 
 const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.ground },
-    // Not `content-visibility`: a list whose rows are never measured goes on to draw them all.
+    // Not `content-visibility`: a list must still be able to measure the rows that reach it.
     covered: { visibility: "hidden" },
 });

@@ -33,6 +33,9 @@ function useSteadySections(sections = []) {
     return steady;
 }
 
+/** Not the list's `gap`: when the edge of its window falls in a gap, a virtualised list draws every row that it has. */
+const Separator = () => <View style={styles.spaceBelow} />;
+
 function renderRow({ item: { key: _key, section, ...due } }) {
     if (!section) return <DueCard {...due} />;
     return (
@@ -114,6 +117,9 @@ export default function DueScreen({ navigation }) {
             <List
                 data={rows}
                 renderItem={renderRow}
+                ItemSeparatorComponent={Separator}
+                ListHeaderComponentStyle={styles.spaceBelow}
+                ListFooterComponentStyle={styles.spaceAbove}
                 initialNumToRender={8}
                 contentContainerStyle={[page.list, styles.list]}
                 ListHeaderComponent={
@@ -137,6 +143,8 @@ export default function DueScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     heading: { paddingTop: space.sm },
-    list: { gap: space.sm, paddingTop: 0 },
+    list: { gap: 0, paddingTop: 0 },
+    spaceAbove: { paddingTop: space.sm },
+    spaceBelow: { paddingBottom: space.sm },
     section: { minHeight: size.touch, marginBottom: -space.sm },
 });
