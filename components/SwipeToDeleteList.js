@@ -4,7 +4,7 @@ import { SwipeListView } from "react-native-swipe-list-view";
 import { attempt } from "../store/errors";
 import { colors, radius, space } from "../theme";
 import AppText from "./AppText";
-import { listProps } from "./layout/List";
+import { useListProps } from "./layout/List";
 
 const ACTION_WIDTH = 88;
 
@@ -21,7 +21,7 @@ export default function SwipeToDeleteList({ renderRow, onOpen, onDelete, ...prop
 
     return (
         <SwipeListView
-            {...listProps}
+            {...useListProps()}
             disableRightSwipe
             closeOnRowPress={false}
             recalculateHiddenLayout

@@ -4,7 +4,7 @@ import { addDays, weekOf } from "../core/calendar";
 import { spanOfDays, toIso } from "../core/time";
 import { blocksDuring } from "../data/queries/blocks";
 import { openTotals, openVisits } from "../data/queries/openVisits";
-import { visitsDuring } from "../data/queries/visits";
+import { hasAnyVisit, visitsDuring } from "../data/queries/visits";
 import { useSetup } from "./book";
 import { useSalonClock } from "./clock";
 import { usePendingRequests } from "./requests";
@@ -45,3 +45,6 @@ export function useAgendaWeek(date) {
 export const useOpenTotals = () => useQuery(openTotals, toIso(useSalonClock().now));
 
 export const useOpenVisits = () => usePagedQuery(openVisits, toIso(useSalonClock().now));
+
+/** Whether she has yet to book anyone. */
+export const useIsNewBook = () => useQuery(hasAnyVisit) === false;

@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import { hourWords, nearDateWords } from "../../core/dateWords";
 import { capitalize } from "../../core/text";
+import { useIsNewBook } from "../../store/agenda";
 import { useSalonClock } from "../../store/clock";
 import { space } from "../../theme";
 import Button from "../Button";
@@ -14,6 +15,27 @@ import AppointmentCard from "./AppointmentCard";
 import BlockCard from "./BlockCard";
 import FreeSlots from "./FreeSlots";
 import { agenda } from "./measures";
+
+function EmptyDay({ day, isToday, onAdd }) {
+    const isNewBook = useIsNewBook();
+    const closed = day.isClosed && "Você não abre neste dia, mas pode encaixar alguém.";
+    return (
+        <EmptyState
+            icon="calendar-clear-outline"
+            title={`Nenhum agendamento ${isToday ? "hoje" : "neste dia"}`}
+            text={
+                closed || (isNewBook && "Comece passando para cá o próximo horário da sua agenda de papel.")
+            }
+        >
+            <Button
+                title={isNewBook ? "Marcar o primeiro horário" : "Adicionar"}
+                kind={isNewBook ? "primary" : "outline"}
+                icon="add"
+                onPress={onAdd}
+            />
+        </EmptyState>
+    );
+}
 
 /**
  * One day's appointments, blocks, pending requests and free times, in order. `offer` and `notice` go above them.
@@ -57,13 +79,7 @@ export default function DayList({ day, offer, offerId, notice, onAdd, onToday, .
             />
             {notice}
             {day.visits.length === 0 && day.blocks.length === 0 && (
-                <EmptyState
-                    icon="calendar-clear-outline"
-                    title={`Nenhum agendamento ${isToday ? "hoje" : "neste dia"}`}
-                    text={day.isClosed && "Você não abre neste dia, mas pode encaixar alguém."}
-                >
-                    <Button title="Adicionar" icon="add" onPress={onAdd} />
-                </EmptyState>
+                <EmptyDay day={day} isToday={isToday} onAdd={onAdd} />
             )}
         </>
     );

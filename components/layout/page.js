@@ -8,5 +8,5 @@ export const page = StyleSheet.create({
     column,
     heading: { ...column, gap: space.sm, paddingTop: space.md, paddingBottom: space.xs },
     content: { ...column, gap: space.lg, paddingVertical: space.lg },
-    list: { ...column, gap: space.md, paddingTop: space.md, paddingBottom: 88 },
+    list: { ...column, paddingTop: space.md, paddingBottom: 88 },
 });

@@ -1,6 +1,6 @@
 // Charges. What is owed lives in the visits; the log only keeps what each message asked for.
 import { addDays } from "../calendar.js";
-import { sum } from "../lists.js";
+import { groupsOf, sum } from "../lists.js";
 import { isChargeable, isOwing, shareOut, totalBalance, totalPrice } from "../payments.js";
 import { DAY, instantAt, toMs } from "../time.js";
 import { holdsTime } from "../visits.js";
@@ -61,12 +61,16 @@ export function standingCharge(visit, others, counts = (message) => !message.ski
 }
 
 /** For one client's unpaid visits: a single charge for all that she owes or, while those sent still hold, each of them. */
-export function chargesFor(visits, { zone, today }) {
-    const restingSince = instantAt(zone, addDays(today, 1 - DAYS_BETWEEN_CHARGES));
+function chargesOfClient(visits, restingSince) {
     const owing = visits.filter(isOwing);
     const resting = owing.map((visit) =>
         standingCharge(visit, visits, ({ sentAt }) => sentAt >= restingSince),
     );
     const deposits = visits.filter((visit) => !isOwing(visit)).map((visit) => standingCharge(visit, visits));
     return [...(resting.every(Boolean) ? resting : [chargeDraft(owing)]), ...deposits.filter(Boolean)];
+}
+
+export function chargesFor(unpaid, { zone, today }) {
+    const restingSince = instantAt(zone, addDays(today, 1 - DAYS_BETWEEN_CHARGES));
+    return groupsOf(unpaid, (visit) => visit.clientId).flatMap((own) => chargesOfClient(own, restingSince));
 }

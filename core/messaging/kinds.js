@@ -157,8 +157,7 @@ export const MESSAGE_KINDS = {
         offer: ({ unpaid }) => unpaid.length > 0 && chargeDraft(unpaid),
         isLikely: ({ unpaid }) => unpaid.some(isOwing),
         due: {
-            Cobranças: ({ unpaid }, clock) =>
-                groupsOf(unpaid, (visit) => visit.clientId).flatMap((own) => chargesFor(own, clock)),
+            Cobranças: ({ unpaid }, clock) => chargesFor(unpaid, clock),
         },
         why: chargeWords,
         example: ({ visit }) => ({ amountCents: balanceOf(visit) || visit.priceCents }),

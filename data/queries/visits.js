@@ -132,3 +132,5 @@ export async function exampleVisit(sql, from, zone) {
         (await sql.record(`${VISITS} WHERE ${OF_A_CURRENT_CLIENT} ORDER BY a.start DESC LIMIT 1`));
     return visit ? visitInContext(sql, visit.id, zone) : {};
 }
+
+export const hasAnyVisit = async (sql) => Boolean(await sql.row("SELECT 1 FROM appointment LIMIT 1"));

@@ -36,6 +36,7 @@ export async function signUpAndOnboard(her) {
     await her.tap("Continuar");
     await her.tap("Abrir minha agenda");
     await her.sees("Nenhum agendamento hoje");
+    await her.find("button", "Marcar o primeiro horário").waitFor();
     return { email };
 }
 

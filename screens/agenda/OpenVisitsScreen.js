@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import AppointmentCard from "../../components/agenda/AppointmentCard";
-import { agenda } from "../../components/agenda/measures";
+import { agenda, ROW_GAP } from "../../components/agenda/measures";
 import EmptyState from "../../components/EmptyState";
 import List from "../../components/layout/List";
 import SectionTitle from "../../components/layout/SectionTitle";
@@ -36,7 +36,8 @@ export default function OpenVisitsScreen() {
                 data={visits}
                 renderItem={renderVisit}
                 onEndReached={showMore}
-                contentContainerStyle={agenda.list}
+                gap={ROW_GAP}
+                contentContainerStyle={[agenda.list, { gap: 0 }]}
                 ListHeaderComponent={
                     visits?.length > 0 && (
                         <Note style={styles.words}>

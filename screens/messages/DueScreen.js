@@ -33,9 +33,6 @@ function useSteadySections(sections = []) {
     return steady;
 }
 
-/** Not the list's `gap`: when the edge of its window falls in a gap, a virtualised list draws every row that it has. */
-const Separator = () => <View style={styles.spaceBelow} />;
-
 function renderRow({ item: { key: _key, section, ...due } }) {
     if (!section) return <DueCard {...due} />;
     return (
@@ -117,9 +114,7 @@ export default function DueScreen({ navigation }) {
             <List
                 data={rows}
                 renderItem={renderRow}
-                ItemSeparatorComponent={Separator}
-                ListHeaderComponentStyle={styles.spaceBelow}
-                ListFooterComponentStyle={styles.spaceAbove}
+                gap={space.sm}
                 initialNumToRender={8}
                 contentContainerStyle={[page.list, styles.list]}
                 ListHeaderComponent={
@@ -143,8 +138,6 @@ export default function DueScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     heading: { paddingTop: space.sm },
-    list: { gap: 0, paddingTop: 0 },
-    spaceAbove: { paddingTop: space.sm },
-    spaceBelow: { paddingBottom: space.sm },
+    list: { paddingTop: 0 },
     section: { minHeight: size.touch, marginBottom: -space.sm },
 });
