@@ -1,5 +1,5 @@
 // Time that she has closed. A block's label is for her eyes only.
-import { dateWords, hourWords } from "./dateWords.js";
+import { dateWords, hourWords, spanWords } from "./dateWords.js";
 import { dateIn, timeIn, toMs } from "./time.js";
 
 export const blockTitle = ({ label }) => (label ? `Bloqueado · ${label}` : "Bloqueado");
@@ -15,8 +15,7 @@ export function blockWords(block, zone) {
     const [first, last] = [dateIn(zone, block.start), lastDayOf(block, zone)];
     if (isWholeDays(block, zone))
         return first === last ? "dia inteiro" : `de ${dateWords(first)}, até ${dateWords(last)}`;
+    if (first === last) return spanWords(zone, block);
     const [from, until] = [block.start, block.end].map((edge) => hourWords(zone, edge));
-    return first === last
-        ? `das ${from} às ${until}`
-        : `de ${dateWords(first)}, às ${from}, até ${dateWords(dateIn(zone, block.end))}, às ${until}`;
+    return `de ${dateWords(first)}, às ${from}, até ${dateWords(dateIn(zone, block.end))}, às ${until}`;
 }

@@ -33,7 +33,7 @@ export async function saveAppointment(fields, saved) {
     return money && writeBook(edits.saveAppointment, { ...fields, ...money, client, id: saved?.id });
 }
 
-export const setStatus = (visit, status, money) => writeBook(edits.setStatus, visit.id, status, money);
+const setStatus = (visit, status, details) => writeBook(edits.setStatus, visit.id, status, details);
 
 /** "Voltar para agendado". A visit that had freed its time asks before it takes blocked time. */
 export const reopenVisit = async (visit) =>
