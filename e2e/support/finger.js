@@ -1,15 +1,31 @@
-// The timing of a person's taps. A script is faster than any finger, and the app would take it for a double tap.
+// The timing of a person's taps. A script is faster than any finger: it would aim at a row that is about to move,
+// and the app would take its taps for a double tap.
 import { setTimeout as sleep } from "node:timers/promises";
 import { DOUBLE_TAP } from "../../core/doubleTap.js";
 
 const MARGIN = { ms: 20, points: 10 };
 const HELD_MS = 30;
+const LOOK_AGAIN_MS = 10;
 
 /** Runs in the page, so that taps are timed by the page's clock even when a test fakes it. */
 function rememberTaps() {
     const remember = ({ clientX, clientY, timeStamp }) =>
         (window.lastTap = { x: clientX, y: clientY, time: timeStamp });
     document.addEventListener("pointerup", remember, true);
+}
+
+/** Runs in the page. While a call to the database's worker has no reply, the screen may be about to change. */
+function trackDatabaseCalls() {
+    const waiting = (window.databaseCalls = new Set());
+    const noteReply = ({ data }) => waiting.delete(data.id);
+    const noteFailure = () => waiting.clear();
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (call, ...rest) {
+        waiting.add(call.id);
+        this.addEventListener("message", noteReply, true);
+        this.addEventListener("error", noteFailure, true);
+        postMessage.call(this, call, ...rest);
+    };
 }
 
 /** Where a tap will land, once the target has stopped moving. An `{ x, y }` is its own spot. */
@@ -33,7 +49,10 @@ const touchEvent = (isDown, { x, y, timestamp }) => [
 ];
 
 export function fingerOn(page) {
-    const isWatching = page.addInitScript(rememberTaps);
+    const isWatching = Promise.all([
+        page.addInitScript(rememberTaps),
+        page.addInitScript(trackDatabaseCalls),
+    ]);
 
     /** The last tap, with the milliseconds `left` in which another would be its second half. */
     const lastTap = () =>
@@ -43,7 +62,6 @@ export function fingerOn(page) {
         );
 
     async function waitOutDoubleTap(locator) {
-        await isWatching;
         if (!((await lastTap()).left > 0)) return;
         const spot = await spotOf(locator);
         const { x, y, left } = await lastTap();
@@ -54,14 +72,21 @@ export function fingerOn(page) {
         if (still > 0) await page.clock.runFor(Math.ceil(still));
     }
 
+    async function takeAim(locator) {
+        await isWatching;
+        await locator.waitFor?.();
+        while (await page.evaluate(() => window.databaseCalls?.size)) await sleep(LOOK_AGAIN_MS);
+        await waitOutDoubleTap(locator);
+    }
+
     return {
         async tap(locator) {
-            await waitOutDoubleTap(locator);
+            await takeAim(locator);
             await locator.click();
         },
         /** Each event carries its own time, so the gap holds on a slow machine. It needs the page's real clock. */
         async tapInTurn(locators, gapMs, clicksEach = 1) {
-            await waitOutDoubleTap(locators[0]);
+            await takeAim(locators[0]);
             const taps = [];
             for (const locator of locators) {
                 const spot = await spotOf(locator);
