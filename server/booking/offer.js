@@ -1,32 +1,31 @@
 // What the public may know of a salon: its name, its bookable services and its free times. Nothing else leaves here.
+// Every visitor runs these queries, so they are plain SQL: Kysely's builder takes longer than the database does.
+import { sql } from "kysely";
 import { ascending } from "../../core/lists.js";
 import { Refusal } from "../../core/refusal.js";
 import { bookableDays } from "../../core/slots.js";
 import { fold } from "../../core/text.js";
 import { DAY, msAt } from "../../core/time.js";
-import { ownRecords } from "../sync/records.js";
 
 export const CLOSED = "Agenda fechada no momento";
 
+const rowsOf = async (db, query) => (await query.execute(db)).rows;
+
 export async function accountBySlug(db, slug) {
-    const account =
-        /^[a-z0-9-]+$/i.test(slug) &&
-        (await db
-            .selectFrom("accounts")
-            .select(["id", "cursor"])
-            .where("slug", "=", slug.toLowerCase())
-            .executeTakeFirst());
+    const [account] = /^[a-z0-9-]+$/i.test(slug)
+        ? await rowsOf(db, sql`SELECT id, cursor FROM accounts WHERE slug = ${slug.toLowerCase()}`)
+        : [];
     if (!account)
         throw new Refusal("Não encontramos esta agenda. Confira o link com quem o enviou.", { status: 404 });
     return account;
 }
 
 export async function readSalon(db, ownerId) {
-    const rows = await ownRecords(db, ownerId)
-        .select(["type", "id", "data"])
-        .where("type", "in", ["business", "workingHours", "service"])
-        .where("deleted", "=", 0)
-        .execute();
+    const rows = await rowsOf(
+        db,
+        sql`SELECT type, id, data FROM records
+            WHERE owner_id = ${ownerId} AND type IN ('business', 'workingHours', 'service') AND deleted = 0`,
+    );
     const ofType = (type) =>
         rows.filter((row) => row.type === type).map((row) => ({ ...JSON.parse(row.data), id: row.id }));
     const [business] = ofType("business");
@@ -54,26 +53,14 @@ function busySpans(db, { id, maxDaysAhead, timezone }, now, onlyDate) {
     const [from, until] = onlyDate
         ? ["00:00", "24:00"].map((time) => msAt(timezone, onlyDate, time))
         : [now, now + (maxDaysAhead + 2) * DAY];
-    const releasingAppointment = (query) =>
-        query
-            .selectFrom("records as visit")
-            .select("visit.id")
-            .where("visit.owner_id", "=", id)
-            .where("visit.type", "=", "appointment")
-            .whereRef("visit.id", "=", "records.released_by");
-    return ownRecords(db, id)
-        .select(["busy_from as start", "busy_until as end"])
-        .where("busy_until", ">", from)
-        .where("busy_from", "<", until)
-        .where((query) => query.not(query.exists(releasingAppointment)))
-        .where((query) =>
-            query.or([
-                query("type", "!=", "bookingRequest"),
-                query("released_by", "is not", null),
-                query("busy_from", ">", now),
-            ]),
-        )
-        .execute();
+    return rowsOf(
+        db,
+        sql`SELECT busy_from AS start, busy_until AS "end" FROM records
+            WHERE owner_id = ${id} AND busy_until > ${from} AND busy_from < ${until}
+            AND (type != 'bookingRequest' OR released_by IS NOT NULL OR busy_from > ${now})
+            AND NOT EXISTS (SELECT 1 FROM records visit
+                WHERE visit.owner_id = ${id} AND visit.type = 'appointment' AND visit.id = records.released_by)`,
+    );
 }
 
 export async function freeDays(db, { business, hours }, { durationMin }, onlyDate) {
