@@ -1,6 +1,7 @@
 import { LIMITS } from "../../core/limits.js";
 import { addMinutes, dateIn, spanOfDays } from "../../core/time.js";
 import { IN_LIST } from "../sql.js";
+import { ANSWER } from "./answers.js";
 import { messagesAbout } from "./messages.js";
 
 const LONGEST_VISIT_MIN = LIMITS.servicesPerVisit * LIMITS.durationMin[1];
@@ -21,7 +22,7 @@ export const VISIT = `json_set(a.data,
     '$.client', json(coalesce(
         (SELECT ${CLIENT} FROM client c WHERE c.id = a.clientId),
         json_object('id', a.clientId, 'name', 'Cliente', 'deletedAt', a.start))),
-    '$.answer', json((SELECT data FROM visitAnswer WHERE appointmentId = a.id)),
+    '$.answer', ${ANSWER},
     '$.formerClients', ${clientsTold("a.id", "a.clientId")},
     '$.serviceNames', json((
         SELECT json_group_array(s.data ->> 'name') FROM json_each(a.data, '$.serviceIds') AS chosen
