@@ -1,5 +1,6 @@
 import { addDays, partsOf, weekdayOf } from "./calendar.js";
-import { twoDigits } from "./text.js";
+import { groupBy } from "./lists.js";
+import { joinList, twoDigits } from "./text.js";
 import { dateIn, timeIn } from "./time.js";
 
 export const WEEKDAYS = ["domingo", "segunda", "terça", "quarta", "quinta", "sexta", "sábado"];
@@ -27,6 +28,18 @@ export const monthWords = (date) => `${MONTHS[partsOf(date).month - 1]} de ${par
 const timeWords = (time) => time.replace(/^0?(\d+):(?:00|(\d\d))$/, "$1h$2");
 
 export const hourWords = (zone, instant) => timeWords(timeIn(zone, instant));
+
+/** "9h e 15h" for the starts of one day. Where days have different hours, "9h (14/05) e 15h (21/05)". */
+export function hoursWords(zone, visits) {
+    const days = [...groupBy(visits, ({ start }) => dateIn(zone, start))].map(([date, ofDay]) => ({
+        date,
+        hours: joinList(ofDay.map(({ start }) => hourWords(zone, start))),
+    }));
+    const isAlike = days.every(({ hours }) => hours === days[0].hours);
+    return joinList(
+        days.map(({ date, hours }) => (isAlike ? hours : `${hours} (${dayAndMonth(partsOf(date))})`)),
+    );
+}
 
 /** "amanhã, às 14h" */
 export const momentWords = (zone, instant, today) =>

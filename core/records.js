@@ -31,6 +31,14 @@ const quantity = z.number().min(0).max(LIMITS.quantity);
 const shape = (fields) =>
     z.object(fields).catchall(z.union([text(LIMITS.notes), z.number(), z.boolean(), z.null()]));
 
+/** What a row of the log keeps about one visit. */
+const subject = shape({
+    id: recordId,
+    when: text(LIMITS.id).nullish(),
+    isMention: z.boolean().nullish(),
+    missed: instant.nullish(),
+});
+
 const ENDS_AFTER_START = [({ start, end }) => start < end, { path: ["end"], error: "must be after start" }];
 
 export const RECORD_SHAPES = {
@@ -133,7 +141,8 @@ export const RECORD_SHAPES = {
         name: filled(LIMITS.label).nullish(),
         clientId: recordId.nullish(),
         phone: phone.nullish(),
-        about: z.array(shape({ id: recordId, when: text(LIMITS.id).nullish() })).max(1000),
+        isFromTwin: z.boolean().nullish(),
+        about: z.array(subject).max(1000),
         text: text(LIMITS.loggedText),
         sentAt: instant,
         skipped: z.boolean().nullish(),

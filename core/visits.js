@@ -3,7 +3,7 @@ import { sum } from "./lists.js";
 import { totalPrice } from "./payments.js";
 import { overlaps } from "./slots.js";
 import { joinList } from "./text.js";
-import { minutesBetween, toIso } from "./time.js";
+import { addMinutes, minutesBetween, toIso } from "./time.js";
 
 export const STATUS_LABELS = {
     scheduled: "Agendado",
@@ -34,6 +34,9 @@ export function visitTotals(serviceIds, services, saved) {
     const chosen = services.filter((service) => serviceIds.includes(service.id));
     return { priceCents: totalPrice(chosen), durationMin: sum(chosen, (service) => service.durationMin) };
 }
+
+export const endOf = ({ start, serviceIds }, services, saved) =>
+    addMinutes(start, visitTotals(serviceIds, services, saved).durationMin);
 
 /** `client.booked` holds the starts of all her scheduled visits. */
 export const nextStartOf = (client, now) => client.booked?.filter((start) => start > toIso(now)).sort()[0];

@@ -100,7 +100,7 @@ test("accepting syncs first: when another phone took the time, accepting says so
     const { her, salon } = await withRequest(t);
     await salon.sync([client("ana", "Ana"), appointment("a", "ana", tomorrowAt("09:30"))]);
     await her.tap("Aceitar");
-    await her.sees("Horário não está mais livre: Ana já tem das 9h30 às 10h30.");
+    await her.sees("Horário não está mais livre: Ana já tem horário das 9h30 às 10h30.");
     await her.sees("Pendente");
     assert.equal((await salon.stored("bookingRequest"))[0].data.status, "pending");
 });

@@ -61,7 +61,7 @@ test("acceptance check 2: a clash blocks saving, names the other appointment and
     await her.tap("Adicionar “Bia Lima”");
     await her.tap("Manicure", "checkbox");
     await her.tap("Salvar");
-    await her.sees("Conflito de horário: Ana Souza já tem das 10h às 11h.");
+    await her.sees("Conflito de horário: Ana Souza já tem horário das 10h às 11h.");
     assert.equal(await her.field("Cliente").inputValue(), "Bia Lima");
 
     await her.fill({ Início: "11:00" });

@@ -23,6 +23,6 @@ export async function cancelForClient(visits) {
         visits.length > 1
             ? await choose("Qual horário?", null, [...options, { label: "Todos", value: visits }])
             : visits;
-    for (const visit of chosen ?? []) if (!(await cancelVisit(visit, "client"))) return;
+    for (const visit of chosen ?? []) if (!(await cancelVisit(visit, true))) return;
     if (chosen) await offerFreedTime(chosen);
 }

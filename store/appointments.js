@@ -1,13 +1,14 @@
 import { answerOf } from "../core/answers";
 import { formatMoney } from "../core/money";
 import { isChargeable, receivedOf } from "../core/payments";
-import { addMinutes, toIso } from "../core/time";
-import { holdsTime, visitTotals } from "../core/visits";
+import { toIso } from "../core/time";
+import { endOf, holdsTime } from "../core/visits";
 import * as edits from "../data/edits/appointments";
+import { logCalledOff } from "../data/edits/messages";
 import { recentClients, searchClients, usualServiceIds } from "../data/queries/clients";
 import { visitInContext, visitsByIds } from "../data/queries/visits";
 import { confirmIfBlocked } from "./blocks";
-import { currentSetup, useZone, writeBook } from "./book";
+import { actionOf, currentSetup, useZone, writeBook } from "./book";
 import { askSamePerson } from "./clients";
 import { useSalonClock } from "./clock";
 import { askAboutMoney } from "./payments";
@@ -22,14 +23,14 @@ export const useVisits = (ids) => useQuery(visitsByIds, ids);
 /** Books, or edits the visit `saved`. Resolves to its id, or to undefined when she backs out. */
 export async function saveAppointment(fields, saved) {
     const { start, serviceIds } = { ...saved, ...fields };
-    const end = addMinutes(start, visitTotals(serviceIds, currentSetup().services, saved).durationMin);
+    const end = endOf({ start, serviceIds }, currentSetup().services, saved);
     const takesNewTime = start !== saved?.start || end > saved.end;
     if (takesNewTime && !(await confirmIfBlocked({ start, end }))) return undefined;
     const sameAs = fields.client?.phone ? await askSamePerson(fields.client) : null;
     if (sameAs === undefined) return undefined;
     const client = sameAs ?? fields.client;
     const isGivenAway = saved && client && saved.clientId !== client.id;
-    const money = isGivenAway ? await askAboutMoney(saved, "Passar o horário para outra pessoa?") : {};
+    const money = isGivenAway ? await askAboutMoney(saved, "Passar o horário para outra pessoa?", true) : {};
     return money && writeBook(edits.saveAppointment, { ...fields, ...money, client, id: saved?.id });
 }
 
@@ -53,8 +54,8 @@ async function callOff(visit, status, question, details) {
 }
 
 /** A client who said that she can't come needs no notice. Resolves to whether it was cancelled. */
-export const cancelVisit = (visit, cancelledBy = answerOf(visit) === false ? "client" : null) =>
-    callOff(visit, "cancelled", "Cancelar este horário?", { cancelledBy });
+export const cancelVisit = (visit, isByClient = answerOf(visit) === false) =>
+    callOff(visit, "cancelled", "Cancelar este horário?", { isByClient });
 
 export const markMissed = (visit) => callOff(visit, "no_show", "Marcar a falta?");
 
@@ -64,12 +65,10 @@ export const askCancelReason = (visit) =>
         title: "Qual é o motivo?",
         submit: { title: "Salvar" },
         reason: visit.cancelReason,
-        onSave: ({ reason }) =>
-            writeBook(edits.explainCancellation, visit.id, { cancelReason: reason || null }),
+        onSave: ({ reason }) => writeBook(edits.explainCancellation, visit.id, reason || null),
     });
 
-export const markCancelledByClient = (visit) =>
-    writeBook(edits.explainCancellation, visit.id, { cancelledBy: "client" });
+export const markCancelledByClient = actionOf(logCalledOff);
 
 export const deleteVisit = (visit) =>
     confirmThen(

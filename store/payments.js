@@ -23,15 +23,19 @@ export const receivePayment = (visits, payment) =>
 
 export const undoPayment = actionOf(edits.undoPayment);
 
-/** What becomes of the money on a visit that is called off: `{ isReturned }`, or undefined when she backs out. */
-export async function askAboutMoney(visit, title) {
-    if (receivedOf(visit) === 0) return { isReturned: false };
+/**
+ * What becomes of the money on a visit that is called off or `isGivenAway`: `{ isKept }`, `{ isReturned }`,
+ * `{}` when it stays on the visit, or undefined when she backs out.
+ */
+export async function askAboutMoney(visit, title, isGivenAway) {
+    if (receivedOf(visit) === 0) return {};
     return choose(
         title,
         `Você já recebeu ${formatMoney(receivedOf(visit))} de ${visit.client.name} por este horário.`,
         [
-            { label: "Fiquei com o valor", value: { isReturned: false } },
+            { label: "Fiquei com o valor", value: { isKept: true } },
             { label: "Devolvi o valor", value: { isReturned: true } },
+            ...(isGivenAway ? [{ label: "Foi a outra pessoa que pagou", value: {} }] : []),
         ],
     );
 }

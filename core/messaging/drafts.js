@@ -5,7 +5,7 @@ import { addDays } from "../calendar.js";
 import { ascending } from "../lists.js";
 import { dateIn, instantAt, spanOfDays, toIso } from "../time.js";
 import { isUpcoming } from "../visits.js";
-import { messagesOf, stillTrue } from "./heard.js";
+import { isOnNumberOf, messagesOf, stillTrue, subjectIn, wentTo } from "./heard.js";
 
 export const REMINDER_DAYS = 4;
 const WISH_DAYS = 7;
@@ -26,9 +26,21 @@ export const aboutVisits = (kind, visits, dealtWith) => ({
     dealtWith,
 });
 
-/** For a message that is sent once for these visits, whichever of them it named. */
-export const onceFor = (kind, visits) =>
-    aboutVisits(kind, visits, [visits.flatMap(messagesOf).filter(ofKind(kind))]);
+/** For a message that is sent once for these visits, whichever of them it was for. A mention doesn't count. */
+export function onceFor(kind, visits) {
+    const rowsFor = (visit) => messagesOf(visit).filter((message) => !subjectIn(message, visit).isMention);
+    return aboutVisits(kind, visits, [visits.flatMap(rowsFor).filter(ofKind(kind))]);
+}
+
+/** Once for each time that she missed: a visit may get a new time and be missed again. */
+export const missedDraft = (visit) => ({
+    ...aboutVisits(
+        "missed",
+        [visit],
+        [messagesOf(visit).filter((message) => subjectIn(message, visit).missed === visit.start)],
+    ),
+    about: [{ id: visit.id, missed: visit.start }],
+});
 
 /** With no client and no number: she picks the chat in WhatsApp. */
 export const ANYONE = { name: "", phone: null, isPickedInChat: true };
@@ -42,12 +54,19 @@ export const tellingTime = (kind, visits, counts) => ({
     about: visits.map(({ id, start }) => ({ id, when: start })),
 });
 
-/** For visits of one day. An early reminder stays stamped, but lapses when the last four days begin. */
+/**
+ * For visits of one day. An early reminder stays stamped, but lapses when the last four days begin. It counts only on
+ * her present number: a twin's may be one that she no longer reads.
+ */
 export function reminderDraft(visits, { zone, now }) {
     const from = instantAt(zone, addDays(dateIn(zone, visits[0].start), -REMINDER_DAYS));
     const isReminder = ({ kind, skipped }) => kind === "reminder" || (kind === "reschedule" && !skipped);
     const isInTime = (message) => message.sentAt >= from || toIso(now) < from;
-    return tellingTime("reminder", visits, (message) => isReminder(message) && isInTime(message));
+    return tellingTime(
+        "reminder",
+        visits,
+        (message) => isReminder(message) && isInTime(message) && isOnNumberOf(visits[0].client, message),
+    );
 }
 
 export const clientDayOf = (visit, zone) => `${visit.clientId} ${dateIn(zone, visit.start)}`;
@@ -68,12 +87,14 @@ export const confirmationDraft = (visit) => tellingTime("booking_accept", [visit
 
 export const thanksDraft = (visits) => onceFor("thanks", visits);
 
+export const callBackDraft = (lastVisit) => onceFor("call_back", [lastVisit]);
+
 /** Only wishes within a week of `date` count. `client.messages` are her recent rows. */
 export function birthdayDraft(client, date, zone) {
     const { from, to } = spanOfDays(zone, addDays(date, -WISH_DAYS), addDays(date, WISH_DAYS));
     const wishes = client.messages
         .filter(ofKind("birthday"))
-        .filter(({ sentAt }) => sentAt >= from && sentAt < to);
+        .filter((message) => wentTo(client, message) && message.sentAt >= from && message.sentAt < to);
     return { ...toClient("birthday", client), date, dealtWith: [wishes] };
 }
 

@@ -37,8 +37,8 @@ export function sectionItems(title, book, clock) {
 }
 
 /** Nobody is listed twice for one change: a visit that waits for a notice is in no other section meanwhile. */
-function bookFrom({ visits, changed, requests, ...rest }, now) {
-    const notices = noticesFor(changed, now);
+function bookFrom({ visits, changed, requests, ...rest }, now, sectionsOff) {
+    const notices = sectionsOff.includes("Avisos") ? [] : noticesFor(changed, now);
     const waiting = notices.filter((draft) => !settlingStamp(draft)).flatMap((draft) => draft.visits);
     const isClear = (visit) =>
         !waiting.some(({ id, client }) => id === visit.id && client.id === visit.client.id);
@@ -80,13 +80,14 @@ const declined = (visits, clock) =>
 /**
  * `visits` run from yesterday to the last day that she reminds for, and `changed` are those that may need a notice or an answer.
  * `unpaid` are the debts and the visits charged in advance, `celebrating` the last days' birthday clients and
- * `requests` the ones still ahead. `lastVisits` are those of the clients to call back. The sections in `sectionsOff`
- * are left out.
+ * `requests` the ones still ahead. `lapsed` and `called` are the last visits of the clients to call back and of those
+ * just called. Nothing is due in the sections in `sectionsOff`.
  */
 export function dueList({ zone, now, sectionsOff = [], ...read }) {
     const clock = { zone, now, today: dateIn(zone, now) };
-    const book = bookFrom(read, now);
-    const itemsOf = (title) => (sectionsOff.includes(title) ? [] : sectionItems(title, book, clock));
+    const book = bookFrom(read, now, sectionsOff);
+    const itemsOf = (title) =>
+        sectionItems(title, book, clock).filter(({ stamp }) => stamp || !sectionsOff.includes(title));
     const dueIn = (title, data) => ({ title, isDue: true, data: data.filter(({ stamp }) => !stamp) });
     const counted = SECTIONS.map((title) => ({ title, data: itemsOf(title) }));
     const [items, callBacks] = [counted.flatMap(({ data }) => data), itemsOf(CALL_BACKS)];

@@ -4,16 +4,28 @@ import { ascending } from "../lists.js";
 export const inOrder = (messages) => [...messages].sort(ascending((message) => message.sentAt));
 
 /** A row without a number counts for the client's present one. */
-const wentTo = (client, message) =>
-    (message.clientId ?? null) === (client.id ?? null) && (message.phone ?? client.phone) === client.phone;
+export const isOnNumberOf = (client, message) => (message.phone ?? client.phone) === client.phone;
 
-/** The rows about a visit that went to its client, on her present number, oldest first. */
+/** What a joined twin was told still counts, on whichever number it went to. */
+export const wentTo = (client, message) =>
+    (message.clientId ?? null) === (client.id ?? null) &&
+    (message.isFromTwin || isOnNumberOf(client, message));
+
+/** The rows about a visit that reached its client, oldest first. */
 export const messagesOf = (visit) =>
     inOrder(visit.messages.filter((message) => wentTo(visit.client, message)));
 
+/** What a row keeps about one visit. */
+export const subjectIn = (message, visit) => message.about.find(({ id }) => id === visit.id);
+
 /** A format-1 wish has a year there, under the client's id, which an accepted request's visit shares. */
 export const startTold = (visit, message) =>
-    message.kind === "birthday" ? undefined : message.about.find(({ id }) => id === visit.id)?.when;
+    message.kind === "birthday" ? undefined : subjectIn(message, visit)?.when;
+
+/** The kind of the row that says that the client herself called a visit off. It is hers, whoever gets the visit next. */
+export const CALLED_OFF = "called_off";
+
+export const hasCalledOff = (visit) => messagesOf(visit).some(({ kind }) => kind === CALLED_OFF);
 
 /** The rows that gave her the visit's time, or called it off. */
 const tellingsOf = (visit) => messagesOf(visit).filter((message) => startTold(visit, message));

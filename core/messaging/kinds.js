@@ -8,7 +8,7 @@
 import { answerOf } from "../answers.js";
 import { birthdayIn, wishDates } from "../birthday.js";
 import { addDays, partsOf } from "../calendar.js";
-import { hourWords, nearDateWords } from "../dateWords.js";
+import { hoursWords, nearDateWords } from "../dateWords.js";
 import { groupsOf } from "../lists.js";
 import { formatMoney } from "../money.js";
 import { balanceOf, isOwing, totalBalance, withoutPayments } from "../payments.js";
@@ -18,11 +18,11 @@ import { isUpcoming, nextStartOf, serviceWords } from "../visits.js";
 import { chargeDraft, chargesFor } from "./charges.js";
 import {
     birthdayDraft,
+    callBackDraft,
     clientDayOf,
     confirmationDraft,
     dayReminderDraft,
     ofKind,
-    onceFor,
     REMINDER_DAYS,
     reminderDraft,
     thanksDraft,
@@ -30,6 +30,7 @@ import {
 import { freeTimesDraft } from "./freeTimes.js";
 import { stillTrue } from "./heard.js";
 import { cancellationDraft, followUpDraft } from "./notices.js";
+import { settlingStamp } from "./stamps.js";
 
 const OF_A_VISIT = ["when", "date", "time", "service", "price"];
 const OF_THE_SALON = ["salutation", "business", "address", "link"];
@@ -60,7 +61,7 @@ export const MOMENTS = {
 
 function timesWords({ visits }, { zone, today }) {
     const days = joinList(visits.map(({ start }) => nearDateWords(dateIn(zone, start), today)));
-    return `${days}, às ${joinList(visits.map(({ start }) => hourWords(zone, start)))}`;
+    return `${days}, às ${hoursWords(zone, visits)}`;
 }
 
 const leading = (words) => (draft, clock) => `${words} ${timesWords(draft, clock)}`;
@@ -203,8 +204,8 @@ export const MESSAGE_KINDS = {
         moment: "change",
         fields: [...ABOUT_A_VISIT, "reason"],
         body: "Oi, {client}! Precisei cancelar o seu horário de {when}, às {time}. Me desculpa!\n{reason}\nVamos remarcar? Me conta quando fica bom para você 💛",
-        offer: ({ visit }) => visit?.status === "cancelled" && cancellationDraft([visit]),
-        isLikely: ({ visit }) => visit.cancelledBy !== "client",
+        offer: ({ cancelled, clock }) => cancelled && cancellationDraft([cancelled], clock.now),
+        isLikely: ({ cancelled, clock }) => Boolean(followUpDraft(cancelled, clock.now)),
         due: { Avisos: noticesOf("cancellation") },
         why: leading("Cancelado:"),
         example: () => ({ reason: "Tive um imprevisto." }),
@@ -255,9 +256,12 @@ export const MESSAGE_KINDS = {
         fields: ["client", "service", "date", ...OF_THE_SALON],
         body: "Oi, {client}! Tudo bem? Já faz um tempinho desde a última vez. Vamos marcar o seu próximo horário? 💛\nSe preferir, escolha pelo link: {link}",
         offer: ({ client, served, clock }) =>
-            served && !nextStartOf(client, clock.now) && onceFor("call_back", [served]),
+            served && !nextStartOf(client, clock.now) && callBackDraft(served),
         due: {
-            "Hora de voltar": ({ lastVisits }) => lastVisits.map((visit) => onceFor("call_back", [visit])),
+            "Hora de voltar": ({ lapsed, called }) => [
+                ...lapsed.map(callBackDraft),
+                ...called.map(callBackDraft).filter(settlingStamp),
+            ],
         },
         why: ({ visits: [visit] }, { now }) =>
             `Veio há ${countOf(Math.round((now - toMs(visit.start)) / DAY), "dia")} · ${serviceWords(visit)}`,

@@ -2,8 +2,8 @@
 import { groupsOf } from "../lists.js";
 import { toIso } from "../time.js";
 import { isUpcoming } from "../visits.js";
-import { ofKind, onceFor, tellingTime } from "./drafts.js";
-import { lastUntrue, startTold } from "./heard.js";
+import { missedDraft, ofKind, tellingTime } from "./drafts.js";
+import { hasCalledOff, lastUntrue, startTold } from "./heard.js";
 import { settlingStamp } from "./stamps.js";
 
 /** The visit as each of its clients knows it. For one from whom it was taken, it is cancelled. */
@@ -28,14 +28,23 @@ function startHeard(visit) {
     return wrong && startTold(visit, wrong);
 }
 
-/** It names the times that she knows, which a move that she never heard of may have changed. */
-export const cancellationDraft = (visits) => ({
+/** The time that she knows, which a move that she never heard of may have changed, unless it has passed. */
+function startKnown(visit, now) {
+    const heard = startHeard(visit);
+    return heard > toIso(now) || !visit.start ? heard : visit.start;
+}
+
+export const cancellationDraft = (visits, now) => ({
     ...notice(
         "cancellation",
-        visits.map((visit) => ({ ...visit, start: startHeard(visit) ?? visit.start })),
+        visits.map((visit) => ({ ...visit, start: startKnown(visit, now) })),
     ),
     reason: visits[0].cancelReason,
 });
+
+/** It isn't when she called it off herself, or has been booked again at that very time. */
+const isCancellationNews = (visit, now) =>
+    !hasCalledOff(visit) && !visit.client.booked?.includes(startKnown(visit, now));
 
 const rescheduleDraft = (visit) => ({
     ...notice("reschedule", [visit]),
@@ -45,11 +54,11 @@ const rescheduleDraft = (visit) => ({
 /** The notice that a view of a visit needs or has had, while the time that she heard or the new one is ahead. */
 function noticeDraft(visit, now) {
     const isAhead = (start) => start > toIso(now);
-    const wrong = lastUntrue(visit);
     if (visit.status === "cancelled") {
-        const isOwed = visit.cancelledBy === "dayOff" || (wrong && visit.cancelledBy !== "client");
-        return isOwed && isAhead(startHeard(visit) ?? visit.start) ? cancellationDraft([visit]) : null;
+        const isOwed = isAhead(startHeard(visit)) || (visit.cancelledBy === "dayOff" && isAhead(visit.start));
+        return isOwed && isCancellationNews(visit, now) ? cancellationDraft([visit], now) : null;
     }
+    const wrong = lastUntrue(visit);
     if (visit.status !== "scheduled" || !wrong) return null;
     if (wrong.kind === "cancellation") return isAhead(visit.start) ? notice("booking_accept", [visit]) : null;
     return isAhead(visit.start) || isAhead(startHeard(visit)) ? rescheduleDraft(visit) : null;
@@ -57,12 +66,12 @@ function noticeDraft(visit, now) {
 
 /** What follows from the last change to a view of a visit, even if she never told the client of it. */
 export function followUpDraft(visit, now) {
-    if (visit.status === "no_show") return onceFor("missed", [visit]);
+    if (visit.status === "no_show") return missedDraft(visit);
     const isCalledOff =
-        visit.status === "cancelled" && visit.cancelledBy !== "client" && visit.clientId === visit.client.id;
+        visit.status === "cancelled" && visit.clientId === visit.client.id && isCancellationNews(visit, now);
     return (
         noticeDraft(visit, now) ??
-        ((isCalledOff && visit.end > toIso(now) && cancellationDraft([visit])) ||
+        ((isCalledOff && visit.end > toIso(now) && cancellationDraft([visit], now)) ||
             (visit.movedFrom && isUpcoming(visit, now) && rescheduleDraft(visit)) ||
             null)
     );
@@ -79,6 +88,11 @@ export function noticesFor(visits, now) {
     );
     return [
         ...drafts.filter(({ kind }) => kind !== "cancellation"),
-        ...cancellations.map((group) => cancellationDraft(group.flatMap((draft) => draft.visits))),
+        ...cancellations.map((group) =>
+            cancellationDraft(
+                group.flatMap((draft) => draft.visits),
+                now,
+            ),
+        ),
     ];
 }

@@ -6,7 +6,8 @@ import { isOwn, ownDraft } from "./templates.js";
 
 /**
  * "Mensagem": the drafts that fit a client now, likeliest first. `situation` has the `client`, the `visit` in view or
- * her next with its `sameDay`, the visit that was `served`, the `unpaid` ones, the `freeDays` and the `clock`.
+ * her next with its `sameDay`, the visit that was `served`, one that was `cancelled`, the `unpaid` ones, the `freeDays`
+ * and the `clock`.
  */
 export function offersFor(situation, templates) {
     const { client, visit } = situation;

@@ -1,6 +1,6 @@
 // What each placeholder stands for in a draft. `salon` is `{ business, templates, serverUrl, now }`.
 import { answerToken } from "../answers.js";
-import { dateWords, hourWords, salutationAt, whenWords } from "../dateWords.js";
+import { dateWords, hoursWords, hourWords, salutationAt, whenWords } from "../dateWords.js";
 import { answerLink, bookingLink, paymentLink, whyNoBookingLink, whyUnreachable } from "../links.js";
 import { formatMoney } from "../money.js";
 import { totalBalance, totalPrice } from "../payments.js";
@@ -58,7 +58,7 @@ const VALUES = {
     client: ({ client }) => greetingOf(client),
     when: eachStart(whenWords),
     date: eachStart((start, zone) => dateWords(dateIn(zone, start))),
-    time: eachStart((start, zone) => hourWords(zone, start)),
+    time: ({ visits }, { business }) => hoursWords(business.timezone, visits),
     service: ({ visits }) => visits.length > 0 && (serviceWords(...visits) || "atendimento"),
     price: (draft) => moneyOf(draft, draft.amountCents ?? totalPrice(draft.visits)),
     total: (draft) => moneyOf(draft, totalPrice(draft.visits)),

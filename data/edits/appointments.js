@@ -1,12 +1,13 @@
 import { spanWords } from "../../core/dateWords.js";
 import { withMoney, withoutPayments } from "../../core/payments.js";
 import { Refusal } from "../../core/refusal.js";
-import { addMinutes, toIso } from "../../core/time.js";
-import { findClash, holdsTime, visitTotals } from "../../core/visits.js";
+import { toIso } from "../../core/time.js";
+import { endOf, findClash, holdsTime } from "../../core/visits.js";
 import { visitsDuring } from "../queries/visits.js";
 import { mustFind, patch, put, remove } from "../writes.js";
 import { clearAnswer } from "./answers.js";
 import { saveClient } from "./clients.js";
+import { forgetCancellation, logCalledOff } from "./messages.js";
 import { receivePayment, returnPayments } from "./payments.js";
 
 const BOOKED = { status: "scheduled", cancelledBy: null, cancelReason: null };
@@ -27,58 +28,66 @@ export async function refuseClash(tx, appointment, lead = "Conflito de horário"
     const clash = findClash(appointment, others);
     if (!clash) return;
     const { timezone } = await tx.find("business", tx.ownerId);
-    throw new Refusal(`${lead}: ${clash.client.name} já tem ${spanWords(timezone, clash)}.`);
+    throw new Refusal(`${lead}: ${clash.client.name} já tem horário ${spanWords(timezone, clash)}.`);
 }
 
+/** A new time or client books a visit again if it is still to happen: a completed one, only if it has yet to start. */
+const isBookedAgain = ({ status, start, end }, now) => (status === "completed" ? start : end) > toIso(now);
+
 /**
- * Books, or changes what is given of the appointment `id`. `client` without an id is a quick-add, and `isReturned`
- * gives back what was paid.
+ * Books, or changes what is given of the appointment `id`, and returns the id that the booking has. `client` without
+ * an id is a quick-add. What the former client paid `isReturned`, or `isKept`: then it stays on her cancelled visit,
+ * and the new client gets one of her own.
  */
-export async function saveAppointment(tx, { id, client, priceCents, isReturned, ...fields }) {
+export async function saveAppointment(tx, { id, client, priceCents, isReturned, isKept, ...fields }) {
     const saved = id ? await mustFind(tx, "appointment", id) : null;
+    if (isKept && holdsTime(saved)) await setStatus(tx, id, "cancelled");
     const appointment = {
-        ...withMoney(isReturned ? withoutPayments(saved) : (saved ?? NEW_APPOINTMENT), { priceCents }),
+        ...withMoney(isReturned || isKept ? withoutPayments(saved) : (saved ?? NEW_APPOINTMENT), {
+            priceCents,
+        }),
+        ...(isKept && { id: tx.newId(), bookingRequestId: null }),
         ...fields,
         ...(client && { clientId: client.id ?? (await saveClient(tx, client)) }),
     };
-    const { durationMin } = visitTotals(
-        appointment.serviceIds,
-        await tx.records("SELECT data FROM service"),
-        saved,
-    );
-    appointment.end = addMinutes(appointment.start, durationMin);
+    appointment.end = endOf(appointment, await tx.records("SELECT data FROM service"), saved);
     const isNewTime = saved?.start !== appointment.start;
-    if (saved && saved.clientId !== appointment.clientId) appointment.movedFrom = null;
-    else if (saved && isNewTime) appointment.movedFrom = saved.start;
-    if (saved && (isNewTime || saved.clientId !== appointment.clientId)) await clearAnswer(tx, id);
-    // Giving a cancelled or missed visit a time that is ahead books it again.
-    if (isNewTime && !holdsTime(appointment) && appointment.start > toIso(tx.now))
-        Object.assign(appointment, BOOKED);
+    const isNewClient = saved?.clientId !== appointment.clientId;
+    if (saved && (isNewTime || isNewClient)) {
+        appointment.movedFrom = isNewClient ? null : saved.start;
+        await clearAnswer(tx, appointment.id);
+        if (isBookedAgain(appointment, tx.now)) {
+            Object.assign(appointment, BOOKED);
+            await forgetCancellation(tx, appointment);
+        }
+    }
     // An overlap made offline on two phones mustn't stop her from editing a note.
-    if (isNewTime || saved.end !== appointment.end) await refuseClash(tx, appointment);
+    if (isNewTime || saved.end !== appointment.end || !holdsTime(saved)) await refuseClash(tx, appointment);
     return put(tx, "appointment", appointment);
 }
 
 /**
- * With it she may take a `payment`, or say that what was paid `isReturned`. `cancelledBy` is "client", who needs no
- * notice, or "dayOff", when everyone gets one.
+ * With it she may take a `payment`, or say that what was paid `isReturned`. A cancellation that `isByClient` needs no
+ * notice, and with `cancelledBy` "dayOff" everyone gets one.
  */
 export async function setStatus(
     tx,
     id,
     status,
-    { payment, isReturned, cancelledBy = null, cancelReason = null } = {},
+    { payment, isReturned, isByClient, cancelledBy = null, cancelReason = null } = {},
 ) {
     const current = await mustFind(tx, "appointment", id);
     if (!holdsTime(current)) {
         await refuseClash(tx, { ...current, status });
         await clearAnswer(tx, id);
+        await forgetCancellation(tx, current);
     }
     await patch(tx, "appointment", id, { status, cancelledBy, cancelReason });
+    if (isByClient) await logCalledOff(tx, current);
     if (payment) await receivePayment(tx, [id], payment);
     if (isReturned) await returnPayments(tx, id);
 }
 
-export const explainCancellation = (tx, id, details) => patch(tx, "appointment", id, details);
+export const explainCancellation = (tx, id, cancelReason) => patch(tx, "appointment", id, { cancelReason });
 
 export const deleteAppointment = (tx, id) => remove(tx, "appointment", [id]);

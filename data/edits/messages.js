@@ -1,12 +1,55 @@
+import { CALLED_OFF } from "../../core/messaging/heard.js";
+import { toIso } from "../../core/time.js";
 import { put, putAll, remove } from "../writes.js";
 import { setPrices } from "./payments.js";
 
+/** A row's subjects, with the time of the client's visit that starts at `start` told too. */
+async function withMention(tx, { clientId, about }, start) {
+    const { id } =
+        (await tx.row(
+            "SELECT id FROM appointment WHERE clientId = ? AND start = ? AND status = 'scheduled'",
+            clientId,
+            start,
+        )) ?? {};
+    const subject = about.find((each) => each.id === id) ?? { id, isMention: true };
+    return id ? [...about.filter((each) => each !== subject), { ...subject, when: start }] : about;
+}
+
 /** A charge with a discount or a higher amount brings the visits' new `prices`. */
-export async function logMessage(tx, { prices = [], ...entry }) {
+export async function logMessage(tx, { prices = [], nextStart, ...entry }) {
     await setPrices(tx, prices);
-    return put(tx, "messageLog", entry);
+    return put(tx, "messageLog", {
+        ...entry,
+        about: nextStart ? await withMention(tx, entry, nextStart) : entry.about,
+    });
 }
 
 export const retractMessages = (tx, ids) => remove(tx, "messageLog", ids);
 
 export const logSkips = (tx, entries) => putAll(tx, "messageLog", entries);
+
+/** Notes that the visit's client called it off herself, and so needs no notice. */
+export const logCalledOff = (tx, { id, clientId }) =>
+    put(tx, "messageLog", {
+        kind: CALLED_OFF,
+        clientId,
+        about: [{ id }],
+        text: "",
+        sentAt: toIso(tx.now),
+        skipped: true,
+    });
+
+/** For a visit that is hers again: what excused the notice of one cancellation doesn't excuse the next. */
+export async function forgetCancellation(tx, { id, clientId }) {
+    const rows = await tx.rows(
+        `SELECT m.id FROM messageSubject s CROSS JOIN messageLog m ON m.id = s.messageId
+         WHERE s.subjectId = ? AND m.clientId = ? AND m.data ->> 'skipped' AND m.data ->> 'kind' IN ('cancellation', ?)`,
+        id,
+        clientId,
+        CALLED_OFF,
+    );
+    await retractMessages(
+        tx,
+        rows.map((row) => row.id),
+    );
+}

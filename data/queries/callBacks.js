@@ -14,13 +14,14 @@ const RETURN_DAYS = `coalesce((
 /** SQL for "`a` is the last visit of a client who has nothing booked, owes nothing and hasn't been called since". */
 const LEFT_HER_LAPSED = `a.status IN ('scheduled', 'completed')
     AND NOT EXISTS (SELECT 1 FROM appointment WHERE clientId = a.clientId AND start > a.start AND status IN ('scheduled', 'completed'))
-    AND NOT EXISTS (SELECT 1 FROM messageLog INDEXED BY messageByClient WHERE clientId = a.clientId AND sentAt > a.start AND ${IS_CALL})
+    AND NOT EXISTS (SELECT 1 FROM messageLog INDEXED BY messageByClient WHERE clientId = a.clientId AND sentAt > a.start AND ${IS_CALL}
+        AND (data ->> 'isFromTwin' OR coalesce(data ->> 'phone' = (SELECT phone FROM client WHERE id = a.clientId), 1)))
     AND NOT EXISTS (SELECT 1 FROM appointment INDEXED BY appointmentByClient WHERE clientId = a.clientId AND ${IS_OWING})
     AND EXISTS (SELECT 1 FROM client WHERE id = a.clientId AND deletedAt IS NULL AND data ->> 'isNotCalledBack' IS NOT 1)`;
 
 /**
- * For Hora de voltar, the last visits of those called or skipped since yesterday, and of as many more as today has
- * room for, the most recently lapsed first.
+ * For Hora de voltar, the last visits of those `called` or skipped since yesterday, and of as many `lapsed` clients as
+ * today has room for, the most recently lapsed first.
  */
 export async function visitsToCallBack(sql, { zone, today }) {
     const { from, to } = spanOfDays(zone, today);
@@ -38,8 +39,10 @@ export async function visitsToCallBack(sql, { zone, today }) {
         to,
         Math.max(0, CALLS_A_DAY - calledToday.size),
     );
-    return visitsByIds(
-        sql,
-        [...calls.flatMap(({ about }) => about), ...lapsed].map(({ id }) => id),
-    );
+    const visitsOf = (rows) =>
+        visitsByIds(
+            sql,
+            rows.map(({ id }) => id),
+        );
+    return { lapsed: await visitsOf(lapsed), called: await visitsOf(calls.flatMap(({ about }) => about)) };
 }

@@ -24,7 +24,7 @@ export async function readDueList(sql, { zone, now, remindThrough, sectionsOff }
         visits: await visitsDuring(sql, span),
         changed: await changedVisits(sql, toIso(now)),
         unpaid: await unpaidVisits(sql, span.from),
-        lastVisits: await visitsToCallBack(sql, { zone, today }),
+        ...(await visitsToCallBack(sql, { zone, today })),
         celebrating: await celebratingOn(sql, wishDates(today)),
         requests: await requestsAhead(sql, now),
     });

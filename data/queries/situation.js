@@ -1,3 +1,5 @@
+import { noticesFor } from "../../core/messaging/notices.js";
+import { settlingStamp } from "../../core/messaging/stamps.js";
 import { isChargeable } from "../../core/payments.js";
 import { toIso } from "../../core/time.js";
 import { holdsTime } from "../../core/visits.js";
@@ -8,15 +10,26 @@ import { keyVisitsOf, visitInContext } from "./visits.js";
 export async function readSituation(sql, { clientId, visitId }, { zone, now, today }) {
     const client = await clientById(sql, clientId, today);
     if (!client) return null;
-    const { next, last, owing } = await keyVisitsOf(sql, clientId, toIso(now));
+    const { next, last, owing, cancelled } = await keyVisitsOf(sql, clientId, toIso(now));
     const { visit, sameDay } = await visitInContext(sql, visitId ?? next?.id ?? null, zone);
-    if (!visitId) return { client, visit, sameDay, served: last, unpaid: owing };
+    const awaitsNotice = (each) =>
+        noticesFor([each], now).some((draft) => draft.client.id === clientId && !settlingStamp(draft));
+    if (!visitId)
+        return {
+            client,
+            visit,
+            sameDay,
+            served: last,
+            cancelled: cancelled.find(awaitsNotice),
+            unpaid: owing,
+        };
     return (
         visit && {
             client,
             visit,
             sameDay,
             served: holdsTime(visit) && visit,
+            cancelled: visit.status === "cancelled" && visit,
             unpaid: [visit].filter(isChargeable),
         }
     );

@@ -66,7 +66,7 @@ export async function visitInContext(sql, id, zone) {
     };
 }
 
-/** Of a client's visits: the next scheduled one, the last completed one and those that she owes. */
+/** Of a client's visits: the next scheduled one, the last that she came to, those that she owes and those called off. */
 export const keyVisitsOf = async (sql, clientId, now) => ({
     next: await sql.record(
         `${VISITS} WHERE a.clientId = ? AND a.status = 'scheduled' AND a.start > ? ORDER BY a.start LIMIT 1`,
@@ -74,10 +74,17 @@ export const keyVisitsOf = async (sql, clientId, now) => ({
         now,
     ),
     last: await sql.record(
-        `${VISITS} WHERE a.clientId = ? AND a.status = 'completed' ORDER BY a.start DESC LIMIT 1`,
+        `${VISITS} WHERE a.clientId = ? AND (a.status = 'completed' OR a.status = 'scheduled' AND a.start <= ?)
+         ORDER BY a.start DESC LIMIT 1`,
         clientId,
+        now,
     ),
     owing: await sql.records(`${VISITS} WHERE a.clientId = ? AND ${IS_OWING} ORDER BY a.start`, clientId),
+    cancelled: await sql.records(
+        `${VISITS} WHERE a.clientId = ? AND a.status = 'cancelled' AND a.start > ? ORDER BY a.start`,
+        clientId,
+        now,
+    ),
 });
 
 export const clientVisits = (sql, clientId, limit) =>

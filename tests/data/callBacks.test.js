@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { daysFrom } from "../../core/calendar.js";
 import { setStatus } from "../../data/edits/appointments.js";
+import { saveClient } from "../../data/edits/clients.js";
 import { saveService } from "../../data/edits/setup.js";
 import { openDesk } from "../support/desk.js";
 
@@ -57,4 +58,26 @@ test("ten a day at most, and skips count", async () => {
         [(await calledOn(desk, "2027-05-13")).length, (await calledOn(desk, "2027-05-14")).length],
         [0, 3],
     );
+});
+
+test("a call to a wrong number is due again once it is corrected, but not after she has booked", async () => {
+    const desk = await openDesk();
+    const ana = await desk.addClient("Ana", "+5521987654321");
+    await came(desk, ana, "2027-03-01 10:00");
+    await desk.sendFirst("Hora de voltar");
+    await desk.book.write(saveClient, { id: ana, phone: "+5521987650000" });
+    assert.deepEqual(
+        [await calledOn(desk, "2027-05-14"), await calledOn(desk, "2027-05-20")],
+        [["Ana"], ["Ana"]],
+    );
+    await desk.add(ana, "2027-05-25 10:00");
+    assert.deepEqual(await calledOn(desk, "2027-05-14"), []);
+});
+
+test("her page has Retorno whenever Hora de voltar lists her, even if her last visit was left open", async () => {
+    const desk = await openDesk();
+    const clientId = await desk.addClient("Ana", "+5521987654321");
+    await desk.add(clientId, "2027-03-01 10:00");
+    assert.deepEqual(await calledOn(desk, "2027-05-13"), ["Ana"]);
+    assert.ok((await desk.offeredTo(clientId)).includes("call_back"));
 });

@@ -85,6 +85,7 @@ function movesOf(desk, model, random) {
         const slot = visit.before && random.chance(60) ? visit.before : anySlot();
         if (!isFree(slot)) return;
         Object.assign(visit, { slot, before: visit.slot });
+        model.reopen(visit);
         await desk.move(visit.id, wallClockOf(slot));
     });
     const sendOne = onRow(
@@ -95,12 +96,30 @@ function movesOf(desk, model, random) {
     return [
         addClient,
         ...[bookOne, bookOne, moveOne, moveOne, sendOne, sendOne, sendOne, sendOne],
-        onVisit(["scheduled"], (visit) =>
-            desk.edit(visit.id, { client: { id: (visit.client = anyClient()) } }),
-        ),
+        onVisit(["scheduled", "cancelled"], async (visit) => {
+            const client = anyClient();
+            if (client === visit.client || dayOf(visit.slot) < model.today) return;
+            model.reopen(Object.assign(visit, { client, status: "scheduled" }));
+            await desk.edit(visit.id, { client: { id: client } });
+        }),
         onVisit(["scheduled"], async (visit) => tell(confirmationDraft(await desk.visit(visit.id)), false)),
         onVisit(["scheduled"], setTo("cancelled")),
-        onVisit(["cancelled"], setTo("scheduled")),
+        onVisit(["scheduled"], (visit) => {
+            const { id, client } = visit;
+            model.log.push({
+                kind: "her own",
+                client,
+                isOnAnyNumber: true,
+                ids: [id],
+                told: {},
+                skipped: true,
+            });
+            return book.write(setStatus, id, (visit.status = "cancelled"), { isByClient: true });
+        }),
+        onVisit(["cancelled"], (visit) => {
+            model.reopen(visit);
+            return setTo("scheduled")(visit);
+        }),
         onVisit(["scheduled"], setTo("completed")),
         onVisit(["scheduled", "completed"], (visit) =>
             desk.edit(visit.id, { priceCents: (visit.price = random.between(4, 12) * 1000) }),

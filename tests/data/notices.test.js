@@ -2,7 +2,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "../../core/lists.js";
+import { thanksDraft } from "../../core/messaging/drafts.js";
 import { followUpDraft } from "../../core/messaging/notices.js";
+import { settlingStamp } from "../../core/messaging/stamps.js";
 import { ownDraft } from "../../core/messaging/templates.js";
 import { deleteAppointment, setStatus } from "../../data/edits/appointments.js";
 import { saveTemplate } from "../../data/edits/setup.js";
@@ -87,7 +89,7 @@ for (const [what, change] of Object.entries({
 
 test("a skip settles a notice, and so does the client's own cancelling", async () => {
     const { desk, ids } = await reminded("08:00", "15:00");
-    await desk.book.write(setStatus, ids[0], "cancelled", { cancelledBy: "client" });
+    await desk.book.write(setStatus, ids[0], "cancelled", { isByClient: true });
     await desk.book.write(setStatus, ids[1], "cancelled");
     const [{ draft }] = await desk.rows("Avisos");
     assert.deepEqual(
@@ -109,13 +111,93 @@ test("one of her own templates that gives the hour has told the client", async (
     assert.deepEqual(await desk.outline(), { Avisos: ["Ana"] });
 });
 
-test("a section that is turned off is neither listed nor counted", async () => {
-    const {
-        desk,
-        ids: [id],
-    } = await reminded("08:00");
-    await desk.move(id, "2027-05-14 09:00");
-    assert.equal((await desk.list({ sectionsOff: ["Avisos"] })).dueCount, 0);
+test("with Avisos turned off, a client whose visit moved is still reminded", async () => {
+    const { desk, ids } = await reminded("08:00");
+    await desk.move(ids[0], "2027-05-14 09:00");
+    assert.deepEqual(await desk.outline({ sectionsOff: ["Avisos"] }), { Lembretes: ["Ana"] });
+    assert.equal((await desk.list({ sectionsOff: ["Avisos", "Lembretes"] })).dueCount, 0);
+});
+
+const giveToBia = async (desk, id) =>
+    desk.edit(id, { client: { id: await desk.addClient("Bia", "+5511987650000") } });
+
+test("a client who cancelled gets no apology when her visit is then given away or deleted", async () => {
+    const { desk, ids } = await reminded("08:00", "15:00");
+    for (const id of ids) await desk.book.write(setStatus, id, "cancelled", { isByClient: true });
+    await giveToBia(desk, ids[0]);
+    await desk.book.write(deleteAppointment, ids[1]);
+    assert.deepEqual(await desk.outline(), { Lembretes: ["Bia"] });
+});
+
+for (const [what, callOff] of Object.entries({
+    "her own cancelling": (desk, id) => desk.book.write(setStatus, id, "cancelled", { isByClient: true }),
+    async "a skipped notice"(desk, id) {
+        await desk.book.write(setStatus, id, "cancelled");
+        await desk.skip((await desk.rows("Avisos"))[0].draft);
+    },
+})) {
+    test(`${what} doesn't settle the next cancellation of a visit that was back on`, async () => {
+        const { desk, ids } = await reminded("08:00");
+        await callOff(desk, ids[0]);
+        await desk.book.write(setStatus, ids[0], "scheduled");
+        assert.deepEqual(await desk.outline(), { "Aguardando resposta": ["Ana"] });
+        await desk.book.write(setStatus, ids[0], "cancelled");
+        assert.deepEqual(await notices(desk), [CANCELLED]);
+    });
+}
+
+test("booked again at the very time that she heard, she is told of no cancellation", async () => {
+    const { desk, ana, ids } = await reminded("08:00", "15:00");
+    await desk.book.write(setStatus, ids[0], "cancelled");
+    await desk.book.write(deleteAppointment, ids[1]);
+    for (const time of ["08:00", "15:00"]) await desk.add(ana, `2027-05-14 ${time}`);
+    assert.deepEqual(await desk.outline(), { Lembretes: ["Ana"] });
+    assert.equal(followUpDraft(await desk.visit(ids[0]), desk.clock().now), null);
+});
+
+test("a day off tells a client whose last message named a time that has passed", async () => {
+    const { desk, ids } = await reminded("08:00");
+    await desk.move(ids[0], "2027-05-21 10:00");
+    desk.setClock("2027-05-19 10:00");
+    await desk.book.write(setStatus, ids[0], "cancelled", { cancelledBy: "dayOff" });
+    assert.match((await notices(desk))[0], /horário de sexta, 21\/05, às 10h/);
+});
+
+test("one Cancelamento for several days says which hour is on which", async () => {
+    const { desk, ana, ids } = await reminded("08:00");
+    for (const id of [...ids, await desk.add(ana, "2027-05-21 09:00")])
+        await desk.book.write(setStatus, id, "cancelled", { cancelledBy: "dayOff" });
+    assert.match((await notices(desk))[0], /14\/05 e sexta, 21\/05, às 8h \(14\/05\) e 9h \(21\/05\)\./);
+});
+
+test("a thank-you that names her next visit has told its time, and doesn't thank for it", async () => {
+    const desk = await openDesk();
+    const ana = await desk.addClient("Ana", "+5521987654321");
+    const [past, next] = [await desk.add(ana, "2027-05-13 10:00"), await desk.add(ana, "2027-05-20 10:00")];
+    const template = { kind: "thanks", body: "Obrigada! Te espero {próximo horário}." };
+    await desk.send({ ...thanksDraft([await desk.visit(past)]), template });
+    await desk.move(next, "2027-05-21 10:00");
+    assert.deepEqual(await desk.outline(), { Avisos: ["Ana"] });
+    assert.equal(settlingStamp(thanksDraft([await desk.visit(next)])), undefined);
+});
+
+test("a visit that is missed again after a new time offers Falta again", async () => {
+    const { desk, ids } = await reminded("08:00");
+    const missed = async () => followUpDraft(await desk.visit(ids[0]), desk.clock().now);
+    await desk.book.write(setStatus, ids[0], "no_show");
+    await desk.send(await missed());
+    assert.ok(settlingStamp(await missed()));
+    await desk.move(ids[0], "2027-05-21 10:00");
+    await desk.book.write(setStatus, ids[0], "no_show");
+    assert.equal(settlingStamp(await missed()), undefined);
+});
+
+test("Mensagem on her page leads with a Cancelamento for as long as it is due", async () => {
+    const { desk, ana, ids } = await reminded("08:00");
+    await desk.book.write(setStatus, ids[0], "cancelled");
+    assert.equal((await desk.offeredTo(ana))[0], "cancellation");
+    await desk.sendFirst("Avisos");
+    assert.equal((await desk.offeredTo(ana)).includes("cancellation"), false);
 });
 
 test("she can have fifty templates of her own, and is told of the limit", async () => {

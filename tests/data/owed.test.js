@@ -153,3 +153,21 @@ test("money kept from a missed visit is held, and money returned is gone", async
     await desk.book.write(setStatus, ids[1], "cancelled", { isReturned: true });
     assert.deepEqual(await totals(desk), { revenue: 0, owed: 0, held: 8000 });
 });
+
+test("a deposit kept from one client doesn't pay for the one who gets her time", async () => {
+    const { desk, ana } = await owing();
+    const id = await desk.add(ana, "2027-05-25 10:00", { priceCents: 18000 });
+    await pay(desk, [id], 5000);
+    const given = await desk.edit(id, { client: { id: await desk.addClient("Bia") }, isKept: true });
+    const states = [await desk.visit(id), await desk.visit(given)].map((visit) => [
+        visit.client.name,
+        visit.status,
+        paymentWords(visit),
+    ]);
+    assert.deepEqual(states, [
+        ["Ana", "cancelled", "Sinal de R$ 50,00"],
+        ["Bia", "scheduled", "Não pago"],
+    ]);
+    await desk.book.write(setStatus, given, "completed");
+    assert.deepEqual(await totals(desk), { revenue: 0, owed: 18000, held: 5000 });
+});

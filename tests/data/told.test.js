@@ -171,3 +171,11 @@ test("the preview of a reminder names the client's whole day, as the real one do
         desk.words((await desk.rows("Lembretes"))[0].draft),
     );
 });
+
+test("a wish that went to a wrong number is due again once it is corrected", async () => {
+    const desk = await openDesk();
+    const id = await desk.addClient("Ana", PHONE, { birthDay: 13, birthMonth: 5 });
+    await desk.sendFirst("Aniversários");
+    await desk.book.write(saveClient, { id, phone: OTHER_PHONE });
+    assert.deepEqual(await desk.outline(), { Aniversários: ["Ana"] });
+});

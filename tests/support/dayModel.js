@@ -7,11 +7,13 @@ export const balance = (visit) => Math.max(0, visit.price - visit.payments.reduc
 export function dayModel() {
     const model = { today: 0, phones: {}, visits: [], log: [] };
 
-    /** The rows about a visit that reached a client's present number. */
+    /** The rows about a visit that reached a client's present number, or that she got as a twin. */
     const rowsOf = (visit, client = visit.client) =>
         model.log.filter(
             (row) =>
-                row.client === client && row.phone === model.phones[client] && row.ids.includes(visit.id),
+                row.client === client &&
+                (row.isOnAnyNumber || row.phone === model.phones[client]) &&
+                row.ids.includes(visit.id),
         );
 
     /** What the book says to that client: the visit's slot, or "off". */
@@ -42,6 +44,11 @@ export function dayModel() {
             !(isAhead(wrong) || isAhead(truth))
         )
             return null;
+        const isRebooked = model.visits.some(
+            (other) => other.client === client && other.status === "scheduled" && other.slot === wrong,
+        );
+        if (truth === "off" && (isRebooked || rowsOf(visit, client).some(({ kind }) => kind === "her own")))
+            return null;
         const kind = truth === "off" ? "cancellation" : wrong === "off" ? "booking_accept" : "reschedule";
         return since.some((row) => !row.skipped || row.kind === kind) ? null : kind;
     }
@@ -50,7 +57,8 @@ export function dayModel() {
         recall(visit, visit.client).since.some(
             (row) =>
                 (row.kind === "reminder" || (row.kind === "reschedule" && !row.skipped)) &&
-                row.day >= dayOf(visit.slot) - 4,
+                row.day >= dayOf(visit.slot) - 4 &&
+                row.phone === model.phones[visit.client],
         );
 
     /** The last charge that named the visit, if all its visits still have the client, price and balance that they had. */
@@ -67,6 +75,16 @@ export function dayModel() {
             sum(({ price }) => price) === sum(({ id }) => row.asked[id].price);
         return holds ? row : null;
     }
+
+    /** The visit is its client's again, so nothing excuses the notice of its next cancellation. */
+    model.reopen = (visit) => {
+        const isExcuse = ({ skipped, kind, client, ids }) =>
+            skipped &&
+            ["cancellation", "her own"].includes(kind) &&
+            client === visit.client &&
+            ids.includes(visit.id);
+        model.log = model.log.filter((row) => !isExcuse(row));
+    };
 
     model.owed = (client) =>
         model.visits.filter(

@@ -1,6 +1,7 @@
 // Her phone below the screens, with a clock that a test steps, and her taps in Para enviar.
 import { composeMessage } from "../../core/messaging/compose.js";
 import { logEntry } from "../../core/messaging/logEntry.js";
+import { offersFor } from "../../core/messaging/offers.js";
 import { DEFAULT_TEMPLATES, templateOf } from "../../core/messaging/templates.js";
 import { dateIn } from "../../core/time.js";
 import { saveAppointment } from "../../data/edits/appointments.js";
@@ -8,6 +9,7 @@ import { saveClient } from "../../data/edits/clients.js";
 import { logMessage, retractMessages } from "../../data/edits/messages.js";
 import { readDueList } from "../../data/queries/due.js";
 import { clientMessages } from "../../data/queries/messages.js";
+import { readSituation } from "../../data/queries/situation.js";
 import { visitById } from "../../data/queries/visits.js";
 import { bookAt, onboard, openPhone } from "./phone.js";
 import { aSalon, at, clockAt, ZONE } from "./samples.js";
@@ -50,6 +52,11 @@ export async function openDesk(wallClock = "2027-05-13 18:00") {
                     data.map(({ draft }) => draft.client.name),
                 ]),
             ),
+        /** The kinds that "Mensagem" lists on a client's page. */
+        async offeredTo(clientId) {
+            const situation = await book.read(readSituation, { clientId }, desk.clock());
+            return offersFor({ ...situation, freeDays: [], clock: desk.clock() }, []).map(({ kind }) => kind);
+        },
         words: (draft) => composeMessage(draft, aSalon({ now })),
         send: (draft) => log(draft, desk.words(draft)),
         skip: (draft) => log(draft, null),
