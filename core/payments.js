@@ -5,7 +5,7 @@ import { formatMoney } from "./money.js";
 
 export const PAYMENT_METHODS = { pix: "Pix", cash: "Dinheiro", card: "Cartão", other: "Outro" };
 
-export const PAYMENT = ["receivedCents", "paidAt", "paymentMethod", "earlierPayments"];
+export const PAYMENT = ["receivedCents", "paidAt", "paymentMethod", "earlierPayments", "priceBeforePayment"];
 
 const PAYMENTS_REMEMBERED = 20;
 
@@ -39,13 +39,15 @@ export function withMoney(visit, { priceCents = visit.priceCents, receivedCents 
 const earlierOf = (visit) =>
     (visit.earlierPayments?.split("\n") ?? []).filter((line) => parseInt(line, 10) < receivedOf(visit));
 
-export function withPayment(visit, { cents, method, paidAt }) {
+/** `priceBefore` is the price that a discount or a higher amount has just replaced. */
+export function withPayment(visit, { cents, method, paidAt, priceBefore }) {
     const received = receivedOf(visit);
     const last = received > 0 ? [[received, visit.paymentMethod, visit.paidAt].join()] : [];
     return {
         ...withMoney(visit, { receivedCents: received + cents }),
         paymentMethod: method,
         paidAt,
+        priceBeforePayment: priceBefore === visit.priceCents ? null : priceBefore,
         earlierPayments: [...earlierOf(visit), ...last].slice(-PAYMENTS_REMEMBERED).join("\n") || null,
     };
 }
@@ -53,8 +55,12 @@ export function withPayment(visit, { cents, method, paidAt }) {
 export function withoutLastPayment(visit) {
     const earlier = earlierOf(visit);
     const [cents, method, paidAt] = earlier.pop()?.split(",") ?? [0];
+    // A payment that changes the price settles it, so any other price is one that she has typed since.
+    const priceCents =
+        (visit.priceCents === receivedOf(visit) ? visit.priceBeforePayment : null) ?? visit.priceCents;
     return {
-        ...withMoney({ ...visit, paidAt: paidAt || null }, { receivedCents: Number(cents) }),
+        ...withMoney({ ...visit, paidAt: paidAt || null }, { priceCents, receivedCents: Number(cents) }),
+        priceBeforePayment: null,
         paymentMethod: method || null,
         earlierPayments: earlier.join("\n") || null,
     };

@@ -37,6 +37,8 @@ const subject = shape({
     when: text(LIMITS.id).nullish(),
     isMention: z.boolean().nullish(),
     missed: instant.nullish(),
+    priceBefore: cents.nullish(),
+    priceSet: cents.nullish(),
 });
 
 const ENDS_AFTER_START = [({ start, end }) => start < end, { path: ["end"], error: "must be after start" }];
@@ -102,6 +104,7 @@ export const RECORD_SHAPES = {
         receivedCents: cents.nullish(),
         paidAt: instant.nullish(),
         paymentMethod: z.enum(["pix", "cash", "card", "other"]).nullish(),
+        priceBeforePayment: cents.nullish(),
         earlierPayments: text(LIMITS.notes).regex(EARLIER_PAYMENTS).nullish(),
         notes: text(LIMITS.notes).nullish(),
         bookingRequestId: recordId.nullish(),
@@ -149,6 +152,7 @@ export const RECORD_SHAPES = {
         amountCents: z.int().min(0).nullish(),
         priceCents: z.int().min(0).nullish(),
         owedCents: z.int().min(0).nullish(),
+        isInAdvance: z.boolean().nullish(),
     }),
     expense: shape({
         date: z.string().refine(isDate, "must be YYYY-MM-DD"),

@@ -5,7 +5,7 @@ import { logEntry } from "../core/messaging/logEntry";
 import { templateOf } from "../core/messaging/templates";
 import { Refusal } from "../core/refusal";
 import { saveClient } from "../data/edits/clients";
-import { logSkips, retractMessages } from "../data/edits/messages";
+import { logSkips, removeMessages, retractMessages } from "../data/edits/messages";
 import { updateBusiness } from "../data/edits/setup";
 import { serverUrl } from "../device/serverAddress";
 import { copyText } from "../device/system";
@@ -69,7 +69,8 @@ export async function sendMessage(draft, business = currentSetup().business) {
             },
             true,
         );
-    else if (id) await writeBook(retractMessages, [id]);
+    // The words were copied instead, so a discount in them stands.
+    else if (id) await writeBook(removeMessages, [id]);
     return isOpened;
 }
 

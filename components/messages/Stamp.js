@@ -26,6 +26,15 @@ export function StampText({ message }) {
     );
 }
 
+export const TakeBackButton = ({ stamp }) => (
+    <Button
+        title={stamp.skipped ? "Voltar para a lista" : "Não enviei"}
+        kind="plain"
+        small
+        onPress={() => takeBack(stamp)}
+    />
+);
+
 /** A draft's `stamp`, with the ways to correct or repeat it. What stands under a charge agrees with that charge. */
 export default function Stamp({ stamp, draft }) {
     return (
@@ -43,12 +52,7 @@ export default function Stamp({ stamp, draft }) {
                 {!stamp.skipped && isCharge(draft) && (
                     <SendButton draft={bareCodeDraft(draft)} title="Enviar só o código" small />
                 )}
-                <Button
-                    title={stamp.skipped ? "Voltar para a lista" : "Não enviei"}
-                    kind="plain"
-                    small
-                    onPress={() => takeBack(stamp)}
-                />
+                <TakeBackButton stamp={stamp} />
             </Row>
         </Column>
     );

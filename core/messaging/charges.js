@@ -1,11 +1,19 @@
 // Charges. What is owed lives in the visits; the log only keeps what each message asked for.
 import { addDays } from "../calendar.js";
 import { groupsOf, sum } from "../lists.js";
-import { isChargeable, isOwing, shareOut, totalBalance, totalPrice } from "../payments.js";
+import {
+    balanceOf,
+    isChargeable,
+    isOwing,
+    receivedOf,
+    shareOut,
+    totalBalance,
+    totalPrice,
+} from "../payments.js";
 import { DAY, instantAt, toMs } from "../time.js";
-import { holdsTime } from "../visits.js";
+import { holdsTime, isUpcoming } from "../visits.js";
 import { aboutVisits } from "./drafts.js";
-import { messagesOf } from "./heard.js";
+import { inOrder, messagesOf } from "./heard.js";
 
 const DAYS_BETWEEN_CHARGES = 3;
 
@@ -35,8 +43,9 @@ export const bareCodeDraft = (charge) => ({ ...charge, isBareCode: true });
 /** Nothing was paid or repriced since the row asked. Format 1 has no `owedCents`: it knew no part payments. */
 function stillHolds(message, visits) {
     const { priceCents, owedCents } = message;
+    const isStillOn = (visit) => (message.isInAdvance ? visit.status === "scheduled" : holdsTime(visit));
     const isAsked = (visit) =>
-        visit && isChargeable(visit) && (message.kind !== "deposit" || holdsTime(visit));
+        visit && isChargeable(visit) && (message.kind !== "deposit" || isStillOn(visit));
     return (
         visits.every((visit) => isAsked(visit) && messagesOf(visit).some(({ id }) => id === message.id)) &&
         (priceCents ?? totalPrice(visits)) === totalPrice(visits) &&
@@ -60,17 +69,38 @@ export function standingCharge(visit, others, counts = (message) => !message.ski
     };
 }
 
+/**
+ * For a visit that was charged in advance: that charge or, if its price or her number has changed and nothing has been
+ * paid since, the same again.
+ */
+function advanceCharge(visit, others, now) {
+    const standing = standingCharge(visit, others, () => true);
+    if (standing || !isUpcoming(visit, now)) return standing;
+    const last = inOrder(visit.messages).findLast(
+        (message) => isCharge(message) && message.clientId === visit.clientId,
+    );
+    const isUnpaid =
+        last?.isInAdvance && !last.skipped && last.priceCents - last.owedCents === receivedOf(visit);
+    if (!isUnpaid || !isChargeable(visit)) return null;
+    const amountCents = Math.min(last.kind === "deposit" ? last.amountCents : Infinity, balanceOf(visit));
+    return chargeDraft([visit], { amountCents, isDeposit: true });
+}
+
 /** For one client's unpaid visits: a single charge for all that she owes or, while those sent still hold, each of them. */
-function chargesOfClient(visits, restingSince) {
+function chargesOfClient(visits, restingSince, now) {
     const owing = visits.filter(isOwing);
     const resting = owing.map((visit) =>
         standingCharge(visit, visits, ({ sentAt }) => sentAt >= restingSince),
     );
-    const deposits = visits.filter((visit) => !isOwing(visit)).map((visit) => standingCharge(visit, visits));
+    const deposits = visits
+        .filter((visit) => !isOwing(visit))
+        .map((visit) => advanceCharge(visit, visits, now));
     return [...(resting.every(Boolean) ? resting : [chargeDraft(owing)]), ...deposits.filter(Boolean)];
 }
 
-export function chargesFor(unpaid, { zone, today }) {
+export function chargesFor(unpaid, { zone, today, now }) {
     const restingSince = instantAt(zone, addDays(today, 1 - DAYS_BETWEEN_CHARGES));
-    return groupsOf(unpaid, (visit) => visit.clientId).flatMap((own) => chargesOfClient(own, restingSince));
+    return groupsOf(unpaid, (visit) => visit.clientId).flatMap((own) =>
+        chargesOfClient(own, restingSince, now),
+    );
 }

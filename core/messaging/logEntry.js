@@ -40,6 +40,7 @@ export function logEntry(draft, text, now, template = { body: "" }) {
             amountCents,
             priceCents: totalPrice(visits),
             owedCents: totalBalance(visits),
+            isInAdvance: visits[0].status === "scheduled",
         }),
     };
 }

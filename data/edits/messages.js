@@ -1,7 +1,8 @@
 import { CALLED_OFF } from "../../core/messaging/heard.js";
 import { toIso } from "../../core/time.js";
+import { IN_LIST } from "../sql.js";
 import { put, putAll, remove } from "../writes.js";
-import { setPrices } from "./payments.js";
+import { restorePrices, setPrices } from "./payments.js";
 
 /** A row's subjects, with the time of the client's visit that starts at `start` told too. */
 async function withMention(tx, { clientId, about }, start) {
@@ -17,14 +18,28 @@ async function withMention(tx, { clientId, about }, start) {
 
 /** A charge with a discount or a higher amount brings the visits' new `prices`. */
 export async function logMessage(tx, { prices = [], nextStart, ...entry }) {
-    await setPrices(tx, prices);
+    const repriced = await setPrices(tx, prices);
+    const about = nextStart ? await withMention(tx, entry, nextStart) : entry.about;
     return put(tx, "messageLog", {
         ...entry,
-        about: nextStart ? await withMention(tx, entry, nextStart) : entry.about,
+        about: about.map((subject) => ({ ...subject, ...repriced.find(({ id }) => id === subject.id) })),
     });
 }
 
-export const retractMessages = (tx, ids) => remove(tx, "messageLog", ids);
+export const removeMessages = (tx, ids) => remove(tx, "messageLog", ids);
+
+/** "Não enviei": the rows go, and so does what they did to any price. */
+export async function retractMessages(tx, ids) {
+    const rows = await tx.records(
+        `SELECT data FROM messageLog WHERE id ${IN_LIST} ORDER BY sentAt DESC`,
+        ids,
+    );
+    await restorePrices(
+        tx,
+        rows.flatMap(({ about }) => about),
+    );
+    await removeMessages(tx, ids);
+}
 
 export const logSkips = (tx, entries) => putAll(tx, "messageLog", entries);
 
@@ -48,7 +63,7 @@ export async function forgetCancellation(tx, { id, clientId }) {
         clientId,
         CALLED_OFF,
     );
-    await retractMessages(
+    await removeMessages(
         tx,
         rows.map((row) => row.id),
     );

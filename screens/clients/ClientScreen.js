@@ -16,7 +16,7 @@ import StackScreen from "../../components/layout/StackScreen";
 import ChatBubble from "../../components/messages/ChatBubble";
 import GreetingPrompt from "../../components/messages/GreetingPrompt";
 import SendButton from "../../components/messages/SendButton";
-import { StampCard, StampText } from "../../components/messages/Stamp";
+import { StampCard, StampText, TakeBackButton } from "../../components/messages/Stamp";
 import Note from "../../components/Note";
 import Shortcut from "../../components/Shortcut";
 import { formatBirthday } from "../../core/birthday";
@@ -42,7 +42,10 @@ const renderMessage = ({ item: message }) => (
     <Card>
         <AppText variant="strong">{labelOf(message)}</AppText>
         {message.text !== "" && <ChatBubble text={message.text} />}
-        <StampText message={message} />
+        <Row spread wrap>
+            <StampText message={message} />
+            <TakeBackButton stamp={{ ids: [message.id] }} />
+        </Row>
     </Card>
 );
 

@@ -61,6 +61,7 @@ function movesOf(desk, model, random) {
             told: byId(visits.filter(isTold), ({ slot }) => (draft.kind === "cancellation" ? "off" : slot)),
             asked: byId(visits, (visit) => ({ price: visit.price, balance: balance(visit) })),
             amount: draft.amountCents,
+            isInAdvance: visits[0].status === "scheduled",
             skipped,
         });
     }
@@ -130,6 +131,7 @@ function movesOf(desk, model, random) {
             if (!isDeposit) visit.price -= 1000;
             const amountCents = isDeposit ? 1000 : balance(visit);
             await tell(chargeDraft([await desk.visit(visit.id)], { amountCents, isDeposit }), false);
+            model.log.at(-1).discounted = !isDeposit && { visit, price: visit.price };
         }),
         onVisit(["scheduled", "completed"], async (visit) => {
             const visits = visit.status === "completed" ? model.owed(visit.client) : [visit];
@@ -162,6 +164,13 @@ function movesOf(desk, model, random) {
                         ({ id, client }) => !stamp.ids.includes(id) || client === draft.client.id,
                     ),
                 );
+                for (const { id, discounted } of model.log.toReversed()) {
+                    const isUntouched =
+                        discounted &&
+                        discounted.visit.price === discounted.price &&
+                        balance(discounted.visit) > 0;
+                    if (stamp.ids.includes(id) && isUntouched) discounted.visit.price += 1000;
+                }
                 model.log = model.log.filter(({ id }) => !stamp.ids.includes(id));
                 await desk.takeBack(stamp);
             },

@@ -2,7 +2,9 @@
 // Days are whole numbers, and a visit's `slot` is its day times 100 plus its hour.
 export const dayOf = (slot) => Math.floor(slot / 100);
 
-export const balance = (visit) => Math.max(0, visit.price - visit.payments.reduce((a, b) => a + b, 0));
+const paid = (visit) => visit.payments.reduce((a, b) => a + b, 0);
+
+export const balance = (visit) => Math.max(0, visit.price - paid(visit));
 
 export function dayModel() {
     const model = { today: 0, phones: {}, visits: [], log: [] };
@@ -71,6 +73,7 @@ export function dayModel() {
             named.every(
                 (each) => each.client === visit.client && each.status === visit.status && balance(each) > 0,
             ) &&
+            !(row.kind === "deposit" && row.isInAdvance && visit.status !== "scheduled") &&
             sum(balance) === sum(({ id }) => row.asked[id].balance) &&
             sum(({ price }) => price) === sum(({ id }) => row.asked[id].price);
         return holds ? row : null;
@@ -114,8 +117,18 @@ export function dayModel() {
         for (const visit of model.visits.filter(
             ({ status, slot }) => status === "scheduled" && dayOf(slot) >= model.today - 1,
         )) {
-            const row = chargeOn(visit, ({ skipped }) => !skipped);
+            const row = chargeOn(visit, () => true);
+            const last = model.log.findLast(
+                ({ amount, client, ids }) => amount && client === visit.client && ids.includes(visit.id),
+            );
+            const asked = last?.asked[visit.id];
+            const isIgnored =
+                last?.isInAdvance && !last.skipped && asked.price - asked.balance === paid(visit);
             if (row) waiting(visit.client, row);
+            else if (isIgnored && isAhead(visit.slot) && balance(visit) > 0)
+                lines.add(
+                    `Cobranças ${visit.client} ${last.kind === "deposit" ? Math.min(last.amount, balance(visit)) : balance(visit)}`,
+                );
         }
         return [...lines].sort();
     };
