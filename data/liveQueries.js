@@ -21,7 +21,10 @@ export function liveQueries(book) {
         Object.assign(entry, { isOutdated: false, texts });
         reading++;
         const outcome = await book
-            .read((sql) => entry.query(recording(sql, texts), ...JSON.parse(entry.args)))
+            // By its turn its screen may be gone, as a form is once it has saved.
+            .read(
+                (sql) => entries.has(entry) && entry.query(recording(sql, texts), ...JSON.parse(entry.args)),
+            )
             .then(
                 (data) => ({ data, text: JSON.stringify(data) }),
                 (error) => ({ error }),

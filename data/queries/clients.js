@@ -55,20 +55,17 @@ export async function usualServiceIds(sql, clientId) {
 
 /** With her recent messages, what she has paid and owes, and how many visits are still scheduled. */
 export async function clientById(sql, id, today) {
-    const client = await sql.record(
-        `${WITH_MESSAGES} WHERE c.id = ? AND c.deletedAt IS NULL`,
-        weekBefore(today),
-        id,
-    );
-    if (!client) return null;
-    const totals = await sql.row(
-        `SELECT total(priceCents) FILTER (WHERE ${IS_EARNED}) AS spentCents,
-                total(priceCents - ${RECEIVED}) FILTER (WHERE ${IS_OWING}) AS owedCents,
-                count(*) FILTER (WHERE status = 'scheduled') AS scheduledCount
-         FROM appointment WHERE clientId = ?`,
-        id,
-    );
-    return { ...client, ...totals };
+    const [client, totals] = await Promise.all([
+        sql.record(`${WITH_MESSAGES} WHERE c.id = ? AND c.deletedAt IS NULL`, weekBefore(today), id),
+        sql.row(
+            `SELECT total(priceCents) FILTER (WHERE ${IS_EARNED}) AS spentCents,
+                    total(priceCents - ${RECEIVED}) FILTER (WHERE ${IS_OWING}) AS owedCents,
+                    count(*) FILTER (WHERE status = 'scheduled') AS scheduledCount
+             FROM appointment WHERE clientId = ?`,
+            id,
+        ),
+    ]);
+    return client ? { ...client, ...totals } : null;
 }
 
 export const clientsWithPhone = (sql, phone) =>

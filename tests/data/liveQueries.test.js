@@ -112,3 +112,11 @@ test("tables that belong to no record type follow the writes that fill them", ()
     assert.ok(readsAnyOf(["SELECT 1 FROM ledger"], new Set(["expense"])));
     assert.ok(!readsAnyOf(["SELECT clientId FROM messageSubject"], new Set(["client"])));
 });
+
+test("a read whose last watcher leaves before its turn is not made", async (t) => {
+    const { reads, watch, beQuiet } = await open(t);
+    watch(["client"]);
+    watch(["expense"]).stop();
+    await beQuiet();
+    assert.deepEqual(reads, ["client"]);
+});
