@@ -1,6 +1,6 @@
 import { Children } from "react";
-import { Text } from "react-native";
-import { colors, textStyles } from "../theme";
+import { StyleSheet, Text } from "react-native";
+import { colors, inks, textStyles } from "../theme";
 import { unbroken } from "./unbroken";
 
 const HEADINGS = ["hero", "title", "heading"];
@@ -17,10 +17,14 @@ export default function AppText({
         <Text
             role={HEADINGS.includes(variant) ? "heading" : undefined}
             maxFontSizeMultiplier={2}
-            style={[textStyles[variant], { color }, centered && { textAlign: "center" }, style]}
+            style={[textStyles[variant], inks[color], centered && styles.centered, style]}
             {...props}
         >
             {Children.map(children, (child) => (typeof child === "string" ? unbroken(child) : child))}
         </Text>
     );
 }
+
+const styles = StyleSheet.create({
+    centered: { textAlign: "center" },
+});

@@ -5,17 +5,17 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
 
-const KINDS = {
-    primary: { ink: colors.text, face: { backgroundColor: colors.primary, ...shadow.card } },
-    outline: { ink: colors.accent, face: { backgroundColor: colors.surface, borderColor: colors.primary } },
-    chat: { ink: colors.chatInk, face: { backgroundColor: colors.chat, borderColor: colors.gain } },
-    danger: { ink: colors.danger, face: { backgroundColor: colors.surface, borderColor: colors.danger } },
-    plain: { ink: colors.accent, face: { paddingHorizontal: space.sm } },
+const INKS = {
+    primary: colors.text,
+    outline: colors.accent,
+    chat: colors.chatInk,
+    danger: colors.danger,
+    plain: colors.accent,
 };
 
 /** A pill. `label`, when given, is read aloud in place of the title. With `isSlow` it spins while its action runs. */
 export default function Button({ title, kind = "outline", icon, small, isSlow, onPress, style, ...props }) {
-    const { ink, face } = KINDS[kind];
+    const ink = INKS[kind];
     const [busy, setBusy] = useState(false);
 
     function pressAndSpin() {
@@ -27,7 +27,7 @@ export default function Button({ title, kind = "outline", icon, small, isSlow, o
         <Tappable
             aria-busy={busy}
             onPress={isSlow ? pressAndSpin : onPress}
-            style={[styles.pill, small && styles.small, face, style]}
+            style={[styles.pill, small && styles.small, styles[kind], style]}
             {...props}
         >
             {busy ? (
@@ -56,5 +56,10 @@ const styles = StyleSheet.create({
         borderColor: "transparent",
     },
     small: { minHeight: size.touch, paddingHorizontal: space.md },
+    primary: { backgroundColor: colors.primary, ...shadow.card },
+    outline: { backgroundColor: colors.surface, borderColor: colors.primary },
+    chat: { backgroundColor: colors.chat, borderColor: colors.gain },
+    danger: { backgroundColor: colors.surface, borderColor: colors.danger },
+    plain: { paddingHorizontal: space.sm },
     title: { flexShrink: 1 },
 });

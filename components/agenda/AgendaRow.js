@@ -1,6 +1,6 @@
 import { Fragment } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { colors, fonts, radius, shadow, space, tones } from "../../theme";
+import { colors, fonts, inks, radius, shadow, space, tones } from "../../theme";
 import AppText from "../AppText";
 import Note from "../Note";
 import Tappable from "../Tappable";
@@ -32,9 +32,7 @@ export default function AgendaRow({ from, until, title, marks = [], detail, tone
                     <Note numberOfLines={LINES} style={styles.words}>
                         {marks.map((mark) => (
                             <Fragment key={mark.words}>
-                                <Text style={[styles.mark, { color: tones[mark.tone].ink }]}>
-                                    {mark.words}
-                                </Text>
+                                <Text style={[styles.mark, inks[tones[mark.tone].ink]]}>{mark.words}</Text>
                                 {" · "}
                             </Fragment>
                         ))}
