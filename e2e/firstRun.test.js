@@ -56,3 +56,18 @@ test("the services that she ticks are saved at the prices that she sees or types
         ]),
     );
 });
+
+test("a corrected name and number are followed on the Pix step, and what she typed there stays", async (t) => {
+    const { her } = await startFirstRun(t, "11 91234-5670");
+    await goOnToPix(her);
+    await her.tap("Usar meu celular");
+    await her.fill({ Cidade: "Santos" });
+    for (const _ of [1, 2]) await her.tap("Voltar");
+    await her.fill({ "Nome do negócio": "Studio Linda", "Seu WhatsApp, com DDD": "11 91234-5678" });
+    await goOnToPix(her);
+    await her.tap("Usar meu celular");
+    const typed = ["Chave Pix", "Nome de quem recebe", "Cidade"].map((label) =>
+        her.field(label).inputValue(),
+    );
+    assert.deepEqual(await Promise.all(typed), ["(11) 91234-5678", "Studio Linda", "Santos"]);
+});

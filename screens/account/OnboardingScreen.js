@@ -10,9 +10,19 @@ import { useTypedForm } from "../../components/inputs/useTypedForm";
 import HeroScreen from "../../components/layout/HeroScreen";
 import { hoursForm, hoursValues, pixForm, pixValues } from "../../core/forms/business";
 import { firstBusinessForm, firstBusinessValues } from "../../core/forms/firstRun";
+import { normalizePixKey } from "../../core/pixKey";
 import { guessZone } from "../../core/time";
 import { signOut } from "../../store/session";
 import { openBusiness } from "../../store/setup";
+
+/** What the Pix step took from her first answers doesn't outlive their correction. */
+function followOnPix(pix, before, after) {
+    const { merchantName, pixKeyType, pixKey } = pix.getValues();
+    if (["", pixValues(before).merchantName].includes(merchantName))
+        pix.setValue("merchantName", pixValues(after).merchantName);
+    const isOldPhone = normalizePixKey(pixKeyType, pixKey) === before.whatsappPhone;
+    if (isOldPhone && after.whatsappPhone !== before.whatsappPhone) pix.setValue("pixKey", "");
+}
 
 /** Three forms in a row. All stay alive, so going back loses nothing. */
 export default function OnboardingScreen() {
@@ -34,7 +44,7 @@ export default function OnboardingScreen() {
         schema: firstBusinessForm,
         values: firstBusinessValues(guessZone()),
         onSubmit(values) {
-            if (!pix.getValues("merchantName")) pix.setValue("merchantName", pixValues(values).merchantName);
+            followOnPix(pix, answers, values);
             goOn(values);
         },
     });
