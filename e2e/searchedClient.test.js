@@ -20,3 +20,13 @@ test("a number that finds nobody becomes the new client's phone, and a name her 
         await her.tap("Voltar");
     }
 });
+
+test("a number searched for in the booking form becomes the new client's phone too", async (t) => {
+    const { her } = await owner(t);
+    await her.tap("Agendar");
+    await her.fill({ Cliente: "21 98765-4321" });
+    await her.tap(/^Adicionar “/);
+    await her.field("Telefone (WhatsApp)").waitFor();
+    const fields = ["Cliente", "Telefone (WhatsApp)"].map((label) => her.field(label).inputValue());
+    assert.deepEqual(await Promise.all(fields), ["", "21 98765-4321"]);
+});

@@ -1,4 +1,5 @@
 import { useFormContext, useWatch } from "react-hook-form";
+import { newClientValues } from "../../core/forms/client";
 import { formatPhone } from "../../core/phone";
 import { oneLine } from "../../core/text";
 import { useSuggestedClients } from "../../store/appointments";
@@ -49,6 +50,11 @@ export default function ClientPicker() {
         for (const [name, value] of Object.entries(values)) setValue(name, value, { shouldDirty: true });
     }
 
+    function addTyped() {
+        const { name, phone } = newClientValues(clientName);
+        set({ isNewClient: true, clientName: name, clientPhone: phone });
+    }
+
     const swap = <Button title="Trocar" label="Trocar cliente" kind="plain" small onPress={() => set({})} />;
     if (clientId) {
         return (
@@ -69,12 +75,17 @@ export default function ClientPicker() {
                 trailing={isNewClient && swap}
             />
             {isNewClient ? (
-                <PhoneField name="clientPhone" areaCode={areaCode} placeholder="Opcional" autoFocus />
+                <PhoneField
+                    name="clientPhone"
+                    areaCode={areaCode}
+                    placeholder="Opcional"
+                    autoFocus={clientName !== ""}
+                />
             ) : (
                 <Matches
                     typed={clientName}
                     onPick={({ id, name }) => set({ clientId: id, clientName: name })}
-                    onAdd={() => set({ isNewClient: true, clientName })}
+                    onAdd={addTyped}
                 />
             )}
         </Column>
