@@ -1,7 +1,8 @@
+import assert from "node:assert/strict";
 import { test } from "node:test";
 import { booked, dayFromNow } from "../tests/support/salon.js";
 import { auditWidths } from "./support/widths.js";
-import { startWorld } from "./support/world.js";
+import { eventually, startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 
@@ -43,4 +44,16 @@ test("a refused save's error goes when she changes anything, and a dropped phone
     await alert.waitFor();
     await her.fill({ Data: dayFromNow(2) });
     await alert.waitFor({ state: "hidden" });
+});
+
+test("a refused form scrolls to its first field in error", async (t) => {
+    const { her } = await owner(t, { records: booked(), browser: { viewport: { width: 320, height: 568 } } });
+    await her.tap("Agendar");
+    await her.tap("Conceição D'Ávila");
+    await her.fill({ Observações: "Francesinha" });
+    await her.tap("Salvar");
+    await eventually(async () => {
+        const { y } = await her.text("Escolha pelo menos um serviço.").first().boundingBox();
+        assert.ok(y > 60 && y < 400, `at ${y}`);
+    });
 });

@@ -6,9 +6,9 @@ import { useListedInError } from "./fieldsInError";
 
 /** A field's label above it, and its error or hint below. `spoken` is a fuller name, for away from the field. */
 export default function FieldFrame({ label, spoken = label, error, hint, style, children }) {
-    useListedInError(spoken, Boolean(error));
+    const view = useListedInError(spoken, Boolean(error));
     return (
-        <Column gap="xs" style={style}>
+        <Column ref={view} gap="xs" style={style}>
             <AppText variant="label" color={colors.accent}>
                 {label}
             </AppText>
