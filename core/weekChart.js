@@ -18,11 +18,12 @@ function gapsOf(slots, stepMin) {
     return gaps;
 }
 
-/** Blocks come first, so that a visit booked over one is drawn over it. */
+/** Visits come last, so that one booked over a block or a request is drawn over it. */
 function piecesOf(day, stepMin) {
     const taken = [
         ...day.rows.filter((row) => row.block),
-        ...day.rows.filter((row) => row.request || (row.visit && holdsTime(row.visit))),
+        ...day.rows.filter((row) => row.request),
+        ...day.rows.filter((row) => row.visit && holdsTime(row.visit)),
     ].map((row) => ({ ...row, end: (row.block ?? row.request ?? row.visit).end }));
     return [...gapsOf(day.slots, stepMin), ...taken].map((piece) => ({
         ...piece,

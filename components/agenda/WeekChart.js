@@ -11,15 +11,11 @@ import AgendaHeading from "./AgendaHeading";
 import { WEEK_MARGIN } from "./measures";
 import WeekColumn from "./WeekColumn";
 
-/** An hour's visit needs this much for its time and name. Only when the day doesn't fit at that does the chart scroll. */
-const LEAST_HOUR_HEIGHT = 27;
-
 /** The whole week on one screen: a column under each day of the strip, with time running down. */
 export default function WeekChart({ week, onOpen, onToday, ...pull }) {
     const { business } = useSetup();
-    const [room, setRoom] = useState(0);
+    const [height, setHeight] = useState(0);
     const { from, to, columns } = useMemo(() => weekChart(week, business.slotStepMin), [week, business]);
-    const height = Math.max(room, ((to - from) / 60) * LEAST_HOUR_HEIGHT);
     const yOf = (minute) => Math.round(((minute - from) / (to - from)) * height);
     return (
         <View style={[page.column, styles.frame]}>
@@ -28,7 +24,7 @@ export default function WeekChart({ week, onOpen, onToday, ...pull }) {
                 contentContainerStyle={[styles.columns, { height }]}
                 refreshControl={<RefreshControl {...pull} />}
                 onLayout={({ nativeEvent }) =>
-                    nativeEvent.layout.height > 0 && setRoom(nativeEvent.layout.height)
+                    nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)
                 }
             >
                 {columns.map(({ day, pieces }, index) => (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { bookedTotals } from "../../core/agenda";
 import { dateWords, hourWords } from "../../core/dateWords";
+import { shortNameOf } from "../../core/messaging/greeting";
 import { countOf } from "../../core/text";
 import { colors, tones } from "../../theme";
 import AppText from "../AppText";
@@ -15,7 +16,7 @@ function describe({ start, isFree, block, request, visit, clash }, zone) {
     if (block) return { tone: "neutral", lines: ["Bloq.", block.label] };
     const hour = hourWords(zone, start);
     if (isFree) return { lines: [hour, "livre"] };
-    const [name] = (request?.clientName ?? visit.client.name).split(" ");
+    const name = shortNameOf(visit?.client ?? { name: request.clientName });
     if (request) return { tone: "warning", lines: [hour, "Pedido", name] };
     if (clash) return { tone: "danger", lines: [hour, "Conflito", name] };
     return visit.status === "completed"

@@ -26,7 +26,7 @@ test("a gap ends at a visit, a request and her break, and a cancelled visit leav
         visits: [aVisit("a", "2027-05-10 10:00"), aVisit("off", "2027-05-10 14:00", { status: "cancelled" })],
         requests: [aVisit("b", "2027-05-10 17:00")],
     });
-    assert.deepEqual(days[0], ["free 9-10", "free 11-12", "free 13-17", "a 10-11", "request b 17-18"]);
+    assert.deepEqual(days[0], ["free 9-10", "free 11-12", "free 13-17", "request b 17-18", "a 10-11"]);
 });
 
 test("the scale stretches to a visit outside her hours, and a long block is cut to it", () => {
