@@ -8,11 +8,16 @@ import Button from "./Button";
 import Row, { inRow } from "./layout/Row";
 import Notice from "./Notice";
 
-function warningOf({ booked, clash, block }, zone) {
-    if (booked) return `${booked.client.name} já está na agenda às ${hourWords(zone, booked.start)}.`;
-    if (clash) return `Conflito com ${clash.client.name}, às ${hourWords(zone, clash.start)}.`;
-    return block && `${blockTitle(block)}: ${blockWords(block, zone)}.`;
-}
+const warningOf = ({ booked, clash, block }, zone) =>
+    [
+        booked && `${booked.client.name} já está na agenda às ${hourWords(zone, booked.start)}.`,
+        clash &&
+            clash.id !== booked?.id &&
+            `Conflito com ${clash.client.name}, às ${hourWords(zone, clash.start)}.`,
+        !clash && block && `${blockTitle(block)}: ${blockWords(block, zone)}.`,
+    ]
+        .filter(Boolean)
+        .join(" ");
 
 /** The answers to a pending request, under whatever has taken its time. */
 export default function RequestDecision({ request, onDecided }) {

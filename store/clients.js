@@ -49,22 +49,20 @@ export function useWeekBirthdays() {
     );
 }
 
-/**
- * When other clients have this phone, asks whether she is one of them.
- * Resolves to that client, to null for someone else, or to undefined when she backs out.
- */
+/** Resolves to one of the `clients` who have her phone, to null for someone else, or to undefined when she backs out. */
+export const askWhichOf = (clients, { name, phone }) =>
+    choose("É a mesma pessoa?", `O telefone ${formatPhone(phone)}, de ${name}, já está na sua lista.`, [
+        ...clients.map((client) => ({ label: `Sim, é ${client.name}`, value: client })),
+        { label: "Não, é outra pessoa", value: null },
+    ]);
+
+/** The same question about whichever other clients have this phone, if any. */
 export async function askSamePerson({ id, name, phone }, { isObvious = () => false } = {}) {
     const others = phone
         ? (await readBook(clientsWithPhone, phone)).filter((client) => client.id !== id)
         : [];
     if (others.length === 0) return null;
-    return (
-        others.find(isObvious) ??
-        choose("É a mesma pessoa?", `O telefone ${formatPhone(phone)}, de ${name}, já está na sua lista.`, [
-            ...others.map((client) => ({ label: `Sim, é ${client.name}`, value: client })),
-            { label: "Não, é outra pessoa", value: null },
-        ])
-    );
+    return others.find(isObvious) ?? askWhichOf(others, { name, phone });
 }
 
 async function readToJoin(id) {

@@ -3,7 +3,7 @@ import * as edits from "../data/edits/requests";
 import { pendingRequests, requestById, requestHistory, requestsToDecide } from "../data/queries/requests";
 import { confirmIfBlocked } from "./blocks";
 import { writeBook } from "./book";
-import { askSamePerson } from "./clients";
+import { askSamePerson, askWhichOf } from "./clients";
 import { useSalonClock } from "./clock";
 import { ask, confirmThen } from "./sheets";
 import { syncNow, useSync } from "./sync";
@@ -32,7 +32,9 @@ export async function acceptRequest({ id, start, end, clientName: name, clientPh
     return true;
 }
 
-export async function acceptAsBooked({ id }) {
+export async function acceptAsBooked({ id, clientName: name, clientPhone: phone, inTheWay }) {
+    const { client } = inTheWay.booked;
+    if (!firstNamesMatch(client.name, name) && !(await askWhichOf([client], { name, phone }))) return false;
     await writeBook(edits.acceptAsBooked, id);
     return true;
 }

@@ -49,7 +49,7 @@ export async function acceptRequest(tx, id, clientId) {
 export async function acceptAsBooked(tx, id) {
     const request = await mustBePending(tx, id);
     const { booked } = await inTheWayOf(tx, request);
-    if (!booked) throw new Refusal("Esse agendamento não está mais neste horário.");
+    if (!booked) throw new Refusal("Esse agendamento não está mais neste dia.");
     await patch(tx, "client", booked.clientId, { phone: request.clientPhone });
     await patch(tx, "appointment", booked.id, { bookingRequestId: id });
     await markAccepted(tx, id, booked.id);

@@ -1,5 +1,6 @@
 import { isForRequester, requestStatus } from "../../core/requests.js";
-import { toIso } from "../../core/time.js";
+import { overlaps } from "../../core/slots.js";
+import { dateIn, spanOfDays, toIso } from "../../core/time.js";
 import { holdsTime } from "../../core/visits.js";
 import { byServerClock } from "../writes.js";
 import { blocksDuring } from "./blocks.js";
@@ -35,12 +36,17 @@ export const requestHistory = (sql, now, limit) =>
 
 export const requestById = (sql, id) => sql.record(`${REQUESTS} WHERE r.id = ?`, id);
 
-/** What has taken a request's time: the visit `booked` by hand for the same person, any `clash`, any `block`. */
+/** What stands in a request's way: a visit `booked` by hand for the same person on that day, any `clash`, any `block`. */
 export async function inTheWayOf(sql, request) {
-    const span = { from: request.start, to: request.end };
-    const visits = (await visitsDuring(sql, span)).filter(holdsTime);
-    const [block] = await blocksDuring(sql, span);
-    return { booked: visits.find((visit) => isForRequester(visit, request)), clash: visits[0], block };
+    const { timezone } = await sql.record("SELECT data FROM business");
+    const { from, to } = spanOfDays(timezone, dateIn(timezone, request.start));
+    const visits = (await visitsDuring(sql, { from, to: [to, request.end].sort()[1] })).filter(holdsTime);
+    const clashes = visits.filter((visit) => overlaps(visit, request));
+    const [block] = await blocksDuring(sql, { from: request.start, to: request.end });
+    const booked = [...clashes, ...visits].find(
+        (visit) => !visit.bookingRequestId && isForRequester(visit, request),
+    );
+    return { booked, clash: clashes[0], block };
 }
 
 export async function requestsToDecide(sql, now) {

@@ -42,7 +42,7 @@ export async function readSalon(db, ownerId) {
 export function serviceOf({ services }, serviceId) {
     const service = services.find(({ id }) => id === serviceId);
     if (!service)
-        throw new Refusal("Este serviço não está mais disponível. Abra o link de novo.", {
+        throw new Refusal("Este serviço não está mais disponível. Escolha outro.", {
             field: "serviceId",
         });
     return service;

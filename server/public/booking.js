@@ -87,8 +87,11 @@ async function loadDays() {
     showDays([], "Buscando horários…");
     const answer = await call(`?serviceId=${encodeURIComponent(chosen("serviceId"))}`);
     if (load !== latestLoad) return;
+    // The page itself says that the link is closed.
+    if (answer.open === false) location.reload();
     showDays(answer.days ?? [], answer.error);
-    byId("retry").hidden = Boolean(answer.days);
+    // Asking again can't mend what she chose.
+    byId("retry").hidden = Boolean(answer.days ?? answer.field);
 }
 
 /** It shows what the server holds, which is the first request if that was accepted before her correction came. */
@@ -146,8 +149,8 @@ function start() {
     form.hidden = false;
     showDays(offer.days ?? [], isOnly ? undefined : "Escolha um serviço para ver os horários.");
 
+    form.addEventListener("input", () => showError());
     form.addEventListener("change", ({ target }) => {
-        if (target.type === "radio") showError();
         if (target.name === "serviceId") loadDays();
         if (target.name === "date" || target.name === "start") wantedDate = chosen("date");
         if (target.name === "date") showSlots();
