@@ -31,7 +31,7 @@ test("two clients are joined from one's page, after she sees what stays and choo
     await her.sees("Aniversário: 15/05/1990");
     assert.match(await stays.innerText(), /Ana Souza.*98765-4321.*14\/05\n.*Francesinha\nAlérgica.*: 2/s);
     await auditWidths(her, "join-sheet");
-    await her.tap("Ficar com estes dados");
+    await her.tap(/^Manter o cadastro de /);
     await stays.getByText("15/05/1990").waitFor();
     await her.tap("Juntar");
     await her.sees("Aniversário: 15/05/1990");

@@ -27,7 +27,7 @@ export default function JoinSheet({ kept, twin, canSwap, answer }) {
             </Notice>
             {canSwap && goes.length > 0 && (
                 <Button
-                    title="Ficar com estes dados"
+                    title={`Manter o cadastro de ${pair.twin.name}`}
                     icon="swap-vertical"
                     small
                     onPress={() => setPair({ kept: pair.twin, twin: pair.kept })}

@@ -92,7 +92,7 @@ export default function BookingLinkScreen({ navigation }) {
                 <ItemCard
                     icon="time-outline"
                     title="Prazos"
-                    detail={`Com ${countOf(business.minNoticeHours, "hora")} de antecedência, até ${countOf(business.maxDaysAhead, "dia")} à frente`}
+                    detail={`${business.minNoticeHours > 0 ? `Com ${countOf(business.minNoticeHours, "hora")} de` : "Sem"} antecedência, até ${countOf(business.maxDaysAhead, "dia")} à frente`}
                     onPress={() => navigation.navigate("BookingRules")}
                 />
                 <Card>
