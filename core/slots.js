@@ -61,3 +61,9 @@ export function bookableDays({ now, onlyDate, ...salon }) {
 
 /** Her own free times on `dates`, as `[{ date, slots }]`: the link's notice, horizon and switch don't apply. */
 export const freeDays = ({ dates, now, ...salon }) => slotsByDay(dates, { ...salon, notBefore: now });
+
+/** The minutes that a free time must have while no service is chosen. */
+export function shortestVisit({ business, services }) {
+    const lengths = services.filter(({ active }) => active).map(({ durationMin }) => durationMin);
+    return lengths.length > 0 ? Math.min(...lengths) : business.slotStepMin;
+}

@@ -24,15 +24,15 @@ export const findClash = (visit, others) =>
 
 export const serviceWords = (...visits) => joinList(visits.flatMap((visit) => visit.serviceNames));
 
-const sameServices = (a, b) => a.length === b.length && a.every((id) => b.includes(id));
-
-/** Price and length follow the services only when the services change; otherwise the `saved` ones stand. */
+/** While the services of the `saved` visit stay, its own price and length stand, and any new service adds to them. */
 export function visitTotals(serviceIds, services, saved) {
-    if (saved && sameServices(serviceIds, saved.serviceIds)) {
-        return { priceCents: saved.priceCents, durationMin: minutesBetween(saved.start, saved.end) };
-    }
-    const chosen = services.filter((service) => serviceIds.includes(service.id));
-    return { priceCents: totalPrice(chosen), durationMin: sum(chosen, (service) => service.durationMin) };
+    const base = saved?.serviceIds.every((id) => serviceIds.includes(id)) ? saved : undefined;
+    const added = services.filter(({ id }) => serviceIds.includes(id) && !base?.serviceIds.includes(id));
+    return {
+        priceCents: (base?.priceCents ?? 0) + totalPrice(added),
+        durationMin:
+            (base ? minutesBetween(base.start, base.end) : 0) + sum(added, (service) => service.durationMin),
+    };
 }
 
 export const endOf = ({ start, serviceIds }, services, saved) =>

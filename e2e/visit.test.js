@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "../core/lists.js";
-import { appointment, booked, client, dayFromNow } from "../tests/support/salon.js";
+import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at, wire } from "../tests/support/samples.js";
 import { audit } from "./support/audit.js";
 import { showTomorrow } from "./support/journeys.js";
@@ -68,4 +68,58 @@ test("the form suggests recent clients, the usual services and the times that fi
             .evaluate((amount) => getComputedStyle(amount).whiteSpace),
         "nowrap",
     );
+});
+
+/** Her phone with its clock at `time` of tomorrow, the day of Conceição's visit. */
+async function ownerAt(t, time, records) {
+    const { her } = await owner(t, { records });
+    await her.page.clock.install({ time: new Date(tomorrowAt(time)) });
+    await her.page.reload();
+    return her;
+}
+
+const startInForm = (her) => Promise.all(["Data", "Início"].map((label) => her.field(label).inputValue()));
+
+test("the form opens on a time that can be booked: not one under way, and tomorrow once today is over", async (t) => {
+    for (const [time, expected] of [
+        ["13:40", [dayFromNow(1), "15:00"]],
+        ["20:30", [dayFromNow(2), "09:00"]],
+    ]) {
+        const her = await ownerAt(t, time, booked());
+        await her.tap("Agendar");
+        assert.deepEqual(await startInForm(her), expected);
+    }
+});
+
+test("a visit later today leads with its reminder, and after a move only with the Remarcação", async (t) => {
+    const her = await ownerAt(t, "09:00", booked());
+    await her.tap(/^14h · /);
+    await her.sees("Enviar lembrete");
+    await her.tap("Editar");
+    await her.fill({ Início: "16:00" });
+    await her.tap("Salvar");
+    await her.sees("Horário alterado");
+    assert.equal(await her.find("button", "Enviar lembrete").count(), 0);
+});
+
+test("a service added to a visit adds to its price, and a removed one is shown where it is booked again", async (t) => {
+    const removed = { ...pedicure, data: { ...pedicure.data, active: false } };
+    const done = { status: "completed", paymentStatus: "paid", serviceIds: ["pedicure"], priceCents: 3000 };
+    const { her } = await owner(t, {
+        records: [
+            removed,
+            booked()[0],
+            appointment("past", "conceicao", at(`${dayFromNow(-1)} 10:00`), done),
+        ],
+    });
+    await her.fill({ "Ir para a data": dayFromNow(-1) });
+    await her.tap(/^10h · /);
+    await her.tap("Editar");
+    await her.tap("Manicure", "checkbox");
+    assert.equal(await her.field("Valor (R$)").inputValue(), "110,00");
+    await her.tap("Voltar");
+    await her.tap("Descartar");
+    await her.tap("Agendar a próxima");
+    await her.tap("Outra data");
+    assert.ok(await her.find("checkbox", "Pedicure").isChecked());
 });

@@ -1,12 +1,14 @@
 import { useMemo } from "react";
 import { agendaDay } from "../core/agenda";
-import { addDays, weekOf } from "../core/calendar";
-import { spanOfDays, toIso } from "../core/time";
+import { addDays, daysFrom, weekOf } from "../core/calendar";
+import { freeDays, shortestVisit } from "../core/slots";
+import { instantAt, spanOfDays, toIso } from "../core/time";
 import { blocksDuring } from "../data/queries/blocks";
+import { busyOn } from "../data/queries/freeTimes";
 import { openTotals, openVisits } from "../data/queries/openVisits";
 import { hasAnyVisit, visitsDuring } from "../data/queries/visits";
-import { useSetup } from "./book";
-import { useSalonClock } from "./clock";
+import { currentSetup, readBook, useSetup } from "./book";
+import { salonClock, useSalonClock } from "./clock";
 import { usePendingRequests } from "./requests";
 import { usePagedQuery, useQuery, useReadAhead } from "./useQuery";
 
@@ -48,3 +50,14 @@ export const useOpenVisits = () => usePagedQuery(openVisits, toIso(useSalonClock
 
 /** Whether she has yet to book anyone. */
 export const useIsNewBook = () => useQuery(hasAnyVisit) === false;
+
+const DAYS_SEARCHED = 14;
+
+/** Where the booking form opens: on the first free time of `date` or, with `orLater`, of the days after it. */
+export async function suggestStart(date, { orLater }) {
+    const [setup, clock] = [currentSetup(), salonClock()];
+    const dates = daysFrom(date, orLater ? DAYS_SEARCHED : 1);
+    const busy = await readBook(busyOn, dates, clock);
+    const free = freeDays({ ...setup, busy, dates, now: clock.now, durationMin: shortestVisit(setup) });
+    return free.flatMap(({ slots }) => slots)[0] ?? instantAt(clock.zone, date, "09:00");
+}

@@ -1,13 +1,12 @@
 // The messages that she can choose from: for a client, and of her free times.
 import { daysFrom } from "../core/calendar";
 import { offersFor } from "../core/messaging/offers";
-import { freeDays } from "../core/slots";
+import { freeDays, shortestVisit } from "../core/slots";
 import { dateIn } from "../core/time";
 import { busyOn } from "../data/queries/freeTimes";
 import { readSituation } from "../data/queries/situation";
 import { useSetup } from "./book";
 import { salonClock, useSalonClock } from "./clock";
-import { useActiveServices } from "./setup";
 import { ask } from "./sheets";
 import { useQuery } from "./useQuery";
 
@@ -28,15 +27,10 @@ export const useBusy = (dates) => useQuery(busyOn, dates, useSalonClock());
 
 /** Her free times on `dates` for `durationMin`, or for her shortest service. The visit `exceptId` takes up none. */
 export function useFreeDays(dates, durationMin, exceptId) {
-    const { business, hours } = useSetup();
-    const lengths = useActiveServices().map((service) => service.durationMin);
-    const clock = useSalonClock();
+    const setup = useSetup();
+    const { now } = useSalonClock();
     const busy = useBusy(dates)?.filter(({ id }) => id !== exceptId);
-    const shortest = lengths.length > 0 ? Math.min(...lengths) : business.slotStepMin;
-    return (
-        busy &&
-        freeDays({ business, hours, busy, dates, now: clock.now, durationMin: durationMin || shortest })
-    );
+    return busy && freeDays({ ...setup, busy, dates, now, durationMin: durationMin || shortestVisit(setup) });
 }
 
 /** The drafts for "Mensagem": undefined while they are read, and none once the client or the visit is gone. */

@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { standingCharge } from "../../core/messaging/charges";
 import { dayReminderDraft, thanksDraft } from "../../core/messaging/drafts";
 import { kindOf, labelOf } from "../../core/messaging/kinds";
-import { openedStamp } from "../../core/messaging/stamps";
+import { followUpDraft } from "../../core/messaging/notices";
+import { openedStamp, settlingStamp } from "../../core/messaging/stamps";
 import { isChargeable, receivedOf } from "../../core/payments";
+import { overlaps } from "../../core/slots";
 import { dateIn, toIso } from "../../core/time";
 import { holdsTime, isUpcoming } from "../../core/visits";
 import { cancelVisit, completeVisit, deleteVisit, markMissed, reopenVisit } from "../../store/appointments";
@@ -37,7 +39,9 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
         };
     const unsent = (action) => action && !openedStamp(action.draft) && action;
 
-    const remind = isAhead && message(dayReminderDraft(visit, sameDay, clock));
+    const followUp = followUpDraft(visit, clock.now);
+    const hasNewsToTell = followUp && !settlingStamp(followUp);
+    const remind = isAhead && !hasNewsToTell && message(dayReminderDraft(visit, sameDay, clock));
     const thank = isCompleted && message(thanksDraft([visit]));
     const complete = isScheduled && {
         title: "Concluir",
@@ -54,7 +58,8 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
     const again = isCompleted &&
         hasClient && { title: "Agendar a próxima", icon: "calendar-outline", onPress: () => bookNext(visit) };
     const next =
-        (isForLater && isScheduled ? unsent(remind) : complete) ||
+        unsent(remind) ||
+        (!isForLater && !hasNewsToTell && complete) ||
         (isCompleted && (pay || unsent(thank) || again));
     const others = (actions) => actions.filter((action) => action && action !== next);
 
@@ -72,6 +77,7 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
             again,
             status === "cancelled" &&
                 visit.start > toIso(clock.now) &&
+                !sameDay.some((other) => holdsTime(other) && overlaps(other, visit)) &&
                 visit.cancelledBy !== "dayOff" && {
                     title: "Oferecer o horário",
                     icon: "time-outline",

@@ -11,8 +11,7 @@ import { inRow } from "../../components/layout/Row";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import { weekOf } from "../../core/calendar";
-import { instantAt } from "../../core/time";
-import { useAgendaWeek, useOpenTotals } from "../../store/agenda";
+import { suggestStart, useAgendaWeek, useOpenTotals } from "../../store/agenda";
 import { resetAgendaPlace, showDay, showOnAgenda, useAgendaPlace } from "../../store/agendaPlace";
 import { useSalonClock } from "../../store/clock";
 import { offerFreeTimes } from "../../store/offers";
@@ -21,7 +20,7 @@ const showToday = () => showOnAgenda({ date: undefined });
 
 function Agenda() {
     const navigation = useNavigation();
-    const { today, zone } = useSalonClock();
+    const { today } = useSalonClock();
     const { date = today, view, bookedId } = useAgendaPlace();
     const week = useAgendaWeek(date);
     const day = week?.find((each) => each.date === date);
@@ -32,17 +31,18 @@ function Agenda() {
     // The same functions on every day, so that the bar below is drawn once.
     const shown = useRef(null);
     useLayoutEffect(() => {
-        shown.current = {
-            date,
-            dates: view === "week" ? weekOf(date) : [date],
-            start: day?.slots[0] ?? instantAt(zone, date, "09:00"),
-        };
+        shown.current = { date, today, dates: view === "week" ? weekOf(date) : [date] };
     });
     const actions = useMemo(
         () => ({
             onFreeTimes: () => offerFreeTimes(shown.current.dates),
             onBlock: () => navigation.navigate("BlockForm", { date: shown.current.date }),
-            onAdd: () => navigation.navigate("AppointmentForm", { start: shown.current.start }),
+            async onAdd() {
+                const start = await suggestStart(shown.current.date, {
+                    orLater: shown.current.date === shown.current.today,
+                });
+                navigation.navigate("AppointmentForm", { start });
+            },
         }),
         [navigation],
     );

@@ -28,8 +28,8 @@ import { labelOf } from "../../core/messaging/kinds";
 import { formatMoney } from "../../core/money";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
-import { instantAt } from "../../core/time";
 import { serviceWords } from "../../core/visits";
+import { suggestStart } from "../../store/agenda";
 import { deleteClient, useClientPage } from "../../store/clients";
 import { useSalonClock } from "../../store/clock";
 import { offerMessages } from "../../store/offers";
@@ -57,10 +57,10 @@ export default function ClientScreen({ navigation, route }) {
     if (!client) return <GoneScreen title="Cliente" record={client} />;
 
     const birthday = birthdayDraft(client, today, zone);
-    const book = () =>
+    const book = async () =>
         navigation.navigate("AppointmentForm", {
             client,
-            start: instantAt(zone, addDays(today, 1), "09:00"),
+            start: await suggestStart(addDays(today, 1), { orLater: true }),
         });
 
     const renderVisit = ({ item: visit }) => (
