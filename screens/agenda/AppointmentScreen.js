@@ -5,7 +5,7 @@ import VisitFollowUps from "../../components/agenda/VisitFollowUps";
 import VisitSummary from "../../components/agenda/VisitSummary";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
-import GoneScreen from "../../components/layout/GoneScreen";
+import Gone from "../../components/layout/Gone";
 import Row from "../../components/layout/Row";
 import Scroll from "../../components/layout/Scroll";
 import StackScreen from "../../components/layout/StackScreen";
@@ -98,7 +98,13 @@ function Visit(context) {
 
 export default function AppointmentScreen({ route }) {
     const context = useVisit(route.params.id);
-    return context.visit ? <Visit {...context} /> : <GoneScreen title={TITLE} record={context.visit} />;
+    return context.visit ? (
+        <Visit {...context} />
+    ) : (
+        <StackScreen title={TITLE}>
+            <Gone record={context.visit} />
+        </StackScreen>
+    );
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import VisitTags from "../../components/agenda/VisitTags";
 import AppText from "../../components/AppText";
@@ -9,7 +10,7 @@ import IconButton from "../../components/IconButton";
 import Segments from "../../components/inputs/Segments";
 import ItemCard from "../../components/ItemCard";
 import Column from "../../components/layout/Column";
-import GoneScreen from "../../components/layout/GoneScreen";
+import Gone from "../../components/layout/Gone";
 import List from "../../components/layout/List";
 import Row from "../../components/layout/Row";
 import StackScreen from "../../components/layout/StackScreen";
@@ -49,12 +50,10 @@ const renderMessage = ({ item: message }) => (
     </Card>
 );
 
-export default function ClientScreen({ navigation, route }) {
-    const { id } = route.params;
+function ClientPage({ client, visits, messages, moreAfter }) {
+    const navigation = useNavigation();
     const { zone, today } = useSalonClock();
-    const { client, visits, messages, moreAfter } = useClientPage(id);
     const [tab, setTab] = useState("visits");
-    if (!client) return <GoneScreen title="Cliente" record={client} />;
 
     const birthday = birthdayDraft(client, today, zone);
     const book = async () =>
@@ -90,7 +89,7 @@ export default function ClientScreen({ navigation, route }) {
                     isChat
                     icon="chatbubbles-outline"
                     title="Mensagem"
-                    onPress={() => offerMessages(id)}
+                    onPress={() => offerMessages(client.id)}
                 />
                 <SendButton
                     round
@@ -131,18 +130,18 @@ export default function ClientScreen({ navigation, route }) {
         },
     };
 
+    return <List ListHeaderComponent={profile} initialNumToRender={ROWS_IN_VIEW} {...history[tab]} />;
+}
+
+export default function ClientScreen({ navigation, route }) {
+    const { client, ...history } = useClientPage(route.params.id);
+    const edit = () => navigation.navigate("ClientForm", { client });
     return (
         <StackScreen
             title="Cliente"
-            action={
-                <IconButton
-                    icon="create-outline"
-                    label="Editar"
-                    onPress={() => navigation.navigate("ClientForm", { client })}
-                />
-            }
+            action={client && <IconButton icon="create-outline" label="Editar" onPress={edit} />}
         >
-            <List ListHeaderComponent={profile} initialNumToRender={ROWS_IN_VIEW} {...history[tab]} />
+            {client ? <ClientPage client={client} {...history} /> : <Gone record={client} />}
         </StackScreen>
     );
 }
