@@ -3,9 +3,16 @@ import { fold } from "./text.js";
 
 export const MAX_CENTS = 99_999_999;
 
-/** Cents from an amount as typed ("80", "R$ 80,5", "1.234,56"), or null. */
-export const parseMoney = (typed) =>
-    parseDecimal(fold(typed).replace(/^r? ?\$ ?| ?(reais|real|r\$)$/g, ""), 2);
+const CURRENCY = /^r? ?\$[.:]? ?| ?(?:reais|real|r\$)$/g;
+
+/** Cents from an amount as typed ("80", "R$ 80,5", "R$.80", "1.234,56"), or null. */
+export function parseMoney(typed) {
+    const text = fold(typed);
+    const number = text.replace(CURRENCY, "");
+    // ",75" is centavos, but the mark in "R$ .80" or ". 80" may as well be punctuation.
+    const isAmbiguous = /^[.,]/.test(number) && !/^[.,]\d+$/.test(text);
+    return isAmbiguous ? null : parseDecimal(number, 2);
+}
 
 /** "1.234,50", as a money field shows it. */
 export function formatAmount(cents) {

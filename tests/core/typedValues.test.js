@@ -19,6 +19,14 @@ const moreAmounts = [
     ["80 50", null],
     ["1e3", null],
     ["R$", null],
+    ["R$.80", 8000],
+    ["R$. 80,50", 8050],
+    ["R$: 1.200", 120000],
+    [".80", 80],
+    ["R$ .80", null],
+    ["R$,80", null],
+    [".80 reais", null],
+    [". 80", null],
     ["9".repeat(30), null],
 ].map(([typed, expected]) => ({ typed, expected }));
 
