@@ -1,4 +1,4 @@
-// Her words on the two sides of a field, mended for a value that is missing or must stand clear.
+// Her words on the two sides of a field, mended for a value that is missing, brings its unit or must stand clear.
 const PAIRS = ["()", "[]", "<>", "«»", "“”", "‘’"];
 const TWINS = "*_~`\"'";
 const MARKS = "*_~";
@@ -65,5 +65,24 @@ export function clearAround(textBefore, textAfter, { isFirst, isLast }) {
     return [
         needsSpaceBefore ? `${before} ` : before,
         needsSpaceAfter ? `${after ? " " : "\n"}${after}` : after,
+    ];
+}
+
+/** For each shape of `value`, the unit that a template may write `before` or `after` it. Group 1 is marks, and stays. */
+const UNITS = [
+    {
+        value: /^R\$ /,
+        before: /(?:\*R\$:?\*|R\$[.:]?)\s*([*_~]*)$/i,
+        after: /^(?:,00(?!\d))?([*_~]*)(?: ?reais(?!\p{L}))?/iu,
+    },
+    { value: /\dh(?:\d\d)?$/, after: /^(?::00)?([*_~]*)(?: ?(?:horas|hr?s?|h00)(?![\p{L}\p{M}\p{N}]))?/iu },
+];
+
+/** The two sides of a value, without the unit that it brings: "R$ [valor],00", "[hora]hs". */
+export function withoutUnit(textBefore, textAfter, value) {
+    const { before, after } = UNITS.find((unit) => unit.value.test(value)) ?? {};
+    return [
+        before ? textBefore.replace(before, "$1") : textBefore,
+        after ? textAfter.replace(after, "$1") : textAfter,
     ];
 }

@@ -1,5 +1,5 @@
 import { PLACEHOLDERS, splitPlaceholders } from "./placeholders.js";
-import { clearAround, closeGap } from "./seams.js";
+import { clearAround, closeGap, withoutUnit } from "./seams.js";
 
 /** Whether a client would find a word, a number or an emoji in it. */
 export const saysSomething = (text) =>
@@ -36,8 +36,7 @@ function fillLine(line, values) {
     for (const [at, { value, isLink, isPayment }] of fields.entries()) {
         if (isLink || isPayment)
             texts.splice(at, 2, ...clearAround(texts[at], texts[at + 1], placeOf(at, fields)));
-        // Pasted templates say "R$ [valor]", and an amount brings its own sign.
-        if (value.startsWith("R$")) texts[at] = texts[at].replace(/R\$\s*([*_~]*)$/, "$1");
+        else texts.splice(at, 2, ...withoutUnit(texts[at], texts[at + 1], value));
     }
     return texts.map((text, at) => text + (fields[at]?.value ?? "")).join("");
 }

@@ -8,7 +8,10 @@ import { holds } from "../support/property.js";
 
 const values = {
     service: "Manicure",
+    time: "14h",
+    next: "sexta, 08/01, às 9h30",
     price: "R$ 80,00",
+    total: "R$ 160,00",
     pixlink: "https://a.example/pix#1",
     pixcode: "000201",
 };
@@ -35,6 +38,14 @@ const filled = Object.entries({
     "Poxa!\n\n- “{motivo}”.\n\nOutro dia?": "Poxa!\n\nOutro dia?",
     "Poxa!\n\n{motivo}": "Poxa!",
     "Ficou R$ {valor}": "Ficou R$ 80,00",
+    "*R$* {valor} de R$: {total}": "R$ 80,00 de R$ 160,00",
+    "R$ {valor},00 ou *{total}* reais.": "R$ 80,00 ou *R$ 160,00*.",
+    "{valor},00 Reais, realmente": "R$ 80,00, realmente",
+    "{valor} R$ {total}": "R$ 80,00 R$ 160,00",
+    "às [HORÁRIO]h, {hora}hs, {hora} HRS ou {hora}:00h": "às 14h, 14h, 14h ou 14h",
+    "*{hora} horas* ou {próximo horário}h!": "*14h* ou sexta, 08/01, às 9h30!",
+    "{hora} hoje, {hora} há vaga, {hora} hora de Brasília": "14h hoje, 14h há vaga, 14h hora de Brasília",
+    "{serviço} horas depois": "Manicure horas depois",
     "{pixlink}{pix}": `${link}\n${code}`,
     "Pague:{pixlink}.": `Pague: ${link}`,
     "Pague (*{pixlink}*)💅": `Pague ${link} 💅`,
