@@ -1,4 +1,6 @@
 // Her words on the two sides of a field, mended for a value that is missing, brings its unit or must stand clear.
+import { spellingOf, SPELLINGS } from "./placeholders.js";
+
 const PAIRS = ["()", "[]", "<>", "«»", "“”", "‘’"];
 const TWINS = "*_~`\"'";
 const MARKS = "*_~";
@@ -9,6 +11,23 @@ const OPEN_BRACKET = /[([«“]\s*$/;
 const OPEN_MARK = /(?:^|\s)[*_~]+$/;
 const CLOSING = /^(?:[.!?…)\]»”]|[*_~]+(?![\p{L}\p{N}*_~]))/u;
 const WORD = /[\p{L}\p{N}]/u;
+const COLON_AT_END = /:([*_~]*)$/;
+/** A noun that opens a clause and only announces what follows: "*Motivo:*", "O motivo do cancelamento é". */
+const LABEL =
+    /(?<=(?:^|[^\p{L}\p{N}\s*_~])(?:[*_~]*\s+)?)[*_~]*(?:[oa] )?(\p{L}+)(?: d[aeo] (?:seu |sua )?\p{L}+)?[*_~]*(?: ?[:–—-]| (?:é|foi)(?: que)?:?)[\s*_~]*$/iu;
+
+const isOpen = (mark, text) => Boolean(mark) && MARKS.includes(mark) && text.split(mark).length % 2 === 0;
+
+/** The placeholder that the label at the end of `text` names, if any. */
+export const fieldLabelledBy = (text) => SPELLINGS.get(spellingOf(text.match(LABEL)?.[1] ?? ""));
+
+/** A mark that the label leaves open stays for its twin. The emoji or bullet that opens its line goes. */
+function withoutLabel(text, isFirst) {
+    const { 0: label, index } = text.match(LABEL);
+    const rest = text.slice(0, index);
+    const marks = [...label].filter((each) => isOpen(each, label)).join("");
+    return (isFirst && !WORD.test(rest) ? rest.replace(/[^([]/g, "") : rest) + marks;
+}
 
 /** Without the brackets, quotes and marks that held only the field. */
 function unwrapped(before, after) {
@@ -26,15 +45,18 @@ function unwrapped(before, after) {
 const withCapital = (text) =>
     text.replace(/^([\s*_~]*)(?!https?:|www\.)(\p{Ll})/u, (_, marks, letter) => marks + letter.toUpperCase());
 
-/** The two sides of an empty value as one text. `isFirst` and `isLast` say that no other field is on that side. */
-export function closeGap(textBefore, textAfter, { isFirst, isLast }) {
-    const [before, after] = unwrapped(textBefore, textAfter);
+/** The two sides of the empty field `name` as one text. `isFirst` and `isLast` say that no other is on that side. */
+export function closeGap(textBefore, textAfter, { name, isFirst, isLast }) {
+    let [before, after] = unwrapped(textBefore, textAfter);
+    if (name && fieldLabelledBy(before) === name)
+        [before, after] = unwrapped(withoutLabel(before, isFirst), after);
     const [pauseBefore] = before.match(PAUSE_AT_END);
     const [pauseAfter] = after.match(PAUSE_AT_START);
     const left = before.slice(0, before.length - pauseBefore.length);
     const right = after.slice(pauseAfter.length);
+    const sentence = left.replace(COLON_AT_END, "$1");
 
-    if (isLast && right === "") return left;
+    if (isLast && right === "") return sentence;
     const opensSentence = (isFirst && !WORD.test(left)) || /[.!?…][^\p{L}\p{N}]*$/u.test(left);
     if (opensSentence && !OPEN_BRACKET.test(before)) {
         const rest = right.replace(/^[.!?…]+\s*/, "");
@@ -42,13 +64,13 @@ export function closeGap(textBefore, textAfter, { isFirst, isLast }) {
         return before + (/(?:^|[\s*_~])$/.test(before) ? "" : " ") + withCapital(rest);
     }
     if (OPEN_BRACKET.test(before) || OPEN_MARK.test(before)) return before + right;
-    if (CLOSING.test(right)) return (/^[.!?…]/.test(right) ? left.replace(/:$/, "") : left) + right;
-    const isBeforeEmoji = /^[;:\p{Extended_Pictographic}]/u.test(right);
-    const pauses = isBeforeEmoji || left.endsWith(":") ? [] : [pauseAfter, pauseBefore];
+    if (CLOSING.test(right)) return sentence + right;
+    if (/^[;:\p{Extended_Pictographic}]/u.test(right))
+        return sentence + (pauseBefore || pauseAfter ? " " : "") + right;
+    if (sentence !== left && /^\p{Lu}/u.test(right)) return `${sentence}. ${right}`;
+    const pauses = sentence === left ? [pauseAfter, pauseBefore] : [];
     return left + (pauses.find((pause) => pause.trim()) ?? (pauseBefore || pauseAfter ? " " : "")) + right;
 }
-
-const isOpen = (mark, text) => Boolean(mark) && MARKS.includes(mark) && text.split(mark).length % 2 === 0;
 
 /** The two sides of a link or a code, with nothing left touching it. A chat would read that as part of it. */
 export function clearAround(textBefore, textAfter, { isFirst, isLast }) {

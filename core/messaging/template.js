@@ -1,5 +1,5 @@
-import { PLACEHOLDERS, splitPlaceholders } from "./placeholders.js";
-import { clearAround, closeGap, withoutUnit } from "./seams.js";
+import { PLACEHOLDERS, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
+import { clearAround, closeGap, fieldLabelledBy, withoutUnit } from "./seams.js";
 
 /** Whether a client would find a word, a number or an emoji in it. */
 export const saysSomething = (text) =>
@@ -14,12 +14,16 @@ function readLine(line, values) {
             .filter((part) => part.written)
             .map(({ name }) => {
                 const value = String(values[name] ?? "");
-                return { ...PLACEHOLDERS[name], value, isEmpty: value.trim() === "" };
+                return { ...PLACEHOLDERS[name], name, value, isEmpty: value.trim() === "" };
             }),
     };
 }
 
-const placeOf = (at, fields) => ({ isFirst: at === 0, isLast: at === fields.length - 1 });
+const placeOf = (at, fields) => ({
+    name: fields[at].name,
+    isFirst: at === 0,
+    isLast: at === fields.length - 1,
+});
 
 /** The filled line, or null when empty values take it along. */
 function fillLine(line, values) {
@@ -41,11 +45,29 @@ function fillLine(line, values) {
     return texts.map((text, at) => text + (fields[at]?.value ?? "")).join("");
 }
 
+/** Whether `line` is only the label of a field on the line `below`. */
+function isHeading(line, below) {
+    const name = fieldLabelledBy(line);
+    return (
+        Boolean(name) &&
+        usesPlaceholder(below, name) &&
+        !saysSomething(closeGap(line, "", { name, isFirst: true, isLast: true }))
+    );
+}
+
+function fillLines(body, values) {
+    const lines = body.split(/\r?\n/);
+    const filled = lines.map((line) => fillLine(line, values));
+    return filled.map((line, at) =>
+        filled[at + 1] === null && isHeading(lines[at], lines[at + 1]) ? null : line,
+    );
+}
+
 /** Puts each value in once, as it is. A placeholder without a value leaves nothing, not even its punctuation. */
 export function fillTemplate(body, values) {
     const kept = [];
     let followsGap = false;
-    for (const line of body.split(/\r?\n/).map((each) => fillLine(each, values))) {
+    for (const line of fillLines(body, values)) {
         // A paragraph that goes takes one of its two blank lines along.
         const isSpare = followsGap && line?.trim() === "" && !kept.at(-1)?.trim();
         if (line !== null && !isSpare) kept.push(line);

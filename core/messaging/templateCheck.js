@@ -31,7 +31,7 @@ function mistakeIn({ text, written, name }, allowed) {
         return { problem, wrong, tag: tagLike(wrong) };
     }
     if (allowed.includes(name)) return null;
-    if (name) return { problem: `${written} não tem valor neste tipo de mensagem.`, wrong: written };
+    if (name) return { problem: `${written} não tem valor neste tipo de mensagem.`, wrong: written, name };
     const tag = tagLike(written);
     const advice = tag ? `Você quis dizer ${tag}?` : "Use um dos botões de campo.";
     return { problem: `O campo ${written} não existe. ${advice}`, wrong: written, tag };
@@ -83,9 +83,9 @@ export function templateProblem(kind, body) {
 export function templateFix(kind, body) {
     const mistake = body.length <= LIMITS.template && firstMistake(kind, body);
     if (!mistake) return null;
-    const { wrong, tag, before, after } = mistake;
+    const { wrong, name, tag, before, after } = mistake;
     if (tag) return { title: `Trocar por ${tag}`, body: before + tag + after };
     const [above, below] = [before.split("\n"), after.split("\n")];
-    const line = closeGap(above.pop(), below.shift(), { isFirst: true, isLast: true });
+    const line = closeGap(above.pop(), below.shift(), { name, isFirst: true, isLast: true });
     return { title: `Apagar ${wrong}`, body: [...above, ...(line ? [line] : []), ...below].join("\n") };
 }

@@ -96,5 +96,6 @@ test("one tap mends the field that is named", () => {
         ]);
     assert.deepEqual(fixed("Oi!\nBeijo, [Seu nome]!"), ["Apagar [Seu nome]", "Oi!\nBeijo!"]);
     assert.deepEqual(fixed("Oi!\n[hora]\nBeijo"), ["Apagar [hora]", "Oi!\nBeijo"]);
+    assert.deepEqual(fixed("Oi!\nHorário: [hora]"), ["Apagar [hora]", "Oi!"]);
     assert.equal(templateFix("birthday", "Oi, [nome]!"), null);
 });
