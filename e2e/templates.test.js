@@ -88,6 +88,15 @@ test("pasted fields are read, and one that isn't is mended in a tap", async (t) 
     await her.find("button", /^Lembrete Oi, Conceição! Te espero às 14h/).waitFor();
 });
 
+test("a one-line template with a link is mended in a tap", async (t) => {
+    const { her } = await editing(t, /^Lembrete/);
+    await her.fill({ Mensagem: "Oi, {cliente}! Confirme aqui: {confirmar}" });
+    await her.sees(/a linha inteira fica de fora/);
+    await her.tap("Pôr {confirmar} em outra linha");
+    await her.tap("Salvar");
+    await her.find("button", /^Lembrete Oi, Conceição! Confirme aqui/).waitFor();
+});
+
 test("an unsaved template outlives the app, until she discards, restores or saves it", async (t) => {
     const { her } = await editing(t, /^Lembrete/);
     const original = await her.field("Mensagem").inputValue();

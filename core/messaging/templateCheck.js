@@ -3,7 +3,7 @@ import { LIMITS } from "../limits.js";
 import { HALF_EMOJI_PROBLEM, hasHalfEmoji, withoutInvisibles } from "../text.js";
 import { kindOf } from "./kinds.js";
 import { PLACEHOLDERS, spellingOf, SPELLINGS, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
-import { closeGap } from "./seams.js";
+import { clearAround, closeGap } from "./seams.js";
 import { fillTemplate, saysSomething } from "./template.js";
 
 /** The allowed placeholder that `written` most resembles, if it resembles any. */
@@ -62,6 +62,29 @@ const SURE_VALUES = Object.fromEntries(
         .map(([name, { label }]) => [name, label]),
 );
 
+const mayArriveEmpty = (body) => !saysSomething(fillTemplate(body, SURE_VALUES));
+const isUnsureLink = ({ name }) => PLACEHOLDERS[name]?.isLink && !SURE_VALUES[name];
+
+function withLinksApart(parts) {
+    const pieces = parts.map((part) => part.text ?? part.written);
+    for (const [at, part] of parts.entries()) {
+        if (!isUnsureLink(part)) continue;
+        const place = { isFirst: at === 1, isLast: at === parts.length - 2 };
+        const [before, after] = clearAround(pieces[at - 1], pieces[at + 1], place);
+        pieces[at - 1] = before.replace(/\n? +$/, "\n");
+        pieces[at + 1] = after.replace(/^ +\n?/, "\n");
+    }
+    return pieces.join("");
+}
+
+/** When all her words share a line with a link that may be left out: its `tag`, and the `body` that keeps them. */
+function crowdedLink(body) {
+    const parts = splitPlaceholders(body);
+    const apart = withLinksApart(parts);
+    if (!mayArriveEmpty(body) || mayArriveEmpty(apart)) return null;
+    return { tag: PLACEHOLDERS[parts.find(isUnsureLink).name].tag, body: apart };
+}
+
 /** Why this body can't be saved, in her words, or null. */
 export function templateProblem(kind, body) {
     if (withoutInvisibles(body).trim() === "") return "Escreva a mensagem.";
@@ -73,16 +96,23 @@ export function templateProblem(kind, body) {
     if (mistake) return mistake.problem;
     const { needs } = kindOf({ kind });
     if (needs && !needs.oneOf.some((name) => usesPlaceholder(body, name))) return needs.problem;
-    if (!saysSomething(fillTemplate(body, SURE_VALUES))) {
-        return "Assim a mensagem pode chegar vazia. Escreva também algumas palavras.";
+    const link = crowdedLink(body);
+    if (link) {
+        return `Quando a cliente não pode abrir o ${link.tag}, a linha inteira fica de fora, e a mensagem chegaria vazia. Ponha o link em uma linha só dele.`;
     }
-    return null;
+    return mayArriveEmpty(body)
+        ? "Assim a mensagem pode chegar vazia. Escreva também algumas palavras."
+        : null;
 }
 
 /** One tap that mends the field which `templateProblem` names, as `{ title, body }`, or null. */
 export function templateFix(kind, body) {
-    const mistake = body.length <= LIMITS.template && firstMistake(kind, body);
-    if (!mistake) return null;
+    if (body.length > LIMITS.template) return null;
+    const mistake = firstMistake(kind, body);
+    if (!mistake) {
+        const link = crowdedLink(body);
+        return link && { title: `Pôr ${link.tag} em outra linha`, body: link.body };
+    }
     const { wrong, name, tag, before, after } = mistake;
     if (tag) return { title: `Trocar por ${tag}`, body: before + tag + after };
     const [above, below] = [before.split("\n"), after.split("\n")];

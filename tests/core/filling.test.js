@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import { fillTemplate } from "../../core/messaging/template.js";
-import { templateProblem } from "../../core/messaging/templateCheck.js";
+import { templateFix, templateProblem } from "../../core/messaging/templateCheck.js";
 import { readCases } from "../support/cases.js";
 import { holds } from "../support/property.js";
 
@@ -97,4 +97,19 @@ test("a body that could come out empty is refused", () => {
     for (const body of ["💛", "{data}", "Oi {cliente}"])
         assert.equal(templateProblem("booking_reject", body), null);
     assert.equal(templateProblem("pix", "{pixlink}"), null);
+});
+
+test("a link that would take the whole message along is named, and one tap gives it a line", () => {
+    for (const [body, tag, mended] of [
+        ["Oi, {cliente}! Escolha aqui: {link}", "{link}", "Oi, {cliente}! Escolha aqui:\n{link}"],
+        ["Responda em *{confirmar}*. Beijo!", "{confirmar}", "Responda em\n{confirmar}\nBeijo!"],
+        ["{link} ou {confirmar}", "{link}", "{link}\nou\n{confirmar}"],
+    ]) {
+        assert.ok(templateProblem("own", body).includes(`não pode abrir o ${tag}, a linha inteira`), body);
+        assert.deepEqual(templateFix("own", body), { title: `Pôr ${tag} em outra linha`, body: mended });
+        assert.equal(templateProblem("own", mended), null);
+    }
+    assert.equal(templateFix("own", "Oi!\nEscolha aqui: {link}"), null);
+    assert.match(templateProblem("own", "{cliente}: {link}"), /algumas palavras/);
+    assert.equal(templateFix("own", "{cliente}: {link}"), null);
 });
