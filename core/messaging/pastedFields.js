@@ -35,6 +35,16 @@ const FOREIGN = words(
 /** Marks that nobody puts around a word of her own. */
 const ONLY_FOR_FIELDS = /^(?:\[\[|<<|\*\||[%$#]+[^ ]+$)/;
 
+/** Words and marks that can't end a phrase. */
+const UNFINISHED =
+    /(?:[:,$]|(?<![\p{L}\p{N}])(?:[oaàe]s?|é|d[aeo]|n[ao]|em|para|pra|por|pel[ao]|com|até|seu|sua|dia|será|fica|ficou|custa|oi+|ol[aá]))[ *_~]*$/iu;
+
+/** Whether the line would be incomplete without what lies between `before` and `after`. */
+export function fillsBlank(before, after) {
+    const [left, right] = [before.slice(before.lastIndexOf("\n") + 1), after.split("\n")[0]];
+    return UNFINISHED.test(left) || !/[\p{L}\p{N}]/u.test(left + right);
+}
+
 const wordsIn = (written) =>
     fold(written.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2")).match(/[\p{L}\p{N}]+/gu) ?? [];
 

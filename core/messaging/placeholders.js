@@ -1,5 +1,5 @@
 import { fold } from "../text.js";
-import { pastedFieldReader, PASTED } from "./pastedFields.js";
+import { fillsBlank, pastedFieldReader, PASTED } from "./pastedFields.js";
 
 const NEEDS_VISIT = "Esta mensagem precisa de um horário marcado.";
 
@@ -10,7 +10,7 @@ const NEEDS_VISIT = "Esta mensagem precisa de um horário marcado.";
  * - `isPayment`: stands clear too, and its line is never left out.
  * - `lack`: what she is told when it has no value, in place of a message with a hole.
  * - `asks`: the sheet that asks her for it on first use; until then a preview shows `standIn`.
- * - `isEverydayWord`: its tag in round brackets is her own aside, as in "Pagamento adiantado (Pix)".
+ * - `isEverydayWord`: in round brackets, even its bare name may be her own aside: "Pagamento adiantado (Pix)".
  */
 export const PLACEHOLDERS = {
     client: {
@@ -27,6 +27,7 @@ export const PLACEHOLDERS = {
         label: "Salão",
         tag: "{salão}",
         also: ["negocio", "empresa", "estabelecimento", "studio", "estudio", "espaco"],
+        isEverydayWord: true,
     },
     pixcode: {
         label: "Código Pix",
@@ -101,7 +102,6 @@ export const PLACEHOLDERS = {
         tag: "{link}",
         also: ["linkagendamento", "linkdeagendamento"],
         isLink: true,
-        isEverydayWord: true,
     },
 };
 
@@ -117,14 +117,16 @@ export const SPELLINGS = new Map(
 const readPasted = pastedFieldReader(SPELLINGS);
 const FIELD = new RegExp(String.raw`(?:(?<![Rr])\$)?\{+[^{}\n]*\}+|${PASTED}`, "gu");
 
-/** Round brackets that explain rather than ask: "(Pix)", "R$ 50 (valor total)", "{valor} (valor total)". */
-function isAside(written, name, textBefore, fieldBefore) {
+/** One word that is no everyday one, a mask, or somebody's name: "(data)", "(dd/mm)", "(nome da cliente)". */
+const isPlainlyField = (written, name) =>
+    /^\(\(|^\(nome [^,]*$/i.test(written) || (!/\S \S/.test(written) && !PLACEHOLDERS[name]?.isEverydayWord);
+
+/** Round brackets that explain rather than ask: "Aceito cartão (valor total)", "R$ 50 (valor)", "{valor} (valor)". */
+function isAside(written, name, { isBlank, textBefore, fieldBefore }) {
     if (!written.startsWith("(")) return false;
-    const { tag, isEverydayWord } = PLACEHOLDERS[name] ?? {};
-    if (isEverydayWord && spellingOf(written) === spellingOf(tag)) return true;
-    return textBefore.trim() === ""
-        ? Boolean(name) && fieldBefore?.name === name
-        : /\dh? ?$/.test(textBefore);
+    const followsItsValue =
+        textBefore.trim() === "" ? name && fieldBefore?.name === name : /\dh? ?$/.test(textBefore);
+    return followsItsValue || !(isBlank || isPlainlyField(written, name));
 }
 
 /**
@@ -135,9 +137,11 @@ export function splitPlaceholders(text) {
     const parts = [];
     let from = 0;
     for (const { 0: written, index } of text.matchAll(FIELD)) {
+        const isBlank = fillsBlank(text.slice(0, index), text.slice(index + written.length));
         const names = written.endsWith("}") ? [SPELLINGS.get(spellingOf(written))] : readPasted(written);
         const before = text.slice(from, index);
-        if (names.length === 0 || isAside(written, names[0], before, parts.at(-1))) continue;
+        const place = { isBlank, textBefore: before, fieldBefore: parts.at(-1) };
+        if (names.length === 0 || isAside(written, names[0], place)) continue;
         // "[data e hora]" is two fields, so each is written under its own tag.
         for (const [at, name] of names.entries()) {
             parts.push(

@@ -99,3 +99,31 @@ test("one tap mends the field that is named", () => {
     assert.deepEqual(fixed("Oi!\nHorário: [hora]"), ["Apagar [hora]", "Oi!"]);
     assert.equal(templateFix("birthday", "Oi, [nome]!"), null);
 });
+
+test("round brackets after a finished phrase are her aside", () => {
+    for (const body of [
+        "Aceito cartão (valor total)",
+        "Atendo em casa (estúdio), ou no Centro (salão)",
+        "Chegue na hora (horário marcado)",
+        "Use o meu celular (chave Pix)",
+        "Me diga quando prefere (dia e horário)",
+        "Me mande os seus dados (nome, telefone)",
+        "*Pode parcelar* (valor do serviço).",
+        "(Pix) Pode pagar na hora",
+    ]) {
+        assert.equal(inPortuguese(body), body);
+        assert.equal(templateProblem("reminder", body), null, body);
+    }
+});
+
+test("round brackets where the sentence lacks a word are a field", () => {
+    for (const [body, read] of Object.entries({
+        "Agende aqui: (link)": "Agende aqui: {link}",
+        "Acesse (link) e escolha": "Acesse {link} e escolha",
+        "*Pix:* (pix)": "*Pix:* {pix}",
+        "Fica (valor total), aqui no (estúdio)": "Fica {valor}, aqui no {salão}",
+        "Oi!\n📅 (data do agendamento)\nBeijo": "Oi!\n📅 {data}\nBeijo",
+        "Parabéns (nome da cliente)! Até amanhã (data)": "Parabéns {cliente}! Até amanhã {data}",
+    }))
+        assert.equal(inPortuguese(body), read);
+});
