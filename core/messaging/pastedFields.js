@@ -2,8 +2,16 @@
 import { distance } from "fastest-levenshtein";
 import { fold } from "../text.js";
 
-const INSIDE = String.raw`(?:[\p{L}\p{M}\p{N} _.:/*$-]|\([ao]\)){1,60}`;
+const INSIDE = String.raw`(?:[\p{L}\p{M}\p{N} _.,:/*$-]|\([aoAO]\)){1,60}`;
 const NAME = String.raw`\p{L}(?:[\p{L}\p{M}_ .-]{0,40}[\p{L}\p{M}])?`;
+
+const GREETING = String.raw`[Oo]i+e?|OI|[Oo]l[aá]|OLÁ|[Bb]om dia|BOM DIA|[Bb]oa (?:tarde|noite)|BOA (?:TARDE|NOITE)|[Oo]brigada|[Pp]arabéns|[Qq]uerida`;
+const SHOUTED = "NOME|DATA|HORA|HOR[AÁ]RIO|SERVI[CÇ]O|PROCEDIMENTO|VALOR|LINK|ENDERE[CÇ]O";
+const CLAUSE_END = String.raw`(?=[*_]?(?: *(?:[.,!?\n\r]|$)| às | no dia ))`;
+
+/** A bare `word` after `lead`, where it can't be a word of her own. */
+const bare = (lead, word) => String.raw`(?<=(?:${lead})[*_]?,? [*_]?)(?:${word})(?![\p{L}:])`;
+const whole = (source) => String.raw`(?<![\p{L}\p{N}])(?:${source})`;
 
 /** The source of a pattern for whatever could be a pasted field. "#unhas#nails" is two tags, not one field. */
 export const PASTED = [
@@ -15,7 +23,13 @@ export const PASTED = [
     ...["#", "%", "@", "\\$"].map((mark) => String.raw`${mark}{1,2}${NAME}${mark}{1,2}(?![\p{L}\p{N}])`),
     String.raw`(?<![\p{L}\p{N}])\$\p{L}[\p{L}\p{M}_]*`,
     String.raw`(?<![\p{L}\p{N}@#/_.=])NOME(?:[_ ]D[AO])?[_ ]CLIENTE(?![\p{L}:])`,
-    String.raw`(?<=(?:Oi+|Ol[aá]|OI|OLÁ),? [*_]?)NOME(?!\p{L})`,
+    bare(String.raw`${whole(GREETING)}|\}`, "[Nn]ome d[ao] [Cc]liente|NOME"),
+    String.raw`(?<=, [*_]?)NOME(?=[*_]?[!?])|(?<=(?:^|\n)[*_]?)NOME(?=[*_]?(?:!|, \p{Ll}))`,
+    bare(whole("[Dd]ia|DIA"), "DATA"),
+    bare(whole("[Ààa]s|ÀS"), "HORA|HOR[AÁ]RIO"),
+    bare(String.raw`R\$`, "VALOR"),
+    bare(`:|${whole("para|em|é|fica|ficou")}`, SHOUTED) + CLAUSE_END,
+    whole(String.raw`[xX]{2}(?:(?:[/:,][xX]{2,4})+|h(?:[xX]{2})?)(?![\p{L}\p{N}])`),
 ].join("|");
 
 const words = (...lists) => new Set(lists.join(" ").split(" "));
@@ -25,13 +39,26 @@ const FILLERS = words("a o da do de das dos aqui r", ...PROMPTS);
 /** Words that narrow a field without making it another: "primeiro nome", "data do atendimento". */
 const QUALIFIERS = words(
     "primeiro completo first full customer contato pessoa tipo total semana mes seu sua",
-    "atendimento agendamento consulta sessao reserva marcado marcada agendado agendada realizado escolhido appointment",
+    "atendimento agendamento consulta sessao reserva marcado marcada agendado agendada realizado escolhido contratado solicitado desejado appointment",
 );
 /** What other apps have fields for. Where this one has none, she is told, and the client doesn't see it. */
 const FOREIGN = words(
     "endereco local localizacao cidade telefone celular whatsapp numero email site link url instagram chave codigo",
     "profissional manicure atendente responsavel assinatura sobrenome apelido duracao vencimento prazo desconto cupom",
+    "sinal forma",
 );
+/** What makes a field another, and is only a heading by itself: "data do pagamento". */
+const TOPICS = words("pagamento entrada taxa retorno manutencao");
+/** Nouns that ask for a value whatever word follows them: "link de avaliação". */
+const HEADS = words("valor preco data hora horario servico procedimento link numero codigo endereco");
+/** Blanks drawn in the shape of their value, each with the spelling of its field. */
+const MASKS = [
+    [/(?:xx|__)\/(?:xx|__)/i, "data"],
+    [/(?:xx|__)[:h]/i, "hora"],
+    [/(?:xx|__),(?:xx|__|00)/i, "valor"],
+];
+/** What separates the fields of "[data, hora]". Not the marks inside a mask. */
+const LIST_MARK = /(?<!xx|__)[,/]|, | (?:e|-|[aà]s) /i;
 /** Marks that nobody puts around a word of her own. */
 const ONLY_FOR_FIELDS = /^(?:\[\[|<<|\*\||[%$#]+[^ ]+$)/;
 
@@ -50,7 +77,7 @@ const wordsIn = (written) =>
 
 /**
  * Given the placeholders' spellings, reads a match of PASTED as the names of the fields that it asks for:
- * none when it is her own words, and `[undefined]` for a field that doesn't exist here.
+ * none when it is her own words, and `[undefined]` for a field that doesn't exist here. `isBlank` is from `fillsBlank`.
  */
 export function pastedFieldReader(spellings) {
     const isKnown = (word) => spellings.has(word) || QUALIFIERS.has(word);
@@ -70,26 +97,35 @@ export function pastedFieldReader(spellings) {
         word.length > 4 &&
         [...spellings.keys()].some((each) => each.length > 4 && distance(word, each) === 1);
 
-    function asksForValue(written, all) {
+    function asksForValue(written, all, isBlank) {
         const meant = all.filter((word) => !FILLERS.has(word));
-        const isAllFieldWords = meant.every((word) => isKnown(word) || FOREIGN.has(word) || isMistyped(word));
+        const isAllFieldWords = meant.every(
+            (word) => isKnown(word) || FOREIGN.has(word) || TOPICS.has(word) || isMistyped(word),
+        );
         if (PROMPTS.has(all[0]) && isAllFieldWords) return true;
         if (written.startsWith("(")) return isAllFieldWords && meant.includes("nome");
+        // In capitals, "[HORÁRIO ESPECIAL]" is a heading.
+        const isDescribed =
+            HEADS.has(meant[0]) && /^\p{L}+ \p{L}+$/u.test(meant.join(" ")) && /\p{Ll}/u.test(written);
         return (
             ONLY_FOR_FIELDS.test(written) ||
             meant[0] === "nome" ||
             all[0] === "inserir" ||
-            (isAllFieldWords && meant.some((word) => !QUALIFIERS.has(word)))
+            /^xx+$/.test(meant.join("")) ||
+            (isBlank && isDescribed) ||
+            (isAllFieldWords && meant.some((word) => !QUALIFIERS.has(word) && !TOPICS.has(word)))
         );
     }
 
-    return (written) => {
-        const all = wordsIn(written);
-        const isPair = all.length === 3 && all[1] === "e";
-        const pair = isPair || (all.length === 2 && written.includes("/")) ? [all[0], all.at(-1)] : [];
-        const both = [...new Set(pair.map((word) => spellings.get(word)))];
-        if (both.length === 2 && both.every(Boolean)) return both;
-        const name = nameOf(all);
-        return name || asksForValue(written, all) ? [name] : [];
+    function itemName(written) {
+        const [, masked] = MASKS.find(([mask]) => mask.test(written)) ?? [];
+        return nameOf(wordsIn(written)) ?? spellings.get(masked);
+    }
+
+    return (written, isBlank) => {
+        const listed = [...new Set(written.split(LIST_MARK).map(itemName))];
+        if (listed.length > 1 && listed.every(Boolean)) return listed;
+        const name = itemName(written);
+        return name || asksForValue(written, wordsIn(written), isBlank) ? [name] : [];
     };
 }

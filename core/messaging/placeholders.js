@@ -138,11 +138,13 @@ export function splitPlaceholders(text) {
     let from = 0;
     for (const { 0: written, index } of text.matchAll(FIELD)) {
         const isBlank = fillsBlank(text.slice(0, index), text.slice(index + written.length));
-        const names = written.endsWith("}") ? [SPELLINGS.get(spellingOf(written))] : readPasted(written);
+        const names = written.endsWith("}")
+            ? [SPELLINGS.get(spellingOf(written))]
+            : readPasted(written, isBlank);
         const before = text.slice(from, index);
         const place = { isBlank, textBefore: before, fieldBefore: parts.at(-1) };
         if (names.length === 0 || isAside(written, names[0], place)) continue;
-        // "[data e hora]" is two fields, so each is written under its own tag.
+        // "[data e hora]" is several fields, so each is written under its own tag.
         for (const [at, name] of names.entries()) {
             parts.push(
                 { text: at ? ", " : before },

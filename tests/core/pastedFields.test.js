@@ -46,12 +46,24 @@ test("a field is read under the names that other apps give it", () => {
             "<nomeCliente>",
             "[inserir nome aqui]",
             "NOME_DO_CLIENTE",
+            "[NOME DO(A) CLIENTE]",
         ],
-        "{data}": ["[dia]", "(data)", "[data do agendamento]", "[dia da semana]", "[DD/MM]"],
-        "{serviço}": ["[nome do serviço]", "[procedimento]"],
+        "{data}": [
+            "[dia]",
+            "(data)",
+            "[data do agendamento]",
+            "[dia da semana]",
+            "[DD/MM]",
+            "[xx/xx]",
+            "XX/XX/XXXX",
+            "[__/__]",
+        ],
+        "{serviço}": ["[nome do serviço]", "[procedimento]", "[serviço contratado]"],
         "{salão}": ["[Nome do seu salão]", "[nome da empresa]"],
-        "{valor}": ["[valor do serviço]", "[valor total]"],
-        "{data}, {hora}": ["[data e hora]", "[dia/horário]"],
+        "{valor}": ["[valor do serviço]", "[valor total]", "[xx,xx]"],
+        "{hora}": ["(xx:xx)", "XXh"],
+        "{data}, {hora}": ["[data e hora]", "[dia/horário]", "[data, hora]", "[data - hora]"],
+        "{serviço}, {data}, {hora}": ["[serviço, data e hora]"],
     };
     for (const [tag, all] of Object.entries(names))
         for (const written of all) assert.equal(inPortuguese(`Oi, ${written}!`), `Oi, ${tag}!`);
@@ -67,6 +79,12 @@ test("ordinary brackets, handles and tags stay her words", () => {
         "@nome @cliente #cliente #pix #unhas#nails #dia #hora",
         "10% hoje e 20% amanhã, R$50",
         "*Data*: {data} «obrigada»",
+        "[DIA DAS MÃES]\n[PAGAMENTO]\n[HORÁRIO ESPECIAL]\n[x] feito",
+        "Pé e mão [valor promocional] às {hora} [horário de Brasília]",
+        "Obs: [valor sujeito a alteração] [Pix, cartão]",
+        "NOVO HORÁRIO DE ATENDIMENTO\nDATA: {data}, HORA: {hora}\nNOME: {cliente}",
+        "Chegue no HORÁRIO! Hoje é DIA de unha. Mudança de DATA. Atenção: VALOR novo",
+        "Bom dia, CLIENTE querida! Me mande NOME, CPF e ENDEREÇO. Estou em DIA.",
     ]) {
         assert.equal(inPortuguese(body), body);
         assert.equal(templateProblem("reminder", body), null, body);
@@ -81,6 +99,11 @@ test("a field that doesn't exist here is named, and a stored template never show
         "[telefone]",
         "%cupom_novo%",
         "[clinte]",
+        "[valor do sinal]",
+        "[forma de pagamento]",
+        "[link de avaliação]",
+        "[data de retorno]",
+        "[xxx]",
     ]) {
         assert.ok(templateProblem("reminder", `Oi, ${written}!`).includes(written));
         assert.equal(fillTemplate(`Oi, ${written}!`, { client: "Ana" }), "Oi!");
@@ -126,4 +149,24 @@ test("round brackets where the sentence lacks a word are a field", () => {
         "Parabéns (nome da cliente)! Até amanhã (data)": "Parabéns {cliente}! Até amanhã {data}",
     }))
         assert.equal(inPortuguese(body), read);
+});
+
+test("a word in capitals is a field where it can't be her own", () => {
+    for (const [body, read] of Object.entries({
+        "Bom dia, NOME! Tudo bem?": "Bom dia, {cliente}! Tudo bem?",
+        "{saudação} NOME 💅": "{saudação} {cliente} 💅",
+        "Feliz aniversário, *NOME*!": "Feliz aniversário, *{cliente}*!",
+        "NOME, tudo bem?": "{cliente}, tudo bem?",
+        "Oi *nome da cliente*": "Oi *{cliente}*",
+        "Olá NOME, dia DATA às HORÁRIO": "Olá {cliente}, dia {data} às {hora}",
+        "Ficou para DATA às HORA, por R$ VALOR.": "Ficou para {data} às {hora}, por R$ {valor}.",
+        "Serviço: SERVIÇO\n*Data:* DATA\nOnde: ENDEREÇO":
+            "Serviço: {serviço}\n*Data:* {data}\nOnde: {endereço}",
+    }))
+        assert.equal(inPortuguese(body), read);
+});
+
+test("a field of other apps is named wherever it stands", () => {
+    for (const written of ["[valor do sinal]", "[forma de pagamento]"])
+        assert.equal(templateFix("own", `Oi! Confira ${written} hoje`).title, `Apagar ${written}`);
 });
