@@ -1,18 +1,39 @@
 import { fold, oneLine, withoutEmoji, withoutInvisibles } from "../text.js";
-import { DEVOTIONS, DOUBLE_NAMES, LABELS, NAME_OR_RELATION, NOT_HERS, TITLES, TRADE } from "./nameWords.js";
+import {
+    CLIENT,
+    DESCRIPTION,
+    DEVOTIONS,
+    DOUBLE_NAMES,
+    LABELS,
+    NAME_OR_RELATION,
+    NOT_HERS,
+    PLACES,
+    ROLES,
+    SURE_NAMES,
+    SURNAMES,
+    SURNAMES_OR_NAMES,
+    TITLES,
+    TRADE,
+} from "./nameWords.js";
 
 const ADDRESS = /@|:\/\/|^www\.|\.(?:com|net|org|br|me)\b/i;
 const LEADING_NOTE = /^\s*[([][^)\]]*[)\]](?=.*\p{L})/u;
 const NOTE_MARK = /[()[\],;|/•]|\s[-–—]|[-–—]\s/;
 /** Read with its accents, since "Dé" and "Ná" are nicknames. */
 const LINKING_WORD = /^(?:d[aeo]s?|d['’].*|n[ao]s?|em|que|q|com|para|por|pel[ao])$/i;
+const OWNER_MARK = /^d[ao]$/i;
+/** What makes a sentence of the word before it: "Deus é fiel". */
+const PREDICATE = /^(?:é|está|te|me|nos|seja)$/i;
+const HOUR = /\d(?:hr?s?|horas)(?!\p{L})/giu;
 /** What moves a contact up or down the list ("Z", "AAA"), and the "e" of "Pé e mão". */
 const FILLER = /^([a-z])\1*$/;
 
 const key = (word = "") => fold(word).replace(/\.+$/, "");
 const isInitial = (word) => /^\p{L}\.$/u.test(word);
+const isRole = (word) => ROLES.has(key(word)) || TRADE.test(key(word));
+const isFiling = (word) => LABELS.has(key(word)) || CLIENT.test(key(word));
 const isLabel = (word) =>
-    LABELS.has(key(word)) ||
+    isFiling(word) ||
     TRADE.test(key(word)) ||
     (FILLER.test(key(word)) && !isInitial(word) && !TITLES.has(key(word)));
 
@@ -25,7 +46,7 @@ function inNormalCase(word) {
 /** "Cliente-Ana" is two words, and "Anne-Marie" one. */
 function unhyphenated(word) {
     const pieces = word.split("-");
-    return pieces.some((piece) => LABELS.has(key(piece)) || NOT_HERS.has(key(piece))) ? pieces : [word];
+    return pieces.some((piece) => isFiling(piece) || NOT_HERS.has(key(piece))) ? pieces : [word];
 }
 
 const wordsOf = (part) =>
@@ -39,6 +60,23 @@ function startsWithName([word, next = ""]) {
     return !hasNoVowel && !NOT_HERS.has(key(word)) && !TITLES.has(key(word));
 }
 
+/** "Joana da Academia" and "Joana da Silva" say which Joana; "Doces da Ju" says whose. */
+const saysWhich = (word) =>
+    [PLACES, SURNAMES, SURNAMES_OR_NAMES, DEVOTIONS].some((list) => list.has(key(word)));
+
+/** Whether the words around `first` make it a thing, a relation or a description, should it be no known name. */
+function isDoubtful([first, second = "", third], labels) {
+    const isPlain = /^\p{Ll}/u.test(second) && startsWithName([second]);
+    return (
+        (labels.length > 0 && DESCRIPTION.test(key(first))) ||
+        (OWNER_MARK.test(second) && Boolean(third) && !saysWhich(third)) ||
+        PREDICATE.test(second) ||
+        // An abbreviation or a phrase that files the name after it: "Fornec. Marta", "Volume russo Ana".
+        (first.endsWith(".") && /^\p{Lu}/u.test(second)) ||
+        (isPlain && /^\p{Lu}/u.test(third ?? ""))
+    );
+}
+
 function givenName([first, second, third]) {
     const name = inNormalCase(first.replace(/\.+$/, ""));
     if (DOUBLE_NAMES.get(key(first))?.has(key(second))) return `${name} ${inNormalCase(second)}`;
@@ -48,8 +86,8 @@ function givenName([first, second, third]) {
     return name;
 }
 
-/** The name that opens `words`, with its title; `hasCapitals` says that she wrote the labels before it with them. */
-function ownName(words, hasCapitals) {
+/** The name that opens `words`, with its title. `labels` are the words before it. */
+function ownName(words, labels) {
     const titles = words.slice(
         0,
         Math.max(
@@ -59,7 +97,11 @@ function ownName(words, hasCapitals) {
     );
     const rest = words.slice(titles.length);
     // "Cliente exigente": where she used capitals, a word without one describes rather than names.
-    if (!startsWithName(rest) || (hasCapitals && /^\p{Ll}/u.test(words[0]))) return "";
+    const describes = /\p{Lu}/u.test(labels.join("")) && /^\p{Ll}/u.test(words[0]);
+    if (!startsWithName(rest) || describes) return "";
+    const isHers =
+        titles.length > 0 ? !labels.some(isRole) : SURE_NAMES.has(key(rest[0])) || !isDoubtful(rest, labels);
+    if (!isHers) return "";
     return [...titles.map(inNormalCase), givenName(rest)].join(" ");
 }
 
@@ -69,9 +111,12 @@ function ownName(words, hasCapitals) {
  */
 export function greetingName(name) {
     const parts = withoutInvisibles(withoutEmoji(name))
-        .replace(/\bM(?:\.?ª\.?|a\.)/gi, "Maria ")
+        .replace(/\bM(?:\.?[ªº°]\.?|a\.)/gi, "Maria ")
         .replace(/\.ª/g, "ª")
         .normalize("NFKC")
+        .replace(HOUR, " ")
+        // After a word, a lone "d" is short for "de", not for "Dona".
+        .replace(/(?<=\p{L} )d(?= )/giu, "de")
         .split(/\s+/)
         .filter((word) => !ADDRESS.test(word))
         .join(" ")
@@ -82,7 +127,7 @@ export function greetingName(name) {
     if (!words) return "";
     const start = words.findIndex((word) => !isLabel(word));
     const labels = parts.slice(0, parts.indexOf(words)).flat().concat(words.slice(0, start));
-    return ownName(words.slice(start), /\p{Lu}/u.test(labels.join("")));
+    return ownName(words.slice(start), labels);
 }
 
 /** What a message calls her, which may be nothing. */

@@ -1,16 +1,8 @@
 // The words that saved contacts are made of, in small letters and without accents.
 const words = (...lists) => new Set(lists.join(" ").split(" "));
 
-/** Filing words, services and trades. Her own name may follow: "Cliente Fernanda", "Unha gel Carla". */
-export const LABELS = words(
-    "cliente clientes clienta client cli cl clt cte freguesa fregues nova novo antiga antigo vip fixa fixo mensal mensalista",
-    "semanal quinzenal pacote promo promocao encaixe avulsa domicilio agenda agendamento horario orcamento modelo noiva",
-    "unha unhas nail nails manicure pedicure mani pedi pe pes mao maos gel fibra vidro acrilico acrigel porcelana postica",
-    "alongamento manutencao esmaltacao esmalte blindagem banho spa cuticula francesinha decorada designer design",
-    "cabelo escova corte barba cilios lash sobrancelha sobrancelhas henna depilacao progressiva luzes mechas tintura",
-    "maquiagem make massagem estetica buco contato numero num tel telefone fone cel celular zap wpp whats whatsapp",
-    "insta instagram face facebook tiktok pix segunda terca quarta quinta sexta sabado domingo feira manha tarde noite",
-    "fevereiro abril maio junho julho agosto setembro outubro novembro dezembro natal reveillon formatura casamento",
+/** What she is to someone. Before a title, that is to whom: "Secretária Dr Paulo". */
+export const ROLES = words(
     "amiga amigo amg miga vizinha vizinho prima primo colega comadre compadre conhecida conhecido aluna aluno",
     "medica medico nutri fisio personal advogada advogado contadora contador vendedora vendedor revendedora",
     "fornecedora fornecedor entregador corretora corretor cuidadora diretora coordenadora secretaria sindica sindico",
@@ -18,8 +10,43 @@ export const LABELS = words(
     "arquiteta veterinaria farmaceutica bancaria estagiaria promotora consultora representante garconete",
 );
 
+/** "Cliente", whole or with letters left out: "Cli", "Clte". "Clê" is a nickname. */
+export const CLIENT = /^cl(?!e$)i?e?n?(?:t[ae]?|e)?s?$/;
+
+/** Filing words, services and roles. Her own name may follow: "Cliente Fernanda", "Unha gel Carla". */
+export const LABELS = words(
+    "cte freguesa fregues nova novo antiga antigo vip fixa fixo mensal mensalista",
+    "semanal quinzenal pacote promo promocao encaixe avulsa domicilio agenda agendamento horario orcamento modelo noiva",
+    "unha unhas nail nails manicure pedicure mani pedi pe pes mao maos gel fibra vidro acrilico acrigel porcelana postica",
+    "alongamento manutencao esmaltacao esmalte blindagem banho spa cuticula francesinha decorada designer design",
+    "cabelo escova corte barba cilios lash sobrancelha sobrancelhas henna depilacao progressiva luzes mechas tintura",
+    "maquiagem make massagem estetica buco contato numero num tel telefone fone cel celular zap wpp whats whatsapp",
+    "insta instagram face facebook tiktok pix segunda terca quarta quinta sexta sabado domingo feira manha tarde noite",
+    "fevereiro abril maio junho julho agosto setembro outubro novembro dezembro natal reveillon formatura casamento",
+    "seg ter qua qui sex sab dom tim vivo claro oi possivel futura",
+    ...ROLES,
+);
+
 /** Trades that no list could exhaust: "dentista", "faxineira", "psicóloga". */
 export const TRADE = /^(?!evangelista$).{4,}(?:ista|eir[ao]|log[ao]|euta|iatra)$/;
+
+/** Where she is known from: "Joana da academia". */
+export const PLACES = words(
+    "salao studio estudio espaco atelie esmalteria barbearia loja lojinha mercado mercadinho supermercado padaria",
+    "farmacia drogaria academia escola colegio creche faculdade igreja clinica consultorio hospital posto banco",
+    "pizzaria restaurante lanchonete acougue bar hotel shopping distribuidora cosmeticos empresa escritorio pet",
+    "oficina otica loterica prefeitura correios uber taxi ifood delivery entrega gas agua suporte grupo equipe",
+    "casa trabalho servico condominio predio portaria apto apt ap apartamento bloco rua av avenida bairro vila centro",
+);
+
+/** The commonest, and those that follow "da" or "do". */
+export const SURNAMES = words(
+    "silva santos souza sousa lima costa gomes rodrigues alves ribeiro carvalho almeida",
+    "cruz cunha rocha mota motta mata fonseca silveira nascimento prado amaral vale valle couto espirito",
+);
+
+/** The endings of adjectives and of towns, which few women's names share: "Sumida", "Exigente", "Osasco". */
+export const DESCRIPTION = /^.{3,}(?:[aei]nte|vel|ense|[aiu]da|osa|[^a]o|[au]ba|landia|polis)$/;
 
 /** After one of these, a name is a relative's, a shop's or a street's: "Mãe Ju", "Padaria São José". */
 export const NOT_HERS = words(
@@ -30,14 +57,11 @@ export const NOT_HERS = words(
     "moca moco menina menino garota garoto rapaz homem pessoa senhorinha velhinha idosa crianca gringa gravida gestante",
     "loira loiro ruiva ruivo morena moreno japa japonesa alta baixa baixinha magra magrinha gorda gordinha tatuada",
     "chata chato legal simpatica caloteira calote devedora devendo deve fiado atrasada faltou furona bloqueada",
-    "salao studio estudio espaco atelie esmalteria barbearia loja lojinha mercado mercadinho supermercado padaria",
-    "farmacia drogaria academia escola colegio creche faculdade igreja clinica consultorio hospital posto banco",
-    "pizzaria restaurante lanchonete acougue bar hotel shopping distribuidora cosmeticos empresa escritorio pet",
-    "oficina otica loterica prefeitura correios uber taxi ifood delivery entrega gas agua suporte grupo equipe",
-    "casa trabalho servico condominio predio portaria apto apt ap apartamento bloco rua av avenida bairro vila centro",
     "sem nao nome desconhecida desconhecido anonima anonimo fulana fulano ninguem alguem teste spam engano recado",
     "urgente ligar confirmar hoje amanha ontem dia eu meu minha amor outra outro aquela aquele essa esse uma um",
-    "unknown null undefined silva santos souza sousa lima costa gomes rodrigues alves ribeiro carvalho almeida",
+    "unknown null undefined",
+    ...PLACES,
+    ...SURNAMES,
 );
 
 /** First names that are also relations: "Nora Ney", but "Nora da Cida". */
@@ -78,3 +102,13 @@ export const DOUBLE_NAMES = new Map(
 );
 /** "Maria de Lourdes" and the like. */
 export const DEVOTIONS = words("lourdes fatima carmo socorro gracas graca dores");
+
+export const SURNAMES_OR_NAMES = words("conceicao penha gloria luz paz guia rosario");
+
+/** Names that hold even where the shape of a contact speaks against one: "Ana do Pedro", "Cliente Aparecida". */
+export const SURE_NAMES = words(
+    ...[...DOUBLE_NAMES].flatMap(([first, seconds]) => [first, ...seconds]),
+    ...DEVOTIONS,
+    ...SURNAMES_OR_NAMES,
+    "margarida candida consuelo",
+);
