@@ -7,7 +7,7 @@ const NAME = String.raw`\p{L}(?:[\p{L}\p{M}_ .-]{0,40}[\p{L}\p{M}])?`;
 
 const GREETING = String.raw`[Oo]i+e?|OI|[Oo]l[aá]|OLÁ|[Bb]om dia|BOM DIA|[Bb]oa (?:tarde|noite)|BOA (?:TARDE|NOITE)|[Oo]brigada|[Pp]arabéns|[Qq]uerida`;
 const SHOUTED = "NOME|DATA|HORA|HOR[AÁ]RIO|SERVI[CÇ]O|PROCEDIMENTO|VALOR|LINK|ENDERE[CÇ]O";
-const CLAUSE_END = String.raw`(?=[*_]?(?: *(?:[.,!?\n\r]|$)| às | no dia ))`;
+const CLAUSE_END = String.raw`(?=[*_]?(?: *(?:[.!?\n\r]|$)|,? (?:às |no dia |por |\p{L}+:)))`;
 
 /** A bare `word` after `lead`, where it can't be a word of her own. */
 const bare = (lead, word) => String.raw`(?<=(?:${lead})[*_]?,? [*_]?)(?:${word})(?![\p{L}:])`;
@@ -29,7 +29,7 @@ export const PASTED = [
     bare(whole("[Ààa]s|ÀS"), "HORA|HOR[AÁ]RIO"),
     bare(String.raw`R\$`, "VALOR"),
     bare(`:|${whole("para|em|é|fica|ficou")}`, SHOUTED) + CLAUSE_END,
-    whole(String.raw`[xX]{2}(?:(?:[/:,][xX]{2,4})+|h(?:[xX]{2})?)(?![\p{L}\p{N}])`),
+    String.raw`(?<![^\s*_~$])[xX]{2}(?:(?:[/:,][xX]{2,4})+|h(?:[xX]{2})?)(?![\p{L}\p{N}])`,
 ].join("|");
 
 const words = (...lists) => new Set(lists.join(" ").split(" "));
@@ -51,11 +51,10 @@ const FOREIGN = words(
 const TOPICS = words("pagamento entrada taxa retorno manutencao");
 /** Nouns that ask for a value whatever word follows them: "link de avaliação". */
 const HEADS = words("valor preco data hora horario servico procedimento link numero codigo endereco");
-/** Blanks drawn in the shape of their value, each with the spelling of its field. */
+/** Blanks drawn in the shape of their value, each with its field. "xx,xx" could be any amount, so it is named. */
 const MASKS = [
     [/(?:xx|__)\/(?:xx|__)/i, "data"],
     [/(?:xx|__)[:h]/i, "hora"],
-    [/(?:xx|__),(?:xx|__|00)/i, "valor"],
 ];
 /** What separates the fields of "[data, hora]". Not the marks inside a mask. */
 const LIST_MARK = /(?<!xx|__)[,/]|, | (?:e|-|[aà]s) /i;
@@ -102,7 +101,7 @@ export function pastedFieldReader(spellings) {
         const isAllFieldWords = meant.every(
             (word) => isKnown(word) || FOREIGN.has(word) || TOPICS.has(word) || isMistyped(word),
         );
-        if (PROMPTS.has(all[0]) && isAllFieldWords) return true;
+        if ((PROMPTS.has(all[0]) && isAllFieldWords) || /^xxx+$/.test(meant.join(""))) return true;
         if (written.startsWith("(")) return isAllFieldWords && meant.includes("nome");
         // In capitals, "[HORÁRIO ESPECIAL]" is a heading.
         const isDescribed =
@@ -111,7 +110,6 @@ export function pastedFieldReader(spellings) {
             ONLY_FOR_FIELDS.test(written) ||
             meant[0] === "nome" ||
             all[0] === "inserir" ||
-            /^xx+$/.test(meant.join("")) ||
             (isBlank && isDescribed) ||
             (isAllFieldWords && meant.some((word) => !QUALIFIERS.has(word) && !TOPICS.has(word)))
         );

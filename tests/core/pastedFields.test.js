@@ -60,7 +60,7 @@ test("a field is read under the names that other apps give it", () => {
         ],
         "{serviço}": ["[nome do serviço]", "[procedimento]", "[serviço contratado]"],
         "{salão}": ["[Nome do seu salão]", "[nome da empresa]"],
-        "{valor}": ["[valor do serviço]", "[valor total]", "[xx,xx]"],
+        "{valor}": ["[valor do serviço]", "[valor total]"],
         "{hora}": ["(xx:xx)", "XXh"],
         "{data}, {hora}": ["[data e hora]", "[dia/horário]", "[data, hora]", "[data - hora]"],
         "{serviço}, {data}, {hora}": ["[serviço, data e hora]"],
@@ -79,6 +79,7 @@ test("ordinary brackets, handles and tags stay her words", () => {
         "@nome @cliente #cliente #pix #unhas#nails #dia #hora",
         "10% hoje e 20% amanhã, R$50",
         "*Data*: {data} «obrigada»",
+        "Envie: NOME, CPF. Veja @xxh e https://a.example/xx/xx",
         "[DIA DAS MÃES]\n[PAGAMENTO]\n[HORÁRIO ESPECIAL]\n[x] feito",
         "Pé e mão [valor promocional] às {hora} [horário de Brasília]",
         "Obs: [valor sujeito a alteração] [Pix, cartão]",
@@ -104,6 +105,8 @@ test("a field that doesn't exist here is named, and a stored template never show
         "[link de avaliação]",
         "[data de retorno]",
         "[xxx]",
+        "XX,XX",
+        "(xx,xx)",
     ]) {
         assert.ok(templateProblem("reminder", `Oi, ${written}!`).includes(written));
         assert.equal(fillTemplate(`Oi, ${written}!`, { client: "Ana" }), "Oi!");
