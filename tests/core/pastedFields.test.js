@@ -159,6 +159,7 @@ test("a word in capitals is a field where it can't be her own", () => {
         "Bom dia, NOME! Tudo bem?": "Bom dia, {cliente}! Tudo bem?",
         "{saudação} NOME 💅": "{saudação} {cliente} 💅",
         "Feliz aniversário, *NOME*!": "Feliz aniversário, *{cliente}*!",
+        "Data: DATA, Hora: HORA": "Data: {data}, Hora: {hora}",
         "NOME, tudo bem?": "{cliente}, tudo bem?",
         "Oi *nome da cliente*": "Oi *{cliente}*",
         "Olá NOME, dia DATA às HORÁRIO": "Olá {cliente}, dia {data} às {hora}",
