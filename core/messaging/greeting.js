@@ -9,6 +9,7 @@ import {
     NOT_HERS,
     PLACES,
     ROLES,
+    SHOP,
     SURE_NAMES,
     SURNAMES,
     SURNAMES_OR_NAMES,
@@ -57,11 +58,12 @@ function startsWithName([word, next = ""]) {
     if (!word || isLabel(word) || isInitial(word) || LINKING_WORD.test(word)) return false;
     if (NAME_OR_RELATION.has(key(word))) return !LINKING_WORD.test(next);
     const hasNoVowel = /^[b-df-hj-np-tv-xz]+$/.test(key(word));
-    return !hasNoVowel && !NOT_HERS.has(key(word)) && !TITLES.has(key(word));
+    return !hasNoVowel && !SHOP.test(key(word)) && !NOT_HERS.has(key(word)) && !TITLES.has(key(word));
 }
 
 /** "Joana da Academia" and "Joana da Silva" say which Joana; "Doces da Ju" says whose. */
 const saysWhich = (word) =>
+    SHOP.test(key(word)) ||
     [PLACES, SURNAMES, SURNAMES_OR_NAMES, DEVOTIONS].some((list) => list.has(key(word)));
 
 /** Whether the words around `first` make it a thing, a relation or a description, should it be no known name. */

@@ -32,12 +32,15 @@ export const TRADE = /^(?!evangelista$).{4,}(?:ista|eir[ao]|log[ao]|euta|iatra)$
 
 /** Where she is known from: "Joana da academia". */
 export const PLACES = words(
-    "salao studio estudio espaco atelie esmalteria barbearia loja lojinha mercado mercadinho supermercado padaria",
+    "salao studio estudio espaco atelie loja lojinha mercado mercadinho supermercado padaria",
     "farmacia drogaria academia escola colegio creche faculdade igreja clinica consultorio hospital posto banco",
-    "pizzaria restaurante lanchonete acougue bar hotel shopping distribuidora cosmeticos empresa escritorio pet",
+    "restaurante lanchonete acougue bar hotel shopping distribuidora cosmeticos empresa escritorio pet",
     "oficina otica loterica prefeitura correios uber taxi ifood delivery entrega gas agua suporte grupo equipe",
     "casa trabalho servico condominio predio portaria apto apt ap apartamento bloco rua av avenida bairro vila centro",
 );
+
+/** Shops that no list could exhaust: "pastelaria", "sorveteria". */
+export const SHOP = /^.{4,}(?:[^m]a|te)ria$/;
 
 /** The commonest, and those that follow "da" or "do". */
 export const SURNAMES = words(
