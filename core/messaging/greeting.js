@@ -61,8 +61,9 @@ function startsWithName([word, next = ""]) {
     return !hasNoVowel && !SHOP.test(key(word)) && !NOT_HERS.has(key(word)) && !TITLES.has(key(word));
 }
 
-/** "Joana da Academia" and "Joana da Silva" say which Joana; "Doces da Ju" says whose. */
+/** "Joana da Academia", "Joana do pilates" and "Joana da Silva" say which Joana; "Doces da Ju" says whose. */
 const saysWhich = (word) =>
+    (/^\p{Ll}/u.test(word) && !SURE_NAMES.has(key(word)) && !TITLES.has(key(word))) ||
     SHOP.test(key(word)) ||
     [PLACES, SURNAMES, SURNAMES_OR_NAMES, DEVOTIONS].some((list) => list.has(key(word)));
 

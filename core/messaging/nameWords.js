@@ -108,10 +108,24 @@ export const DEVOTIONS = words("lourdes fatima carmo socorro gracas graca dores"
 
 export const SURNAMES_OR_NAMES = words("conceicao penha gloria luz paz guia rosario");
 
-/** Names that hold even where the shape of a contact speaks against one: "Ana do Pedro", "Cliente Aparecida". */
+/** Common names, which hold even where the shape of a contact speaks against one: "Ana do Pedro", "Cliente Aparecida". */
 export const SURE_NAMES = words(
     ...[...DOUBLE_NAMES].flatMap(([first, seconds]) => [first, ...seconds]),
     ...DEVOTIONS,
     ...SURNAMES_OR_NAMES,
-    "margarida candida consuelo",
+    "adriana alessandra alexandra aline amanda andrea andreia andressa angela angelica barbara bia bianca brenda",
+    "bruna cacilda camila candida carina carol cassia catarina catia celia cida cintia clarice cleide consuelo",
+    "cris cristiane daiane dani daniela daniele debora denise duda edna elaine eliana eliane elis elisa elizabete",
+    "emily erica erika ester eva fabi fabiana fabiola fe francisca gabi gabriela giovana giovanna gisele graziela",
+    "heloisa iara ingrid irene isabela isadora ivone jaqueline jessica joana josefa josiane joyce ju juliana",
+    "jussara karen karina katia kelly lais lara larissa leila lidia lilian lorena lu luana luciana luciene luzia",
+    "manu manuela marcela marcia margarida mari mariana marina marisa marlene marta mayara michele milena miriam",
+    "monica nadia natalia nathalia nayara neide neusa nicole pamela patricia paty poliana priscila rafa rafaela",
+    "raimunda raquel rebeca regina renata roberta rosana rosangela rose roseli sabrina samara sandra sara sheila",
+    "silvana silvia simone sofia solange sonia sueli suzana talita tania tatiana tatiane thais val valeria",
+    "vanessa veronica viviane yasmin adriano alex alexandre anderson andre arthur bernardo breno bruno caio",
+    "claudio cristiano daniel danilo davi diego diogo douglas edson enzo fabiano fabio fabricio flavio francisco",
+    "geraldo gilberto igor jorge leandro leonardo luciano marcelo marcio mario mateus matheus mauricio mauro",
+    "murilo osvaldo pablo rafael raimundo reinaldo renato ricardo rodrigo rogerio ronaldo samuel sebastiao thiago",
+    "tiago vicente wagner wesley william",
 );
