@@ -16,6 +16,6 @@ export function blockWords(block, zone) {
     if (isWholeDays(block, zone))
         return first === last ? "dia inteiro" : `de ${dateWords(first)}, até ${dateWords(last)}`;
     if (first === last) return spanWords(zone, block);
-    const [from, until] = [block.start, block.end].map((edge) => hourWords(zone, edge));
-    return `de ${dateWords(first)}, às ${from}, até ${dateWords(dateIn(zone, block.end))}, às ${until}`;
+    const until = timeIn(zone, block.end) === "00:00" ? "à meia-noite" : `às ${hourWords(zone, block.end)}`;
+    return `de ${dateWords(first)}, às ${hourWords(zone, block.start)}, até ${dateWords(last)}, ${until}`;
 }

@@ -5,6 +5,7 @@ import { asClosingTime } from "../slots.js";
 import { dateIn, instantAt, spanOfDays, timeIn } from "../time.js";
 import { date, refuseField, skippingHidden, time, words } from "./fields.js";
 
+/** `lastDate` is the last day that the block touches, so an `endTime` of midnight is the end of that day. */
 function spanOf({ isAllDay, firstDate, lastDate, startTime, endTime }, zone) {
     if (isAllDay) {
         const { from, to } = spanOfDays(zone, firstDate, lastDate);
@@ -12,7 +13,7 @@ function spanOf({ isAllDay, firstDate, lastDate, startTime, endTime }, zone) {
     }
     return {
         start: instantAt(zone, firstDate, startTime),
-        end: instantAt(zone, lastDate, firstDate === lastDate ? asClosingTime(endTime) : endTime),
+        end: instantAt(zone, lastDate, asClosingTime(endTime)),
     };
 }
 
@@ -50,12 +51,10 @@ export const newBlockValues = (day) => ({
 export const blockValues = (block, zone) => ({
     ...newBlockValues(dateIn(zone, block.start)),
     label: block.label ?? "",
-    ...(isWholeDays(block, zone)
-        ? { lastDate: lastDayOf(block, zone) }
-        : {
-              isAllDay: false,
-              lastDate: dateIn(zone, block.end),
-              startTime: timeIn(zone, block.start),
-              endTime: timeIn(zone, block.end),
-          }),
+    lastDate: lastDayOf(block, zone),
+    ...(!isWholeDays(block, zone) && {
+        isAllDay: false,
+        startTime: timeIn(zone, block.start),
+        endTime: timeIn(zone, block.end),
+    }),
 });

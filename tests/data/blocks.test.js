@@ -19,11 +19,24 @@ test("a block reads as she typed it, and opens again unchanged", () => {
             hours("22:00", "02:00", { lastDate: "2027-05-15" }),
             "de sexta, 14/05, às 22h, até sábado, 15/05, às 2h",
         ],
+        [
+            hours("22:00", "00:00", { lastDate: "2027-05-15" }),
+            "de sexta, 14/05, às 22h, até sábado, 15/05, à meia-noite",
+        ],
     ]) {
         const { span } = parse(typed).data;
         assert.equal(blockWords(span, ZONE), words);
         assert.deepEqual(parse(blockValues(span, ZONE)).data.span, span);
     }
+});
+
+test("a block until midnight opens on its own day, so that an edit stays there", () => {
+    const opened = blockValues(parse(hours("15:00", "00:00")).data.span, ZONE);
+    const edited = (changes) => blockWords(parse({ ...opened, ...changes }).data.span, ZONE);
+    assert.deepEqual([{ endTime: "17:00" }, { isAllDay: true }].map(edited), [
+        "das 15h às 17h",
+        "dia inteiro",
+    ]);
 });
 
 test("a block that ends before it starts is refused at the field that is wrong", () => {
