@@ -1,8 +1,8 @@
 // "Agendar a próxima": the same hour, some days after a visit.
-import { addDays, daysFrom, weekdayOf } from "./calendar.js";
+import { addDays, daysFrom } from "./calendar.js";
 import { ascending } from "./lists.js";
-import { freeDays, overlaps, workingPeriods } from "./slots.js";
-import { addMinutes, dateIn, instantAt, timeIn, toIso, toMs } from "./time.js";
+import { freeDays, freeSlots } from "./slots.js";
+import { dateIn, instantAt, timeIn, toIso, toMs } from "./time.js";
 
 const USUAL_GAPS = [7, 14, 21, 28];
 const DAYS_AROUND = 3;
@@ -25,11 +25,10 @@ export const datesAround = (date) => daysFrom(addDays(date, -DAYS_AROUND), 2 * D
 
 /** Null when `start` can be booked; otherwise the nearest free starts, in order. `salon` is as for `freeDays`. */
 export function insteadOf(start, salon) {
-    const { business, hours, busy, durationMin } = salon;
-    const date = dateIn(business.timezone, start);
-    const wanted = { start, end: addMinutes(start, durationMin) };
-    if (workingPeriods(hours, weekdayOf(date)).length > 0 && !busy.some((span) => overlaps(span, wanted)))
-        return null;
+    const date = dateIn(salon.business.timezone, start);
+    // A regular's hour may lie between the salon's steps.
+    const business = { ...salon.business, slotStepMin: 1 };
+    if (freeSlots({ ...salon, business, date }).includes(start)) return null;
     return freeDays({ ...salon, dates: datesAround(date) })
         .flatMap(({ slots }) => slots)
         .sort(ascending((slot) => Math.abs(toMs(slot) - toMs(start))))
