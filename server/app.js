@@ -14,6 +14,19 @@ import { syncRoutes } from "./sync/routes.js";
 
 const FORM_BYTES = 16 * 1024;
 
+function readable(segment) {
+    try {
+        decodeURIComponent(segment);
+        return segment;
+    } catch {
+        return "-";
+    }
+}
+
+/** A link cut inside an escape would stop at the router. With that segment blanked, it is a wrong one like any other. */
+const readableUrl = ({ url }) =>
+    url.includes("%") ? url.replace(/^[^?]*/, (path) => path.split("/").map(readable).join("/")) : url;
+
 export async function buildApp(db, settings) {
     const app = Fastify({
         // Only failures are logged, and by route: a URL may hold a salon's name.
@@ -21,6 +34,7 @@ export async function buildApp(db, settings) {
         trustProxy: settings.TRUST_PROXY,
         bodyLimit: FORM_BYTES,
         requestTimeout: 60_000,
+        rewriteUrl: readableUrl,
         routerOptions: { ignoreTrailingSlash: true },
     });
     app.decorateRequest("session", null);

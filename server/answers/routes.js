@@ -38,21 +38,19 @@ export async function answerRoutes(app, { db }) {
     }
 
     // Opening a link changes nothing, since WhatsApp fetches links for its previews.
-    app.route({
-        method: ["GET", "POST"],
-        url: "/c/*",
-        async handler({ method, params, body, address }, reply) {
-            const [, slug, end] = params["*"].toLowerCase().match(/^([a-z0-9-]*)\/?([a-z0-9]*)/);
-            const { business, visits = [] } = (await readLink(db, slug, end)) ?? {};
-            if (visits.length === 0) return sendPage(reply, await mismatch(business, address));
-            if (method !== "POST") {
-                return sendPage(reply, {
-                    status: 200,
-                    html: answerPage(business, await withDetails(db, business.id, visits)),
-                });
-            }
-            await storeAnswer(db, business.id, visits, parseInput(answerBody, body).answer === "yes");
-            return reply.redirect(answerLink("", slug, end), 303);
-        },
-    });
+    async function handler({ method, params: { "*": path = "" }, body, address }, reply) {
+        const [, slug, end] = path.toLowerCase().match(/^([a-z0-9-]*)\/?([a-z0-9]*)/);
+        const { business, visits = [] } = (await readLink(db, slug, end)) ?? {};
+        if (visits.length === 0) return sendPage(reply, await mismatch(business, address));
+        if (method !== "POST") {
+            return sendPage(reply, {
+                status: 200,
+                html: answerPage(business, await withDetails(db, business.id, visits)),
+            });
+        }
+        await storeAnswer(db, business.id, visits, parseInput(answerBody, body).answer === "yes");
+        return reply.redirect(answerLink("", slug, end), 303);
+    }
+
+    for (const url of ["/c", "/c/*"]) app.route({ method: ["GET", "POST"], url, handler });
 }

@@ -78,6 +78,14 @@ for (const [what, changes] of Object.entries({
     });
 }
 
+test("a link cut anywhere, even inside an escape, gets the neutral page", async () => {
+    const { salon, path, open } = await linked();
+    const [ofSalon, ofNobody] = [await open(`/c/${salon.slug}`), await open("/c/nenhum")];
+    for (const end of ["%", "%F0%9F", "%F?a=%"]) assert.deepEqual(await open(path + end), ofSalon);
+    for (const cut of ["/c", "/c/", "/c/%"]) assert.deepEqual(await open(cut), ofNobody);
+    assert.deepEqual(await open(`/agendar/${salon.slug}%`), await open("/agendar/nenhum"));
+});
+
 test("a link to a visit that is past gets the neutral page", async () => {
     const start = at(`${dayFromNow(-1)} 14:00`);
     const salon = await openSalon(server, { records: [appointment("old", "ana", start)] });
