@@ -8,7 +8,8 @@ import { isUpcoming } from "../../core/visits.js";
 import { withAccountLock } from "../accounts/accounts.js";
 import { readSalon } from "../booking/offer.js";
 import { digest } from "../secrets.js";
-import { findRecords, fromRow, ownRecords, storeRecords } from "../sync/records.js";
+import { findRecords, ownRecords, storeRecords } from "../sync/records.js";
+import { readFields } from "./fields.js";
 
 /** The salon that a link names, with `visits` that are still ahead: none on any mismatch. Null for an unknown salon. */
 export async function readLink(db, slug, end) {
@@ -23,17 +24,15 @@ export async function readLink(db, slug, end) {
     if (!token || !account.link_secret) return { business, visits: [] };
 
     const { from, to } = spanOfDays(business.timezone, date);
-    const rows = await ownRecords(db, account.id)
-        .selectAll()
+    const ofTheDay = ownRecords(db, account.id)
         .where("type", "=", "appointment")
         .where("busy_until", ">", toMs(from))
         .where("busy_from", ">=", toMs(from))
         .where("busy_from", "<", toMs(to))
-        .orderBy("busy_from")
-        .execute();
-    const scheduled = rows
-        .map((row) => ({ ...fromRow(row).data, id: row.id }))
-        .filter(({ status }) => status === "scheduled");
+        .orderBy("busy_from");
+    const scheduled = (await readFields(db, ofTheDay, ["clientId", "start", "status", "serviceIds"])).filter(
+        ({ status }) => status === "scheduled",
+    );
     const isSigned = (visits) => {
         const expected = answerToken(account.link_secret, {
             clientId: visits[0].clientId,

@@ -6,6 +6,7 @@ import { Refusal } from "../../core/refusal.js";
 import { termsWords } from "../../core/requests.js";
 import { addMinutes, dateIn, DAY, toIso } from "../../core/time.js";
 import { withAccountLock } from "../accounts/accounts.js";
+import { fieldOf } from "../answers/fields.js";
 import { parseInput } from "../errors.js";
 import { findRecords, fromRow, ownRecords, storeRecords } from "../sync/records.js";
 import { countAttempt } from "../throttle.js";
@@ -33,12 +34,14 @@ function countRequest(trx, business, phone, address) {
 
 /** The request still ahead, pending or accepted, that an earlier send of the same form made. */
 async function earlierRequest(trx, ownerId, formId) {
-    const rows = await ownRecords(trx, ownerId)
+    const row = await ownRecords(trx, ownerId)
         .selectAll()
         .where("type", "=", "bookingRequest")
         .where("busy_until", ">", Date.now())
-        .execute();
-    return rows.map((row) => fromRow(row).data).find((data) => data.formId === formId);
+        .where(fieldOf(trx, "formId"), "=", formId)
+        .limit(1)
+        .executeTakeFirst();
+    return row && fromRow(row).data;
 }
 
 const versionOf = (id, data) => ({
