@@ -5,8 +5,9 @@ import { MINUTE } from "../../core/time.js";
 import { parseInput } from "../errors.js";
 import { sendPage } from "../pages.js";
 import { countAttempt } from "../throttle.js";
+import { readLink } from "./link.js";
 import { answerPage, neutralPage } from "./page.js";
-import { readLink, storeAnswer, withDetails } from "./visits.js";
+import { storeAnswer, withDetails } from "./visits.js";
 
 const WRONG_LINKS = {
     max: 30,

@@ -1,49 +1,9 @@
-// The visits behind an answer link, and the storing of an answer.
+// What the answer page shows of a link's visits, and the storing of an answer.
 import { randomUUID } from "node:crypto";
-import { answerIdOf, answerOf, answerRecord, answerToken, readAnswerToken } from "../../core/answers.js";
-import { groupsOf } from "../../core/lists.js";
+import { answerIdOf, answerOf, answerRecord } from "../../core/answers.js";
 import { keyOf } from "../../core/merge.js";
-import { spanOfDays, toMs } from "../../core/time.js";
-import { isUpcoming } from "../../core/visits.js";
 import { withAccountLock } from "../accounts/accounts.js";
-import { readSalon } from "../booking/offer.js";
-import { digest } from "../secrets.js";
-import { findRecords, ownRecords, storeRecords } from "../sync/records.js";
-import { readFields } from "./fields.js";
-
-/** The salon that a link names, with `visits` that are still ahead: none on any mismatch. Null for an unknown salon. */
-export async function readLink(db, slug, end) {
-    const account = await db
-        .selectFrom("accounts")
-        .select(["id", "link_secret"])
-        .where("slug", "=", slug)
-        .executeTakeFirst();
-    if (!account) return null;
-    const { business } = await readSalon(db, account.id);
-    const { token, date } = readAnswerToken(end) ?? {};
-    if (!token || !account.link_secret) return { business, visits: [] };
-
-    const { from, to } = spanOfDays(business.timezone, date);
-    const ofTheDay = ownRecords(db, account.id)
-        .where("type", "=", "appointment")
-        .where("busy_until", ">", toMs(from))
-        .where("busy_from", ">=", toMs(from))
-        .where("busy_from", "<", toMs(to))
-        .orderBy("busy_from");
-    const scheduled = (await readFields(db, ofTheDay, ["clientId", "start", "status", "serviceIds"])).filter(
-        ({ status }) => status === "scheduled",
-    );
-    const isSigned = (visits) => {
-        const expected = answerToken(account.link_secret, {
-            clientId: visits[0].clientId,
-            date,
-            starts: visits.map(({ start }) => start),
-        });
-        return digest(expected) === digest(token);
-    };
-    const hers = groupsOf(scheduled, ({ clientId }) => clientId).find(isSigned) ?? [];
-    return { business, visits: hers.filter((visit) => isUpcoming(visit, Date.now())) };
-}
+import { findRecords, storeRecords } from "../sync/records.js";
 
 const answerKey = (visit) => ({ type: "visitAnswer", id: answerIdOf(visit.id) });
 

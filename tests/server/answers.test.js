@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { answerToken } from "../../core/answers.js";
 import { range } from "../../core/lists.js";
-import { appointment, booked, dayFromNow, openSalon, tomorrowAt } from "../support/salon.js";
+import { appointment, booked, client, dayFromNow, openSalon, tomorrowAt } from "../support/salon.js";
 import { at } from "../support/samples.js";
 import { startTestServer } from "../support/server.js";
 
@@ -11,19 +11,18 @@ after(() => server.stop());
 
 let visitors = 0;
 
+async function linkTo(salon, clientId, ...times) {
+    const { linkSecret } = await salon.sync();
+    return `/c/${salon.slug}/${answerToken(linkSecret, { clientId, date: dayFromNow(1), starts: times.map(tomorrowAt) })}`;
+}
+
 /** A salon with Conceição at 14h and 16h tomorrow, her link, and a visitor with an address of her own. */
 async function linked() {
     const salon = await openSalon(server, {
         records: [...booked(), appointment("later", "conceicao", tomorrowAt("16:00"))],
     });
-    const starts = [tomorrowAt("14:00"), tomorrowAt("16:00")];
-    const token = answerToken((await salon.sync()).linkSecret, {
-        clientId: "conceicao",
-        date: dayFromNow(1),
-        starts,
-    });
     const headers = { "x-forwarded-for": `203.0.113.${++visitors}` };
-    const path = `/c/${salon.slug}/${token}`;
+    const path = await linkTo(salon, "conceicao", "14:00", "16:00");
     return {
         salon,
         path,
@@ -77,6 +76,36 @@ for (const [what, changes] of Object.entries({
         assert.match(wrong.body, /wa\.me\/5511912345678/);
     });
 }
+
+for (const status of ["completed", "no_show"]) {
+    test(`once her first visit is ${status}, the link answers for the second, and so does a new one`, async () => {
+        const { salon, open, answer } = await linked();
+        await salon.edit("appointment", "visit", { status });
+        const { body } = await open();
+        assert.deepEqual(body.match(/às \d+h/g), ["às 16h"]);
+        assert.equal((await open(await linkTo(salon, "conceicao", "16:00"))).body, body);
+        await answer("yes");
+        assert.deepEqual(
+            (await salon.stored("visitAnswer")).map(({ data }) => data.appointmentId),
+            ["later"],
+        );
+    });
+}
+
+test("a link outlasts joins, and covers only the visits that it was made for", async () => {
+    const { salon, open } = await linked();
+    const deletedAt = tomorrowAt("00:00");
+    await salon.sync([
+        client("kept", "Conceição Lima"),
+        client("twin", "Ceição", null, { joinedTo: "kept", deletedAt }),
+        appointment("own", "kept", tomorrowAt("15:00")),
+    ]);
+    await salon.edit("client", "conceicao", { joinedTo: "twin", deletedAt });
+    for (const id of ["visit", "later"]) await salon.edit("appointment", id, { clientId: "kept" });
+    const hoursAt = async (path) => (await open(path)).body.match(/às \d+h/g);
+    assert.deepEqual(await hoursAt(), ["às 14h", "às 16h"]);
+    assert.deepEqual(await hoursAt(await linkTo(salon, "kept", "15:00")), ["às 15h"]);
+});
 
 test("a link cut anywhere, even inside an escape, gets the neutral page", async () => {
     const { salon, path, open } = await linked();
