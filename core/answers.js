@@ -1,29 +1,41 @@
-// A client's answer to "are you coming?": a mark for that client and that time, not a status.
+// A client's answer to "are you coming?": a mark for that client, that number and that time, not a status.
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
-import { digestOf } from "./digest.js";
+import { ascending } from "./lists.js";
 import { DAY, toIso, toMs } from "./time.js";
 
 const TOKEN_DIGITS = 16;
 
-/** One record for each visit, whoever writes it. */
-export const answerIdOf = (appointmentId) => `answer-${digestOf(appointmentId, 32)}`;
+/**
+ * A visit may have many answers, under any ids. The one that stands is the latest for its present client, number and
+ * time; one without a number counts for any.
+ */
+export const standingAnswer = (visit, answers) =>
+    answers
+        .filter(
+            ({ appointmentId, clientId, start, phone }) =>
+                appointmentId === visit.id &&
+                clientId === visit.clientId &&
+                start === visit.start &&
+                (phone ?? visit.client.phone) === visit.client.phone,
+        )
+        .sort(ascending(({ answeredAt, id }) => `${answeredAt} ${id}`))
+        .at(-1);
 
-export const answerRecord = (visit, isComing, now) => ({
-    id: answerIdOf(visit.id),
-    appointmentId: visit.id,
-    clientId: visit.clientId,
-    start: visit.start,
+/** The record to store: the visit's standing `answer` changed or, with no id, a new one. `now` is the server's clock. */
+export const nextAnswer = ({ id, clientId, client, start, answer }, isComing, now) => ({
+    ...answer,
+    appointmentId: id,
+    clientId,
+    start,
+    phone: client.phone ?? null,
     isComing,
-    answeredAt: toIso(now),
+    answeredAt: toIso(answer ? Math.max(now, toMs(answer.answeredAt) + 1) : now),
 });
 
-/** True or false once the visit's present client has answered for its present time, otherwise null. */
-export const answerOf = ({ answer, clientId, start, status }) =>
-    status === "scheduled" && answer?.clientId === clientId && answer.start === start
-        ? (answer.isComing ?? null)
-        : null;
+/** True or false by a scheduled visit's standing `answer`, otherwise null. */
+export const answerOf = ({ answer, status }) => (status === "scheduled" ? (answer?.isComing ?? null) : null);
 
 /**
  * The end of the link for a client's scheduled `starts` on one date. Its first three characters are the date, so that

@@ -1,13 +1,18 @@
-import { answerIdOf, answerRecord } from "../../core/answers.js";
-import { mustFind, put } from "../writes.js";
+import { nextAnswer } from "../../core/answers.js";
+import { visitById } from "../queries/visits.js";
+import { byServerClock, mustFind, put } from "../writes.js";
 
 /** Notes by hand whether the client of these visits is coming; null takes the answer back. */
 export async function setAnswer(tx, ids, isComing) {
-    for (const id of ids)
-        await put(tx, "visitAnswer", answerRecord(await mustFind(tx, "appointment", id), isComing, tx.now));
+    const now = await byServerClock(tx, tx.now);
+    for (const id of ids) {
+        await mustFind(tx, "appointment", id);
+        await put(tx, "visitAnswer", nextAnswer(await visitById(tx, id), isComing, now));
+    }
 }
 
-/** An answer doesn't come back with a time or a client that the visit once had. */
-export async function clearAnswer(tx, id) {
-    if (await tx.find("visitAnswer", answerIdOf(id))) await setAnswer(tx, [id], null);
-}
+/**
+ * An answer doesn't come back with a time or a client that the visit once had. This writes even where the phone knows
+ * of none, since one may be waiting on the server.
+ */
+export const clearAnswer = (tx, id) => setAnswer(tx, [id], null);

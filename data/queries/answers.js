@@ -1,2 +1,6 @@
-/** SQL for the answer to the appointment `a`, as JSON. */
-export const ANSWER = "json((SELECT data FROM visitAnswer WHERE appointmentId = a.id))";
+/** SQL for `standingAnswer` of the appointment `a`, as JSON. */
+export const ANSWER = `json((
+    SELECT v.data FROM visitAnswer v INDEXED BY answerByVisit
+    WHERE v.appointmentId = a.id AND v.clientId = a.clientId AND v.start = a.start
+    AND (v.data ->> 'phone' IS NULL OR v.data ->> 'phone' = (SELECT phone FROM client WHERE id = a.clientId))
+    ORDER BY v.data ->> 'answeredAt' DESC, v.id DESC LIMIT 1))`;

@@ -1,26 +1,40 @@
 // What the answer page shows of a link's visits, and the storing of an answer.
 import { randomUUID } from "node:crypto";
-import { answerIdOf, answerOf, answerRecord } from "../../core/answers.js";
+import { answerOf, nextAnswer, standingAnswer } from "../../core/answers.js";
 import { keyOf } from "../../core/merge.js";
 import { withAccountLock } from "../accounts/accounts.js";
-import { findRecords, storeRecords } from "../sync/records.js";
+import { findRecords, ownRecords, storeRecords } from "../sync/records.js";
+import { fieldOf, readFields } from "./fields.js";
 
-const answerKey = (visit) => ({ type: "visitAnswer", id: answerIdOf(visit.id) });
+const ANSWER_FIELDS = ["appointmentId", "clientId", "start", "phone", "isComing", "answeredAt"];
+const MOST_ANSWERS = 1000;
+
+/** The visits with their `answer` and their `client`'s phone. */
+async function withAnswers(db, ownerId, visits) {
+    const ofType = (type) => ownRecords(db, ownerId).where("type", "=", type);
+    const [ids, clientIds] = [visits.map(({ id }) => id), visits.map(({ clientId }) => clientId)];
+    const clients = await readFields(db, ofType("client").where("id", "in", clientIds), ["phone"]);
+    const answers = await readFields(
+        db,
+        ofType("visitAnswer")
+            .where(fieldOf(db, "appointmentId"), "in", ids)
+            .orderBy("updated_at", "desc")
+            .limit(MOST_ANSWERS),
+        ANSWER_FIELDS,
+    );
+    return visits
+        .map((visit) => ({ ...visit, client: clients.find(({ id }) => id === visit.clientId) ?? {} }))
+        .map((visit) => ({ ...visit, answer: standingAnswer(visit, answers) }));
+}
 
 /** The visits with their `answer` and `serviceNames`, as the phone has them. */
 export async function withDetails(db, ownerId, visits) {
     const serviceKeys = (visit) => visit.serviceIds.map((id) => ({ type: "service", id }));
-    const found = await findRecords(
-        db,
-        ownerId,
-        visits.flatMap((visit) => [answerKey(visit), ...serviceKeys(visit)]),
-    );
-    const dataOf = (key) => found.get(keyOf(key))?.data;
-    return visits.map((visit) => ({
+    const services = await findRecords(db, ownerId, visits.flatMap(serviceKeys));
+    return (await withAnswers(db, ownerId, visits)).map((visit) => ({
         ...visit,
-        answer: dataOf(answerKey(visit)),
         serviceNames: serviceKeys(visit)
-            .map((key) => dataOf(key)?.name)
+            .map((key) => services.get(keyOf(key))?.data.name)
             .filter(Boolean),
     }));
 }
@@ -28,13 +42,20 @@ export async function withDetails(db, ownerId, visits) {
 /** Giving the same answer again stores nothing. */
 export const storeAnswer = (db, ownerId, visits, isComing) =>
     withAccountLock(db, ownerId, async (trx, account) => {
-        const stored = await findRecords(trx, ownerId, visits.map(answerKey));
-        const records = visits.flatMap((visit) => {
-            const previous = stored.get(keyOf(answerKey(visit)));
-            if (answerOf({ ...visit, answer: previous?.data }) === isComing) return [];
-            const updatedAt = Math.max(Date.now(), (previous?.updatedAt ?? 0) + 1);
-            const data = { ...answerRecord(visit, isComing, Date.now()), businessId: ownerId };
-            return [{ ...answerKey(visit), updatedAt, rev: randomUUID(), deleted: false, data }];
+        const answers = (await withAnswers(trx, ownerId, visits))
+            .filter((visit) => answerOf(visit) !== isComing)
+            .map((visit) => nextAnswer(visit, isComing, Date.now()))
+            .map(({ id = randomUUID(), ...data }) => ({ type: "visitAnswer", id, data }));
+        const stored = await findRecords(trx, ownerId, answers);
+        const records = answers.map((answer) => {
+            const previous = stored.get(keyOf(answer));
+            return {
+                ...answer,
+                updatedAt: Math.max(Date.now(), (previous?.updatedAt ?? 0) + 1),
+                rev: randomUUID(),
+                deleted: false,
+                data: { ...previous?.data, ...answer.data, id: answer.id, businessId: ownerId },
+            };
         });
-        await storeRecords(trx, account, records);
+        await storeRecords(trx, account, records, stored);
     });

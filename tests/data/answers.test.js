@@ -3,7 +3,9 @@ import { test } from "node:test";
 import { answerOf } from "../../core/answers.js";
 import { setAnswer } from "../../data/edits/answers.js";
 import { setStatus } from "../../data/edits/appointments.js";
+import { saveClient } from "../../data/edits/clients.js";
 import { mergeClient } from "../../data/edits/joins.js";
+import { saveService } from "../../data/edits/setup.js";
 import { openDesk } from "../support/desk.js";
 
 async function reminded() {
@@ -49,5 +51,23 @@ test("a confirmation outlasts a note and a join", async () => {
     await desk.book.write(setAnswer, [id], true);
     await desk.edit(id, { notes: "gel" });
     await desk.book.write(mergeClient, await desk.addClient("Ana Souza"), { id: ana });
+    assert.equal(answerOf(await desk.visit(id)), true);
+});
+
+test("a no from a wrong number goes when the phone is corrected, and the reminder is due again", async () => {
+    const { desk, ana, id } = await reminded();
+    await desk.book.write(setAnswer, [id], false);
+    await desk.book.write(saveClient, { id: ana, phone: "+5521999990000" });
+    assert.deepEqual(await desk.outline(), { Lembretes: ["Ana"] });
+});
+
+test("a confirmation outlasts a client's first phone and another service", async () => {
+    const desk = await openDesk();
+    const bia = await desk.addClient("Bia", null);
+    const id = await desk.add(bia, "2027-05-14 08:00");
+    await desk.book.write(setAnswer, [id], true);
+    await desk.book.write(saveClient, { id: bia, phone: "+5521999990000" });
+    const pedicure = await desk.book.write(saveService, { name: "Pé", durationMin: 30, priceCents: 3000 });
+    await desk.edit(id, { serviceIds: [desk.serviceId, pedicure] });
     assert.equal(answerOf(await desk.visit(id)), true);
 });

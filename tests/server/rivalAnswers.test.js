@@ -1,0 +1,113 @@
+// Answers that reach one visit from the link, two phones and a program.
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
+import { answerOf, answerToken } from "../../core/answers.js";
+import { toIso } from "../../core/time.js";
+import { setAnswer } from "../../data/edits/answers.js";
+import { saveAppointment } from "../../data/edits/appointments.js";
+import { saveClient } from "../../data/edits/clients.js";
+import { visitById } from "../../data/queries/visits.js";
+import { syncBook } from "../../data/syncClient.js";
+import { booked, dayFromNow, openSalon, tomorrowAt } from "../support/salon.js";
+import { wire } from "../support/samples.js";
+import { startTestServer } from "../support/server.js";
+import { postTo, twoPhones } from "../support/twoPhones.js";
+
+const server = await startTestServer();
+after(() => server.stop());
+
+/** More than a phone's idea of the server's clock is off by. */
+const A_MOMENT = 200;
+
+async function rivals(records = []) {
+    const salon = await openSalon(server, { records: [...booked(), ...records] });
+    const [a, b, sync] = await twoPhones(server, salon);
+    const { linkSecret } = await salon.sync();
+    const link = (time) =>
+        `/c/${salon.slug}/${answerToken(linkSecret, { clientId: "conceicao", date: dayFromNow(1), starts: [tomorrowAt(time)] })}`;
+    return {
+        salon,
+        a,
+        b,
+        move: (time) => a.write(saveAppointment, { id: "visit", start: tomorrowAt(time) }),
+        upload: () => syncBook(a, postTo(server, salon)),
+        async declines(time) {
+            await sleep(A_MOMENT);
+            assert.equal((await server.call(`POST ${link(time)}`, { answer: "no" })).status, 200);
+            await sleep(A_MOMENT);
+        },
+        /** Both phones and the page come to show this answer. */
+        async agreeOn(expected, time = "14:00") {
+            await sync();
+            const { body } = await server.call(`GET ${link(time)}`);
+            const shown = body.includes("Posso confirmar") ? null : body.includes("Horário confirmado");
+            const visits = await Promise.all([a, b].map((phone) => phone.read(visitById, "visit")));
+            assert.deepEqual([...visits.map(answerOf), shown], [expected, expected, expected]);
+        },
+    };
+}
+
+test("a move and a move back clear an answer that the phone hadn't pulled", async () => {
+    const { move, declines, agreeOn } = await rivals();
+    await declines("14:00");
+    await move("16:00");
+    await move("14:00");
+    await agreeOn(null);
+    await declines("14:00");
+    await agreeOn(false);
+});
+
+test("a late Confirmou for the old time leaves the no for the new one", async () => {
+    const { b, move, upload, declines, agreeOn } = await rivals();
+    await move("16:00");
+    await upload();
+    await declines("16:00");
+    await b.write(setAnswer, ["visit"], true);
+    await agreeOn(false, "16:00");
+});
+
+test("of two answers given apart, the later stands", async () => {
+    const { a, b, declines, agreeOn } = await rivals();
+    await a.write(setAnswer, ["visit"], true);
+    await declines("14:00");
+    await agreeOn(false);
+    await b.write(setAnswer, ["visit"], true);
+    await agreeOn(true);
+});
+
+test("a no by link doesn't count once her number is corrected, even if that hadn't synced", async () => {
+    const { a, declines, agreeOn } = await rivals();
+    await a.write(saveClient, { id: "conceicao", phone: "+5521999990000" });
+    await declines("14:00");
+    await agreeOn(null);
+});
+
+test("a program's answer counts, outlasts its other edits, and is changed by hand and by link", async () => {
+    const { salon, a, declines, agreeOn } = await rivals([
+        wire("visitAnswer", "0001", {
+            appointmentId: "visit",
+            clientId: "conceicao",
+            start: tomorrowAt("14:00"),
+            isComing: false,
+            answeredAt: toIso(Date.now()),
+        }),
+    ]);
+    await salon.edit("appointment", "visit", { notes: "gel" });
+    await salon.edit("client", "conceicao", { name: "Ceição" });
+    await agreeOn(false);
+    await a.write(setAnswer, ["visit"], true);
+    await agreeOn(true);
+    await declines("14:00");
+    await agreeOn(false);
+});
+
+test("a visit whose answer a program deleted can be answered again", async () => {
+    const { salon, a, declines, agreeOn } = await rivals();
+    await declines("14:00");
+    const [answer] = await salon.stored("visitAnswer");
+    await salon.sync([{ ...answer, deleted: true }]);
+    await agreeOn(null);
+    await a.write(setAnswer, ["visit"], true);
+    await agreeOn(true);
+});
