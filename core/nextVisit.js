@@ -8,11 +8,15 @@ const USUAL_GAPS = [7, 14, 21, 28];
 const DAYS_AROUND = 3;
 const NEAREST_SHOWN = 6;
 
-/** `{ days, start }` for her services' own interval and then the usual ones, leaving out those already past. */
+/** The services of a visit that she still offers, and those that she has since removed. */
+export function servicesToRepeat(visit, services) {
+    const had = visit.serviceIds.flatMap((id) => services.filter((service) => service.id === id));
+    return { kept: had.filter(({ active }) => active), removed: had.filter(({ active }) => !active) };
+}
+
+/** `{ days, start }` for the `services`' own interval and then the usual ones, leaving out those already past. */
 export function nextVisitChoices(visit, services, { zone, now }) {
-    const own = services
-        .filter(({ id, returnDays }) => returnDays && visit.serviceIds.includes(id))
-        .map(({ returnDays }) => returnDays);
+    const own = services.map(({ returnDays }) => returnDays).filter(Boolean);
     return [...new Set([...(own.length > 0 ? [Math.min(...own)] : []), ...USUAL_GAPS])]
         .map((days) => ({
             days,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sum } from "../core/lists.js";
 import { appointment, booked, client, dayFromNow, openSalon } from "../tests/support/salon.js";
-import { at } from "../tests/support/samples.js";
+import { at, wire } from "../tests/support/samples.js";
 import { audit } from "./support/audit.js";
 import { startHttpsProxy } from "./support/httpsProxy.js";
 import { goOffline, reminderText, showTomorrow, tomorrowWords } from "./support/journeys.js";
@@ -93,10 +93,11 @@ test("by hand, Confirmou is one tap in Para enviar, on the visit and on the agen
     await her.find("button", /^14h.*Confirmou/).waitFor();
 });
 
-const came = (id, days) =>
+const came = (id, days, more) =>
     appointment(id, "conceicao", at(`${dayFromNow(days)} 14:00`), {
         status: "completed",
         paymentStatus: "paid",
+        ...more,
     });
 
 test("a lapsed client is called back from the last section, outside the badge", async (t) => {
@@ -136,4 +137,37 @@ test("a regular's next visit takes three taps, and a time that is taken offers t
     await eventually(async () =>
         assert.deepEqual(await starts(), [at(`${dayFromNow(14)} 14:00`), at(`${dayFromNow(7)} 15:00`)]),
     );
+});
+
+const REMOVED = wire("service", "gel", { name: "Gel", durationMin: 60, priceCents: 100, active: false });
+
+async function askNext(t, serviceIds) {
+    const { her, salon } = await owner(t, {
+        records: [booked()[0], REMOVED, came("today", 0, { serviceIds })],
+    });
+    await her.tap(/^14h/);
+    await her.tap("Agendar a próxima");
+    await her.sees("Gel saiu dos seus serviços e não entra na próxima.");
+    const seesBooked = () =>
+        eventually(async () => {
+            const { serviceIds, priceCents } = (await salon.stored("appointment"))[1].data;
+            assert.deepEqual([serviceIds, priceCents], [["manicure"], 8000]);
+        });
+    return { her, seesBooked };
+}
+
+test("the next visit leaves out a service that she has removed, and says so", async (t) => {
+    const { her, seesBooked } = await askNext(t, ["gel", "manicure"]);
+    assert.deepEqual(await audit(her.page, "next-visit-removed"), []);
+    await her.tap(/^7 dias/);
+    await seesBooked();
+});
+
+test("with none of its services left, the next visit is booked in the form", async (t) => {
+    const { her, seesBooked } = await askNext(t, ["gel"]);
+    assert.equal(await her.find("button", /^7 dias/).count(), 0);
+    await her.tap("Escolher o serviço");
+    await her.tap("Manicure", "checkbox");
+    await her.tap("Salvar");
+    await seesBooked();
 });

@@ -18,7 +18,7 @@ export function useShowBooked() {
     };
 }
 
-/** "Agendar a próxima": the same client and services, at today's prices. */
+/** "Agendar a próxima": the same client, and the services that she still offers, at today's prices. */
 export function useBookNext() {
     const navigation = useNavigation();
     const { services } = useSetup();
@@ -27,9 +27,14 @@ export function useBookNext() {
     return async (visit) => {
         const chosen = await ask("nextVisit", { visit });
         if (!chosen) return undefined;
-        const { client, serviceIds } = visit;
+        const { serviceIds } = chosen;
         const start = chosen.start ?? instantAt(zone, addDays(today, 7), timeIn(zone, visit.start));
-        const next = { client, serviceIds, start, priceCents: visitTotals(serviceIds, services).priceCents };
+        const next = {
+            client: visit.client,
+            serviceIds,
+            start,
+            priceCents: visitTotals(serviceIds, services).priceCents,
+        };
         if (!chosen.start) return navigation.navigate("AppointmentForm", next);
         const id = await saveAppointment(next);
         return id && showBooked(id, start);

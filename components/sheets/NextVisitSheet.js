@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { dateWords, hourWords, momentWords } from "../../core/dateWords";
-import { datesAround, insteadOf, nextVisitChoices } from "../../core/nextVisit";
-import { capitalize } from "../../core/text";
+import { datesAround, insteadOf, nextVisitChoices, servicesToRepeat } from "../../core/nextVisit";
+import { capitalize, joinList } from "../../core/text";
 import { dateIn } from "../../core/time";
-import { serviceWords, visitTotals } from "../../core/visits";
+import { visitTotals } from "../../core/visits";
 import { useSetup } from "../../store/book";
 import { useSalonClock } from "../../store/clock";
 import { useBusy } from "../../store/offers";
@@ -13,30 +13,39 @@ import Row from "../layout/Row";
 import Notice from "../Notice";
 import SheetFrame from "./SheetFrame";
 
-/** Answers with `{ start }`, or with `{}` when she wants another date. */
+const namesOf = (services) => joinList(services.map(({ name }) => name));
+
+/** Answers with `{ serviceIds, start }`, without a `start` when she wants the form. */
 export default function NextVisitSheet({ visit, answer }) {
     const { business, hours, services } = useSetup();
     const clock = useSalonClock();
     const [taken, setTaken] = useState(null);
-    const choices = nextVisitChoices(visit, services, clock);
+    const { kept, removed } = servicesToRepeat(visit, services);
+    const serviceIds = kept.map(({ id }) => id);
+    const choices = kept.length > 0 ? nextVisitChoices(visit, kept, clock) : [];
     const dates = choices.flatMap(({ start }) => datesAround(dateIn(clock.zone, start))).sort();
     const busy = useBusy([clock.today, dates.at(-1) ?? clock.today]);
     if (!busy) return null;
 
-    const { durationMin } = visitTotals(visit.serviceIds, services);
+    const { durationMin } = visitTotals(serviceIds, services);
     const words = (start) => momentWords(clock.zone, start, clock.today);
     function choose(start) {
         const nearest = insteadOf(start, { business, hours, busy, durationMin, now: clock.now });
         if (nearest) setTaken({ start, nearest });
-        else answer({ start });
+        else answer({ serviceIds, start });
     }
 
     return (
         <SheetFrame
             title="Agendar a próxima"
-            message={`${visit.client.name} · ${serviceWords(visit)}, às ${hourWords(clock.zone, visit.start)}`}
+            message={`${[visit.client.name, namesOf(kept)].filter(Boolean).join(" · ")}, às ${hourWords(clock.zone, visit.start)}`}
             answer={answer}
         >
+            {removed.length > 0 && (
+                <Notice
+                    text={`${namesOf(removed)} ${removed.length > 1 ? "saíram dos seus serviços e não entram" : "saiu dos seus serviços e não entra"} na próxima.`}
+                />
+            )}
             <Row wrap>
                 {choices.map(({ days, start }) => (
                     <Chip
@@ -55,13 +64,17 @@ export default function NextVisitSheet({ visit, answer }) {
                             <Chip
                                 key={start}
                                 title={capitalize(words(start))}
-                                onPress={() => answer({ start })}
+                                onPress={() => answer({ serviceIds, start })}
                             />
                         ))}
                     </Row>
                 </Notice>
             )}
-            <Button title="Outra data" kind="plain" onPress={() => answer({})} />
+            <Button
+                title={kept.length > 0 ? "Outra data" : "Escolher o serviço"}
+                kind={kept.length > 0 ? "plain" : "primary"}
+                onPress={() => answer({ serviceIds })}
+            />
         </SheetFrame>
     );
 }
