@@ -6,7 +6,7 @@ import { MINUTE, spanOfDays, toIso } from "./time.js";
 import { findClash, holdsTime } from "./visits.js";
 
 /**
- * One day of the agenda, in order: `{ block }`, `{ visit, clash }`, `{ request }` and, between them, `{ slots }`.
+ * One day of the agenda, in order: `{ block }`, `{ visit, clash, isBlocked }`, `{ request }` and, between them, `{ slots }`.
  * `blocks`, `visits` and the pending `requests` may reach outside the day. The slot under way still counts as free.
  */
 export function agendaDay({ business, hours, visits, blocks, requests, date, now }) {
@@ -29,6 +29,7 @@ export function agendaDay({ business, hours, visits, blocks, requests, date, now
             start: visit.start,
             visit,
             clash: findClash(visit, visits),
+            isBlocked: visit.status === "scheduled" && blocks.some((block) => overlaps(block, visit)),
         })),
         ...requests
             .filter(startsToday)

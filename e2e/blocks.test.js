@@ -99,6 +99,30 @@ test("she may block and keep a visit; moving it inside the block asks first, and
     await her.sees(/16h/);
 });
 
+test("a visit under another phone's block is marked, and is called off from the block's form", async (t) => {
+    const block = wire("timeBlock", "away", { start: tomorrowAt("13:00"), end: tomorrowAt("16:00") });
+    const { her } = await owner(t, {
+        records: [...booked(), client("bia", "Bia"), appointment("after", "bia", tomorrowAt("16:00")), block],
+    });
+    await showTomorrow(her);
+    await her.find("button", /^14h.*No bloqueio/).waitFor();
+    assert.equal(await her.find("button", /No bloqueio/).count(), 1);
+    await auditWidths(her, "block-over-visit");
+    await her.tap(/Bloqueado/);
+    await her.fill({ "Nome (opcional)": "Médico" });
+    await auditWidths(her, "block-call-off");
+    await her.tap("Desmarcar quem está no bloqueio");
+    await her.sees("Desmarcar 1 horário?");
+    await her.tap("Desmarcar e avisar");
+    assert.match((await her.send(/^Enviar para Conceição/)).text, /Precisei cancelar.*às 14h/);
+
+    await her.tab("Agenda");
+    await her.seesNo(/No bloqueio/);
+    await her.tap(/Bloqueado · Médico/);
+    await her.sees("Editar bloqueio");
+    await her.seesNo("Desmarcar quem está no bloqueio");
+});
+
 test("accepting a request asks first when another phone has blocked its time", async (t) => {
     const { her, salon } = await owner(t);
     await salon.ask();

@@ -2,9 +2,14 @@ import { blockTitle, blockWords } from "../core/blocks";
 import * as edits from "../data/edits/blocks";
 import { blocksDuring, visitsUnder } from "../data/queries/blocks";
 import { currentSetup, readBook, writeBook } from "./book";
+import { useSalonClock } from "./clock";
 import { ask, choose, confirmThen } from "./sheets";
+import { useQuery } from "./useQuery";
 
-/** Asks first about the visits under a new `span`. Resolves to `{ isDayOff }`, or to undefined when she backs out. */
+export const useVisitsUnder = ({ start, end }) =>
+    useQuery(visitsUnder, { start, end }, useSalonClock().now) ?? [];
+
+/** Asks first about the visits under its `span`, if that is given. Resolves to `{ isDayOff }`, or to undefined when she backs out. */
 export async function saveBlock(block) {
     const visits = block.span ? await readBook(visitsUnder, block.span, Date.now()) : [];
     if (visits.length > 0) {

@@ -19,7 +19,7 @@ import { agenda } from "./measures";
 import { visitMarks } from "./visitMarks";
 
 /** A visit's row, with its one next step: remind, note the answer, or finish. */
-function AppointmentCard({ visit, clash, sameDay }) {
+function AppointmentCard({ visit, clash, isBlocked, sameDay }) {
     const navigation = useNavigation();
     const clock = useSalonClock();
     const [from, to] = [visit.start, visit.end].map((instant) => hourWords(clock.zone, instant));
@@ -47,7 +47,7 @@ function AppointmentCard({ visit, clash, sameDay }) {
             from={from}
             until={`até ${to}`}
             title={visit.client.name}
-            marks={visitMarks({ visit, clash, isReminded, isOpen: isLeftOpen(visit, clock.now) })}
+            marks={visitMarks({ visit, clash, isBlocked, isReminded, isOpen: isLeftOpen(visit, clock.now) })}
             detail={`${serviceWords(visit)} · ${formatMoney(visit.priceCents)}`}
             tone={clash ? "danger" : statusTones[visit.status]}
             action={nextStep()}

@@ -53,10 +53,11 @@ export default function DayList({ day, offer, offerId, notice, onAdd, onToday, .
         if (isScrolled.current) scroll.current.scrollTo({ y: 0, animated: false });
     }, [day.date, offerId]);
 
-    function renderRow({ slots, block, visit, clash, request }) {
+    function renderRow({ slots, block, visit, clash, isBlocked, request }) {
         if (slots) return <FreeSlots slots={slots} />;
         if (block) return <BlockCard block={block} dayStart={day.from} />;
-        if (visit) return <AppointmentCard visit={visit} clash={clash} sameDay={day.visits} />;
+        if (visit)
+            return <AppointmentCard visit={visit} clash={clash} isBlocked={isBlocked} sameDay={day.visits} />;
         return (
             <AgendaRow
                 from={hourWords(zone, request.start)}

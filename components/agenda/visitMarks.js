@@ -4,10 +4,11 @@ import { STATUS_LABELS } from "../../core/visits";
 import { statusTones } from "../../theme";
 
 /** What is worth saying about a visit, most pressing first, as `{ words, tone }`. Being scheduled goes without saying. */
-export function visitMarks({ visit, clash, isReminded, isOpen }) {
+export function visitMarks({ visit, clash, isBlocked, isReminded, isOpen }) {
     const answer = isOpen ? null : answerOf(visit);
     return [
         clash && { words: `Conflito com ${clash.client.name}`, tone: "danger" },
+        isBlocked && !isOpen && { words: "No bloqueio", tone: "danger" },
         isOpen && { words: "Em aberto", tone: "warning" },
         visit.status !== "scheduled" && {
             words: STATUS_LABELS[visit.status],

@@ -1,4 +1,5 @@
 import { useWatch } from "react-hook-form";
+import Button from "../../components/Button";
 import ClockField from "../../components/inputs/ClockField";
 import SwitchField from "../../components/inputs/SwitchField";
 import TextField from "../../components/inputs/TextField";
@@ -6,9 +7,10 @@ import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import Row from "../../components/layout/Row";
 import { blockForm, blockValues, newBlockValues } from "../../core/forms/block";
+import { changedValues } from "../../core/forms/changes";
 import { dateIn } from "../../core/time";
 import { showDay } from "../../store/agendaPlace";
-import { deleteBlock, saveBlock } from "../../store/blocks";
+import { deleteBlock, saveBlock, useVisitsUnder } from "../../store/blocks";
 import { useSalonClock } from "../../store/clock";
 
 /** One end of the block: its day and, when it has a `time`, its hour. */
@@ -22,22 +24,33 @@ function Edge({ day, time }) {
     );
 }
 
+const CallOffButton = ({ block, onPress }) =>
+    useVisitsUnder(block).length > 0 && (
+        <Button title="Desmarcar quem está no bloqueio" icon="close-circle-outline" onPress={onPress} />
+    );
+
 /** Edits `block`, or makes a new one on `date`. */
 export default function BlockFormScreen({ navigation, route }) {
     const { block, date } = route.params;
     const { zone, today } = useSalonClock();
-    const form = useTypedForm({
-        schema: blockForm(zone),
-        values: block ? blockValues(block, zone) : newBlockValues(date),
-        isEdit: Boolean(block),
-        async onSubmit(fields, { span }) {
-            const saved = await saveBlock({ ...fields, id: block?.id });
-            if (!saved) return;
-            const day = dateIn(zone, span.start);
-            if (!saved.isDayOff) showDay(day > today ? day : today);
-            navigation.popTo("Tabs", { screen: saved.isDayOff ? "Messages" : "Agenda" });
-        },
-    });
+    const schema = blockForm(zone);
+    const values = block ? blockValues(block, zone) : newBlockValues(date);
+
+    async function save(fields, { span }) {
+        const saved = await saveBlock({ ...fields, id: block?.id });
+        if (!saved) return;
+        const day = dateIn(zone, span.start);
+        if (!saved.isDayOff) showDay(day > today ? day : today);
+        navigation.popTo("Tabs", { screen: saved.isDayOff ? "Messages" : "Agenda" });
+    }
+
+    const form = useTypedForm({ schema, values, isEdit: Boolean(block), onSubmit: save });
+    // Saving with the span, changed or not, asks about the visits under it.
+    const callOff = form.handleSubmit((all) =>
+        form.perform(() =>
+            save({ ...changedValues(schema.safeParse(values).data ?? {}, all), span: all.span }, all),
+        ),
+    );
     const [isAllDay, firstDate, lastDate] = useWatch({
         control: form.control,
         name: ["isAllDay", "firstDate", "lastDate"],
@@ -72,6 +85,7 @@ export default function BlockFormScreen({ navigation, route }) {
                 placeholder="Feriado, médico, férias"
                 hint="Só você vê. Não aparece no link nem nas mensagens."
             />
+            {block && <CallOffButton block={block} onPress={() => callOff()} />}
         </FormScreen>
     );
 }
