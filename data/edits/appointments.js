@@ -55,7 +55,7 @@ export async function saveAppointment(tx, { id, client, priceCents, isReturned, 
     const isNewClient = saved?.clientId !== appointment.clientId;
     if (saved && (isNewTime || isNewClient)) {
         appointment.movedFrom = isNewClient ? null : saved.start;
-        await clearAnswer(tx, appointment.id);
+        await clearAnswer(tx, id);
         if (isBookedAgain(appointment, tx.now)) {
             Object.assign(appointment, BOOKED);
             await forgetCancellation(tx, appointment);

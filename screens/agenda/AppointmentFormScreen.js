@@ -63,9 +63,7 @@ export default function AppointmentFormScreen({ navigation, route }) {
         <FormScreen title={visit ? "Editar agendamento" : "Novo agendamento"} form={form}>
             <ClientPicker />
             <ServicePicker
-                services={services.filter(
-                    ({ id, active }) => active || (visit ?? preset).serviceIds?.includes(id),
-                )}
+                services={services.filter(({ id, active }) => active || visit?.serviceIds.includes(id))}
                 onChange={chooseServices}
             />
             <Column gap="xs">
