@@ -2,18 +2,23 @@ import { followJoins, JOINED_TYPES } from "./edits/joins.js";
 import { takeParked } from "./incoming.js";
 import { migrate } from "./migrations.js";
 import { sqlOver } from "./sql.js";
-import { put, readSyncState } from "./writes.js";
+import { storedRecords, storeRecords } from "./storage.js";
+import { readSyncState } from "./writes.js";
 
-/** A book whose account was created again (the server lost it) carries on under the new owner's id. */
+/**
+ * A book whose account was created again (the server lost it) carries on under the new owner's id. The business keeps
+ * its change times, since another phone may have edited it there already.
+ */
 async function claim(tx, ownerId) {
     const { ownerId: previous } = await readSyncState(tx);
     if (previous === ownerId) return;
     await tx.run("UPDATE syncState SET ownerId = ?", ownerId);
-    const business = await tx.find("business", previous);
+    const [business] = (await storedRecords(tx, [{ type: "business", id: previous }])).values();
     if (!business) return;
     await tx.run("DELETE FROM business");
     await tx.run("DELETE FROM ledger WHERE type = 'business'");
-    await put(tx, "business", { ...business, id: ownerId, bookingSlug: null });
+    const data = { ...business.data, ownerId, bookingSlug: null };
+    await storeRecords(tx, [{ ...business, id: ownerId, data }], { queued: true });
 }
 
 /**

@@ -11,7 +11,7 @@ import { isOwn, templateOf } from "../../core/messaging/templates.js";
 import { DAY } from "../../core/time.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { acceptRequest, rejectRequest } from "../../data/edits/requests.js";
-import { deleteTemplate, saveTemplate } from "../../data/edits/setup.js";
+import { deleteTemplate, saveTemplate, updateBusiness } from "../../data/edits/setup.js";
 import { moveStock, saveProduct } from "../../data/edits/stock.js";
 import { pendingRequests } from "../../data/queries/requests.js";
 import { readSetup } from "../../data/queries/setup.js";
@@ -146,6 +146,38 @@ test("when the server has lost the account itself, the phone's book moves to the
     assert.match((await phone.read(readSetup)).business.bookingSlug, /^studio-bela-/);
     assert.equal((await phone.read(queueStatus)).unsent, 0);
     assert.ok((await owner.sync()).records.some((record) => record.type === "appointment"));
+});
+
+test("a second phone that joins an account made again doesn't bring back the old PIX key or link", async () => {
+    const lost = await server.signUp();
+    const paths = range(2).map(() => join(tempFolder(), "book.db"));
+    for (const path of paths) {
+        const phone = await openPhone({ path, ...lost });
+        if (path === paths[0]) await onboard(phone);
+        await syncBook(phone, postTo(server, lost));
+        await phone.close();
+    }
+
+    const owner = await server.signUp();
+    async function signIn(path) {
+        const phone = await openPhone({ path, ...owner });
+        await phone.write(startOver);
+        await syncBook(phone, postTo(server, owner));
+        return phone;
+    }
+    const first = await signIn(paths[0]);
+    await first.write(updateBusiness, {
+        pixKeyType: "email",
+        pixKey: "nova@example.com",
+        bookingEnabled: false,
+    });
+    await syncBook(first, postTo(server, owner));
+    const second = await signIn(paths[1]);
+    await syncBook(first, postTo(server, owner));
+    const { business } = await second.read(readSetup);
+    assert.deepEqual([business.pixKey, business.bookingEnabled], ["nova@example.com", false]);
+    assert.match(business.bookingSlug, /^studio-bela-/);
+    assert.deepEqual((await first.read(readSetup)).business, business);
 });
 
 test("after a sign-in, her own changes go up before the copy of the whole book", async () => {
