@@ -27,6 +27,7 @@ const replyOf = (body) => z.object({ status: z.literal(200), data: z.looseObject
 const emptyReply = z.object({ status: z.literal(204) });
 const sessionReply = replyOf({ token: z.string().min(1), ownerId: z.string().min(1) });
 const mailReply = replyOf({ mail: z.boolean() });
+const passwordReply = replyOf({ passwordChanged: z.literal(true) });
 const syncReply = replyOf({
     cursor: z.int(),
     more: z.boolean(),
@@ -75,14 +76,28 @@ export function createApi(baseURL, token) {
         (url, expected) =>
         (data = {}) =>
             call(expected, { method: "POST", url, data });
+    const sync = post("/sync", syncReply);
+
+    /** Anyone can send a bare 204, so only the server's own 410 shows that the account is gone. */
+    async function deleteAccount() {
+        try {
+            await call(emptyReply, { method: "DELETE", url: "/account" });
+            await sync();
+        } catch (error) {
+            if (error.isAccountGone) return;
+            throw error;
+        }
+        throw new ApiError({ status: 204 });
+    }
+
     return {
         signUp: post("/auth/signup", sessionReply),
         signIn: post("/auth/signin", sessionReply),
         requestCode: post("/auth/reset", mailReply),
         reset: post("/auth/reset", sessionReply),
         signOut: post("/auth/signout", emptyReply),
-        changePassword: post("/account/password", emptyReply),
-        sync: post("/sync", syncReply),
-        deleteAccount: () => call(emptyReply, { method: "DELETE", url: "/account" }),
+        changePassword: post("/account/password", passwordReply),
+        sync,
+        deleteAccount,
     };
 }

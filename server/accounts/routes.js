@@ -38,14 +38,14 @@ export async function accountRoutes(app, { db, mailCode, limitsSignUps }) {
         return reply.code(204).send();
     });
 
-    app.post("/account/password", signedIn, async (request, reply) => {
+    app.post("/account/password", signedIn, async (request) => {
         await changePassword(
             db,
             request.session,
             parseInput(passwordChangeForm, request.body),
             request.address,
         );
-        return reply.code(204).send();
+        return { passwordChanged: true };
     });
 
     app.delete("/account", signedIn, async (request, reply) => {

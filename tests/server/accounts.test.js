@@ -130,7 +130,7 @@ test("changing the password keeps this session and ends her others, which still 
     const other = (await signIn(email, PASSWORD)).body.token;
     assert.equal((await changePassword(undefined, PASSWORD)).status, 401);
     assert.equal((await changePassword(token, PASSWORD, "curta")).body.field, "password");
-    assert.equal((await changePassword(token, PASSWORD)).status, 204);
+    assert.equal((await changePassword(token, PASSWORD)).status, 200);
     assert.deepEqual(await Promise.all([token, other, neighbour.token].map(syncStatus)), [200, 401, 200]);
     assert.equal((await signIn(email, PASSWORD)).status, 401);
     assert.equal((await signIn(email, "senha nova 123")).status, 200);
@@ -154,6 +154,6 @@ test("of two phones that change the password at once, one wins and stays signed 
     const { email, token } = await server.signUp();
     const tokens = [token, (await signIn(email, PASSWORD)).body.token];
     const replies = await Promise.all(tokens.map((each) => changePassword(each, PASSWORD)));
-    const winners = tokens.filter((_, index) => replies[index].status === 204);
+    const winners = tokens.filter((_, index) => replies[index].status === 200);
     assert.deepEqual(await Promise.all(winners.map(syncStatus)), [200]);
 });

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { after, test } from "node:test";
 import { createApi } from "../../data/api.js";
-import { startTestServer } from "../support/server.js";
+import { PASSWORD, startTestServer } from "../support/server.js";
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -44,6 +44,25 @@ test("no call believes a proxy or a portal, and each rejection carries the statu
                 });
         }
     }
+});
+
+test("a proxy's bare 204 is neither a deleted account nor a new password", async (t) => {
+    const { token } = await server.signUp();
+    const swallowsAll = () => ({ status: 204, body: "" });
+    const letsSyncThrough = (request) =>
+        request.url === "/sync" ? server.call("POST /sync", {}, { token }) : swallowsAll();
+    for (const answer of [swallowsAll, letsSyncThrough]) {
+        const api = createApi(await proxy(t, answer), token);
+        await assert.rejects(api.deleteAccount(), { isOffline: true });
+        await assert.rejects(api.changePassword(), { isOffline: true });
+    }
+});
+
+test("the server's own new password and deletion are believed, and deleting again is no failure", async () => {
+    const api = createApi(server.url, (await server.signUp()).token);
+    await api.changePassword({ currentPassword: PASSWORD, password: "senha nova 123" });
+    await api.deleteAccount();
+    await api.deleteAccount();
 });
 
 test("a dropped connection is offline, with no status", async (t) => {
