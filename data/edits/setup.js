@@ -5,11 +5,19 @@ import { kindOf } from "../../core/messaging/kinds.js";
 import { DEFAULT_TEMPLATES, isOwn } from "../../core/messaging/templates.js";
 import { Refusal } from "../../core/refusal.js";
 import { guessZone } from "../../core/time.js";
-import { readSetup } from "../queries/setup.js";
-import { patch, put, putBorn, remove, save } from "../writes.js";
+import { readHours, readSetup } from "../queries/setup.js";
+import { patch, put, putAll, putBorn, remove, save } from "../writes.js";
 
-// The id comes from the weekday, so that two phones make one record.
-const hoursRecord = (day) => ({ id: `hours-${day.weekday}`, ...day });
+/** A derived id lets two phones make one record, but a program may have used or deleted it. */
+const unusedId = async (tx, type, id) =>
+    (await tx.row("SELECT 1 FROM ledger WHERE type = ? AND id = ?", type, id)) ? tx.newId() : id;
+
+/** A weekday's records with `day` as its only hours. A program may have stored several, under any ids. */
+async function hoursRecords(tx, day) {
+    const [shown, ...others] = (await readHours(tx)).filter(({ weekday }) => weekday === day.weekday);
+    const id = shown?.id ?? (await unusedId(tx, "workingHours", `hours-${day.weekday}`));
+    return [{ ...shown, ...day, id }, ...others.map((other) => ({ ...other, closed: true }))];
+}
 
 /** Only what she chose beats another phone's first run. */
 export async function openBusiness(tx, { days, services = [], ...business }) {
@@ -21,9 +29,11 @@ export async function openBusiness(tx, { days, services = [], ...business }) {
         timezone: guessZone(),
         address: "",
     }));
-    await putBorn(tx, "workingHours", days.map(hoursRecord), (day) =>
-        usualDays.find(({ weekday }) => weekday === day.weekday),
-    );
+    for (const day of days) {
+        await putBorn(tx, "workingHours", await hoursRecords(tx, day), () =>
+            usualDays.find(({ weekday }) => weekday === day.weekday),
+        );
+    }
     await putBorn(
         tx,
         "service",
@@ -37,24 +47,27 @@ export async function openBusiness(tx, { days, services = [], ...business }) {
     );
 }
 
-const upsert = async (tx, type, item) => put(tx, type, { ...(await tx.find(type, item.id)), ...item });
-
 export const updateBusiness = (tx, changes) => patch(tx, "business", tx.ownerId, changes);
 
 export async function saveHours(tx, { days = [], ...business }) {
-    for (const day of days) await upsert(tx, "workingHours", hoursRecord(day));
+    for (const day of days) await putAll(tx, "workingHours", await hoursRecords(tx, day));
     await updateBusiness(tx, business);
+}
+
+/** The id of a template's record, which a default gets at its first edit. */
+async function recordIdOf(tx, template) {
+    if (await tx.find("messageTemplate", template.id)) return template.id;
+    const id = await unusedId(tx, "messageTemplate", template.id);
+    await putBorn(tx, "messageTemplate", [{ ...template, id }]);
+    return id;
 }
 
 /** Changes the template `id`, which may still be a default, or adds one of her own. */
 export async function saveTemplate(tx, { id, ...fields }) {
-    await putBorn(
-        tx,
-        "messageTemplate",
-        DEFAULT_TEMPLATES.filter((template) => template.id === id),
-    );
-    if (id) return patch(tx, "messageTemplate", id, fields);
-    if ((await readSetup(tx)).templates.filter(isOwn).length >= LIMITS.ownTemplates) {
+    const { templates } = await readSetup(tx);
+    const shown = templates.find((template) => template.id === id);
+    if (id) return patch(tx, "messageTemplate", shown ? await recordIdOf(tx, shown) : id, fields);
+    if (templates.filter(isOwn).length >= LIMITS.ownTemplates) {
         throw new Refusal(
             `Você já tem ${LIMITS.ownTemplates} modelos, que é o limite. Exclua um para criar outro.`,
         );

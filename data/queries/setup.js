@@ -2,6 +2,10 @@ import { templatesFrom } from "../../core/messaging/templates.js";
 
 export const SETUP_TYPES = ["business", "workingHours", "messageTemplate", "service"];
 
+/** Open ones first, since the form shows the first record of each weekday. */
+export const readHours = (sql) =>
+    sql.records("SELECT data FROM workingHours ORDER BY coalesce(data ->> 'closed', 0), id");
+
 /** The small part of the book that stays in memory, so that a tap can write a message without waiting. */
 export async function readSetup(sql) {
     const templates = await sql.records(
@@ -13,7 +17,7 @@ export async function readSetup(sql) {
         business: await sql.record(
             "SELECT json_set(data, '$.linkSecret', linkSecret) AS data FROM business JOIN syncState ON id = ownerId",
         ),
-        hours: await sql.records("SELECT data FROM workingHours"),
+        hours: await readHours(sql),
         services: await sql.records("SELECT data FROM service ORDER BY searchKey"),
         templates: templatesFrom(
             templates,
