@@ -7,7 +7,22 @@ import { BIRTHDAY } from "./parts.js";
 import { formatPhone } from "./phone.js";
 import { searchWords } from "./text.js";
 
-const linesOf = (notes) => notes?.split("\n") ?? [];
+const linesOf = (notes) => (notes ? notes.split("\n") : []);
+
+const linesBeyond = (lines, notes) => lines.filter((line) => !linesOf(notes).includes(line));
+
+/** The kept client's notes with each line of the twin's that they lack, unless she has removed it from them. */
+export const joinedNotes = (kept, twin) =>
+    [kept.notes, ...linesBeyond(linesBeyond(linesOf(twin.notes), twin.removedNotes), kept.notes)]
+        .filter(Boolean)
+        .join("\n");
+
+/** The twin's `removedNotes` once the kept client's notes have gone from `before` to `after`. */
+export function removedNotes(twin, before, after) {
+    const removed = [...linesOf(twin.removedNotes), ...linesBeyond(linesOf(before), after)];
+    const lines = linesOf(twin.notes).filter((line) => line && removed.includes(line));
+    return lines.join("\n") || null;
+}
 
 function joinedBirthday(kept, twin) {
     const isSameDay = kept.birthDay === twin.birthDay && kept.birthMonth === twin.birthMonth;
@@ -20,9 +35,7 @@ export const joinedDetails = (kept, twin) => ({
     phone: kept.phone ?? twin.phone,
     greeting: kept.greeting ?? twin.greeting,
     ...joinedBirthday(kept, twin),
-    notes: [kept.notes, ...linesOf(twin.notes).filter((line) => !linesOf(kept.notes).includes(line))]
-        .filter(Boolean)
-        .join("\n"),
+    notes: joinedNotes(kept, twin),
 });
 
 /** How each detail reads, or "" when she hasn't it. */
@@ -66,8 +79,22 @@ export function likelyTwins(client, others) {
         .sort((a, b) => hasHerPhone(b) - hasHerPhone(a) || sharedWords(b) - sharedWords(a));
 }
 
-/** Changes whenever the twin gains something more to pass on. */
-export const detailsDigest = (twin) => digestOf(joinedDetails({}, twin));
+/** The parts that a twin can pass on whole. One whose first field is empty has nothing to give. */
+const PASSED_PARTS = [["phone"], ["greeting"], BIRTHDAY, ["isNotCalledBack"]];
+
+const filledParts = (twin) => PASSED_PARTS.filter(([field]) => twin[field]);
+
+const markOf = (twin, part) => digestOf([part, part.map((field) => twin[field] ?? null)], 8);
+
+/** The twin's `passedOn` once each of her parts has been given or dropped. */
+export const passedOn = (twin) =>
+    filledParts(twin)
+        .map((part) => markOf(twin, part))
+        .join(" ");
+
+/** The parts that reached the twin after that, from a phone that didn't know of the join. */
+export const lateParts = (twin) =>
+    filledParts(twin).filter((part) => !String(twin.passedOn).includes(markOf(twin, part)));
 
 /** The client that each twin's id leads to. Of twins joined in a circle, the least id leads to itself. */
 export function keptClients(twins) {

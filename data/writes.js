@@ -62,11 +62,20 @@ export const putBorn = (tx, type, items, defaultsOf = (data) => data) =>
         return !previous && (asEdit({ ...born, data: defaultsOf(fresh.data) }, fresh) || born);
     });
 
-/** Sets `field` just after its last change, so that any real edit of it on another phone still wins. */
-export const putCorrected = (tx, type, items, field) =>
+/**
+ * Changes one part of each record just after its last change, or at `notBefore`, so that any real edit of it on another
+ * phone still wins.
+ */
+export const putCorrected = (tx, type, items, part, notBefore = 0) =>
     write(tx, type, items, (fresh, previous) =>
-        asEdit(previous, { ...fresh, updatedAt: lastChangeTo(previous, [field]).at + 1 }),
+        asEdit(previous, { ...fresh, updatedAt: Math.max(lastChangeTo(previous, part).at + 1, notBefore) }),
     );
+
+/** When a part of a record was last changed. */
+export async function changedAt(sql, type, id, part) {
+    const [version] = (await storedRecords(sql, [{ type, id }])).values();
+    return lastChangeTo(version, part).at;
+}
 
 export const remove = (tx, type, ids) =>
     write(

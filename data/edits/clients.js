@@ -1,9 +1,8 @@
 import { NO_BIRTHDAY } from "../../core/birthday.js";
-import { keptClients } from "../../core/joins.js";
 import { toIso } from "../../core/time.js";
 import { knownPhones } from "../queries/clients.js";
 import { patch, put, putAll, remove } from "../writes.js";
-import { allTwins } from "./joins.js";
+import { editClient, twinsOf } from "./joins.js";
 
 export const newClient = (tx, source, fields) => ({
     phone: null,
@@ -16,17 +15,21 @@ export const newClient = (tx, source, fields) => ({
 });
 
 export const saveClient = (tx, { id, ...fields }) =>
-    id ? patch(tx, "client", id, fields) : put(tx, "client", newClient(tx, "manual", fields));
+    id ? editClient(tx, id, fields) : put(tx, "client", newClient(tx, "manual", fields));
 
 /** Always a soft delete, since another phone may have booked her offline. Without history, only the name stays. */
 export async function deleteClient(tx, id) {
     await patch(tx, "client", id, { deletedAt: toIso(tx.now) });
     if (await tx.row("SELECT 1 FROM appointment WHERE clientId = ? LIMIT 1", id)) return;
-    const twinIds = [...keptClients(await allTwins(tx))]
-        .filter(([, keptId]) => keptId === id)
-        .map(([twinId]) => twinId);
+    const twinIds = (await twinsOf(tx, id)).map((twin) => twin.id);
     for (const each of [id, ...twinIds])
-        await patch(tx, "client", each, { phone: null, ...NO_BIRTHDAY, notes: "" });
+        await patch(tx, "client", each, {
+            phone: null,
+            ...NO_BIRTHDAY,
+            notes: "",
+            removedNotes: null,
+            passedOn: null,
+        });
     const messages = await tx.rows("SELECT id FROM messageLog WHERE clientId = ?", id);
     await remove(
         tx,

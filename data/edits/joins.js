@@ -1,41 +1,84 @@
-import { detailsDigest, joinedDetails, keptClients } from "../../core/joins.js";
+import {
+    joinedDetails,
+    joinedNotes,
+    keptClients,
+    lateParts,
+    passedOn,
+    removedNotes,
+} from "../../core/joins.js";
 import { LIMITS } from "../../core/limits.js";
+import { pick } from "../../core/lists.js";
+import { partsWith } from "../../core/parts.js";
 import { Refusal } from "../../core/refusal.js";
 import { toIso } from "../../core/time.js";
 import { IN_LIST } from "../sql.js";
-import { mustFind, patch, put, putCorrected } from "../writes.js";
+import { changedAt, mustFind, patch, put, putCorrected } from "../writes.js";
 
 const OF_A_CLIENT = ["appointment", "messageLog", "visitAnswer"];
 
 export const JOINED_TYPES = ["client", ...OF_A_CLIENT];
 
-/** The records that were joined into others. */
-export const allTwins = (sql) => sql.records("SELECT data FROM client WHERE data ->> 'joinedTo' IS NOT NULL");
+const allTwins = (sql) => sql.records("SELECT data FROM client WHERE data ->> 'joinedTo' IS NOT NULL");
 
-/** Gives the kept client what only `twin` has. Returns false, changing nothing, when their notes don't fit. */
-async function passOn(tx, kept, twin) {
-    const details = joinedDetails(kept, twin);
-    if (details.notes.length > LIMITS.notes) return false;
-    await patch(tx, "client", kept.id, details);
-    if (twin.id) await put(tx, "client", { ...twin, passedOn: detailsDigest(twin) });
-    return true;
+/** The records that were joined into this client. */
+export async function twinsOf(sql, id) {
+    const twins = await allTwins(sql);
+    const keptIds = keptClients(twins);
+    return twins.filter((twin) => twin.id !== id && keptIds.get(twin.id) === id);
+}
+
+/** Her own edit of a client. A note that she removes is marked on the twins who gave it, or they would give it again. */
+export async function editClient(tx, id, fields) {
+    const before = await mustFind(tx, "client", id);
+    const after = { ...before, ...fields };
+    for (const twin of await twinsOf(tx, id))
+        await put(tx, "client", { ...twin, removedNotes: removedNotes(twin, before.notes, after.notes) });
+    return put(tx, "client", after);
+}
+
+/** What follows from a join is no edit of hers, and must not undo one. */
+async function correct(tx, id, fields, notBefore) {
+    for (const part of partsWith("client", Object.keys(fields))) {
+        const client = { ...(await tx.find("client", id)), ...pick(fields, part) };
+        await putCorrected(tx, "client", [client], part, notBefore);
+    }
 }
 
 /** She says that `twin`, typed or saved with these changes, is the client `keptId`. */
-export async function mergeClient(tx, keptId, twin) {
-    const saved = twin.id && {
-        ...(await mustFind(tx, "client", twin.id)),
-        ...twin,
-        joinedTo: keptId,
-        deletedAt: toIso(tx.now),
-    };
-    if (!(await passOn(tx, await mustFind(tx, "client", keptId), saved || twin))) {
+export async function mergeClient(tx, keptId, { id, ...typed }) {
+    const twin = { ...(id && (await mustFind(tx, "client", id))), ...typed, removedNotes: null };
+    const details = joinedDetails(await mustFind(tx, "client", keptId), twin);
+    if (details.notes.length > LIMITS.notes) {
         throw new Refusal(
             `Juntas, as observações dos dois cadastros passam de ${LIMITS.notes} caracteres. Encurte-as.`,
             { field: "notes" },
         );
     }
+    if (!id) return editClient(tx, keptId, details);
+    await editClient(tx, id, {
+        ...twin,
+        joinedTo: keptId,
+        deletedAt: toIso(tx.now),
+        passedOn: passedOn(twin),
+    });
+    await correct(tx, keptId, details);
     return keptId;
+}
+
+/** A late part goes to the kept client unless hers is later still. Notes that don't fit wait on the twin. */
+async function passOn(tx, twin, keptId) {
+    const kept = await tx.find("client", keptId);
+    if (!kept || kept.deletedAt) return;
+    const notes = joinedNotes(kept, twin);
+    if (notes !== (kept.notes ?? "") && notes.length <= LIMITS.notes) await correct(tx, keptId, { notes });
+
+    const late = lateParts(twin);
+    for (const part of late) {
+        const at = await changedAt(tx, "client", twin.id, part);
+        if (kept[part[0]] && at <= (await changedAt(tx, "client", keptId, part))) continue;
+        await correct(tx, keptId, pick({ ...twin, ...joinedDetails(twin, kept) }, part), at);
+    }
+    if (late.length > 0) await patch(tx, "client", twin.id, { passedOn: passedOn(twin) });
 }
 
 /** Brings to each kept client whatever has reached her twins, from this phone or another. */
@@ -47,18 +90,14 @@ export async function followJoins(tx) {
         await patch(tx, "client", twin.id, { joinedTo: null, deletedAt: null });
         keptIds.delete(twin.id);
     }
-    for (const twin of twins.filter(
-        (each) => keptIds.has(each.id) && each.passedOn !== detailsDigest(each),
-    )) {
-        const kept = await tx.find("client", keptIds.get(twin.id));
-        if (kept && !kept.deletedAt) await passOn(tx, kept, twin);
-    }
+    for (const twin of twins.filter(({ id }) => keptIds.has(id)))
+        await passOn(tx, twin, keptIds.get(twin.id));
     for (const type of OF_A_CLIENT) {
         const strays = await tx.records(`SELECT data FROM ${type} WHERE clientId ${IN_LIST}`, [
             ...keptIds.keys(),
         ]);
         if (strays.length === 0) continue;
         const moved = strays.map((record) => ({ ...record, clientId: keptIds.get(record.clientId) }));
-        await putCorrected(tx, type, moved, "clientId");
+        await putCorrected(tx, type, moved, ["clientId"]);
     }
 }
