@@ -30,13 +30,14 @@ function joinedBirthday(kept, twin) {
     return { ...NO_BIRTHDAY, ...pick(knowsMore ? twin : kept, BIRTHDAY) };
 }
 
-/** The kept client's details once she has gained what only her twin had. */
-export const joinedDetails = (kept, twin) => ({
+export const joinedParts = (kept, twin) => ({
     phone: kept.phone ?? twin.phone,
     greeting: kept.greeting ?? twin.greeting,
     ...joinedBirthday(kept, twin),
-    notes: joinedNotes(kept, twin),
 });
+
+/** The kept client's details once she has gained what only her twin had. */
+export const joinedDetails = (kept, twin) => ({ ...joinedParts(kept, twin), notes: joinedNotes(kept, twin) });
 
 /** How each detail reads, or "" when she hasn't it. */
 const DETAILS = {
@@ -96,12 +97,30 @@ export const passedOn = (twin) =>
 export const lateParts = (twin) =>
     filledParts(twin).filter((part) => !String(twin.passedOn).includes(markOf(twin, part)));
 
-/** The client that each twin's id leads to. Of twins joined in a circle, the least id leads to itself. */
-export function keptClients(twins) {
+export const hasMoreToGive = (kept, twin) =>
+    joinedNotes(kept, twin) !== (kept.notes ?? "") || lateParts(twin).length > 0;
+
+/**
+ * The client that each twin's id leads to. A client among `deletedIds` was deleted by someone who didn't know of her
+ * twins, so she leads back to the first of them. Of a circle, the least id that isn't deleted leads to itself.
+ */
+export function keptClients(twins, deletedIds) {
     const next = new Map(twins.map(({ id, joinedTo }) => [id, joinedTo]));
+    for (const deletedId of deletedIds)
+        next.set(
+            deletedId,
+            twins
+                .filter(({ joinedTo }) => joinedTo === deletedId)
+                .map(({ id }) => id)
+                .sort()[0],
+        );
     function follow(id, path) {
-        if (path.includes(id)) return path.slice(path.indexOf(id)).sort()[0];
+        if (path.includes(id))
+            return path
+                .slice(path.indexOf(id))
+                .sort()
+                .find((each) => !deletedIds.includes(each));
         return next.has(id) ? follow(next.get(id), [...path, id]) : id;
     }
-    return new Map(twins.map(({ id }) => [id, follow(id, [])]));
+    return new Map([...next.keys()].map((id) => [id, follow(id, [])]));
 }

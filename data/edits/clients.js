@@ -17,19 +17,22 @@ export const newClient = (tx, source, fields) => ({
 export const saveClient = (tx, { id, ...fields }) =>
     id ? editClient(tx, id, fields) : put(tx, "client", newClient(tx, "manual", fields));
 
-/** Always a soft delete, since another phone may have booked her offline. Without history, only the name stays. */
+/**
+ * Always a soft delete, since another phone may have booked her offline. Without history, only the name stays.
+ * The twins known here go with her; one joined elsewhere meanwhile takes her place.
+ */
 export async function deleteClient(tx, id) {
-    await patch(tx, "client", id, { deletedAt: toIso(tx.now) });
-    if (await tx.row("SELECT 1 FROM appointment WHERE clientId = ? LIMIT 1", id)) return;
-    const twinIds = (await twinsOf(tx, id)).map((twin) => twin.id);
-    for (const each of [id, ...twinIds])
-        await patch(tx, "client", each, {
-            phone: null,
-            ...NO_BIRTHDAY,
-            notes: "",
-            removedNotes: null,
-            passedOn: null,
-        });
+    const hasHistory = await tx.row("SELECT 1 FROM appointment WHERE clientId = ? LIMIT 1", id);
+    const details = !hasHistory && {
+        phone: null,
+        ...NO_BIRTHDAY,
+        notes: "",
+        removedNotes: null,
+        passedOn: null,
+    };
+    for (const each of [{ id }, ...(await twinsOf(tx, id))])
+        await patch(tx, "client", each.id, { ...details, deletedAt: toIso(tx.now), joinedTo: null });
+    if (hasHistory) return;
     const messages = await tx.rows("SELECT id FROM messageLog WHERE clientId = ?", id);
     await remove(
         tx,

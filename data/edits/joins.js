@@ -1,6 +1,8 @@
 import {
+    hasMoreToGive,
     joinedDetails,
     joinedNotes,
+    joinedParts,
     keptClients,
     lateParts,
     passedOn,
@@ -18,12 +20,28 @@ const OF_A_CLIENT = ["appointment", "messageLog", "visitAnswer"];
 
 export const JOINED_TYPES = ["client", ...OF_A_CLIENT];
 
-const allTwins = (sql) => sql.records("SELECT data FROM client WHERE data ->> 'joinedTo' IS NOT NULL");
+/** Every twin, and the clients that they were joined into. */
+async function readJoins(sql) {
+    const twins = await sql.records("SELECT data FROM client WHERE data ->> 'joinedTo' IS NOT NULL");
+    if (twins.length === 0) return { twins };
+    const targets = await sql.records(
+        `SELECT data FROM client WHERE id ${IN_LIST}`,
+        twins.map(({ joinedTo }) => joinedTo),
+    );
+    const deletedIds = targets
+        .filter(({ deletedAt, joinedTo }) => deletedAt && !joinedTo)
+        .map(({ id }) => id);
+    return {
+        twins,
+        deletedIds,
+        keptIds: keptClients(twins, deletedIds),
+        clients: new Map([...twins, ...targets].map((client) => [client.id, client])),
+    };
+}
 
 /** The records that were joined into this client. */
 export async function twinsOf(sql, id) {
-    const twins = await allTwins(sql);
-    const keptIds = keptClients(twins);
+    const { twins, keptIds } = await readJoins(sql);
     return twins.filter((twin) => twin.id !== id && keptIds.get(twin.id) === id);
 }
 
@@ -68,34 +86,39 @@ export async function mergeClient(tx, keptId, { id, ...typed }) {
 /** A late part goes to the kept client unless hers is later still. Notes that don't fit wait on the twin. */
 async function passOn(tx, twin, keptId) {
     const kept = await tx.find("client", keptId);
-    if (!kept || kept.deletedAt) return;
     const notes = joinedNotes(kept, twin);
-    if (notes !== (kept.notes ?? "") && notes.length <= LIMITS.notes) await correct(tx, keptId, { notes });
-
-    const late = lateParts(twin);
-    for (const part of late) {
+    if (notes.length <= LIMITS.notes && notes) await correct(tx, keptId, { notes });
+    for (const part of lateParts(twin)) {
         const at = await changedAt(tx, "client", twin.id, part);
         if (kept[part[0]] && at <= (await changedAt(tx, "client", keptId, part))) continue;
-        await correct(tx, keptId, pick({ ...twin, ...joinedDetails(twin, kept) }, part), at);
+        await correct(tx, keptId, pick({ ...twin, ...joinedParts(twin, kept) }, part), at);
     }
-    if (late.length > 0) await patch(tx, "client", twin.id, { passedOn: passedOn(twin) });
+    await patch(tx, "client", twin.id, { passedOn: passedOn(twin) });
 }
 
-/** Brings to each kept client whatever has reached her twins, from this phone or another. */
+/**
+ * Shows one client of each group, and brings her whatever has reached the others, from this phone or another. A twin
+ * who is shown again keeps her `joinedTo`, so that what comes late for a deleted client still finds her.
+ */
 export async function followJoins(tx) {
-    const twins = await allTwins(tx);
+    const { twins, deletedIds, keptIds, clients } = await readJoins(tx);
     if (twins.length === 0) return;
-    const keptIds = keptClients(twins);
-    for (const twin of twins.filter(({ id }) => keptIds.get(id) === id)) {
-        await patch(tx, "client", twin.id, { joinedTo: null, deletedAt: null });
-        keptIds.delete(twin.id);
+    for (const twin of twins) {
+        const kept = clients.get(keptIds.get(twin.id));
+        if (!kept) continue;
+        if (kept.id === twin.id) {
+            if (twin.deletedAt) await correct(tx, twin.id, { deletedAt: null });
+            continue;
+        }
+        if (!twin.deletedAt || deletedIds.includes(twin.joinedTo)) {
+            await correct(tx, twin.id, { joinedTo: kept.id, deletedAt: toIso(tx.now) });
+            await correct(tx, kept.id, joinedParts(await tx.find("client", kept.id), twin));
+        }
+        if (hasMoreToGive(kept, twin)) await passOn(tx, twin, kept.id);
     }
-    for (const twin of twins.filter(({ id }) => keptIds.has(id)))
-        await passOn(tx, twin, keptIds.get(twin.id));
+    const formerIds = [...keptIds.keys()].filter((id) => keptIds.get(id) !== id);
     for (const type of OF_A_CLIENT) {
-        const strays = await tx.records(`SELECT data FROM ${type} WHERE clientId ${IN_LIST}`, [
-            ...keptIds.keys(),
-        ]);
+        const strays = await tx.records(`SELECT data FROM ${type} WHERE clientId ${IN_LIST}`, formerIds);
         if (strays.length === 0) continue;
         const moved = strays.map((record) => ({ ...record, clientId: keptIds.get(record.clientId) }));
         await putCorrected(tx, type, moved, ["clientId"]);

@@ -3,12 +3,12 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { LIMITS } from "../../core/limits.js";
 import { pick } from "../../core/lists.js";
-import { saveClient } from "../../data/edits/clients.js";
+import { deleteClient, saveClient } from "../../data/edits/clients.js";
 import { mergeClient } from "../../data/edits/joins.js";
 import { queueStatus } from "../../data/queue.js";
 import { syncBook } from "../../data/syncClient.js";
-import { contentsOf } from "../support/phone.js";
-import { client, openSalon } from "../support/salon.js";
+import { bookAt, contentsOf } from "../support/phone.js";
+import { appointment, client, openSalon, tomorrowAt } from "../support/salon.js";
 import { startTestServer } from "../support/server.js";
 import { postTo, twoPhones } from "../support/twoPhones.js";
 
@@ -100,4 +100,54 @@ test("a late note that doesn't fit waits for room, and holds nothing else back",
     assert.equal((await settled()).phone, NEW_PHONE);
     await save(a, "kept", { notes: "Curta" });
     assert.equal((await settled()).notes, "Curta\nAlergia");
+});
+
+const herVisit = () => appointment("visit", "twin", tomorrowAt("14:00"));
+
+test("deleting the duplicate that the other phone kept leaves the twin, with every visit", async () => {
+    const { a, b, settled, sync } = await salonWith({}, { notes: "Alergia" }, [herVisit()]);
+    await join(a);
+    await sync(a);
+    await b.write(deleteClient, "kept");
+    await sync(b);
+    await bookAt(a, "2099-05-14 10:00", { client: { id: "kept" } });
+    holdsAll(await settled(), { ids: ["twin"], visitsOf: ["twin", "twin"], phone: PHONE, notes: "Alergia" });
+    await a.write(deleteClient, "twin");
+    assert.deepEqual((await settled()).ids, []);
+});
+
+test("of several twins of a client deleted unawares one is left, and she can be joined again", async () => {
+    const others = [herVisit(), client("third", "Aninha"), client("bia", "Bia")];
+    const { a, b, settled } = await salonWith({}, {}, others);
+    await join(a);
+    await join(a, "third");
+    await b.write(deleteClient, "kept");
+    holdsAll(await settled(), { ids: ["bia", "third"], visitsOf: ["third"] });
+    await join(b, "third", "bia");
+    holdsAll(await settled(), { ids: ["bia"], visitsOf: ["bia"] });
+});
+
+test("the twin who is left gains the details of the others", async () => {
+    const { a, b, settled } = await salonWith({ phone: null }, { notes: "Gel" }, [client("third", "Aninha")]);
+    await join(a);
+    await join(a, "third");
+    await b.write(deleteClient, "kept");
+    holdsAll(await settled(), { ids: ["third"], phone: PHONE, notes: "Gel" });
+});
+
+test("deleting a client who is known to be joined deletes her twin too, whatever reaches it late", async () => {
+    for (const visits of [[], [herVisit()]]) {
+        const { a, b, settled } = await salonWith({}, {}, visits);
+        await join(a);
+        await a.write(deleteClient, "kept");
+        await save(b, "twin", { notes: "Gel" });
+        assert.deepEqual((await settled()).ids, []);
+    }
+});
+
+test("deleting the twin on the other phone leaves the kept client with her visit", async () => {
+    const { a, b, settled } = await salonWith({}, {}, [herVisit()]);
+    await join(a);
+    await b.write(deleteClient, "twin");
+    holdsAll(await settled(), { ids: ["kept"], visitsOf: ["kept"] });
 });
