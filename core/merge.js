@@ -65,6 +65,20 @@ export const edited = ({ type, id, ...version }, data, change) => ({
     data,
 });
 
+/** The version with each change made after `limit` moved to `timeOf(at)`, in the same order. Without one, itself. */
+export function redated(version, limit, timeOf) {
+    if (version.updatedAt <= limit) return version;
+    let previous = -1;
+    const changes = [...changesOf(version)]
+        .sort((a, b) => (isLater(a, b) ? 1 : -1))
+        .map((change) => {
+            previous = change.at > limit ? Math.max(timeOf(change.at), previous + 1) : change.at;
+            return { ...change, at: previous };
+        });
+    const { type, id, deleted, data } = version;
+    return { type, id, ...envelopeOf(type, changes), deleted, data };
+}
+
 /** A program may edit what it was given and send it back with the old `changes`, which then describe nothing. */
 export const hasOwnChanges = ({ changes, updatedAt, rev }) =>
     Boolean(changes) && updatedAt === latestOf(changes).at && rev.endsWith(digestOf(changes));

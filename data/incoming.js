@@ -3,7 +3,7 @@ import { isSameValue } from "../core/lists.js";
 import { isSameVersion, keyOf, merge } from "../core/merge.js";
 import { changedFields } from "../core/parts.js";
 import { checkRecord } from "../core/records.js";
-import { markAnswered } from "./queue.js";
+import { markAnswered, unsentKeys } from "./queue.js";
 import { IN_KEYS } from "./sql.js";
 import { storedRecords, storeRecords } from "./storage.js";
 
@@ -22,15 +22,19 @@ async function sortOut(tx, incoming) {
     return checked.map(({ record }) => record).filter(Boolean);
 }
 
-/** Merges each record with this phone's. What the server's version lacks stays in the queue. */
+/**
+ * Merges each record with what this phone has yet to send, which stays in the queue. A version that the server has
+ * taken is simply replaced: the server has merged it already, and may have corrected its dates.
+ */
 export async function takeIncoming(tx, incoming) {
     if (incoming.length === 0) return;
     const records = await sortOut(tx, incoming);
     const stored = await storedRecords(tx, records);
+    const unsent = stored.size > 0 ? await unsentKeys(tx, records) : new Set();
     const [echoes, news, blends] = [[], [], []];
     for (const record of records) {
         const local = stored.get(keyOf(record));
-        const merged = local ? merge(record, local) : record;
+        const merged = unsent.has(keyOf(record)) ? merge(record, local) : record;
         if (!isSameVersion(merged, record)) {
             if (!isSameVersion(merged, local)) blends.push(merged);
             continue;

@@ -1,10 +1,12 @@
 // The changes that the server hasn't acknowledged yet.
 import { SYNC_LIMITS } from "../core/limits.js";
+import { keyOf } from "../core/merge.js";
 import { toIso } from "../core/time.js";
+import { IN_KEYS } from "./sql.js";
 import { withData } from "./storage.js";
 import { readSyncState } from "./writes.js";
 
-const ENVELOPE_BYTES = 100;
+const ENVELOPE_BYTES = 150;
 
 /** The ledger's `queued`: her own changes go up before a copy of what the server should already have. */
 const [CHANGED, COPIED] = [1, 2];
@@ -27,6 +29,15 @@ export async function nextUpload(sql, pageSize = SYNC_LIMITS.recordsUp) {
 
 export const hasQueued = async (sql) =>
     Boolean(await sql.row("SELECT 1 FROM ledger WHERE queued > 0 LIMIT 1"));
+
+/** Of these `{ type, id }`, the `keyOf` of each that is queued or was refused. */
+export async function unsentKeys(sql, keys) {
+    const rows = await sql.rows(
+        `SELECT type, id FROM ledger WHERE ${IN_KEYS} AND (queued OR refusal IS NOT NULL)`,
+        keys.map(({ type, id }) => ({ type, id })),
+    );
+    return new Set(rows.map(keyOf));
+}
 
 /** Takes sent records off the queue, each with its `refusal` if it has one, unless she has edited them since. */
 export const markAnswered = (tx, answers) =>

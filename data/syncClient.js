@@ -3,7 +3,7 @@ import { keyOf } from "../core/merge.js";
 import { toIso } from "../core/time.js";
 import { takeIncoming } from "./incoming.js";
 import { hasQueued, markAnswered, nextUpload, startOver } from "./queue.js";
-import { readSyncState } from "./writes.js";
+import { byServerClock, readSyncState } from "./writes.js";
 
 const TOO_LARGE = 413;
 
@@ -83,8 +83,9 @@ export async function syncBook(book, post, onProgress = () => {}) {
     for (let more = true; more;) {
         const upload = await book.read(nextUpload, pageSize);
         const { records } = upload;
+        const sentAt = await book.read(byServerClock, book.now());
         // A proxy may take less than the server does.
-        const page = await exchange(upload).catch((error) => {
+        const page = await exchange({ ...upload, sentAt }).catch((error) => {
             if (error.status !== TOO_LARGE || records.length === 0) throw error;
         });
         if (page) more = (await storeFrom(page, book, exchange, onProgress)) || (await book.read(hasQueued));

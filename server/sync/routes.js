@@ -10,6 +10,7 @@ import { takeUploads } from "./upload.js";
 const syncRequest = z.object({
     cursor: z.int().min(0).default(0),
     syncCount: z.int().min(0).default(0),
+    sentAt: z.int().optional(),
     records: z.array(z.unknown()).max(SYNC_LIMITS.recordsUp).default([]),
 });
 
@@ -60,7 +61,7 @@ async function emptyPoll(db, session, request) {
     });
 }
 
-async function sync(trx, account, session, request) {
+async function sync(trx, account, session, request, receivedAt) {
     const restored = isRestored(account, session, request);
     // After a restore the count stands still, so that a phone which misses this reply is told again.
     const syncCount = session.sync_count + (restored ? 0 : 1);
@@ -70,7 +71,7 @@ async function sync(trx, account, session, request) {
         .where("token_hash", "=", session.token_hash)
         .execute();
 
-    const { latest, refused } = await takeUploads(trx, account, request.records);
+    const { latest, refused } = await takeUploads(trx, account, request, receivedAt);
     const rows = await pageAfter(trx, account.id, restored ? 0 : request.cursor);
     return replyOf({
         latest,
@@ -88,9 +89,12 @@ export async function syncRoutes(app, { db }) {
         { onRequest: requireSession(db), bodyLimit: SYNC_LIMITS.bytesUp },
         async ({ session, body }) => {
             const request = parseInput(syncRequest, body);
+            const receivedAt = Date.now();
             return (
                 (await emptyPoll(db, session, request)) ??
-                withAccountLock(db, session.owner_id, (trx, account) => sync(trx, account, session, request))
+                withAccountLock(db, session.owner_id, (trx, account) =>
+                    sync(trx, account, session, request, receivedAt),
+                )
             );
         },
     );

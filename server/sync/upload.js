@@ -6,6 +6,7 @@ import { DECISION } from "../../core/parts.js";
 import { withPlainPayment } from "../../core/payments.js";
 import { checkRecord } from "../../core/records.js";
 import { fold } from "../../core/text.js";
+import { byOwnClock, notAhead } from "./clock.js";
 import { quotaFault } from "./quota.js";
 import { findRecords, storeRecords } from "./records.js";
 import { addUse, growthOf, readUse } from "./storageUse.js";
@@ -54,18 +55,20 @@ function dataMeant({ type, changes, data }, stored) {
 }
 
 /** Merges the uploads with what the server has. Returns the account's cursor and the refusals. */
-export async function takeUploads(trx, account, uploads) {
-    const { valid, refused } = sortOut(uploads, account.id);
+export async function takeUploads(trx, account, { records, sentAt }, now) {
+    const { valid, refused } = sortOut(records, account.id);
     const stored = await findRecords(trx, account.id, valid);
     const changed = new Map();
     const use = await readUse(trx, account.id);
     // Deletes go first, to make room for the rest.
     for (const upload of valid.sort(ascending(({ deleted }) => !deleted))) {
         const rival = changed.get(keyOf(upload)) ?? stored.get(keyOf(upload));
-        const sent =
+        const meant =
             upload.deleted || rival?.deleted ? upload : { ...upload, data: dataMeant(upload, rival?.data) };
-        const merged = rival ? merge(rival, sent) : sent;
-        if (merged === rival) continue;
+        const sent = byOwnClock(meant, now, sentAt);
+        const merged = notAhead(rival ? merge(rival, sent) : sent, now);
+        // A sender whose dates were moved can't work out the result, so it is stored again for the reply to carry.
+        if (merged === rival && sent === meant) continue;
         // Two versions within the size limits may add up to one that isn't.
         const { reason = quotaFault(use, merged, rival) } = merged === sent ? {} : checkRecord(merged);
         if (!reason) {
