@@ -1,6 +1,6 @@
 // The `records` table: every owner's book, one row a record, in the order of the account's cursor.
 import { SYNC_LIMITS } from "../../core/limits.js";
-import { groupBy } from "../../core/lists.js";
+import { groupBy, sum } from "../../core/lists.js";
 import { keyOf } from "../../core/merge.js";
 import { toMs } from "../../core/time.js";
 import { holdsTime } from "../../core/visits.js";
@@ -27,15 +27,35 @@ function busyColumns({ type, deleted, data }) {
 
 export const ownRecords = (db, ownerId) => db.selectFrom("records").where("owner_id", "=", ownerId);
 
-export const fromRow = ({ type, id, updated_at, rev, changes, deleted, data }) => ({
+const envelopeOf = ({ type, id, updated_at, rev, changes, deleted }) => ({
     type,
     id,
     updatedAt: updated_at,
     rev,
     ...(changes && { changes: JSON.parse(changes) }),
     deleted: deleted === 1,
-    data: JSON.parse(data),
 });
+
+export const fromRow = (row) => ({ ...envelopeOf(row), data: JSON.parse(row.data) });
+
+const openJson = (object) => JSON.stringify(object).slice(0, -1);
+
+/**
+ * The JSON of `head` with the rows as its `records`. Their stored text is copied straight into one buffer: parsing a
+ * page and writing it out as a string leaves megabytes that only a full garbage collection frees.
+ */
+export function jsonWithRecords(head, rows) {
+    const records = rows.flatMap((row, index) => [
+        `${index > 0 ? "," : ""}${openJson(envelopeOf(row))},"data":`,
+        row.data,
+        "}",
+    ]);
+    const pieces = [`${openJson(head)},"records":[`, ...records, "]}"];
+    const json = Buffer.alloc(sum(pieces, (piece) => Buffer.byteLength(piece)));
+    let written = 0;
+    for (const piece of pieces) written += json.write(piece, written);
+    return json;
+}
 
 /** The stored versions of these `{ type, id }`, by `keyOf`. */
 export async function findRecords(db, ownerId, keys) {

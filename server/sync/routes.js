@@ -4,7 +4,7 @@ import { withAccountLock } from "../accounts/accounts.js";
 import { requireSession } from "../accounts/sessions.js";
 import { parseInput } from "../errors.js";
 import { newToken } from "../secrets.js";
-import { fromRow, pageAfter } from "./records.js";
+import { jsonWithRecords, pageAfter } from "./records.js";
 import { takeUploads } from "./upload.js";
 
 const syncRequest = z.object({
@@ -28,7 +28,7 @@ const isRestored = (account, session, request) =>
 
 function replyOf({ latest, rows = [], refused = [], restored = false, syncCount, linkSecret }) {
     const cursor = rows.at(-1)?.seq ?? latest;
-    return {
+    const head = {
         cursor,
         more: cursor < latest,
         latest,
@@ -36,9 +36,9 @@ function replyOf({ latest, rows = [], refused = [], restored = false, syncCount,
         restored,
         linkSecret,
         serverTime: Date.now(),
-        records: rows.map(fromRow),
         refused,
     };
+    return jsonWithRecords(head, rows);
 }
 
 /**
@@ -87,15 +87,15 @@ export async function syncRoutes(app, { db }) {
     app.post(
         "/sync",
         { onRequest: requireSession(db), bodyLimit: SYNC_LIMITS.bytesUp },
-        async ({ session, body }) => {
+        async ({ session, body }, reply) => {
             const request = parseInput(syncRequest, body);
             const receivedAt = Date.now();
-            return (
+            const json =
                 (await emptyPoll(db, session, request)) ??
-                withAccountLock(db, session.owner_id, (trx, account) =>
+                (await withAccountLock(db, session.owner_id, (trx, account) =>
                     sync(trx, account, session, request, receivedAt),
-                )
-            );
+                ));
+            return reply.type("application/json; charset=utf-8").send(json);
         },
     );
 }
