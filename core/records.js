@@ -113,6 +113,7 @@ export const RECORD_SHAPES = {
         appointmentId: recordId,
         clientId: recordId,
         start: instant,
+        phone: phone.nullish(),
         isComing: z.boolean().nullish(),
         answeredAt: instant,
     }),

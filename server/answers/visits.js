@@ -39,23 +39,27 @@ export async function withDetails(db, ownerId, visits) {
     }));
 }
 
-/** Giving the same answer again stores nothing. */
-export const storeAnswer = (db, ownerId, visits, isComing) =>
-    withAccountLock(db, ownerId, async (trx, account) => {
-        const answers = (await withAnswers(trx, ownerId, visits))
-            .filter((visit) => answerOf(visit) !== isComing)
-            .map((visit) => nextAnswer(visit, isComing, Date.now()))
-            .map(({ id = randomUUID(), ...data }) => ({ type: "visitAnswer", id, data }));
-        const stored = await findRecords(trx, ownerId, answers);
-        const records = answers.map((answer) => {
-            const previous = stored.get(keyOf(answer));
-            return {
-                ...answer,
-                updatedAt: Math.max(Date.now(), (previous?.updatedAt ?? 0) + 1),
-                rev: randomUUID(),
-                deleted: false,
-                data: { ...previous?.data, ...answer.data, id: answer.id, businessId: ownerId },
-            };
-        });
-        await storeRecords(trx, account, records, stored);
+/** Stores under the account's lock, and returns its new cursor. Giving the same answer again stores nothing. */
+export async function writeAnswers(trx, account, visits, isComing) {
+    if (visits.length === 0) return account.cursor;
+    const ownerId = account.id;
+    const answers = (await withAnswers(trx, ownerId, visits))
+        .filter((visit) => answerOf(visit) !== isComing)
+        .map((visit) => nextAnswer(visit, isComing, Date.now()))
+        .map(({ id = randomUUID(), ...data }) => ({ type: "visitAnswer", id, data }));
+    const stored = await findRecords(trx, ownerId, answers);
+    const records = answers.map((answer) => {
+        const previous = stored.get(keyOf(answer));
+        return {
+            ...answer,
+            updatedAt: Math.max(Date.now(), (previous?.updatedAt ?? 0) + 1),
+            rev: randomUUID(),
+            deleted: false,
+            data: { ...previous?.data, ...answer.data, id: answer.id, businessId: ownerId },
+        };
     });
+    return storeRecords(trx, account, records, stored);
+}
+
+export const storeAnswer = (db, ownerId, visits, isComing) =>
+    withAccountLock(db, ownerId, (trx, account) => writeAnswers(trx, account, visits, isComing));

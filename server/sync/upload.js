@@ -6,6 +6,7 @@ import { DECISION } from "../../core/parts.js";
 import { withPlainPayment } from "../../core/payments.js";
 import { checkRecord } from "../../core/records.js";
 import { fold } from "../../core/text.js";
+import { writeAnswers } from "../answers/visits.js";
 import { byOwnClock, notAhead } from "./clock.js";
 import { quotaFault } from "./quota.js";
 import { findRecords, storeRecords } from "./records.js";
@@ -54,6 +55,20 @@ function dataMeant({ type, changes, data }, stored) {
     return { ...asked, rejectReason: null, decidedAt: null, appointmentId: null, ...pick(data, DECISION) };
 }
 
+/** The visits that a plain upload moved, as they were. A phone clears the answer itself when it moves one. */
+const movedPlainly = (changed, stored) =>
+    [...stored.values()]
+        .filter((before) => {
+            const after = changed.get(keyOf(before));
+            return (
+                after?.type === "appointment" &&
+                !after.changes &&
+                !after.deleted &&
+                after.data.start !== before.data.start
+            );
+        })
+        .map(({ id, data }) => ({ ...data, id }));
+
 /** Merges the uploads with what the server has. Returns the account's cursor and the refusals. */
 export async function takeUploads(trx, account, { records, sentAt }, now) {
     const { valid, refused } = sortOut(records, account.id);
@@ -81,5 +96,9 @@ export async function takeUploads(trx, account, { records, sentAt }, now) {
     const business = changed.get(keyOf({ type: "business", id: account.id }));
     if (business)
         business.data.bookingSlug = account.slug ?? (await giveSlug(trx, account, business.data.name));
-    return { refused, latest: await storeRecords(trx, account, [...changed.values()], stored) };
+    const cursor = await storeRecords(trx, account, [...changed.values()], stored);
+    return {
+        refused,
+        latest: await writeAnswers(trx, { ...account, cursor }, movedPlainly(changed, stored), null),
+    };
 }

@@ -58,6 +58,14 @@ test("a move and a move back clear an answer that the phone hadn't pulled", asyn
     await agreeOn(false);
 });
 
+test("a program's move and move back clear the answer", async () => {
+    const { salon, declines, agreeOn } = await rivals();
+    await declines("14:00");
+    await salon.edit("appointment", "visit", { start: tomorrowAt("16:00"), end: tomorrowAt("17:00") });
+    await salon.edit("appointment", "visit", { start: tomorrowAt("14:00"), end: tomorrowAt("15:00") });
+    await agreeOn(null);
+});
+
 test("a late Confirmou for the old time leaves the no for the new one", async () => {
     const { b, move, upload, declines, agreeOn } = await rivals();
     await move("16:00");
