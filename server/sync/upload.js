@@ -81,7 +81,7 @@ export async function takeUploads(trx, account, { records, sentAt }, now) {
         const meant =
             upload.deleted || rival?.deleted ? upload : { ...upload, data: dataMeant(upload, rival?.data) };
         const sent = byOwnClock(meant, now, sentAt);
-        const merged = notAhead(rival ? merge(rival, sent) : sent, now);
+        const merged = notAhead(rival ? merge(rival, sent) : sent, now, sentAt);
         // A sender whose dates were moved can't work out the result, so it is stored again for the reply to carry.
         if (merged === rival && sent === meant) continue;
         // Two versions within the size limits may add up to one that isn't.
