@@ -12,6 +12,7 @@ const TOGETHER = {
     client: [BIRTHDAY, ["deletedAt", "joinedTo"]],
     appointment: [["start", "end", "serviceIds"], ["status", "cancelledBy", "cancelReason"], PAYMENT],
     visitAnswer: [["appointmentId", "clientId", "start", "phone", "isComing", "answeredAt"]],
+    messageLog: [["clientId", "isFromTwin"]],
     timeBlock: [["start", "end"]],
     bookingRequest: [DECISION],
 };

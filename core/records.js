@@ -81,6 +81,8 @@ export const RECORD_SHAPES = {
         deletedAt: instant.nullish(),
         isNotCalledBack: z.boolean().nullish(),
         joinedTo: recordId.nullish(),
+        passedOn: text(LIMITS.notes).nullish(),
+        removedNotes: text(LIMITS.notes).nullish(),
     }),
     service: shape({
         name: filled(LIMITS.name),

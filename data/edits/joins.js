@@ -120,7 +120,19 @@ export async function followJoins(tx) {
     for (const type of OF_A_CLIENT) {
         const strays = await tx.records(`SELECT data FROM ${type} WHERE clientId ${IN_LIST}`, formerIds);
         if (strays.length === 0) continue;
-        const moved = strays.map((record) => ({ ...record, clientId: keptIds.get(record.clientId) }));
+        const moved = strays.map((record) => {
+            const [twin, kept] = [record.clientId, keptIds.get(record.clientId)].map((id) => clients.get(id));
+            const isOnOtherNumber =
+                type === "messageLog" &&
+                kept?.phone &&
+                kept.phone !== twin.phone &&
+                record.phone === twin.phone;
+            return {
+                ...record,
+                clientId: keptIds.get(record.clientId),
+                ...(isOnOtherNumber && { isFromTwin: true }),
+            };
+        });
         await putCorrected(tx, type, moved, ["clientId"]);
     }
 }

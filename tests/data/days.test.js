@@ -183,6 +183,10 @@ function movesOf(desk, model, random) {
             const [kept, twin] = [anyClient(), anyClient()];
             if (kept === twin) return;
             await book.write(mergeClient, kept, { id: twin });
+            for (const row of model.log.filter(
+                ({ client, phone }) => client === twin && phone === model.phones[twin],
+            ))
+                row.isOnAnyNumber ||= model.phones[twin] !== model.phones[kept];
             for (const each of [...model.visits, ...model.log]) if (each.client === twin) each.client = kept;
             delete model.phones[twin];
         },

@@ -179,3 +179,18 @@ test("a wish that went to a wrong number is due again once it is corrected", asy
     await desk.book.write(saveClient, { id, phone: OTHER_PHONE });
     assert.deepEqual(await desk.outline(), { Aniversários: ["Ana"] });
 });
+
+test("a join with another number keeps the twin's wish and notice, and asks for the reminder again", async () => {
+    const desk = await openDesk();
+    const kept = await desk.addClient("Ana Souza", OTHER_PHONE);
+    const twin = await desk.addClient("Ana", PHONE, { birthDay: 13, birthMonth: 5 });
+    const [off] = [await desk.add(twin, "2027-05-14 08:00"), await desk.add(twin, "2027-05-14 15:00")];
+    for (const title of ["Lembretes", "Aniversários"]) await desk.sendFirst(title);
+    await desk.book.write(setStatus, off, "cancelled");
+    await desk.book.write(mergeClient, kept, { id: twin });
+    assert.deepEqual(await desk.outline(), {
+        Avisos: ["Ana Souza"],
+        Lembretes: ["Ana Souza"],
+        "Feitas hoje": ["Ana Souza"],
+    });
+});
