@@ -16,6 +16,13 @@ export function groupBy(items, keyOf) {
 /** A comparator on one string or number of each item. */
 export const ascending = (pick) => (a, b) => Number(pick(a) > pick(b)) - Number(pick(a) < pick(b));
 
+/** For a key that takes some work: it is asked of each item once. */
+export const sortedBy = (items, keyOf) =>
+    items
+        .map((item) => ({ item, key: keyOf(item) }))
+        .sort(ascending(({ key }) => key))
+        .map(({ item }) => item);
+
 /** Those of `fields` that the object has. */
 export const pick = (object, fields) =>
     Object.fromEntries(

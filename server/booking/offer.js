@@ -1,7 +1,7 @@
 // What the public may know of a salon: its name, its bookable services and its free times. Nothing else leaves here.
 // Every visitor runs these queries, so they are plain SQL: Kysely's builder takes longer than the database does.
 import { sql } from "kysely";
-import { ascending } from "../../core/lists.js";
+import { sortedBy } from "../../core/lists.js";
 import { Refusal } from "../../core/refusal.js";
 import { bookableDays } from "../../core/slots.js";
 import { fold } from "../../core/text.js";
@@ -35,7 +35,7 @@ export async function readSalon(db, ownerId) {
     return {
         business,
         hours: ofType("workingHours"),
-        services: services.sort(ascending((service) => fold(service.name))),
+        services: sortedBy(services, ({ name }) => fold(name)),
     };
 }
 

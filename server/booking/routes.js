@@ -17,8 +17,6 @@ export async function bookingRoutes(app, { db }) {
     const answers = new LRUCache({
         maxSize: 8_000_000,
         sizeCalculation: (json, key) => json.length + key.length,
-        ttl: MINUTE,
-        ttlAutopurge: true,
     });
 
     app.addHook("onRequest", async (_request, reply) => {
