@@ -14,7 +14,9 @@ export function useShowBooked() {
     const { zone } = useSalonClock();
     return (bookedId, start) => {
         showOnAgenda({ date: dateIn(zone, start), view: "day", bookedId });
-        navigation.popTo("Tabs", { screen: "Agenda" });
+        // Naming the tab draws every navigator a second time, so it is named only when another is open.
+        const isOnAgenda = !navigation.getState().routes[0].state?.index;
+        navigation.popTo("Tabs", isOnAgenda ? undefined : { screen: "Agenda" });
     };
 }
 
