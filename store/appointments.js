@@ -13,10 +13,12 @@ import { askSamePerson } from "./clients";
 import { useSalonClock } from "./clock";
 import { askAboutMoney } from "./payments";
 import { ask, confirmThen } from "./sheets";
-import { useQuery } from "./useQuery";
+import { readThen, useQuery } from "./useQuery";
 
 /** `{ visit, sameDay, namedWith }`; `visit` is null once it is deleted. */
 export const useVisit = (id) => useQuery(visitInContext, id, useZone()) ?? {};
+
+export const withVisit = (id, show) => readThen(show, visitInContext, id, currentSetup().business.timezone);
 
 export const useVisits = (ids) => useQuery(visitsByIds, ids);
 

@@ -15,7 +15,7 @@ import { readBook, writeBook } from "./book";
 import { salonClock, useSalonClock } from "./clock";
 import { ask, choose, confirmThen } from "./sheets";
 import { showToast } from "./toast";
-import { usePagedQuery, usePaging, useQuery } from "./useQuery";
+import { PAGE, readThen, usePagedQuery, usePaging, useQuery } from "./useQuery";
 
 export const useClientList = (typed) => usePagedQuery(searchClients, typed);
 
@@ -35,6 +35,8 @@ export function useClientPage(id) {
     const [limit, moreAfter] = usePaging();
     return { ...useQuery(readClientPage, id, useSalonClock().today, limit), moreAfter };
 }
+
+export const withClientPage = (id, show) => readThen(show, readClientPage, id, salonClock().today, PAGE);
 
 export const usePhoneOwners = (phone) => useQuery(clientsWithPhone, phone) ?? [];
 

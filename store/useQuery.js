@@ -49,7 +49,19 @@ export function useReadAhead(query, ...args) {
     );
 }
 
-const PAGE = 30;
+/** Reads a query and then calls `show`, so that the screen which it opens is drawn once, with the answer at hand. */
+export async function readThen(show, query, ...args) {
+    let stop;
+    await new Promise((onOutcome) => {
+        stop = useBook
+            .getState()
+            .queries.watch(query, JSON.stringify(args), { isInView: () => true, onOutcome });
+    });
+    show();
+    setTimeout(stop);
+}
+
+export const PAGE = 30;
 
 /** A query's limit, and a function that raises it when the rows that it is given have reached it. */
 export function usePaging() {

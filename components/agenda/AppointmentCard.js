@@ -8,7 +8,7 @@ import { dayReminderDraft, reminderDraft } from "../../core/messaging/drafts";
 import { openedStamp } from "../../core/messaging/stamps";
 import { formatMoney } from "../../core/money";
 import { isUpcoming, serviceWords } from "../../core/visits";
-import { completeVisit } from "../../store/appointments";
+import { completeVisit, withVisit } from "../../store/appointments";
 import { useSalonClock } from "../../store/clock";
 import { statusTones } from "../../theme";
 import Button from "../Button";
@@ -51,7 +51,7 @@ function AppointmentCard({ visit, clash, isBlocked, sameDay }) {
             detail={`${serviceWords(visit)} · ${formatMoney(visit.priceCents)}`}
             tone={clash ? "danger" : statusTones[visit.status]}
             action={nextStep()}
-            onPress={() => navigation.navigate("Appointment", { id: visit.id })}
+            onPress={() => withVisit(visit.id, () => navigation.navigate("Appointment", { id: visit.id }))}
         />
     );
 }

@@ -13,7 +13,7 @@ import SwipeToDeleteList from "../../components/SwipeToDeleteList";
 import { shortNameOf } from "../../core/messaging/greeting";
 import { phoneWords } from "../../core/phone";
 import { joinList } from "../../core/text";
-import { deleteClient, useClientList, useWeekBirthdays } from "../../store/clients";
+import { deleteClient, useClientList, useWeekBirthdays, withClientPage } from "../../store/clients";
 
 const renderClient = (client, open) => (
     <ItemCard icon="person-outline" title={client.name} detail={phoneWords(client.phone)} onPress={open} />
@@ -61,7 +61,7 @@ export default function ClientsScreen({ navigation }) {
             <SwipeToDeleteList
                 data={clients ?? []}
                 renderRow={renderClient}
-                onOpen={({ id }) => navigation.navigate("Client", { id })}
+                onOpen={({ id }) => withClientPage(id, () => navigation.navigate("Client", { id }))}
                 onDelete={deleteClient}
                 onEndReached={loadMore}
                 ListHeaderComponent={
