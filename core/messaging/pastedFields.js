@@ -24,7 +24,7 @@ export const PASTED = [
     String.raw`(?<![\p{L}\p{N}])\$\p{L}[\p{L}\p{M}_]*`,
     String.raw`(?<![\p{L}\p{N}@#/_.=])NOME(?:[_ ]D[AO])?[_ ]CLIENTE(?![\p{L}:])`,
     bare(String.raw`${whole(GREETING)}|\}`, "[Nn]ome d[ao] [Cc]liente|NOME"),
-    String.raw`(?<=, [*_]?)NOME(?=[*_]?[!?])|(?<=(?:^|\n)[*_]?)NOME(?=[*_]?(?:!|, \p{Ll}))`,
+    String.raw`(?<=, [*_]?)NOME(?=[*_]?[!?])|(?<=(?:^|[^:\s]\s*\n)[*_]?)NOME(?=[*_]?(?:!|, \p{Ll}))`,
     bare(whole("[Dd]ia|DIA"), "DATA"),
     bare(whole("[Ààa]s|ÀS"), "HORA|HOR[AÁ]RIO"),
     bare(String.raw`R\$`, "VALOR"),
@@ -45,10 +45,10 @@ const QUALIFIERS = words(
 const FOREIGN = words(
     "endereco local localizacao cidade telefone celular whatsapp numero email site link url instagram chave codigo",
     "profissional manicure atendente responsavel assinatura sobrenome apelido duracao vencimento prazo desconto cupom",
-    "sinal forma",
+    "forma",
 );
 /** What makes a field another, and is only a heading by itself: "data do pagamento". */
-const TOPICS = words("pagamento entrada taxa retorno manutencao");
+const TOPICS = words("pagamento sinal entrada taxa retorno manutencao");
 /** Nouns that ask for a value whatever word follows them: "link de avaliação". */
 const HEADS = words("valor preco data hora horario servico procedimento link numero codigo endereco");
 /** Blanks drawn in the shape of their value, each with its field. "xx,xx" could be any amount, so it is named. */

@@ -121,19 +121,20 @@ const FIELD = new RegExp(String.raw`(?:(?<![Rr])\$)?\{+[^{}\n]*\}+|${PASTED}`, "
 const isPlainlyField = (written, name) =>
     /^\(\(|^\(nome [^,]*$/i.test(written) || (!/\S \S/.test(written) && !PLACEHOLDERS[name]?.isEverydayWord);
 
-/** Round brackets that explain rather than ask: "Aceito cartão (valor total)", "R$ 50 (valor)", "{valor} (valor)". */
-function isAside(written, name, { isBlank, textBefore, fieldBefore }) {
+/**
+ * Round brackets that explain rather than ask: "R$ 50 (valor)", "{valor} (valor)", "(Pix)" and, unless her text
+ * `hasRoundFields`, "Aceito cartão (valor total)".
+ */
+function isAside(written, name, { isBlank, textBefore, fieldBefore, hasRoundFields }) {
     if (!written.startsWith("(")) return false;
     const followsItsValue =
         textBefore.trim() === "" ? name && fieldBefore?.name === name : /\dh? ?$/.test(textBefore);
-    return followsItsValue || !(isBlank || isPlainlyField(written, name));
+    const isField =
+        isBlank || isPlainlyField(written, name) || (hasRoundFields && !PLACEHOLDERS[name]?.isEverydayWord);
+    return followsItsValue || spellingOf(written) === "pix" || !isField;
 }
 
-/**
- * Cuts text into `{ text }` for her words and `{ written, name }` for each placeholder, in turns and with her words
- * at both ends. `name` may be unknown.
- */
-export function splitPlaceholders(text) {
+function split(text, hasRoundFields) {
     const parts = [];
     let from = 0;
     for (const { 0: written, index } of text.matchAll(FIELD)) {
@@ -142,7 +143,7 @@ export function splitPlaceholders(text) {
             ? [SPELLINGS.get(spellingOf(written))]
             : readPasted(written, isBlank);
         const before = text.slice(from, index);
-        const place = { isBlank, textBefore: before, fieldBefore: parts.at(-1) };
+        const place = { isBlank, textBefore: before, fieldBefore: parts.at(-1), hasRoundFields };
         if (names.length === 0 || isAside(written, names[0], place)) continue;
         // "[data e hora]" is several fields, so each is written under its own tag.
         for (const [at, name] of names.entries()) {
@@ -154,6 +155,15 @@ export function splitPlaceholders(text) {
         from = index + written.length;
     }
     return [...parts, { text: text.slice(from) }];
+}
+
+/**
+ * Cuts text into `{ text }` for her words and `{ written, name }` for each placeholder, in turns and with her words
+ * at both ends. `name` may be unknown.
+ */
+export function splitPlaceholders(text) {
+    const parts = split(text, false);
+    return parts.some(({ written }) => written?.startsWith("(")) ? split(text, true) : parts;
 }
 
 export const usesPlaceholder = (body, name) => splitPlaceholders(body).some((part) => part.name === name);

@@ -82,6 +82,7 @@ test("ordinary brackets, handles and tags stay her words", () => {
         "Envie: NOME, CPF. Veja @xxh e https://a.example/xx/xx",
         "[DIA DAS MÃES]\n[PAGAMENTO]\n[HORÁRIO ESPECIAL]\n[x] feito",
         "Pé e mão [valor promocional] às {hora} [horário de Brasília]",
+        "[SINAL]\nPara agendar me envie:\nNOME, telefone e serviço",
         "Obs: [valor sujeito a alteração] [Pix, cartão]",
         "NOVO HORÁRIO DE ATENDIMENTO\nDATA: {data}, HORA: {hora}\nNOME: {cliente}",
         "Chegue no HORÁRIO! Hoje é DIA de unha. Mudança de DATA. Atenção: VALOR novo",
@@ -136,6 +137,7 @@ test("round brackets after a finished phrase are her aside", () => {
         "Me mande os seus dados (nome, telefone)",
         "*Pode parcelar* (valor do serviço).",
         "(Pix) Pode pagar na hora",
+        "Pagamento: (Pix) ou dinheiro",
     ]) {
         assert.equal(inPortuguese(body), body);
         assert.equal(templateProblem("reminder", body), null, body);
@@ -146,7 +148,9 @@ test("round brackets where the sentence lacks a word are a field", () => {
     for (const [body, read] of Object.entries({
         "Agende aqui: (link)": "Agende aqui: {link}",
         "Acesse (link) e escolha": "Acesse {link} e escolha",
-        "*Pix:* (pix)": "*Pix:* {pix}",
+        "Oi (nome), te espero (dia da semana), às (horário). Pagamento: (Pix)":
+            "Oi {cliente}, te espero {data}, às {hora}. Pagamento: (Pix)",
+        "Oi (nome)! Está confirmado (data e hora).": "Oi {cliente}! Está confirmado {data}, {hora}.",
         "Fica (valor total), aqui no (estúdio)": "Fica {valor}, aqui no {salão}",
         "Oi!\n📅 (data do agendamento)\nBeijo": "Oi!\n📅 {data}\nBeijo",
         "Parabéns (nome da cliente)! Até amanhã (data)": "Parabéns {cliente}! Até amanhã {data}",
