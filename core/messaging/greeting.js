@@ -8,8 +8,8 @@ import {
     NAME_OR_RELATION,
     NOT_HERS,
     PLACES,
-    ROLES,
     SHOP,
+    STAFF,
     SURE_NAMES,
     SURNAMES,
     SURNAMES_OR_NAMES,
@@ -31,7 +31,8 @@ const FILLER = /^([a-z])\1*$/;
 
 const key = (word = "") => fold(word).replace(/\.+$/, "");
 const isInitial = (word) => /^\p{L}\.$/u.test(word);
-const isRole = (word) => ROLES.has(key(word)) || TRADE.test(key(word));
+const isStaff = (word) => STAFF.has(key(word));
+const isShop = (word) => SHOP.test(word.toLowerCase());
 const isFiling = (word) => LABELS.has(key(word)) || CLIENT.test(key(word));
 const isLabel = (word) =>
     isFiling(word) ||
@@ -58,21 +59,23 @@ function startsWithName([word, next = ""]) {
     if (!word || isLabel(word) || isInitial(word) || LINKING_WORD.test(word)) return false;
     if (NAME_OR_RELATION.has(key(word))) return !LINKING_WORD.test(next);
     const hasNoVowel = /^[b-df-hj-np-tv-xz]+$/.test(key(word));
-    return !hasNoVowel && !SHOP.test(key(word)) && !NOT_HERS.has(key(word)) && !TITLES.has(key(word));
+    return !hasNoVowel && !isShop(word) && !NOT_HERS.has(key(word)) && !TITLES.has(key(word));
 }
 
-/** "Joana da Academia", "Joana do pilates" and "Joana da Silva" say which Joana; "Doces da Ju" says whose. */
-const saysWhich = (word) =>
-    (/^\p{Ll}/u.test(word) && !SURE_NAMES.has(key(word)) && !TITLES.has(key(word))) ||
-    SHOP.test(key(word)) ||
-    [PLACES, SURNAMES, SURNAMES_OR_NAMES, DEVOTIONS].some((list) => list.has(key(word)));
+/** "Doces da Ju" and "Amiguinha da Kethellyn" say whose; "Joana da Academia" and "Keila do Pilates" say which. */
+function saysWhose(first, word) {
+    const saysWhich =
+        isShop(word) || [PLACES, SURNAMES, SURNAMES_OR_NAMES, DEVOTIONS].some((list) => list.has(key(word)));
+    const isPerson = SURE_NAMES.has(key(word)) || TITLES.has(key(word));
+    return !saysWhich && (isPerson || /(?:s|inh[ao])$/.test(key(first)));
+}
 
 /** Whether the words around `first` make it a thing, a relation or a description, should it be no known name. */
 function isDoubtful([first, second = "", third], labels) {
     const isPlain = /^\p{Ll}/u.test(second) && startsWithName([second]);
     return (
         (labels.length > 0 && DESCRIPTION.test(key(first))) ||
-        (OWNER_MARK.test(second) && Boolean(third) && !saysWhich(third)) ||
+        (OWNER_MARK.test(second) && Boolean(third) && saysWhose(first, third)) ||
         PREDICATE.test(second) ||
         // An abbreviation or a phrase that files the name after it: "Fornec. Marta", "Volume russo Ana".
         (first.endsWith(".") && /^\p{Lu}/u.test(second)) ||
@@ -103,7 +106,7 @@ function ownName(words, labels) {
     const describes = /\p{Lu}/u.test(labels.join("")) && /^\p{Ll}/u.test(words[0]);
     if (!startsWithName(rest) || describes) return "";
     const isHers =
-        titles.length > 0 ? !labels.some(isRole) : SURE_NAMES.has(key(rest[0])) || !isDoubtful(rest, labels);
+        titles.length > 0 ? !labels.some(isStaff) : SURE_NAMES.has(key(rest[0])) || !isDoubtful(rest, labels);
     if (!isHers) return "";
     return [...titles.map(inNormalCase), givenName(rest)].join(" ");
 }

@@ -1,13 +1,18 @@
 // The words that saved contacts are made of, in small letters and without accents.
 const words = (...lists) => new Set(lists.join(" ").split(" "));
 
-/** What she is to someone. Before a title, that is to whom: "Secretária Dr Paulo". */
-export const ROLES = words(
+/** Before a title, these say whom she works for: "Secretária Dr Paulo". */
+export const STAFF = words(
+    "secretaria cuidadora empregada funcionaria funcionario atendente estagiaria faxineira diarista recepcionista motorista",
+);
+
+const ROLES = words(
     "amiga amigo amg miga vizinha vizinho prima primo colega comadre compadre conhecida conhecido aluna aluno",
     "medica medico nutri fisio personal advogada advogado contadora contador vendedora vendedor revendedora",
-    "fornecedora fornecedor entregador corretora corretor cuidadora diretora coordenadora secretaria sindica sindico",
-    "gerente atendente balconista caixa empregada funcionaria funcionario motoboy padeiro zeladora zelador policial",
-    "arquiteta veterinaria farmaceutica bancaria estagiaria promotora consultora representante garconete",
+    "fornecedora fornecedor entregador corretora corretor diretora coordenadora sindica sindico",
+    "gerente balconista caixa motoboy padeiro zeladora zelador policial",
+    "arquiteta veterinaria farmaceutica bancaria promotora consultora representante garconete",
+    ...STAFF,
 );
 
 /** "Cliente", whole or with letters left out: "Cli", "Clte". "Clê" is a nickname. */
@@ -39,7 +44,7 @@ export const PLACES = words(
     "casa trabalho servico condominio predio portaria apto apt ap apartamento bloco rua av avenida bairro vila centro",
 );
 
-/** Shops that no list could exhaust: "pastelaria", "sorveteria". */
+/** Shops that no list could exhaust: "pastelaria", "sorveteria". Read with its accents, since Apolinária is a name. */
 export const SHOP = /^.{4,}(?:[^m]a|te)ria$/;
 
 /** The commonest, and those that follow "da" or "do". */
@@ -106,7 +111,7 @@ export const DOUBLE_NAMES = new Map(
 /** "Maria de Lourdes" and the like. */
 export const DEVOTIONS = words("lourdes fatima carmo socorro gracas graca dores");
 
-export const SURNAMES_OR_NAMES = words("conceicao penha gloria luz paz guia rosario");
+export const SURNAMES_OR_NAMES = words("rosa conceicao penha gloria luz paz guia rosario");
 
 /** Common names, which hold even where the shape of a contact speaks against one: "Ana do Pedro", "Cliente Aparecida". */
 export const SURE_NAMES = words(
@@ -122,7 +127,7 @@ export const SURE_NAMES = words(
     "manu manuela marcela marcia margarida mari mariana marina marisa marlene marta mayara michele milena miriam",
     "monica nadia natalia nathalia nayara neide neusa nicole pamela patricia paty poliana priscila rafa rafaela",
     "raimunda raquel rebeca regina renata roberta rosana rosangela rose roseli sabrina samara sandra sara sheila",
-    "silvana silvia simone sofia solange sonia sueli suzana talita tania tatiana tatiane thais val valeria",
+    "silvana silvia simone sofia solange sonia sueli suzana talita tamires tania tatiana tatiane thais val valeria",
     "vanessa veronica viviane yasmin adriano alex alexandre anderson andre arthur bernardo breno bruno caio",
     "claudio cristiano daniel danilo davi diego diogo douglas edson enzo fabiano fabio fabricio flavio francisco",
     "geraldo gilberto igor jorge leandro leonardo luciano marcelo marcio mario mateus matheus mauricio mauro",
