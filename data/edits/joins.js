@@ -96,13 +96,42 @@ async function passOn(tx, twin, keptId) {
     await patch(tx, "client", twin.id, { passedOn: passedOn(twin) });
 }
 
+/** Whether a program has replaced the client whole since the twin's `part` changed. It then saw what the twin gave. */
+const isReplacedSince = async (tx, clientId, twin, part) =>
+    (await changedAt(tx, "client", clientId, [])) > (await changedAt(tx, "client", twin.id, part));
+
+/** Does for such a program's delete or notes what `deleteClient` and `editClient` do for hers. Returns whether it wrote. */
+async function followPlainUploads(tx, { twins, clients, deletedIds }) {
+    let isWritten = false;
+    for (const twin of twins.filter(({ deletedAt }) => deletedAt)) {
+        const client = clients.get(twin.joinedTo);
+        const isDeleted = deletedIds.includes(twin.joinedTo);
+        const lacksNotes = client && !client.joinedTo && joinedNotes(client, twin) !== (client.notes ?? "");
+        if (
+            !(isDeleted || lacksNotes) ||
+            !(await isReplacedSince(tx, client.id, twin, ["joinedTo", "notes"]))
+        )
+            continue;
+        await patch(
+            tx,
+            "client",
+            twin.id,
+            isDeleted ? { joinedTo: null } : { removedNotes: removedNotes(twin, twin.notes, client.notes) },
+        );
+        isWritten = true;
+    }
+    return isWritten;
+}
+
 /**
  * Shows one client of each group, and brings her whatever has reached the others, from this phone or another. A twin
  * who is shown again keeps her `joinedTo`, so that what comes late for a deleted client still finds her.
  */
 export async function followJoins(tx) {
-    const { twins, deletedIds, keptIds, clients } = await readJoins(tx);
+    const joins = await readJoins(tx);
+    const { twins, deletedIds, keptIds, clients } = joins;
     if (twins.length === 0) return;
+    if (await followPlainUploads(tx, joins)) return followJoins(tx);
     for (const twin of twins) {
         const kept = clients.get(keptIds.get(twin.id));
         if (!kept) continue;

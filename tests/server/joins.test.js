@@ -34,7 +34,7 @@ async function salonWith(kept, twin, others = []) {
             visitsOf: book.appointment.map(({ clientId }) => clientId),
         };
     }
-    return { a, b, settled, sync: (phone) => syncBook(phone, postTo(server, salon)) };
+    return { a, b, salon, settled, sync: (phone) => syncBook(phone, postTo(server, salon)) };
 }
 
 const join = (phone, id = "twin", keptId = "kept") => phone.write(mergeClient, keptId, { id });
@@ -150,4 +150,14 @@ test("deleting the twin on the other phone leaves the kept client with her visit
     await join(a);
     await b.write(deleteClient, "twin");
     holdsAll(await settled(), { ids: ["kept"], visitsOf: ["kept"] });
+});
+
+test("a program edits the notes of a joined client, and deletes her, like any other", async () => {
+    const { a, salon, settled } = await salonWith({}, { notes: "Deve R$ 20" });
+    await join(a);
+    await settled();
+    await salon.edit("client", "kept", { notes: "Deve R$ 10" });
+    assert.equal((await settled()).notes, "Deve R$ 10");
+    await salon.edit("client", "kept", { deletedAt: new Date().toISOString() });
+    assert.deepEqual((await settled()).ids, []);
 });
