@@ -1,4 +1,4 @@
-// A client's answer to "are you coming?": a mark for that client, that number and that time, not a status.
+// A client's answer to "are you coming?": a mark for that client and that time, not a status.
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
@@ -8,28 +8,23 @@ import { DAY, toIso, toMs } from "./time.js";
 const TOKEN_DIGITS = 16;
 
 /**
- * A visit may have many answers, under any ids. The one that stands is the latest for its present client, number and
- * time; one without a number counts for any.
+ * A visit may have many answers, under any ids. The one that stands is the latest for its present client and time.
  */
 export const standingAnswer = (visit, answers) =>
     answers
         .filter(
-            ({ appointmentId, clientId, start, phone }) =>
-                appointmentId === visit.id &&
-                clientId === visit.clientId &&
-                start === visit.start &&
-                (phone ?? visit.client.phone) === visit.client.phone,
+            ({ appointmentId, clientId, start }) =>
+                appointmentId === visit.id && clientId === visit.clientId && start === visit.start,
         )
         .sort(ascending(({ answeredAt, id }) => `${answeredAt} ${id}`))
         .at(-1);
 
 /** The record to store: the visit's standing `answer` changed or, with no id, a new one. `now` is the server's clock. */
-export const nextAnswer = ({ id, clientId, client, start, answer }, isComing, now) => ({
+export const nextAnswer = ({ id, clientId, start, answer }, isComing, now) => ({
     ...answer,
     appointmentId: id,
     clientId,
     start,
-    phone: client.phone ?? null,
     isComing,
     answeredAt: toIso(answer ? Math.max(now, toMs(answer.answeredAt) + 1) : now),
 });

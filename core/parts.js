@@ -11,7 +11,7 @@ const TOGETHER = {
     workingHours: [["weekday", "start", "end", "closed", "breakStart", "breakEnd"]],
     client: [BIRTHDAY, ["deletedAt", "joinedTo"]],
     appointment: [["start", "end", "serviceIds"], ["status", "cancelledBy", "cancelReason"], PAYMENT],
-    visitAnswer: [["appointmentId", "clientId", "start", "phone", "isComing", "answeredAt"]],
+    visitAnswer: [["appointmentId", "clientId", "start", "isComing", "answeredAt"]],
     messageLog: [["clientId", "isFromTwin"]],
     timeBlock: [["start", "end"]],
     bookingRequest: [DECISION],

@@ -115,7 +115,6 @@ export const RECORD_SHAPES = {
         appointmentId: recordId,
         clientId: recordId,
         start: instant,
-        phone: phone.nullish(),
         isComing: z.boolean().nullish(),
         answeredAt: instant,
     }),

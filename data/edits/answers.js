@@ -1,4 +1,5 @@
 import { nextAnswer } from "../../core/answers.js";
+import { toIso } from "../../core/time.js";
 import { visitById } from "../queries/visits.js";
 import { byServerClock, mustFind, put } from "../writes.js";
 
@@ -16,3 +17,17 @@ export async function setAnswer(tx, ids, isComing) {
  * of none, since one may be waiting on the server.
  */
 export const clearAnswer = (tx, id) => setAnswer(tx, [id], null);
+
+/** For a client whose number was wrong: whoever answered may not have been her. */
+export async function clearAnswersOf(tx, clientId) {
+    const visits = await tx.rows(
+        "SELECT id FROM appointment WHERE clientId = ? AND status = 'scheduled' AND start > ?",
+        clientId,
+        toIso(tx.now),
+    );
+    await setAnswer(
+        tx,
+        visits.map(({ id }) => id),
+        null,
+    );
+}

@@ -1,7 +1,8 @@
 import { NO_BIRTHDAY } from "../../core/birthday.js";
 import { toIso } from "../../core/time.js";
 import { knownPhones } from "../queries/clients.js";
-import { patch, put, putAll, remove } from "../writes.js";
+import { mustFind, patch, put, putAll, remove } from "../writes.js";
+import { clearAnswersOf } from "./answers.js";
 import { editClient, twinsOf } from "./joins.js";
 
 export const newClient = (tx, source, fields) => ({
@@ -14,8 +15,12 @@ export const newClient = (tx, source, fields) => ({
     deletedAt: null,
 });
 
-export const saveClient = (tx, { id, ...fields }) =>
-    id ? editClient(tx, id, fields) : put(tx, "client", newClient(tx, "manual", fields));
+export async function saveClient(tx, { id, ...fields }) {
+    if (!id) return put(tx, "client", newClient(tx, "manual", fields));
+    const before = await mustFind(tx, "client", id);
+    if (before.phone && fields.phone && fields.phone !== before.phone) await clearAnswersOf(tx, id);
+    return editClient(tx, id, fields);
+}
 
 /**
  * Always a soft delete, since another phone may have booked her offline. Without history, only the name stays.

@@ -2,5 +2,4 @@
 export const ANSWER = `json((
     SELECT v.data FROM visitAnswer v INDEXED BY answerByVisit
     WHERE v.appointmentId = a.id AND v.clientId = a.clientId AND v.start = a.start
-    AND (v.data ->> 'phone' IS NULL OR v.data ->> 'phone' = (SELECT phone FROM client WHERE id = a.clientId))
     ORDER BY v.data ->> 'answeredAt' DESC, v.id DESC LIMIT 1))`;

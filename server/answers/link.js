@@ -5,8 +5,8 @@ import { spanOfDays, toMs } from "../../core/time.js";
 import { isUpcoming } from "../../core/visits.js";
 import { readSalon } from "../booking/offer.js";
 import { digest } from "../secrets.js";
+import { fieldOf, readFields } from "../sync/fields.js";
 import { ownRecords } from "../sync/records.js";
-import { fieldOf, readFields } from "./fields.js";
 
 /** Bounds on the work for one link, all far above a real book's. A day has room for 288 of the shortest visits. */
 const MOST = { visits: 300, twins: 2000, visitsToChooseFrom: 6, tries: 2000 };

@@ -3,28 +3,28 @@ import { randomUUID } from "node:crypto";
 import { answerOf, nextAnswer, standingAnswer } from "../../core/answers.js";
 import { keyOf } from "../../core/merge.js";
 import { withAccountLock } from "../accounts/accounts.js";
+import { fieldOf, readFields } from "../sync/fields.js";
 import { findRecords, ownRecords, storeRecords } from "../sync/records.js";
-import { fieldOf, readFields } from "./fields.js";
 
-const ANSWER_FIELDS = ["appointmentId", "clientId", "start", "phone", "isComing", "answeredAt"];
+const ANSWER_FIELDS = ["appointmentId", "clientId", "start", "isComing", "answeredAt"];
 const MOST_ANSWERS = 1000;
 
-/** The visits with their `answer` and their `client`'s phone. */
+/** The visits with their `answer`. */
 async function withAnswers(db, ownerId, visits) {
-    const ofType = (type) => ownRecords(db, ownerId).where("type", "=", type);
-    const [ids, clientIds] = [visits.map(({ id }) => id), visits.map(({ clientId }) => clientId)];
-    const clients = await readFields(db, ofType("client").where("id", "in", clientIds), ["phone"]);
     const answers = await readFields(
         db,
-        ofType("visitAnswer")
-            .where(fieldOf(db, "appointmentId"), "in", ids)
+        ownRecords(db, ownerId)
+            .where("type", "=", "visitAnswer")
+            .where(
+                fieldOf(db, "appointmentId"),
+                "in",
+                visits.map(({ id }) => id),
+            )
             .orderBy("updated_at", "desc")
             .limit(MOST_ANSWERS),
         ANSWER_FIELDS,
     );
-    return visits
-        .map((visit) => ({ ...visit, client: clients.find(({ id }) => id === visit.clientId) ?? {} }))
-        .map((visit) => ({ ...visit, answer: standingAnswer(visit, answers) }));
+    return visits.map((visit) => ({ ...visit, answer: standingAnswer(visit, answers) }));
 }
 
 /** The visits with their `answer` and `serviceNames`, as the phone has them. */

@@ -71,3 +71,15 @@ test("a confirmation outlasts a client's first phone and another service", async
     await desk.edit(id, { serviceIds: [desk.serviceId, pedicure] });
     assert.equal(answerOf(await desk.visit(id)), true);
 });
+
+test("a join keeps the twin's answer, whatever her number", async () => {
+    const desk = await openDesk();
+    const [kept, twin] = [
+        await desk.addClient("Ana Souza", "+5521987654321"),
+        await desk.addClient("Ana", "+5521999990000"),
+    ];
+    const id = await desk.add(twin, "2027-05-14 14:00");
+    await desk.book.write(setAnswer, [id], false);
+    await desk.book.write(mergeClient, kept, { id: twin });
+    assert.equal(answerOf(await desk.visit(id)), false);
+});

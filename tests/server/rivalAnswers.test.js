@@ -84,11 +84,14 @@ test("of two answers given apart, the later stands", async () => {
     await agreeOn(true);
 });
 
-test("a no by link doesn't count once her number is corrected, even if that hadn't synced", async () => {
+test("correcting her number clears an answer that the phone hadn't pulled, and not one given after it", async () => {
     const { a, declines, agreeOn } = await rivals();
-    await a.write(saveClient, { id: "conceicao", phone: "+5521999990000" });
     await declines("14:00");
+    await a.write(saveClient, { id: "conceicao", phone: "+5521999990000" });
     await agreeOn(null);
+    await a.write(saveClient, { id: "conceicao", phone: "+5521999991111" });
+    await declines("14:00");
+    await agreeOn(false);
 });
 
 test("a program's answer counts, outlasts its other edits, and is changed by hand and by link", async () => {
