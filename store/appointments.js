@@ -1,4 +1,3 @@
-import { answerOf } from "../core/answers";
 import { formatMoney } from "../core/money";
 import { isChargeable, receivedOf } from "../core/payments";
 import { toIso } from "../core/time";
@@ -55,8 +54,8 @@ async function callOff(visit, status, question, details) {
     return Boolean(money);
 }
 
-/** A client who said that she can't come needs no notice. Resolves to whether it was cancelled. */
-export const cancelVisit = (visit, isByClient = answerOf(visit) === false) =>
+/** Resolves to whether it was cancelled. */
+export const cancelVisit = (visit, isByClient) =>
     callOff(visit, "cancelled", "Cancelar este horário?", { isByClient });
 
 export const markMissed = (visit) => callOff(visit, "no_show", "Marcar a falta?");

@@ -32,7 +32,7 @@ function FollowUp({ visit, draft }) {
                         title="Cliente desmarcou"
                         small
                         style={inRow.grow}
-                        onPress={() => markCancelledByClient(visit)}
+                        onPress={() => markCancelledByClient(visit.id)}
                     />
                 </Row>
             )}

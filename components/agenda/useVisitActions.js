@@ -4,7 +4,7 @@ import { dayReminderDraft, thanksDraft } from "../../core/messaging/drafts";
 import { kindOf, labelOf } from "../../core/messaging/kinds";
 import { followUpDraft } from "../../core/messaging/notices";
 import { openedStamp, settlingStamp } from "../../core/messaging/stamps";
-import { isChargeable, receivedOf } from "../../core/payments";
+import { isChargeable, isPaid, receivedOf } from "../../core/payments";
 import { overlaps } from "../../core/slots";
 import { dateIn, toIso } from "../../core/time";
 import { holdsTime, isUpcoming } from "../../core/visits";
@@ -96,7 +96,10 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
             pay,
             !holdsTime(visit) &&
                 isChargeable(visit) && { title: "Cobrar com Pix", onPress: () => chargeWithPix(visit) },
-            receivedOf(visit) > 0 && { title: "Desfazer pagamento", onPress: () => undoPayment(visit.id) },
+            (receivedOf(visit) > 0 || isPaid(visit)) && {
+                title: "Desfazer pagamento",
+                onPress: () => undoPayment(visit.id),
+            },
             isScheduled && { title: "Faltou", onPress: () => markMissed(visit) },
             isScheduled && { title: "Cancelar horário", onPress: () => cancelVisit(visit) },
             !isScheduled && { title: "Voltar para agendado", onPress: () => reopenVisit(visit) },

@@ -22,13 +22,19 @@ export const subjectIn = (message, visit) => message.about.find(({ id }) => id =
 export const startTold = (visit, message) =>
     message.kind === "birthday" ? undefined : subjectIn(message, visit)?.when;
 
+/** The rows that gave her the visit's time, or called it off. */
+const tellingsOf = (visit) => messagesOf(visit).filter((message) => startTold(visit, message));
+
 /** The kind of the row that says that the client herself called a visit off. It is hers, whoever gets the visit next. */
 export const CALLED_OFF = "called_off";
 
-export const hasCalledOff = (visit) => messagesOf(visit).some(({ kind }) => kind === CALLED_OFF);
-
-/** The rows that gave her the visit's time, or called it off. */
-const tellingsOf = (visit) => messagesOf(visit).filter((message) => startTold(visit, message));
+/** Whether she did, and has been given no time for it since. */
+export const hasCalledOff = (visit) =>
+    messagesOf(visit).findLast(
+        (message) =>
+            message.kind === CALLED_OFF ||
+            (!message.skipped && message.kind !== "cancellation" && startTold(visit, message)),
+    )?.kind === CALLED_OFF;
 
 const isTrue = (visit, message) =>
     message.kind === "cancellation"

@@ -3,7 +3,7 @@ import { groupsOf } from "../lists.js";
 import { toIso } from "../time.js";
 import { isUpcoming } from "../visits.js";
 import { missedDraft, ofKind, tellingTime } from "./drafts.js";
-import { hasCalledOff, lastUntrue, startTold } from "./heard.js";
+import { hasCalledOff, lastUntrue, messagesOf, startTold } from "./heard.js";
 import { settlingStamp } from "./stamps.js";
 
 /** The visit as each of its clients knows it. For one from whom it was taken, it is cancelled. */
@@ -77,10 +77,29 @@ export function followUpDraft(visit, now) {
     );
 }
 
+/** Whether its client has since been given the same time for another visit, which then has all her news. */
+function isReplaced(visit, views) {
+    const wrong = visit.status === "cancelled" && lastUntrue(visit);
+    const saysItAgain = (other) =>
+        messagesOf(other).some(
+            (message) =>
+                !message.skipped &&
+                message.sentAt > wrong.sentAt &&
+                startTold(other, message) === startTold(visit, wrong),
+        );
+    return (
+        Boolean(wrong) &&
+        views.some(
+            (other) => other.id !== visit.id && other.client.id === visit.client.id && saysItAgain(other),
+        )
+    );
+}
+
 /** The notices for these visits. A client's cancellations with one reason and one stamp make one message. */
 export function noticesFor(visits, now) {
-    const drafts = visits
-        .flatMap(viewsOf)
+    const views = visits.flatMap(viewsOf);
+    const drafts = views
+        .filter((visit) => !isReplaced(visit, views))
         .map((visit) => noticeDraft(visit, now))
         .filter(Boolean);
     const cancellations = groupsOf(drafts.filter(ofKind("cancellation")), (draft) =>

@@ -1,4 +1,5 @@
 // A stamp is a row of the log with the `ids` of every time that she opened, or skipped, that same message.
+import { minutesBetween } from "../time.js";
 import { isCharge } from "./charges.js";
 import { inOrder } from "./heard.js";
 
@@ -16,6 +17,17 @@ const isRepeat = (a, b) =>
     Boolean(a.skipped) === Boolean(b.skipped) &&
     (a.amountCents ?? null) === (b.amountCents ?? null) &&
     (a.kind === "birthday" || subjectsOf(a) === subjectsOf(b));
+
+/** The ids of each time that she opened one message of a client's history. */
+export const repeatsOf = (message, history) =>
+    history
+        .filter(
+            (other) =>
+                isRepeat(other, message) &&
+                other.text === message.text &&
+                Math.abs(minutesBetween(other.sentAt, message.sentAt)) < 24 * 60,
+        )
+        .map(({ id }) => id);
 
 function stampFrom(answers) {
     if (answers.length === 0 || answers.some((rows) => rows.length === 0)) return undefined;

@@ -1,9 +1,10 @@
+import { answerOf } from "../../core/answers.js";
 import { spanWords } from "../../core/dateWords.js";
 import { withMoney, withoutPayments } from "../../core/payments.js";
 import { Refusal } from "../../core/refusal.js";
 import { toIso } from "../../core/time.js";
 import { endOf, findClash, holdsTime } from "../../core/visits.js";
-import { visitsDuring } from "../queries/visits.js";
+import { visitById, visitsDuring } from "../queries/visits.js";
 import { mustFind, patch, put, remove } from "../writes.js";
 import { clearAnswer } from "./answers.js";
 import { saveClient } from "./clients.js";
@@ -31,6 +32,12 @@ export async function refuseClash(tx, appointment, lead = "Conflito de horário"
     throw new Refusal(`${lead}: ${clash.client.name} já tem horário ${spanWords(timezone, clash)}.`);
 }
 
+/** Before a visit leaves its client: if she has said that she can't come, it is she who called it off. */
+async function takeAtHerWord(tx, id) {
+    const visit = await visitById(tx, id);
+    if (visit && answerOf(visit) === false) await logCalledOff(tx, id);
+}
+
 /** A new time or client books a visit again if it is still to happen: a completed one, only if it has yet to start. */
 const isBookedAgain = ({ status, start, end }, now) => (status === "completed" ? start : end) > toIso(now);
 
@@ -44,7 +51,7 @@ export async function saveAppointment(tx, { id, client, priceCents, isReturned, 
     if (isKept && holdsTime(saved)) await setStatus(tx, id, "cancelled");
     const appointment = {
         ...withMoney(isReturned || isKept ? withoutPayments(saved) : (saved ?? NEW_APPOINTMENT), {
-            priceCents,
+            priceCents: priceCents ?? saved?.priceCents,
         }),
         ...(isKept && { id: tx.newId(), bookingRequestId: null }),
         ...fields,
@@ -55,6 +62,7 @@ export async function saveAppointment(tx, { id, client, priceCents, isReturned, 
     const isNewClient = saved?.clientId !== appointment.clientId;
     if (saved && (isNewTime || isNewClient)) {
         appointment.movedFrom = isNewClient ? null : saved.start;
+        if (isNewClient) await takeAtHerWord(tx, id);
         await clearAnswer(tx, id);
         if (isBookedAgain(appointment, tx.now)) {
             Object.assign(appointment, BOOKED);
@@ -82,12 +90,16 @@ export async function setStatus(
         await clearAnswer(tx, id);
         await forgetCancellation(tx, current);
     }
+    if (isByClient) await logCalledOff(tx, id);
+    else if (status === "cancelled" && !cancelledBy) await takeAtHerWord(tx, id);
     await patch(tx, "appointment", id, { status, cancelledBy, cancelReason });
-    if (isByClient) await logCalledOff(tx, current);
     if (payment) await receivePayment(tx, [id], payment);
     if (isReturned) await returnPayments(tx, id);
 }
 
 export const explainCancellation = (tx, id, cancelReason) => patch(tx, "appointment", id, { cancelReason });
 
-export const deleteAppointment = (tx, id) => remove(tx, "appointment", [id]);
+export async function deleteAppointment(tx, id) {
+    await takeAtHerWord(tx, id);
+    await remove(tx, "appointment", [id]);
+}

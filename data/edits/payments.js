@@ -1,6 +1,5 @@
 import {
     isChargeable,
-    isPaid,
     shareOut,
     withMoney,
     withoutLastPayment,
@@ -9,7 +8,7 @@ import {
 } from "../../core/payments.js";
 import { Refusal } from "../../core/refusal.js";
 import { toIso } from "../../core/time.js";
-import { change, mustFind } from "../writes.js";
+import { change, mustFind, put } from "../writes.js";
 
 const mustFindAll = (tx, ids) => Promise.all(ids.map((id) => mustFind(tx, "appointment", id)));
 
@@ -20,7 +19,9 @@ export async function receivePayment(tx, ids, { method, ...amount }) {
     for (const { visit, cents } of shareOut(unpaid, amount)) {
         const payment = { cents, method, paidAt: toIso(tx.now) };
         await change(tx, "appointment", visit.id, ({ priceCents }) =>
-            cents > 0 ? withPayment(visit, { ...payment, priceBefore: priceCents }) : visit,
+            cents > 0 || priceCents !== visit.priceCents
+                ? withPayment(visit, { ...payment, priceBefore: priceCents })
+                : visit,
         );
     }
 }
@@ -29,27 +30,13 @@ export const undoPayment = (tx, id) => change(tx, "appointment", id, withoutLast
 
 export const returnPayments = (tx, id) => change(tx, "appointment", id, withoutPayments);
 
-const setPrice = (tx, id, priceCents) =>
-    change(tx, "appointment", id, (visit) => withMoney(visit, { priceCents }));
-
-/** `prices` are `{ id, priceCents }`. Returns what `restorePrices` needs: `{ id, priceBefore, priceSet }` for each. */
+/** `prices` are `{ id, priceCents }`. Returns `{ id, priceBefore, priceSet }` for each. */
 export async function setPrices(tx, prices) {
     const changes = [];
     for (const { id, priceCents } of prices) {
-        changes.push({
-            id,
-            priceBefore: (await mustFind(tx, "appointment", id)).priceCents,
-            priceSet: priceCents,
-        });
-        await setPrice(tx, id, priceCents);
+        const visit = await mustFind(tx, "appointment", id);
+        changes.push({ id, priceBefore: visit.priceCents, priceSet: priceCents });
+        await put(tx, "appointment", withMoney(visit, { priceCents }));
     }
     return changes;
-}
-
-/** Leaves alone a price that has been changed, or paid, since. */
-export async function restorePrices(tx, changes) {
-    for (const { id, priceBefore, priceSet } of changes) {
-        const visit = await tx.find("appointment", id);
-        if (visit && visit.priceCents === priceSet && !isPaid(visit)) await setPrice(tx, id, priceBefore);
-    }
 }

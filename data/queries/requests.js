@@ -43,7 +43,7 @@ export async function inTheWayOf(sql, request) {
     const visits = (await visitsDuring(sql, { from, to: [to, request.end].sort()[1] })).filter(holdsTime);
     const clashes = visits.filter((visit) => overlaps(visit, request));
     const [block] = await blocksDuring(sql, { from: request.start, to: request.end });
-    const booked = [...clashes, ...visits].find(
+    const booked = [...clashes, ...visits.filter(({ status }) => status === "scheduled")].find(
         (visit) => !visit.bookingRequestId && isForRequester(visit, request),
     );
     return { booked, clash: clashes[0], block };

@@ -26,6 +26,7 @@ import { momentWords } from "../../core/dateWords";
 import { birthdayDraft } from "../../core/messaging/drafts";
 import { greetingOf } from "../../core/messaging/greeting";
 import { labelOf } from "../../core/messaging/kinds";
+import { repeatsOf } from "../../core/messaging/stamps";
 import { formatMoney } from "../../core/money";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
@@ -39,13 +40,13 @@ const TABS = { visits: "Atendimentos", messages: "Mensagens" };
 
 const ROWS_IN_VIEW = 3;
 
-const renderMessage = ({ item: message }) => (
+const SentMessage = ({ message, history }) => (
     <Card>
         <AppText variant="strong">{labelOf(message)}</AppText>
         {message.text !== "" && <ChatBubble text={message.text} />}
         <Row spread wrap>
             <StampText message={message} />
-            <TakeBackButton stamp={{ ids: [message.id] }} />
+            <TakeBackButton stamp={{ ids: repeatsOf(message, history) }} />
         </Row>
     </Card>
 );
@@ -124,7 +125,7 @@ function ClientPage({ client, visits, messages, moreAfter }) {
         },
         messages: {
             data: messages,
-            renderItem: renderMessage,
+            renderItem: ({ item }) => <SentMessage message={item} history={messages} />,
             onEndReached: () => moreAfter(messages),
             empty: <EmptyState icon="chatbubbles-outline" title="Nenhuma mensagem ainda" />,
         },

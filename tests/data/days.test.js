@@ -110,7 +110,7 @@ function movesOf(desk, model, random) {
             model.log.push({
                 kind: "her own",
                 client,
-                isOnAnyNumber: true,
+                phone: model.phones[client],
                 ids: [id],
                 told: {},
                 skipped: true,
@@ -131,7 +131,11 @@ function movesOf(desk, model, random) {
             if (!isDeposit) visit.price -= 1000;
             const amountCents = isDeposit ? 1000 : balance(visit);
             await tell(chargeDraft([await desk.visit(visit.id)], { amountCents, isDeposit }), false);
-            model.log.at(-1).discounted = !isDeposit && { visit, price: visit.price };
+            model.log.at(-1).discounted = !isDeposit && {
+                visit,
+                price: visit.price,
+                paymentCount: visit.payments.length,
+            };
         }),
         onVisit(["scheduled", "completed"], async (visit) => {
             const visits = visit.status === "completed" ? model.owed(visit.client) : [visit];
@@ -144,7 +148,7 @@ function movesOf(desk, model, random) {
             );
             for (const each of visits.sort(ascending(({ slot }) => slot))) {
                 const share = Math.min(left, balance(each));
-                if (share > 0) each.payments.push(share);
+                if (share > 0) model.pay(each, share);
                 left -= share;
             }
         }),
@@ -164,14 +168,7 @@ function movesOf(desk, model, random) {
                         ({ id, client }) => !stamp.ids.includes(id) || client === draft.client.id,
                     ),
                 );
-                for (const { id, discounted } of model.log.toReversed()) {
-                    const isUntouched =
-                        discounted &&
-                        discounted.visit.price === discounted.price &&
-                        balance(discounted.visit) > 0;
-                    if (stamp.ids.includes(id) && isUntouched) discounted.visit.price += 1000;
-                }
-                model.log = model.log.filter(({ id }) => !stamp.ids.includes(id));
+                model.takeBack(stamp.ids);
                 await desk.takeBack(stamp);
             },
         ),

@@ -2,10 +2,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "../../core/lists.js";
-import { thanksDraft } from "../../core/messaging/drafts.js";
+import { confirmationDraft, thanksDraft } from "../../core/messaging/drafts.js";
 import { followUpDraft } from "../../core/messaging/notices.js";
 import { settlingStamp } from "../../core/messaging/stamps.js";
 import { ownDraft } from "../../core/messaging/templates.js";
+import { setAnswer } from "../../data/edits/answers.js";
 import { deleteAppointment, setStatus } from "../../data/edits/appointments.js";
 import { saveTemplate } from "../../data/edits/setup.js";
 import { openDesk } from "../support/desk.js";
@@ -206,5 +207,34 @@ test("she can have fifty templates of her own, and is told of the limit", async 
     await assert.rejects(
         book.write(saveTemplate, { name: "Mais um", body: "Oi" }),
         /50 modelos, que é o limite/,
+    );
+});
+
+test("a client who said that she can't come gets no apology, however her visit leaves her", async () => {
+    const { desk, ids } = await reminded("08:00", "10:00", "15:00");
+    await desk.book.write(setAnswer, ids, false);
+    await giveToBia(desk, ids[0]);
+    await desk.book.write(deleteAppointment, ids[1]);
+    await desk.book.write(setStatus, ids[2], "cancelled");
+    assert.deepEqual(await desk.outline(), { Lembretes: ["Bia"] });
+});
+
+test("her own cancelling doesn't settle what another phone tells her afterwards", async () => {
+    const { desk, ids } = await reminded("08:00");
+    const unsynced = await desk.visit(ids[0]);
+    await desk.book.write(setStatus, ids[0], "cancelled", { isByClient: true });
+    await desk.send(confirmationDraft(unsynced));
+    assert.deepEqual(await notices(desk), [CANCELLED]);
+});
+
+test("once she is told of the visit that replaced a deleted one, only that one's changes are news", async () => {
+    const { desk, ana, ids } = await reminded("08:00");
+    await desk.book.write(deleteAppointment, ids[0]);
+    const again = await desk.add(ana, "2027-05-14 08:00");
+    await desk.sendFirst("Lembretes");
+    await desk.move(again, "2027-05-14 16:00");
+    assert.deepEqual(
+        (await desk.rows("Avisos")).map(({ draft }) => draft.kind),
+        ["reschedule"],
     );
 });

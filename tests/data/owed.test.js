@@ -173,11 +173,12 @@ test("a deposit kept from one client doesn't pay for the one who gets her time",
     assert.deepEqual(await totals(desk), { revenue: 0, owed: 18000, held: 5000 });
 });
 
-test("Não enviei gives back the price that a charge changed, unless it has changed or been paid since", async () => {
+test("Não enviei gives back the price that a charge changed, unless it was edited, paid or charged again since", async () => {
     for (const [meanwhile, expected] of [
         [() => {}, 8000],
         [(desk, id) => desk.edit(id, { priceCents: 7000 }), 7000],
-        [(desk, id) => pay(desk, [id]), 6000],
+        [(desk, id) => pay(desk, [id], 3000), 6000],
+        [(desk) => desk.sendFirst("Aguardando pagamento"), 6000],
     ]) {
         const { desk, ids } = await owing(8000);
         const rows = [];
@@ -231,4 +232,11 @@ test("a deposit that was never paid doesn't put off the charge for the completed
 test("what she has asked for still waits while Cobranças is turned off", async () => {
     const { desk } = await askedForDeposit();
     assert.deepEqual(await desk.outline({ sectionsOff: ["Cobranças"] }), { "Aguardando pagamento": ["Ana"] });
+});
+
+test("a joint discount that covers a whole visit can be undone on that visit too", async () => {
+    const { desk, ids } = await owing(8000, 8000);
+    await pay(desk, ids, 8000, false);
+    for (const id of ids) await desk.book.write(undoPayment, id);
+    assert.deepEqual(await amounts(desk, "Cobranças"), [16000]);
 });

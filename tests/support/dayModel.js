@@ -49,7 +49,23 @@ export function dayModel() {
         const isRebooked = model.visits.some(
             (other) => other.client === client && other.status === "scheduled" && other.slot === wrong,
         );
-        if (truth === "off" && (isRebooked || rowsOf(visit, client).some(({ kind }) => kind === "her own")))
+        const heard = rowsOf(visit, client).findLast((row) => !row.skipped && row.told[visit.id] === wrong);
+        const isReplaced = model.log
+            .slice(model.log.indexOf(heard) + 1)
+            .some(
+                (row) =>
+                    !row.skipped &&
+                    model.visits.some(
+                        (other) =>
+                            other !== visit &&
+                            row.told[other.id] === wrong &&
+                            rowsOf(other, client).includes(row),
+                    ),
+            );
+        if (
+            truth === "off" &&
+            (isRebooked || isReplaced || rowsOf(visit, client).some(({ kind }) => kind === "her own"))
+        )
             return null;
         const kind = truth === "off" ? "cancellation" : wrong === "off" ? "booking_accept" : "reschedule";
         return since.some((row) => !row.skipped || row.kind === kind) ? null : kind;
@@ -87,6 +103,27 @@ export function dayModel() {
             client === visit.client &&
             ids.includes(visit.id);
         model.log = model.log.filter((row) => !isExcuse(row));
+    };
+
+    /** A discount from before a payment is older than whatever payments now stand after it. */
+    model.pay = (visit, cents) => {
+        for (const { discounted } of model.log.filter((row) => row.discounted?.visit === visit))
+            discounted.paymentCount = Math.min(discounted.paymentCount, visit.payments.length);
+        visit.payments.push(cents);
+    };
+
+    /** A discount of R$ 10 goes with its message, unless the visit was repriced, paid or charged since. */
+    model.takeBack = (ids) => {
+        for (const row of model.log.filter(({ id }) => ids.includes(id)).reverse()) {
+            const { visit, price, paymentCount } = row.discounted || {};
+            const later = model.log.slice(model.log.indexOf(row) + 1).filter(({ id }) => !ids.includes(id));
+            const isCharged = later.some(
+                (other) => other.amount && !other.skipped && other.ids.includes(visit?.id),
+            );
+            if (visit && visit.price === price && visit.payments.length <= paymentCount && !isCharged)
+                visit.price += 1000;
+        }
+        model.log = model.log.filter(({ id }) => !ids.includes(id));
     };
 
     model.owed = (client) =>
