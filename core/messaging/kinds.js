@@ -225,7 +225,7 @@ export const MESSAGE_KINDS = {
         moment: "filling",
         fields: [...OF_A_CHARGE, "remaining"],
         needs: A_WAY_TO_PAY,
-        body: "Oi, {client}! O sinal do seu horário de {when}, às {time}, fica em {price}. O total é {total}, então ficam faltando {remaining}.\nSegue o Pix:\n{pixlink}\n{pixcode}",
+        body: "Oi, {client}! O sinal do seu horário de {when}, às {time}, fica em {price}. O total é {total}, e depois deste Pix ficam faltando {remaining}.\nSegue o Pix:\n{pixlink}\n{pixcode}",
         why: (draft) => `Sinal de ${chargeWords(draft)}`,
         example: ({ visit }) => ({
             visits: [withoutPayments(visit)],

@@ -54,7 +54,7 @@ test("the next visit, the key and a deposit's parts read as a person would write
         composeMessage(chargeDraft([visit], { amountCents: 3000, isDeposit: true }), salon, {
             isFolded: true,
         }),
-        /fica em R\$ 30,00\. O total é R\$ 80,00, então ficam faltando R\$ 50,00\.\nSegue o Pix:\n\[código Pix\]$/,
+        /fica em R\$ 30,00\. O total é R\$ 80,00, e depois deste Pix ficam faltando R\$ 50,00\.\nSegue o Pix:\n\[código Pix\]$/,
     );
 });
 
