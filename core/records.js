@@ -154,6 +154,7 @@ export const RECORD_SHAPES = {
         amountCents: z.int().min(0).nullish(),
         priceCents: z.int().min(0).nullish(),
         owedCents: z.int().min(0).nullish(),
+        isCopied: z.boolean().nullish(),
         isInAdvance: z.boolean().nullish(),
     }),
     expense: shape({

@@ -1,17 +1,21 @@
+import { answerOf } from "../core/answers";
 import { hourWords } from "../core/dateWords";
 import * as edits from "../data/edits/answers";
-import { cancelVisit } from "./appointments";
+import { cancelVisit, reopenVisit } from "./appointments";
 import { writeBook } from "./book";
 import { salonClock } from "./clock";
+import { offerUndo } from "./lastAction";
 import { offerFreedTime } from "./offers";
 import { choose } from "./sheets";
 
-export const setAnswer = (visits, isComing) =>
-    writeBook(
-        edits.setAnswer,
-        visits.map(({ id }) => id),
-        isComing,
-    );
+export async function setAnswer(visits, isComing) {
+    const ids = visits.map(({ id }) => id);
+    await writeBook(edits.setAnswer, ids, isComing);
+    if (isComing)
+        offerUndo(`${visits[0].client.name} confirmou`, () =>
+            writeBook(edits.setAnswer, ids, answerOf(visits[0])),
+        );
+}
 
 /** "Desmarcou": asks which, if she has several visits that day, cancels, and offers the time that is freed. */
 export async function cancelForClient(visits) {
@@ -24,5 +28,9 @@ export async function cancelForClient(visits) {
             ? await choose("Qual horário?", null, [...options, { label: "Todos", value: visits }])
             : visits;
     for (const visit of chosen ?? []) if (!(await cancelVisit(visit, true))) return;
-    if (chosen) await offerFreedTime(chosen);
+    if (!chosen) return;
+    offerUndo(`Você cancelou o horário de ${chosen[0].client.name}`, async () => {
+        for (const visit of chosen) await reopenVisit(visit);
+    });
+    await offerFreedTime(chosen);
 }

@@ -4,6 +4,8 @@ import * as edits from "../data/edits/payments";
 import { updateBusiness } from "../data/edits/setup";
 import { actionOf, currentSetup, writeBook } from "./book";
 import { copy } from "./clipboard";
+import { offerUndo } from "./lastAction";
+import { recordMessage } from "./messageLog";
 import { ask, choose } from "./sheets";
 
 /** Asks how, and how much. `amountCents` is what a charge asked for. Resolves to whether she marked it. */
@@ -14,12 +16,16 @@ export const markPaid = (visits, amountCents) =>
         onPaid: (payment) => receivePayment(visits, payment),
     });
 
-export const receivePayment = (visits, payment) =>
-    writeBook(
+export async function receivePayment(visits, payment) {
+    const paidIds = await writeBook(
         edits.receivePayment,
         visits.map((visit) => visit.id),
         payment,
     );
+    offerUndo(`Você marcou ${formatMoney(payment.amountCents)} como pago`, async () => {
+        for (const id of paidIds) await undoPayment(id);
+    });
+}
 
 export const undoPayment = actionOf(edits.undoPayment);
 
@@ -47,6 +53,11 @@ export async function chargeWithPix(visit) {
     if (currentSetup().business.pixKey || (await askForPixKey())) await ask("charge", { visitId: visit.id });
 }
 
-/** A copied code is as good as a sent one, so a discount takes effect. */
+/** A copied code is as good as a sent one: a discount takes effect, and a deposit waits to be paid. */
 export const copyCharge = (charge, code) =>
-    Promise.all([copy(code, "Código Pix copiado."), writeBook(edits.setPrices, charge.prices)]);
+    Promise.all([
+        copy(code, "Código Pix copiado."),
+        charge.kind === "deposit"
+            ? recordMessage({ ...charge, isCopied: true }, code)
+            : writeBook(edits.setPrices, charge.prices),
+    ]);

@@ -1,5 +1,4 @@
 // The one send path: every WhatsApp message, from any screen, goes through sendMessage.
-import { create } from "zustand";
 import { composeMessage, detailToAsk, holeIn } from "../core/messaging/compose";
 import { logEntry } from "../core/messaging/logEntry";
 import { templateOf } from "../core/messaging/templates";
@@ -13,14 +12,10 @@ import { CHAT_FAILURE, openChat } from "../device/whatsapp";
 import { actionOf, currentSetup, useSetup, writeBook } from "./book";
 import { useSalonClock } from "./clock";
 import { attempt } from "./errors";
+import { forgetLastAction, offerUndo } from "./lastAction";
 import { recordMessage } from "./messageLog";
 import { ask } from "./sheets";
 import { showToast } from "./toast";
-
-/** Her last send or skip, `{ words, ids }`, which she can undo on the spot. */
-export const useLastHandled = create(() => null);
-
-export const forgetLastHandled = () => useLastHandled.setState(null, true);
 
 async function openOrCopy(phone, text, recorded) {
     if (await openChat(phone, text, recorded)) return true;
@@ -61,14 +56,8 @@ export async function sendMessage(draft, business = currentSetup().business) {
     const recorded = recordMessage(draft, text, templateOf(draft, salon.templates));
     const isOpened = await openOrCopy(client.phone, text, recorded);
     const id = await recorded;
-    if (id && isOpened)
-        useLastHandled.setState(
-            {
-                words: client.name ? `Você abriu a conversa de ${client.name}` : "Você abriu o WhatsApp",
-                ids: [id],
-            },
-            true,
-        );
+    const words = client.name ? `Você abriu a conversa de ${client.name}` : "Você abriu o WhatsApp";
+    if (id && isOpened) offerUndo(words, () => takeBack({ ids: [id] }));
     // The words were copied instead, so a discount in them stands.
     else if (id) await writeBook(removeMessages, [id]);
     return isOpened;
@@ -83,12 +72,12 @@ export async function skipMessages(drafts) {
         drafts.map((draft) => logEntry(draft, null, Date.now())),
     );
     const words = `Você pulou ${drafts.length > 1 ? `${drafts.length} mensagens` : drafts[0].client.name}`;
-    useLastHandled.setState({ words, ids }, true);
+    offerUndo(words, () => takeBack({ ids }));
 }
 
 /** "Não enviei", and the undoing of a skip. */
 export async function takeBack({ ids }) {
-    forgetLastHandled();
+    forgetLastAction();
     await writeBook(retractMessages, ids);
 }
 

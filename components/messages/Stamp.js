@@ -16,12 +16,16 @@ import Row from "../layout/Row";
 import Note from "../Note";
 import SendButton from "./SendButton";
 
+function actWords({ skipped, isCopied }) {
+    if (skipped) return "Você pulou";
+    return isCopied ? "Você copiou o código" : "Você abriu o WhatsApp";
+}
+
 export function StampText({ message }) {
     const { zone, today } = useSalonClock();
     return (
         <Note color={message.skipped ? colors.quiet : colors.chatInk}>
-            {message.skipped ? "Você pulou" : "Você abriu o WhatsApp"}{" "}
-            {stampWords(zone, message.sentAt, today)}
+            {actWords(message)} {stampWords(zone, message.sentAt, today)}
         </Note>
     );
 }

@@ -37,8 +37,9 @@ export default function TemplateBodyEditor({ kind }) {
     function insert(tag) {
         const { start, end } =
             cursor.current?.end <= body.length ? cursor.current : { start: body.length, end: body.length };
-        write(body.slice(0, start) + tag + body.slice(end));
-        cursor.current = { start: start + tag.length, end: start + tag.length };
+        const upToCursor = body.slice(0, start).replace(/[\p{L}\p{N}}]$/u, "$& ") + tag;
+        write(upToCursor + body.slice(end));
+        cursor.current = { start: upToCursor.length, end: upToCursor.length };
         setMovedTo(cursor.current);
         // The form's own setFocus waits for a timer, and a space typed before then would press the chip again.
         input.current.focus();

@@ -1,17 +1,18 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { forgetLastHandled, takeBack, useLastHandled } from "../../store/send";
+import { forgetLastAction, undoLastAction, useLastAction } from "../../store/lastAction";
 import { shadow, space } from "../../theme";
 import Button from "../Button";
 import Card from "../Card";
+import IconButton from "../IconButton";
 import { page } from "../layout/page";
 import { inRow } from "../layout/Row";
 import Note from "../Note";
 
-/** Her last send or skip. It lies over the list's foot, so that no row moves when it comes or goes. */
+/** What she last did to a row. It lies over the list's foot, so that no row moves when it comes or goes. */
 export default function UndoBar() {
-    const last = useLastHandled();
-    useFocusEffect(forgetLastHandled);
+    const last = useLastAction();
+    useFocusEffect(forgetLastAction);
     if (!last) return null;
     return (
         <View style={[page.column, styles.place]}>
@@ -19,7 +20,8 @@ export default function UndoBar() {
                 <Note numberOfLines={2} style={inRow.fill}>
                     {last.words}
                 </Note>
-                <Button title="Desfazer" icon="arrow-undo-outline" small onPress={() => takeBack(last)} />
+                <Button title="Desfazer" small onPress={undoLastAction} />
+                <IconButton icon="close" label="Fechar aviso" onPress={forgetLastAction} />
             </Card>
         </View>
     );
@@ -27,5 +29,12 @@ export default function UndoBar() {
 
 const styles = StyleSheet.create({
     place: { position: "absolute", bottom: space.sm },
-    bar: { flexDirection: "row", alignItems: "center", paddingVertical: space.xs, ...shadow.raised },
+    bar: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.xs,
+        paddingVertical: space.xs,
+        paddingRight: 0,
+        ...shadow.raised,
+    },
 });

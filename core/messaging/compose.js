@@ -77,6 +77,8 @@ export function previewDraft(template, { visit: realVisit, sameDay = [] }, clock
         ...kindOf(template).example?.({ visit, sameDay, clock }),
         client: {
             ...visit.client,
+            // So that the link in a test can't answer for a real client.
+            id: made.id,
             booked: nextStartOf(visit.client, clock.now) ? visit.client.booked : [start],
         },
         template,

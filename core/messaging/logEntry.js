@@ -36,6 +36,7 @@ export function logEntry(draft, text, now, template = { body: "" }) {
         text: cut(text ?? "", LIMITS.loggedText),
         sentAt: toIso(Math.max(now, latest + 1)),
         skipped: text === null,
+        ...(draft.isCopied && { isCopied: true }),
         ...(isCharge(draft) && {
             amountCents,
             priceCents: totalPrice(visits),

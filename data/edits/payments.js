@@ -12,18 +12,23 @@ import { change, mustFind, put } from "../writes.js";
 
 const mustFindAll = (tx, ids) => Promise.all(ids.map((id) => mustFind(tx, "appointment", id)));
 
-/** Takes `amountCents`, or all that is owed, for these visits. `shareOut` says what another amount means. */
+/**
+ * Takes `amountCents`, or all that is owed, for these visits, and returns the ids of those that it reached.
+ * `shareOut` says what another amount means.
+ */
 export async function receivePayment(tx, ids, { method, ...amount }) {
     const unpaid = (await mustFindAll(tx, ids)).filter(isChargeable);
     if (unpaid.length === 0) throw new Refusal("Este valor já está marcado como pago.");
-    for (const { visit, cents } of shareOut(unpaid, amount)) {
+    const shares = shareOut(unpaid, amount).filter(
+        ({ visit, cents }) => cents > 0 || !unpaid.includes(visit),
+    );
+    for (const { visit, cents } of shares) {
         const payment = { cents, method, paidAt: toIso(tx.now) };
         await change(tx, "appointment", visit.id, ({ priceCents }) =>
-            cents > 0 || priceCents !== visit.priceCents
-                ? withPayment(visit, { ...payment, priceBefore: priceCents })
-                : visit,
+            withPayment(visit, { ...payment, priceBefore: priceCents }),
         );
     }
+    return shares.map(({ visit }) => visit.id);
 }
 
 export const undoPayment = (tx, id) => change(tx, "appointment", id, withoutLastPayment);

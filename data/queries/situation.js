@@ -2,7 +2,7 @@ import { noticesFor } from "../../core/messaging/notices.js";
 import { settlingStamp } from "../../core/messaging/stamps.js";
 import { isChargeable } from "../../core/payments.js";
 import { toIso } from "../../core/time.js";
-import { holdsTime } from "../../core/visits.js";
+import { holdsTime, isUpcoming } from "../../core/visits.js";
 import { clientById } from "./clients.js";
 import { keyVisitsOf, visitInContext } from "./visits.js";
 
@@ -28,7 +28,7 @@ export async function readSituation(sql, { clientId, visitId }, { zone, now, tod
             client,
             visit,
             sameDay,
-            served: holdsTime(visit) && visit,
+            served: holdsTime(visit) && !isUpcoming(visit, now) && visit,
             cancelled: visit.status === "cancelled" && visit,
             unpaid: [visit].filter(isChargeable),
         }

@@ -37,7 +37,8 @@ export default function AppointmentFormScreen({ navigation, route }) {
         async onSubmit(fields, all) {
             const id = await saveAppointment(fields, visit);
             if (!id) return;
-            if (visit) navigation.popTo("Appointment", { id });
+            if (visit)
+                navigation.popTo("Appointment", { id, formerId: id === visit.id ? undefined : visit.id });
             else showBooked(id, all.start);
         },
     });

@@ -54,7 +54,13 @@ function Stamps({ visit, sameDay, namedWith }) {
     );
 }
 
-function Visit(context) {
+/** For the cancelled visit whose time this one has just taken. */
+function FormerFollowUps({ id }) {
+    const { visit } = useVisit(id);
+    return visit && <VisitFollowUps visit={visit} />;
+}
+
+function Visit({ formerId, ...context }) {
     const { visit, sameDay } = context;
     const navigation = useNavigation();
     const { next, shortcuts, rare } = useVisitActions(context);
@@ -79,6 +85,7 @@ function Visit(context) {
         >
             {/* A new status starts again at the top, where its message is offered. */}
             <Scroll key={visit.status}>
+                {formerId && <FormerFollowUps id={formerId} />}
                 <VisitFollowUps visit={visit} />
                 <VisitSummary visit={visit} clash={findClash(visit, sameDay)} />
                 <Row wrap style={styles.shortcuts}>
@@ -99,7 +106,7 @@ function Visit(context) {
 export default function AppointmentScreen({ route }) {
     const context = useVisit(route.params.id);
     return context.visit ? (
-        <Visit {...context} />
+        <Visit {...context} formerId={route.params.formerId} />
     ) : (
         <StackScreen title={TITLE}>
             <Gone record={context.visit} />

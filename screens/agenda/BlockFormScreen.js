@@ -11,7 +11,7 @@ import { changedValues } from "../../core/forms/changes";
 import { dateIn } from "../../core/time";
 import { showDay } from "../../store/agendaPlace";
 import { deleteBlock, saveBlock, useVisitsUnder } from "../../store/blocks";
-import { useSalonClock } from "../../store/clock";
+import { salonClock, useSalonClock } from "../../store/clock";
 
 /** One end of the block: its day and, when it has a `time`, its hour. */
 function Edge({ day, time }) {
@@ -41,7 +41,12 @@ export default function BlockFormScreen({ navigation, route }) {
         if (!saved) return;
         const day = dateIn(zone, span.start);
         if (!saved.isDayOff) showDay(day > today ? day : today);
-        navigation.popTo("Tabs", { screen: saved.isDayOff ? "Messages" : "Agenda" });
+        navigation.popTo(
+            "Tabs",
+            saved.isDayOff
+                ? { screen: "Messages", params: { sentHereAt: salonClock().now } }
+                : { screen: "Agenda" },
+        );
     }
 
     const form = useTypedForm({ schema, values, isEdit: Boolean(block), onSubmit: save });

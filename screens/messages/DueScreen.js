@@ -51,7 +51,7 @@ function renderRow({ item: { key: _key, section, ...due } }) {
     );
 }
 
-export default function DueScreen({ navigation }) {
+function Desk({ navigation }) {
     const { sections, dueCount, doneCount, declinedCount, furtherDate } = useDueList() ?? {};
     const sectionsOff = usePreferences((state) => state.sectionsOff);
     const pull = usePullToSync();
@@ -122,7 +122,11 @@ export default function DueScreen({ navigation }) {
                         <EmptyState
                             icon="checkmark-done-circle-outline"
                             title="Tudo em dia"
-                            text="Avisos, lembretes, aniversários, agradecimentos e cobranças aparecem aqui na hora de enviar."
+                            text={
+                                next
+                                    ? "Quando sobrar um tempo, há clientes em Hora de voltar, mais abaixo."
+                                    : "Avisos, lembretes, aniversários, agradecimentos e cobranças aparecem aqui na hora de enviar."
+                            }
                         >
                             {more}
                         </EmptyState>
@@ -134,6 +138,11 @@ export default function DueScreen({ navigation }) {
             <UndoBar />
         </TabScreen>
     );
+}
+
+/** A new `sentHereAt` starts the list afresh, at its top: something has sent her here to see what is first. */
+export default function DueScreen({ navigation, route }) {
+    return <Desk key={route.params?.sentHereAt} navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({

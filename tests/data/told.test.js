@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { chargeDraft, standingCharge } from "../../core/messaging/charges.js";
-import { previewDraft } from "../../core/messaging/compose.js";
+import { composeMessage, previewDraft } from "../../core/messaging/compose.js";
 import { birthdayDraft, confirmationDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts.js";
 import { openedStamp } from "../../core/messaging/stamps.js";
 import { DEFAULT_TEMPLATES } from "../../core/messaging/templates.js";
@@ -14,7 +14,7 @@ import { clientById } from "../../data/queries/clients.js";
 import { plannedAlerts } from "../../data/queries/due.js";
 import { exampleVisit } from "../../data/queries/visits.js";
 import { openDesk } from "../support/desk.js";
-import { at, ZONE } from "../support/samples.js";
+import { aSalon, at, ZONE } from "../support/samples.js";
 
 const [PHONE, OTHER_PHONE] = ["+5521987654321", "+5511987650000"];
 
@@ -193,4 +193,17 @@ test("a join with another number keeps the twin's wish and notice, and asks for 
         Lembretes: ["Ana Souza"],
         "Feitas hoje": ["Ana Souza"],
     });
+});
+
+test("the answer link of a preview or a test isn't the real client's", async () => {
+    const { desk, id } = await reminded();
+    const visit = await desk.visit(id);
+    const salon = aSalon({ now: desk.clock().now, serverUrl: "https://salao.example" });
+    Object.assign(salon.business, { bookingSlug: "bela", linkSecret: "secret" });
+    const drafts = [
+        reminderDraft([visit], desk.clock()),
+        previewDraft(DEFAULT_TEMPLATES[0], { visit }, desk.clock()),
+    ];
+    const [real, tested] = drafts.map((draft) => composeMessage(draft, salon).match(/https:\S+/)[0]);
+    assert.notEqual(tested, real);
 });
