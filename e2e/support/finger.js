@@ -1,11 +1,13 @@
 // The timing of a person's taps. A script is faster than any finger: it would aim at a row that is about to move,
 // and the app would take its taps for a double tap.
+import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 import { DOUBLE_TAP } from "../../core/doubleTap.js";
 
 const MARGIN = { ms: 20, points: 10 };
 const HELD_MS = 30;
 const LOOK_AGAIN_MS = 10;
+const MOST_LOOKS = 2000;
 
 /** Runs in the page, so that taps are timed by the page's clock even when a test fakes it. */
 function rememberTaps() {
@@ -17,13 +19,16 @@ function rememberTaps() {
 /** Runs in the page. While a call to the database's worker has no reply, the screen may be about to change. */
 function trackDatabaseCalls() {
     const waiting = (window.databaseCalls = new Set());
-    const noteReply = ({ data }) => waiting.delete(data.id);
-    const noteFailure = () => waiting.clear();
+    let hasAnswered = false;
+    function noteReply({ data }) {
+        hasAnswered = true;
+        waiting.delete(data.id);
+    }
     const { postMessage } = Worker.prototype;
     Worker.prototype.postMessage = function (call, ...rest) {
-        waiting.add(call.id);
-        this.addEventListener("message", noteReply, true);
-        this.addEventListener("error", noteFailure, true);
+        // A worker that fails to load never answers.
+        if (hasAnswered) waiting.add(call.id);
+        this.addEventListener("message", noteReply);
         postMessage.call(this, call, ...rest);
     };
 }
@@ -75,7 +80,10 @@ export function fingerOn(page) {
     async function takeAim(locator) {
         await isWatching;
         await locator.waitFor?.();
-        while (await page.evaluate(() => window.databaseCalls?.size)) await sleep(LOOK_AGAIN_MS);
+        for (let looks = 0; await page.evaluate(() => window.databaseCalls?.size); looks++) {
+            assert.ok(looks < MOST_LOOKS, "the database never answered");
+            await sleep(LOOK_AGAIN_MS);
+        }
         await waitOutDoubleTap(locator);
     }
 
