@@ -17,7 +17,7 @@ export default function UndoBar() {
     return (
         <View style={[page.column, styles.place]}>
             <Card style={styles.bar} role="status">
-                <Note numberOfLines={2} style={inRow.fill}>
+                <Note numberOfLines={3} style={inRow.fill}>
                     {last.words}
                 </Note>
                 <Button title="Desfazer" small onPress={undoLastAction} />
