@@ -66,6 +66,7 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
     return {
         next,
         shortcuts: others([
+            !isForLater && complete,
             unsent(remind),
             unsent(thank),
             holdsTime(visit) &&
@@ -92,7 +93,7 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
             },
         ]),
         rare: others([
-            complete,
+            isForLater && complete,
             pay,
             !holdsTime(visit) &&
                 isChargeable(visit) && { title: "Cobrar com Pix", onPress: () => chargeWithPix(visit) },
