@@ -108,8 +108,8 @@ const TOLD_AHEAD = "SELECT subjectId FROM messageSubject WHERE told > ?";
 /** The visits that may need a notice or an answer: told of a time that is ahead, or ahead and answered, told of or called off. */
 export const changedVisits = async (sql, now) => [
     ...(await sql.records(
-        `${VISITS} WHERE a.id IN (${TOLD_AHEAD} UNION SELECT appointmentId FROM visitAnswer WHERE start > ?
-            UNION SELECT id FROM appointment WHERE start > ? AND (
+        `${VISITS} WHERE a.id IN (${TOLD_AHEAD} UNION ALL SELECT appointmentId FROM visitAnswer WHERE start > ?
+            UNION ALL SELECT id FROM appointment WHERE start > ? AND (
             data ->> 'cancelledBy' = 'dayOff' OR EXISTS (SELECT 1 FROM messageSubject WHERE subjectId = id AND told != start)))
          ORDER BY a.start`,
         now,
