@@ -27,7 +27,7 @@ export const aboutVisits = (kind, visits, dealtWith) => ({
 });
 
 /** For a message that is sent once for these visits, whichever of them it was for. A mention doesn't count. */
-export function onceFor(kind, visits) {
+function onceFor(kind, visits) {
     const rowsFor = (visit) => messagesOf(visit).filter((message) => !subjectIn(message, visit).isMention);
     return aboutVisits(kind, visits, [visits.flatMap(rowsFor).filter(ofKind(kind))]);
 }
