@@ -8,6 +8,7 @@ import { explain } from "../../store/errors";
  * A form whose rules are one of core/forms' schemas. `submit` gives `onSubmit` the parsed values; if that
  * fails, the reason shows at its field or above the button, and everything typed stays. With `isEdit` it gives
  * only what she changed, so that saving can't undo another phone's edit, and all the values as a second argument.
+ * `submitTo(action)` does the same for a second button.
  */
 export function useTypedForm({ schema, values, onSubmit, isEdit, mode }) {
     const form = useForm({ resolver: zodResolver(schema), defaultValues: values, mode });
@@ -25,15 +26,17 @@ export function useTypedForm({ schema, values, onSubmit, isEdit, mode }) {
         working.current = false;
     }
 
-    function send(parsed) {
-        const opened = isEdit && schema.safeParse(form.formState.defaultValues).data;
-        return perform(() => onSubmit(opened ? changedValues(opened, parsed) : parsed, parsed));
-    }
+    const submitTo = (action) =>
+        form.handleSubmit((parsed) => {
+            const opened = isEdit && schema.safeParse(form.formState.defaultValues).data;
+            return perform(() => action(opened ? changedValues(opened, parsed) : parsed, parsed));
+        })();
 
     return {
         ...form,
         perform,
         isWorking: () => working.current,
-        submit: () => form.handleSubmit(send)(),
+        submit: () => submitTo(onSubmit),
+        submitTo,
     };
 }

@@ -7,7 +7,6 @@ import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import Row from "../../components/layout/Row";
 import { blockForm, blockValues, newBlockValues } from "../../core/forms/block";
-import { changedValues } from "../../core/forms/changes";
 import { dateIn } from "../../core/time";
 import { showDay } from "../../store/agendaPlace";
 import { deleteBlock, saveBlock, useVisitsUnder } from "../../store/blocks";
@@ -33,8 +32,6 @@ const CallOffButton = ({ block, onPress }) =>
 export default function BlockFormScreen({ navigation, route }) {
     const { block, date } = route.params;
     const { zone, today } = useSalonClock();
-    const schema = blockForm(zone);
-    const values = block ? blockValues(block, zone) : newBlockValues(date);
 
     async function save(fields, { span }) {
         const saved = await saveBlock({ ...fields, id: block?.id });
@@ -49,13 +46,14 @@ export default function BlockFormScreen({ navigation, route }) {
         );
     }
 
-    const form = useTypedForm({ schema, values, isEdit: Boolean(block), onSubmit: save });
+    const form = useTypedForm({
+        schema: blockForm(zone),
+        values: block ? blockValues(block, zone) : newBlockValues(date),
+        isEdit: Boolean(block),
+        onSubmit: save,
+    });
     // Saving with the span, changed or not, asks about the visits under it.
-    const callOff = form.handleSubmit((all) =>
-        form.perform(() =>
-            save({ ...changedValues(schema.safeParse(values).data ?? {}, all), span: all.span }, all),
-        ),
-    );
+    const callOff = () => form.submitTo((fields, all) => save({ ...fields, span: all.span }, all));
     const [isAllDay, firstDate, lastDate] = useWatch({
         control: form.control,
         name: ["isAllDay", "firstDate", "lastDate"],
@@ -90,7 +88,7 @@ export default function BlockFormScreen({ navigation, route }) {
                 placeholder="Feriado, médico, férias"
                 hint="Só você vê. Não aparece no link nem nas mensagens."
             />
-            {block && <CallOffButton block={block} onPress={() => callOff()} />}
+            {block && <CallOffButton block={block} onPress={callOff} />}
         </FormScreen>
     );
 }
