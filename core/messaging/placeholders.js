@@ -138,10 +138,9 @@ function split(text, hasRoundFields) {
     const parts = [];
     let from = 0;
     for (const { 0: written, index } of text.matchAll(FIELD)) {
-        const isBlank = fillsBlank(text.slice(0, index), text.slice(index + written.length));
-        const names = written.endsWith("}")
-            ? [SPELLINGS.get(spellingOf(written))]
-            : readPasted(written, isBlank);
+        const isBraced = written.endsWith("}");
+        const isBlank = !isBraced && fillsBlank(text.slice(0, index), text.slice(index + written.length));
+        const names = isBraced ? [SPELLINGS.get(spellingOf(written))] : readPasted(written, isBlank);
         const before = text.slice(from, index);
         const place = { isBlank, textBefore: before, fieldBefore: parts.at(-1), hasRoundFields };
         if (names.length === 0 || isAside(written, names[0], place)) continue;
