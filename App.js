@@ -10,7 +10,7 @@ import DoubleTapGuard from "./components/taps/DoubleTapGuard";
 import Toast from "./components/Toast";
 import SessionGate from "./navigation/SessionGate";
 import CrashBoundary from "./screens/account/CrashBoundary";
-import { launch } from "./store/session";
+import { launch } from "./store/account/session";
 import { colors, fontFiles } from "./theme";
 
 export default function App() {

@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
-import { startCrashReports } from "./store/session";
+import { startCrashReports } from "./store/account/session";
 
 startCrashReports();
 registerRootComponent(App);

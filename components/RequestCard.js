@@ -4,7 +4,7 @@ import { formatPhone } from "../core/phone";
 import { REQUEST_LABELS, termsWords } from "../core/requests";
 import { capitalize } from "../core/text";
 import { serviceWords, STATUS_LABELS } from "../core/visits";
-import { useSalonClock } from "../store/clock";
+import { useSalonClock } from "../store/runtime/clock";
 import { statusTones, tones } from "../theme";
 import AppText from "./AppText";
 import ItemCard from "./ItemCard";

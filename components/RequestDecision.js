@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { blockTitle, blockWords } from "../core/blocks";
 import { hourWords } from "../core/dateWords";
-import { useSalonClock } from "../store/clock";
-import { explain } from "../store/errors";
-import { acceptAsBooked, acceptRequest, rejectRequest } from "../store/requests";
+import { acceptAsBooked, acceptRequest, rejectRequest } from "../store/agenda/requests";
+import { useSalonClock } from "../store/runtime/clock";
+import { explain } from "../store/runtime/errors";
 import Button from "./Button";
 import Row, { inRow } from "./layout/Row";
 import Notice from "./Notice";

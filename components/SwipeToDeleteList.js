@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { SwipeListView } from "react-native-swipe-list-view";
-import { attempt } from "../store/errors";
+import { attempt } from "../store/runtime/errors";
 import { colors, radius, space } from "../theme";
 import AppText from "./AppText";
 import { useListProps } from "./layout/List";

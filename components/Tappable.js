@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import { attempt } from "../store/errors";
+import { attempt } from "../store/runtime/errors";
 import { size } from "../theme";
 import { tapJudge } from "./taps/judge";
 

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { hideToast, useToast } from "../store/toast";
+import { hideToast, useToast } from "../store/runtime/toast";
 import { colors, radius, shadow, size, space } from "../theme";
 import AppText from "./AppText";
 

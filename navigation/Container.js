@@ -5,7 +5,7 @@ import {
     useNavigationContainerRef,
 } from "@react-navigation/native";
 import { useEffect } from "react";
-import { followBrowserBack } from "../store/leaving";
+import { followBrowserBack } from "../store/runtime/leaving";
 import { colors } from "../theme";
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };

@@ -9,8 +9,8 @@ import Tag from "../components/Tag";
 import Tappable from "../components/Tappable";
 import Wordmark from "../components/Wordmark";
 import { isLow } from "../core/stock";
-import { useSetup } from "../store/book";
-import { useProducts } from "../store/stock";
+import { useSetup } from "../store/runtime/book";
+import { useProducts } from "../store/salon/stock";
 import { colors, space } from "../theme";
 
 const ENTRIES = [

@@ -1,8 +1,8 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { useNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { onAlertOpened } from "../store/alerts";
-import { dismissSheets } from "../store/sheets";
+import { onAlertOpened } from "../store/messages/alerts";
+import { dismissSheets } from "../store/runtime/sheets";
 import { colors } from "../theme";
 import Container from "./Container";
 import DrawerMenu from "./DrawerMenu";

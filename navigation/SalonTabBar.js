@@ -4,7 +4,7 @@ import AppText from "../components/AppText";
 import CountBadge from "../components/CountBadge";
 import Icon from "../components/Icon";
 import Tappable from "../components/Tappable";
-import { useDueCount } from "../store/due";
+import { useDueCount } from "../store/messages/due";
 import { colors, radius, space } from "../theme";
 
 /** The bar is drawn again at every move between screens, which changes two tabs at most. */

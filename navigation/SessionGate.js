@@ -1,9 +1,9 @@
 import BlockedScreen from "../screens/account/BlockedScreen";
 import FirstPullScreen from "../screens/account/FirstPullScreen";
 import OnboardingScreen from "../screens/account/OnboardingScreen";
-import { useBook } from "../store/book";
-import { launch, useSession } from "../store/session";
-import { useSync } from "../store/sync";
+import { launch, useSession } from "../store/account/session";
+import { useSync } from "../store/account/sync";
+import { useBook } from "../store/runtime/book";
 import AccountStack from "./AccountStack";
 import SalonDrawer from "./SalonDrawer";
 

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { addDays, isDate } from "../../core/calendar";
 import { monthWords } from "../../core/dateWords";
-import { showDay, showOnAgenda } from "../../store/agendaPlace";
+import { showDay, showOnAgenda } from "../../store/agenda/agendaPlace";
 import { colors, space } from "../../theme";
 import AppText from "../AppText";
 import ClockPicker from "../inputs/ClockPicker";

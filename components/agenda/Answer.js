@@ -1,6 +1,6 @@
 // How she notes whether the client is coming.
 import { answerOf } from "../../core/answers";
-import { cancelForClient, setAnswer } from "../../store/answers";
+import { cancelForClient, setAnswer } from "../../store/agenda/answers";
 import Button from "../Button";
 import Row, { inRow } from "../layout/Row";
 

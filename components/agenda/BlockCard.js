@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { blockTitle, blockWords, isWholeDays } from "../../core/blocks";
 import { hourWords } from "../../core/dateWords";
 import { capitalize } from "../../core/text";
-import { useZone } from "../../store/book";
+import { useZone } from "../../store/runtime/book";
 import AgendaRow from "./AgendaRow";
 
 /** `dayStart` is where a block that began on an earlier day begins on this one. */

@@ -1,6 +1,6 @@
 import { confirmationDraft } from "../../core/messaging/drafts";
 import { isUpcoming } from "../../core/visits";
-import { useSalonClock } from "../../store/clock";
+import { useSalonClock } from "../../store/runtime/clock";
 import MessageOffer from "../messages/MessageOffer";
 
 export default function ConfirmationOffer({ visit, ...offer }) {

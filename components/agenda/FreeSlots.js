@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { hourWords } from "../../core/dateWords";
-import { useZone } from "../../store/book";
+import { useZone } from "../../store/runtime/book";
 import { colors, radius, space } from "../../theme";
 import AppText from "../AppText";
 import Tappable from "../Tappable";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useController, useWatch } from "react-hook-form";
 import { joinList } from "../../core/text";
-import { useUsualServiceIds } from "../../store/appointments";
+import { useUsualServiceIds } from "../../store/agenda/appointments";
 import Chip from "../inputs/Chip";
 import FieldFrame from "../inputs/FieldFrame";
 import Row from "../layout/Row";

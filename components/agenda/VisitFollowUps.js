@@ -1,8 +1,8 @@
 import { followUpDraft, viewsOf } from "../../core/messaging/notices";
 import { settlingStamp } from "../../core/messaging/stamps";
-import { askCancelReason, markCancelledByClient } from "../../store/appointments";
-import { useSalonClock } from "../../store/clock";
-import { skipMessages } from "../../store/send";
+import { askCancelReason, markCancelledByClient } from "../../store/agenda/appointments";
+import { skipMessages } from "../../store/messages/send";
+import { useSalonClock } from "../../store/runtime/clock";
 import Button from "../Button";
 import Row, { inRow } from "../layout/Row";
 import MessageOffer from "../messages/MessageOffer";

@@ -6,7 +6,7 @@ import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
 import { dateIn } from "../../core/time";
 import { isUpcoming, serviceWords } from "../../core/visits";
-import { useSalonClock } from "../../store/clock";
+import { useSalonClock } from "../../store/runtime/clock";
 import { statusTones, tones } from "../../theme";
 import AppText from "../AppText";
 import IconButton from "../IconButton";

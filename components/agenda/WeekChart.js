@@ -3,7 +3,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { partsOf } from "../../core/calendar";
 import { dayAndMonth } from "../../core/dateWords";
 import { weekChart } from "../../core/weekChart";
-import { useSetup } from "../../store/book";
+import { useSetup } from "../../store/runtime/book";
 import { space } from "../../theme";
 import { page } from "../layout/page";
 import { inRow } from "../layout/Row";

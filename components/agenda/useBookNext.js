@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { addDays } from "../../core/calendar";
 import { dateIn, instantAt, timeIn } from "../../core/time";
 import { visitTotals } from "../../core/visits";
-import { showOnAgenda } from "../../store/agendaPlace";
-import { saveAppointment } from "../../store/appointments";
-import { useSetup } from "../../store/book";
-import { useSalonClock } from "../../store/clock";
-import { ask } from "../../store/sheets";
+import { showOnAgenda } from "../../store/agenda/agendaPlace";
+import { saveAppointment } from "../../store/agenda/appointments";
+import { useSetup } from "../../store/runtime/book";
+import { useSalonClock } from "../../store/runtime/clock";
+import { ask } from "../../store/runtime/sheets";
 
 /** Goes to the agenda's day of a visit that was just booked, where its confirmation is offered. */
 export function useShowBooked() {

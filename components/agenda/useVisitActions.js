@@ -8,10 +8,16 @@ import { isChargeable, isPaid, receivedOf } from "../../core/payments";
 import { overlaps } from "../../core/slots";
 import { dateIn, toIso } from "../../core/time";
 import { holdsTime, isUpcoming } from "../../core/visits";
-import { cancelVisit, completeVisit, deleteVisit, markMissed, reopenVisit } from "../../store/appointments";
-import { useSalonClock } from "../../store/clock";
-import { offerFreedTime, offerMessages } from "../../store/offers";
-import { chargeWithPix, markPaid, undoPayment } from "../../store/payments";
+import {
+    cancelVisit,
+    completeVisit,
+    deleteVisit,
+    markMissed,
+    reopenVisit,
+} from "../../store/agenda/appointments";
+import { offerFreedTime, offerMessages } from "../../store/messages/offers";
+import { chargeWithPix, markPaid, undoPayment } from "../../store/money/payments";
+import { useSalonClock } from "../../store/runtime/clock";
 import { useBookNext } from "./useBookNext";
 
 /**

@@ -4,8 +4,8 @@ import {
     openPhoneSettings,
     setAlertPreferences,
     useAlertsDenied,
-} from "../../store/alerts";
-import { usePreferences } from "../../store/preferences";
+} from "../../store/messages/alerts";
+import { usePreferences } from "../../store/runtime/preferences";
 import Button from "../Button";
 import Card from "../Card";
 import ClockInput from "../inputs/ClockInput";

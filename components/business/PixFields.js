@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { formatPhone } from "../../core/phone";
 import { normalizePixKey, PIX_KEY_TYPES, pixKeyDoubt } from "../../core/pixKey";
-import { useSetup } from "../../store/book";
+import { useSetup } from "../../store/runtime/book";
 import Button from "../Button";
 import ChoiceField from "../inputs/ChoiceField";
 import TextField from "../inputs/TextField";

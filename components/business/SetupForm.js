@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { updateBusiness } from "../../store/setup";
+import { updateBusiness } from "../../store/salon/setup";
 import { useTypedForm } from "../inputs/useTypedForm";
 import FormScreen from "../layout/FormScreen";
 

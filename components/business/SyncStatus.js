@@ -1,8 +1,8 @@
 import { momentWords } from "../../core/dateWords";
 import { countOf } from "../../core/text";
-import { useSalonClock } from "../../store/clock";
-import { troubleWords } from "../../store/errors";
-import { resendRefused, useQueueStatus, useSync } from "../../store/sync";
+import { resendRefused, useQueueStatus, useSync } from "../../store/account/sync";
+import { useSalonClock } from "../../store/runtime/clock";
+import { troubleWords } from "../../store/runtime/errors";
 import AppText from "../AppText";
 import Button from "../Button";
 import Card from "../Card";

@@ -3,7 +3,7 @@ import { partsOf } from "../../core/calendar";
 import { dayAndMonth } from "../../core/dateWords";
 import { sum } from "../../core/lists";
 import { formatMoney } from "../../core/money";
-import { useExpenses } from "../../store/finance";
+import { useExpenses } from "../../store/money/finance";
 import EmptyState from "../EmptyState";
 import ItemCard from "../ItemCard";
 import Column from "../layout/Column";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useReport } from "../../store/finance";
+import { useReport } from "../../store/money/finance";
 import Card from "../Card";
 import Segments from "../inputs/Segments";
 import Column from "../layout/Column";

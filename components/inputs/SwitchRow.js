@@ -1,5 +1,5 @@
 import { Platform, Pressable, StyleSheet, Switch, View } from "react-native";
-import { attempt } from "../../store/errors";
+import { attempt } from "../../store/runtime/errors";
 import { colors, size } from "../../theme";
 import AppText from "../AppText";
 import Row from "../layout/Row";

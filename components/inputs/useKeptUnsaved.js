@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { pick } from "../../core/lists";
-import { useSetup } from "../../store/book";
-import { preferences, setPreferences } from "../../store/preferences";
+import { useSetup } from "../../store/runtime/book";
+import { preferences, setPreferences } from "../../store/runtime/preferences";
 
 function keep(key, changes) {
     const { [key]: kept, ...others } = preferences().unsaved;

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
 import { changedValues } from "../../core/forms/changes";
-import { explain } from "../../store/errors";
+import { explain } from "../../store/runtime/errors";
 
 /**
  * A form whose rules are one of core/forms' schemas. `submit` gives `onSubmit` the parsed values; if that

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
-import { useAskBeforeClosing } from "../../store/leaving";
-import { confirm } from "../../store/sheets";
+import { useAskBeforeClosing } from "../../store/runtime/leaving";
+import { confirm } from "../../store/runtime/sheets";
 import Button from "../Button";
 import Form from "../inputs/Form";
 import SubmitButton from "../inputs/SubmitButton";

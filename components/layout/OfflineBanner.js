@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { troubleWords } from "../../store/errors";
-import { useSync } from "../../store/sync";
+import { useSync } from "../../store/account/sync";
+import { troubleWords } from "../../store/runtime/errors";
 import { space } from "../../theme";
 import Notice from "../Notice";
 import { page } from "./page";

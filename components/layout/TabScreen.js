@@ -1,7 +1,7 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { countOf } from "../../core/text";
-import { usePendingRequests } from "../../store/requests";
+import { usePendingRequests } from "../../store/agenda/requests";
 import { shadow, space } from "../../theme";
 import Button from "../Button";
 import IconButton from "../IconButton";

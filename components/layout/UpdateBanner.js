@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useNeedsUpdate } from "../../store/setup";
+import { useNeedsUpdate } from "../../store/salon/setup";
 import Notice from "../Notice";
 import { page } from "./page";
 

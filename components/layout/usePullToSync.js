@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { syncNow } from "../../store/sync";
+import { syncNow } from "../../store/account/sync";
 
 /** The props that make a list sync when it is pulled down. */
 export function usePullToSync() {

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { isCharge } from "../../core/messaging/charges";
 import { composeMessage, holeIn } from "../../core/messaging/compose";
 import { styledRuns } from "../../core/messaging/whatsappMarks";
-import { useSalon } from "../../store/send";
+import { useSalon } from "../../store/messages/send";
 import { colors, radius, space } from "../../theme";
 import Notice from "../Notice";
 import Tappable from "../Tappable";

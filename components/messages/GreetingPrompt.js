@@ -1,5 +1,5 @@
 import { greetingOf } from "../../core/messaging/greeting";
-import { askGreeting } from "../../store/clients";
+import { askGreeting } from "../../store/clients/clients";
 import Button from "../Button";
 
 /** Offered while the saved name doesn't say what to call the client, so that her messages go without one. */

@@ -1,4 +1,4 @@
-import { sendMessage } from "../../store/send";
+import { sendMessage } from "../../store/messages/send";
 import Button from "../Button";
 import Shortcut from "../Shortcut";
 

@@ -6,7 +6,7 @@ import { linksLeftOut } from "../../core/messaging/compose";
 import { kindOf } from "../../core/messaging/kinds";
 import { PLACEHOLDERS } from "../../core/messaging/placeholders";
 import { templateFix, templateProblem } from "../../core/messaging/templateCheck";
-import { useSalon } from "../../store/send";
+import { useSalon } from "../../store/messages/send";
 import { colors } from "../../theme";
 import Button from "../Button";
 import Chip from "../inputs/Chip";

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { forgetLastAction, undoLastAction, useLastAction } from "../../store/lastAction";
+import { forgetLastAction, undoLastAction, useLastAction } from "../../store/runtime/lastAction";
 import { shadow, space } from "../../theme";
 import Button from "../Button";
 import Card from "../Card";

@@ -4,9 +4,9 @@ import { bareCodeDraft, chargeDraft, standingCharge } from "../../core/messaging
 import { shortNameOf } from "../../core/messaging/greeting";
 import { pixCodeFor } from "../../core/messaging/values";
 import { isChargeable } from "../../core/payments";
-import { useVisit } from "../../store/appointments";
-import { useSetup } from "../../store/book";
-import { askForPixKey, copyCharge, receivePayment } from "../../store/payments";
+import { useVisit } from "../../store/agenda/appointments";
+import { askForPixKey, copyCharge, receivePayment } from "../../store/money/payments";
+import { useSetup } from "../../store/runtime/book";
 import Button from "../Button";
 import Row, { inRow } from "../layout/Row";
 import SendButton from "../messages/SendButton";

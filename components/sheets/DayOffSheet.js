@@ -3,7 +3,7 @@ import { sum } from "../../core/lists";
 import { formatMoney } from "../../core/money";
 import { receivedOf } from "../../core/payments";
 import { capitalize, countOf } from "../../core/text";
-import { useSalonClock } from "../../store/clock";
+import { useSalonClock } from "../../store/runtime/clock";
 import Button from "../Button";
 import ReasonSheet from "./ReasonSheet";
 

@@ -1,4 +1,4 @@
-import { useAskBeforeClosing } from "../../store/leaving";
+import { useAskBeforeClosing } from "../../store/runtime/leaving";
 import Form from "../inputs/Form";
 import SubmitButton from "../inputs/SubmitButton";
 import { useTypedForm } from "../inputs/useTypedForm";

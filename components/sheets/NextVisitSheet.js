@@ -4,9 +4,9 @@ import { datesAround, insteadOf, nextVisitChoices, servicesToRepeat } from "../.
 import { capitalize, joinList } from "../../core/text";
 import { dateIn } from "../../core/time";
 import { visitTotals } from "../../core/visits";
-import { useSetup } from "../../store/book";
-import { useSalonClock } from "../../store/clock";
-import { useBusy } from "../../store/offers";
+import { useBusy } from "../../store/messages/offers";
+import { useSetup } from "../../store/runtime/book";
+import { useSalonClock } from "../../store/runtime/clock";
 import Button from "../Button";
 import Chip from "../inputs/Chip";
 import Row from "../layout/Row";

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { PAYMENT_METHODS, totalBalance } from "../../core/payments";
-import { useVisits } from "../../store/appointments";
+import { useVisits } from "../../store/agenda/appointments";
 import Button from "../Button";
 import Row from "../layout/Row";
 import AmountField, { useAmount } from "./AmountField";

@@ -1,5 +1,5 @@
 import { pixForm, pixValues } from "../../core/forms/business";
-import { useSetup } from "../../store/book";
+import { useSetup } from "../../store/runtime/book";
 import PixFields from "../business/PixFields";
 import FormSheet from "./FormSheet";
 

@@ -1,6 +1,6 @@
 import { reasonForm } from "../../core/forms/booking";
 import { labelOf } from "../../core/messaging/kinds";
-import { useSendsReason } from "../../store/templates";
+import { useSendsReason } from "../../store/messages/templates";
 import TextField from "../inputs/TextField";
 import FormSheet from "./FormSheet";
 

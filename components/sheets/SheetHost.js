@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Modalize } from "react-native-modalize";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { dismissSheets, useSheets } from "../../store/sheets";
+import { dismissSheets, useSheets } from "../../store/runtime/sheets";
 import { radius, space } from "../../theme";
 import AddressSheet from "./AddressSheet";
 import ChargeSheet from "./ChargeSheet";

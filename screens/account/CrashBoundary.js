@@ -1,6 +1,6 @@
 import { Component } from "react";
-import { reportFailure } from "../../store/session";
-import { dismissSheets } from "../../store/sheets";
+import { reportFailure } from "../../store/account/session";
+import { dismissSheets } from "../../store/runtime/sheets";
 import BlockedScreen from "./BlockedScreen";
 
 export default class CrashBoundary extends Component {

@@ -9,8 +9,8 @@ import HeroScreen from "../../components/layout/HeroScreen";
 import Row from "../../components/layout/Row";
 import Notice from "../../components/Notice";
 import { signInForm, signUpForm } from "../../core/forms/account";
-import { preferences } from "../../store/preferences";
-import { signIn, signUp, useSession } from "../../store/session";
+import { signIn, signUp, useSession } from "../../store/account/session";
+import { preferences } from "../../store/runtime/preferences";
 
 /** Sign-in and sign-up share their two fields, so what she typed stays when she switches. */
 export default function CredentialsScreen({ navigation }) {

@@ -2,9 +2,9 @@ import Button from "../../components/Button";
 import HeroScreen from "../../components/layout/HeroScreen";
 import Notice from "../../components/Notice";
 import ProgressBar from "../../components/ProgressBar";
-import { troubleWords } from "../../store/errors";
-import { signOut } from "../../store/session";
-import { syncNow, useSync } from "../../store/sync";
+import { signOut } from "../../store/account/session";
+import { syncNow, useSync } from "../../store/account/sync";
+import { troubleWords } from "../../store/runtime/errors";
 
 /** A second phone waits here for her book, so that it doesn't offer to set up a salon that exists. */
 export default function FirstPullScreen() {

@@ -12,8 +12,8 @@ import { hoursForm, hoursValues, pixForm, pixValues } from "../../core/forms/bus
 import { firstBusinessForm, firstBusinessValues } from "../../core/forms/firstRun";
 import { normalizePixKey } from "../../core/pixKey";
 import { guessZone } from "../../core/time";
-import { signOut } from "../../store/session";
-import { openBusiness } from "../../store/setup";
+import { signOut } from "../../store/account/session";
+import { openBusiness } from "../../store/salon/setup";
 
 /** What the Pix step took from her first answers doesn't outlive their correction. */
 function followOnPix(pix, before, after) {

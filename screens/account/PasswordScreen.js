@@ -3,7 +3,7 @@ import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import Note from "../../components/Note";
 import { passwordChangeForm } from "../../core/forms/account";
-import { changePassword } from "../../store/session";
+import { changePassword } from "../../store/account/session";
 
 export default function PasswordScreen({ navigation }) {
     const form = useTypedForm({

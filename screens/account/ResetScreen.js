@@ -9,7 +9,7 @@ import { useTypedForm } from "../../components/inputs/useTypedForm";
 import HeroScreen from "../../components/layout/HeroScreen";
 import Notice from "../../components/Notice";
 import { resetForm, resetRequestForm } from "../../core/forms/account";
-import { requestResetCode, resetPassword } from "../../store/session";
+import { requestResetCode, resetPassword } from "../../store/account/session";
 
 const MAILED = "Se este e-mail tiver conta, o código chega em instantes e vale por 15 minutos.";
 const HELD = "Digite o último código que você recebeu. Ele vale por 15 minutos.";

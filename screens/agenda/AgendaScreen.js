@@ -11,10 +11,10 @@ import { inRow } from "../../components/layout/Row";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import { weekOf } from "../../core/calendar";
-import { suggestStart, useAgendaWeek, useOpenTotals } from "../../store/agenda";
-import { resetAgendaPlace, showDay, showOnAgenda, useAgendaPlace } from "../../store/agendaPlace";
-import { useSalonClock } from "../../store/clock";
-import { offerFreeTimes } from "../../store/offers";
+import { suggestStart, useAgendaWeek, useOpenTotals } from "../../store/agenda/agenda";
+import { resetAgendaPlace, showDay, showOnAgenda, useAgendaPlace } from "../../store/agenda/agendaPlace";
+import { offerFreeTimes } from "../../store/messages/offers";
+import { useSalonClock } from "../../store/runtime/clock";
 
 const showToday = () => showOnAgenda({ date: undefined });
 

@@ -19,9 +19,9 @@ import { appointmentForm, appointmentValues } from "../../core/forms/appointment
 import { formatAmount, formatMoney } from "../../core/money";
 import { addMinutes, instantAt } from "../../core/time";
 import { visitTotals } from "../../core/visits";
-import { saveAppointment } from "../../store/appointments";
-import { useAreaCode, useSetup } from "../../store/book";
-import { useSalonClock } from "../../store/clock";
+import { saveAppointment } from "../../store/agenda/appointments";
+import { useAreaCode, useSetup } from "../../store/runtime/book";
+import { useSalonClock } from "../../store/runtime/clock";
 
 /** Edits `visit`, or books a new one at `start`, perhaps with its `client`, `serviceIds` and `priceCents`. */
 export default function AppointmentFormScreen({ navigation, route }) {

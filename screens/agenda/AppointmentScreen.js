@@ -15,9 +15,9 @@ import Shortcut from "../../components/Shortcut";
 import { standingCharge } from "../../core/messaging/charges";
 import { confirmationDraft, dayReminderDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts";
 import { findClash } from "../../core/visits";
-import { useVisit } from "../../store/appointments";
-import { useSalonClock } from "../../store/clock";
-import { choose } from "../../store/sheets";
+import { useVisit } from "../../store/agenda/appointments";
+import { useSalonClock } from "../../store/runtime/clock";
+import { choose } from "../../store/runtime/sheets";
 
 const TITLE = "Agendamento";
 

@@ -8,9 +8,9 @@ import FormScreen from "../../components/layout/FormScreen";
 import Row from "../../components/layout/Row";
 import { blockForm, blockValues, newBlockValues } from "../../core/forms/block";
 import { dateIn } from "../../core/time";
-import { showDay } from "../../store/agendaPlace";
-import { deleteBlock, saveBlock, useVisitsUnder } from "../../store/blocks";
-import { salonClock, useSalonClock } from "../../store/clock";
+import { showDay } from "../../store/agenda/agendaPlace";
+import { deleteBlock, saveBlock, useVisitsUnder } from "../../store/agenda/blocks";
+import { salonClock, useSalonClock } from "../../store/runtime/clock";
 
 /** One end of the block: its day and, when it has a `time`, its hour. */
 function Edge({ day, time }) {

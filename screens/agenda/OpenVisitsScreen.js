@@ -9,8 +9,8 @@ import Note from "../../components/Note";
 import { nearDateWords } from "../../core/dateWords";
 import { capitalize } from "../../core/text";
 import { dateIn } from "../../core/time";
-import { useOpenVisits } from "../../store/agenda";
-import { useSalonClock } from "../../store/clock";
+import { useOpenVisits } from "../../store/agenda/agenda";
+import { useSalonClock } from "../../store/runtime/clock";
 import { space } from "../../theme";
 
 export default function OpenVisitsScreen() {

@@ -13,12 +13,12 @@ import SendButton from "../../components/messages/SendButton";
 import Notice from "../../components/Notice";
 import { whyNoBookingLink } from "../../core/links";
 import { countOf } from "../../core/text";
-import { useSetup } from "../../store/book";
-import { copy, share } from "../../store/clipboard";
-import { useIsLinkBehind } from "../../store/link";
-import { useSalon } from "../../store/send";
-import { saveService, updateBusiness, useActiveServices, useBookingLink } from "../../store/setup";
-import { useLinkDraft } from "../../store/templates";
+import { useSalon } from "../../store/messages/send";
+import { useLinkDraft } from "../../store/messages/templates";
+import { useSetup } from "../../store/runtime/book";
+import { copy, share } from "../../store/runtime/clipboard";
+import { useIsLinkBehind } from "../../store/salon/link";
+import { saveService, updateBusiness, useActiveServices, useBookingLink } from "../../store/salon/setup";
 
 const COPIED = "Link copiado.";
 const DELAYS = {

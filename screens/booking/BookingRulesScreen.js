@@ -1,7 +1,7 @@
 import SetupForm from "../../components/business/SetupForm";
 import TextField from "../../components/inputs/TextField";
 import { bookingRulesForm, bookingRulesValues } from "../../core/forms/business";
-import { useSetup } from "../../store/book";
+import { useSetup } from "../../store/runtime/book";
 
 export default function BookingRulesScreen() {
     return (

@@ -12,8 +12,13 @@ import MessageOffer from "../../components/messages/MessageOffer";
 import RequestCard from "../../components/RequestCard";
 import { replyDraft } from "../../core/messaging/drafts";
 import { REQUEST_LABELS } from "../../core/requests";
-import { rejectAllRequests, useRequest, useRequestHistory, useRequestsToDecide } from "../../store/requests";
-import { syncNow } from "../../store/sync";
+import { syncNow } from "../../store/account/sync";
+import {
+    rejectAllRequests,
+    useRequest,
+    useRequestHistory,
+    useRequestsToDecide,
+} from "../../store/agenda/requests";
 
 const TABS = { pending: "Pendentes", history: "Histórico" };
 const DELAYS = {

@@ -6,8 +6,8 @@ import { SendOrStamp } from "../../components/messages/Stamp";
 import { nearDateWords } from "../../core/dateWords";
 import { birthdayDraft } from "../../core/messaging/drafts";
 import { capitalize } from "../../core/text";
-import { useWeekBirthdays } from "../../store/clients";
-import { useSalonClock } from "../../store/clock";
+import { useWeekBirthdays } from "../../store/clients/clients";
+import { useSalonClock } from "../../store/runtime/clock";
 
 export default function BirthdaysScreen({ navigation }) {
     const { today, zone } = useSalonClock();

@@ -9,9 +9,9 @@ import FormScreen from "../../components/layout/FormScreen";
 import { birthdayIn, parseBirthday } from "../../core/birthday";
 import { clientForm, clientValues, newClientValues } from "../../core/forms/client";
 import { greetingName } from "../../core/messaging/greeting";
-import { useAreaCode } from "../../store/book";
-import { saveClient } from "../../store/clients";
-import { useSalonClock } from "../../store/clock";
+import { saveClient } from "../../store/clients/clients";
+import { useAreaCode } from "../../store/runtime/book";
+import { useSalonClock } from "../../store/runtime/clock";
 
 const PICKER_YEAR = 1992;
 

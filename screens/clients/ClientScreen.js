@@ -31,10 +31,10 @@ import { formatMoney } from "../../core/money";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
 import { serviceWords } from "../../core/visits";
-import { suggestStart } from "../../store/agenda";
-import { deleteClient, useClientPage } from "../../store/clients";
-import { useSalonClock } from "../../store/clock";
-import { offerMessages } from "../../store/offers";
+import { suggestStart } from "../../store/agenda/agenda";
+import { deleteClient, useClientPage } from "../../store/clients/clients";
+import { offerMessages } from "../../store/messages/offers";
+import { useSalonClock } from "../../store/runtime/clock";
 
 const TABS = { visits: "Atendimentos", messages: "Mensagens" };
 

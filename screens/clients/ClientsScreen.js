@@ -13,7 +13,7 @@ import SwipeToDeleteList from "../../components/SwipeToDeleteList";
 import { shortNameOf } from "../../core/messaging/greeting";
 import { phoneWords } from "../../core/phone";
 import { joinList } from "../../core/text";
-import { deleteClient, useClientList, useWeekBirthdays, withClientPage } from "../../store/clients";
+import { deleteClient, useClientList, useWeekBirthdays, withClientPage } from "../../store/clients/clients";
 
 const renderClient = (client, open) => (
     <ItemCard icon="person-outline" title={client.name} detail={phoneWords(client.phone)} onPress={open} />

@@ -7,8 +7,8 @@ import Scroll from "../../components/layout/Scroll";
 import StackScreen from "../../components/layout/StackScreen";
 import Notice from "../../components/Notice";
 import { countOf } from "../../core/text";
-import { openPhoneSettings } from "../../store/alerts";
-import { importContacts, useAddressBook } from "../../store/contacts";
+import { importContacts, useAddressBook } from "../../store/clients/contacts";
+import { openPhoneSettings } from "../../store/messages/alerts";
 import { colors } from "../../theme";
 
 const TITLE = "Importar contatos";

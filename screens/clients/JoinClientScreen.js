@@ -8,7 +8,7 @@ import { page } from "../../components/layout/page";
 import StackScreen from "../../components/layout/StackScreen";
 import Note from "../../components/Note";
 import { phoneWords } from "../../core/phone";
-import { joinClients, useClientList, useSuggestedTwins } from "../../store/clients";
+import { joinClients, useClientList, useSuggestedTwins } from "../../store/clients/clients";
 
 /** Finds the other record of `client`: among the likely ones, or by a search. */
 export default function JoinClientScreen({ navigation, route }) {

@@ -6,8 +6,8 @@ import TextField from "../../components/inputs/TextField";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import { expenseForm, expenseValues, OWN_CATEGORY } from "../../core/forms/expense";
-import { useSalonClock } from "../../store/clock";
-import { deleteExpense, saveExpense, useExpenseCategories } from "../../store/finance";
+import { deleteExpense, saveExpense, useExpenseCategories } from "../../store/money/finance";
+import { useSalonClock } from "../../store/runtime/clock";
 
 /** `expense` is a saved one, or only the date of a new one. */
 export default function ExpenseFormScreen({ navigation, route }) {

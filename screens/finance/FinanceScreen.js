@@ -7,7 +7,7 @@ import Segments from "../../components/inputs/Segments";
 import { page } from "../../components/layout/page";
 import TabScreen from "../../components/layout/TabScreen";
 import { firstOf } from "../../core/calendar";
-import { useSalonClock } from "../../store/clock";
+import { useSalonClock } from "../../store/runtime/clock";
 
 const TABS = { expenses: "Despesas", reports: "Relatórios" };
 

@@ -18,8 +18,8 @@ import Note from "../../components/Note";
 import ProgressBar from "../../components/ProgressBar";
 import { dateWords } from "../../core/dateWords";
 import { withHeadKept } from "../../core/messaging/due";
-import { offerSectionOptions, remindThrough, turnSectionOn, useDueList } from "../../store/due";
-import { usePreferences } from "../../store/preferences";
+import { offerSectionOptions, remindThrough, turnSectionOn, useDueList } from "../../store/messages/due";
+import { usePreferences } from "../../store/runtime/preferences";
 import { size, space } from "../../theme";
 
 /** The sections, with the row under her thumb kept first for as long as she stays on this tab. */

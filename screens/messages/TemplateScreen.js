@@ -12,9 +12,9 @@ import { LIMITS } from "../../core/limits";
 import { kindOf, labelOf } from "../../core/messaging/kinds";
 import { inPortuguese } from "../../core/messaging/placeholders";
 import { isOwn } from "../../core/messaging/templates";
-import { useSetup } from "../../store/book";
-import { sendToMyself } from "../../store/send";
-import { deleteTemplate, resetTemplate, saveTemplate, usePreview } from "../../store/templates";
+import { sendToMyself } from "../../store/messages/send";
+import { deleteTemplate, resetTemplate, saveTemplate, usePreview } from "../../store/messages/templates";
+import { useSetup } from "../../store/runtime/book";
 
 const PREVIEWED_LENGTH = 2 * LIMITS.template;
 

@@ -5,8 +5,8 @@ import SectionTitle from "../../components/layout/SectionTitle";
 import StackScreen from "../../components/layout/StackScreen";
 import { kindOf, labelOf, MOMENTS } from "../../core/messaging/kinds";
 import { oneLine } from "../../core/text";
-import { useSetup } from "../../store/book";
-import { usePreview } from "../../store/templates";
+import { usePreview } from "../../store/messages/templates";
+import { useSetup } from "../../store/runtime/book";
 
 export default function TemplatesScreen({ navigation }) {
     const { templates } = useSetup();

@@ -2,8 +2,8 @@ import BusinessFields from "../../components/business/BusinessFields";
 import SetupForm from "../../components/business/SetupForm";
 import TextField from "../../components/inputs/TextField";
 import { businessForm, businessValues } from "../../core/forms/business";
-import { useSetup } from "../../store/book";
-import { confirmZone } from "../../store/setup";
+import { useSetup } from "../../store/runtime/book";
+import { confirmZone } from "../../store/salon/setup";
 
 export default function BusinessScreen() {
     return (

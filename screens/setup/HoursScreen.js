@@ -1,8 +1,8 @@
 import HoursFields from "../../components/business/HoursFields";
 import SetupForm from "../../components/business/SetupForm";
 import { hoursForm, hoursValues } from "../../core/forms/business";
-import { useSetup } from "../../store/book";
-import { saveHours } from "../../store/setup";
+import { useSetup } from "../../store/runtime/book";
+import { saveHours } from "../../store/salon/setup";
 
 export default function HoursScreen() {
     const { hours, business } = useSetup();

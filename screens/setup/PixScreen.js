@@ -1,7 +1,7 @@
 import PixFields from "../../components/business/PixFields";
 import SetupForm from "../../components/business/SetupForm";
 import { pixForm, pixValues } from "../../core/forms/business";
-import { useSetup } from "../../store/book";
+import { useSetup } from "../../store/runtime/book";
 
 export default function PixScreen() {
     return (

@@ -7,8 +7,8 @@ import StackScreen from "../../components/layout/StackScreen";
 import Note from "../../components/Note";
 import { durationWords } from "../../core/duration";
 import { formatPhone } from "../../core/phone";
-import { useSetup } from "../../store/book";
-import { deleteAccount, signOut, useSession } from "../../store/session";
+import { deleteAccount, signOut, useSession } from "../../store/account/session";
+import { useSetup } from "../../store/runtime/book";
 
 export default function SettingsScreen({ navigation }) {
     const { business } = useSetup();

@@ -3,7 +3,7 @@ import TextField from "../../components/inputs/TextField";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import { productForm, productValues, savedProductForm } from "../../core/forms/product";
-import { deleteProduct, saveProduct } from "../../store/stock";
+import { deleteProduct, saveProduct } from "../../store/salon/stock";
 
 export default function ProductFormScreen({ navigation, route }) {
     const { product } = route.params;

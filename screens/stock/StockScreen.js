@@ -5,7 +5,7 @@ import List from "../../components/layout/List";
 import StackScreen from "../../components/layout/StackScreen";
 import Tag from "../../components/Tag";
 import { formatQuantity, isLow, quantityWords } from "../../core/stock";
-import { adjustStock, useProducts } from "../../store/stock";
+import { adjustStock, useProducts } from "../../store/salon/stock";
 
 export default function StockScreen({ navigation }) {
     const edit = (product) => navigation.navigate("ProductForm", { product });

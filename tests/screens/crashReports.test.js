@@ -39,7 +39,7 @@ test("Sentry starts once, only with a DSN, and gets failures with no name, phone
     await waitFor(() => expect(reports()).toEqual([["ChatNotOpened", undefined]]));
 
     // A cursor that the server refuses makes a real sync fail, with the client's record in its body.
-    const { writeBook } = require("../../store/book");
+    const { writeBook } = require("../../store/runtime/book");
     const { saveClient } = require("../../data/edits/clients");
     await act(async () => {
         await writeBook((tx) => tx.run("UPDATE syncState SET cursor = -1"));

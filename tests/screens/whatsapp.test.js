@@ -11,7 +11,7 @@ const OPENED = /^Você abriu a conversa de/;
 const openedLinks = () => Linking.openURL.mock.calls.map(([link]) => link);
 const textOf = (link) => decodeURIComponent(link.split("text=")[1]);
 const loggedRows = () =>
-    require("../../store/book").readBook((sql) => sql.records("SELECT data FROM messageLog"));
+    require("../../store/runtime/book").readBook((sql) => sql.records("SELECT data FROM messageLog"));
 
 async function readyToRemind() {
     await openApp(booked());

@@ -34,7 +34,7 @@ beforeEach(() => {
 
 afterEach(async () => {
     disk.isFull = false;
-    await act(() => require("../../../store/session").signOut());
+    await act(() => require("../../../store/account/session").signOut());
 });
 
 afterAll(async () => {

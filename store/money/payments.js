@@ -1,12 +1,12 @@
-import { formatMoney } from "../core/money";
-import { receivedOf } from "../core/payments";
-import * as edits from "../data/edits/payments";
-import { updateBusiness } from "../data/edits/setup";
-import { actionOf, currentSetup, writeBook } from "./book";
-import { copy } from "./clipboard";
-import { offerUndo } from "./lastAction";
-import { recordMessage } from "./messageLog";
-import { ask, choose } from "./sheets";
+import { formatMoney } from "../../core/money";
+import { receivedOf } from "../../core/payments";
+import * as edits from "../../data/edits/payments";
+import { updateBusiness } from "../../data/edits/setup";
+import { recordMessage } from "../messages/messageLog";
+import { actionOf, currentSetup, writeBook } from "../runtime/book";
+import { copy } from "../runtime/clipboard";
+import { offerUndo } from "../runtime/lastAction";
+import { ask, choose } from "../runtime/sheets";
 
 /** Asks how, and how much. `amountCents` is what a charge asked for. Resolves to whether she marked it. */
 export const markPaid = (visits, amountCents) =>

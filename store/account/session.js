@@ -1,30 +1,30 @@
 // Who is signed in, and the life of her book on this phone.
 import { create } from "zustand";
-import { countOf } from "../core/text";
-import { createApi } from "../data/api";
-import { markPulled, queueStatus, startOver } from "../data/queue";
-import { deleteBookFile, openBookFile } from "../device/bookFile";
-import { watchDatabaseEngine } from "../device/databaseEngine";
-import { dismissShownAlerts } from "../device/notifications";
-import { keepForOffline } from "../device/offlineCopy";
-import { serverUrl } from "../device/serverAddress";
-import { emptyVault, readVault, writeVault } from "../device/sessionVault";
-import { onConnection, onForeground } from "../device/signals";
-import { hideSplash } from "../device/splash";
-import { claimStorage } from "../device/storageClaim";
-import { refillAlerts, startAlerts } from "./alerts";
-import { loadBook, readBook, unloadBook, writeBook } from "./book";
-import { startClock } from "./clock";
-import { coalesce } from "./coalesce";
+import { countOf } from "../../core/text";
+import { createApi } from "../../data/api";
+import { markPulled, queueStatus, startOver } from "../../data/queue";
+import { deleteBookFile, openBookFile } from "../../device/bookFile";
+import { watchDatabaseEngine } from "../../device/databaseEngine";
+import { dismissShownAlerts } from "../../device/notifications";
+import { keepForOffline } from "../../device/offlineCopy";
+import { serverUrl } from "../../device/serverAddress";
+import { emptyVault, readVault, writeVault } from "../../device/sessionVault";
+import { onConnection, onForeground } from "../../device/signals";
+import { hideSplash } from "../../device/splash";
+import { claimStorage } from "../../device/storageClaim";
+import { refillAlerts, startAlerts } from "../messages/alerts";
+import { writeWaitingRow } from "../messages/messageLog";
+import { loadBook, readBook, unloadBook, writeBook } from "../runtime/book";
+import { startClock } from "../runtime/clock";
+import { coalesce } from "../runtime/coalesce";
+import { attempt, explain } from "../runtime/errors";
+import { forgetPreferencesOf, loadPreferences, preferences, setPreferences } from "../runtime/preferences";
+import { confirm, dismissSheets } from "../runtime/sheets";
+import { showToast } from "../runtime/toast";
 import { endedSessions, forgetEnded, rememberEnded, wasDeleted } from "./endedSessions";
-import { attempt, explain } from "./errors";
-import { writeWaitingRow } from "./messageLog";
-import { forgetPreferencesOf, loadPreferences, preferences, setPreferences } from "./preferences";
-import { confirm, dismissSheets } from "./sheets";
 import { startSync, syncNow } from "./sync";
-import { showToast } from "./toast";
 
-export { reportFailure, startCrashReports } from "../device/crashReports";
+export { reportFailure, startCrashReports } from "../../device/crashReports";
 
 /** `phase` is "loading", "blocked", "signedOut" or "open". `notice` says why she is blocked or signed out. */
 export const useSession = create(() => ({ phase: "loading", email: "", notice: null }));

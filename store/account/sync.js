@@ -1,17 +1,17 @@
 // When the book syncs. No screen waits for it.
 import { create } from "zustand";
-import { MINUTE } from "../core/time";
-import { queueStatus, retryRefused } from "../data/queue";
-import { syncBook } from "../data/syncClient";
-import { readSyncState } from "../data/writes";
-import { reportFailure } from "../device/crashReports";
-import { pushGateway } from "../device/pushGateway";
-import { onConnection, onForeground } from "../device/signals";
-import { currentBook, onBookChange, writeBook } from "./book";
-import { coalesce } from "./coalesce";
-import { troubleOf } from "./errors";
-import { preferences, setPreferences } from "./preferences";
-import { useQuery } from "./useQuery";
+import { MINUTE } from "../../core/time";
+import { queueStatus, retryRefused } from "../../data/queue";
+import { syncBook } from "../../data/syncClient";
+import { readSyncState } from "../../data/writes";
+import { reportFailure } from "../../device/crashReports";
+import { pushGateway } from "../../device/pushGateway";
+import { onConnection, onForeground } from "../../device/signals";
+import { currentBook, onBookChange, writeBook } from "../runtime/book";
+import { coalesce } from "../runtime/coalesce";
+import { troubleOf } from "../runtime/errors";
+import { preferences, setPreferences } from "../runtime/preferences";
+import { useQuery } from "../runtime/useQuery";
 
 const AFTER_CHANGE_MS = 500;
 const FIRST_RETRY_MS = 2000;

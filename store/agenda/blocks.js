@@ -1,10 +1,10 @@
-import { blockTitle, blockWords } from "../core/blocks";
-import * as edits from "../data/edits/blocks";
-import { blocksDuring, visitsUnder } from "../data/queries/blocks";
-import { currentSetup, readBook, writeBook } from "./book";
-import { useSalonClock } from "./clock";
-import { ask, choose, confirmThen } from "./sheets";
-import { useQuery } from "./useQuery";
+import { blockTitle, blockWords } from "../../core/blocks";
+import * as edits from "../../data/edits/blocks";
+import { blocksDuring, visitsUnder } from "../../data/queries/blocks";
+import { currentSetup, readBook, writeBook } from "../runtime/book";
+import { useSalonClock } from "../runtime/clock";
+import { ask, choose, confirmThen } from "../runtime/sheets";
+import { useQuery } from "../runtime/useQuery";
 
 export const useVisitsUnder = ({ start, end }) =>
     useQuery(visitsUnder, { start, end }, useSalonClock().now) ?? [];

@@ -1,16 +1,16 @@
-import { composeMessage, previewDraft } from "../core/messaging/compose";
-import { ANYONE } from "../core/messaging/drafts";
-import { kindOf, labelOf } from "../core/messaging/kinds";
-import { usesPlaceholder } from "../core/messaging/placeholders";
-import { LINK_TEMPLATE, ownDraft, templateOf } from "../core/messaging/templates";
-import { toIso } from "../core/time";
-import * as edits from "../data/edits/setup";
-import { exampleVisit } from "../data/queries/visits";
-import { actionOf, useSetup, writeBook } from "./book";
-import { useSalonClock } from "./clock";
+import { composeMessage, previewDraft } from "../../core/messaging/compose";
+import { ANYONE } from "../../core/messaging/drafts";
+import { kindOf, labelOf } from "../../core/messaging/kinds";
+import { usesPlaceholder } from "../../core/messaging/placeholders";
+import { LINK_TEMPLATE, ownDraft, templateOf } from "../../core/messaging/templates";
+import { toIso } from "../../core/time";
+import * as edits from "../../data/edits/setup";
+import { exampleVisit } from "../../data/queries/visits";
+import { actionOf, useSetup, writeBook } from "../runtime/book";
+import { useSalonClock } from "../runtime/clock";
+import { confirmThen } from "../runtime/sheets";
+import { useQuery } from "../runtime/useQuery";
 import { useSalon } from "./send";
-import { confirmThen } from "./sheets";
-import { useQuery } from "./useQuery";
 
 export const saveTemplate = actionOf(edits.saveTemplate);
 

@@ -1,10 +1,10 @@
-import { logEntry } from "../core/messaging/logEntry";
-import { logMessage } from "../data/edits/messages";
-import { newId } from "../device/bookFile";
-import { reportFailure } from "../device/crashReports";
-import { writeBook } from "./book";
-import { preferences, setPreferences } from "./preferences";
-import { showToast } from "./toast";
+import { logEntry } from "../../core/messaging/logEntry";
+import { logMessage } from "../../data/edits/messages";
+import { newId } from "../../device/bookFile";
+import { reportFailure } from "../../device/crashReports";
+import { writeBook } from "../runtime/book";
+import { preferences, setPreferences } from "../runtime/preferences";
+import { showToast } from "../runtime/toast";
 
 /** Writes the row that is waiting, if any, and resolves to its id. It never rejects: the chat matters more. */
 export async function writeWaitingRow() {

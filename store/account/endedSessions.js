@@ -1,8 +1,8 @@
 // Sessions that the server ended while their books stay on this phone. The token is kept because only it
 // can ask whether the account has since been deleted.
-import { createApi } from "../data/api";
-import { serverUrl } from "../device/serverAddress";
-import { emptyVault, readVault, writeVault } from "../device/sessionVault";
+import { createApi } from "../../data/api";
+import { serverUrl } from "../../device/serverAddress";
+import { emptyVault, readVault, writeVault } from "../../device/sessionVault";
 
 const KEY = "endedSessions";
 

@@ -1,21 +1,21 @@
 // The one send path: every WhatsApp message, from any screen, goes through sendMessage.
-import { composeMessage, detailToAsk, holeIn } from "../core/messaging/compose";
-import { logEntry } from "../core/messaging/logEntry";
-import { templateOf } from "../core/messaging/templates";
-import { Refusal } from "../core/refusal";
-import { saveClient } from "../data/edits/clients";
-import { logSkips, removeMessages, retractMessages } from "../data/edits/messages";
-import { updateBusiness } from "../data/edits/setup";
-import { serverUrl } from "../device/serverAddress";
-import { copyText } from "../device/system";
-import { CHAT_FAILURE, openChat } from "../device/whatsapp";
-import { actionOf, currentSetup, useSetup, writeBook } from "./book";
-import { useSalonClock } from "./clock";
-import { attempt } from "./errors";
-import { forgetLastAction, offerUndo } from "./lastAction";
+import { composeMessage, detailToAsk, holeIn } from "../../core/messaging/compose";
+import { logEntry } from "../../core/messaging/logEntry";
+import { templateOf } from "../../core/messaging/templates";
+import { Refusal } from "../../core/refusal";
+import { saveClient } from "../../data/edits/clients";
+import { logSkips, removeMessages, retractMessages } from "../../data/edits/messages";
+import { updateBusiness } from "../../data/edits/setup";
+import { serverUrl } from "../../device/serverAddress";
+import { copyText } from "../../device/system";
+import { CHAT_FAILURE, openChat } from "../../device/whatsapp";
+import { actionOf, currentSetup, useSetup, writeBook } from "../runtime/book";
+import { useSalonClock } from "../runtime/clock";
+import { attempt } from "../runtime/errors";
+import { forgetLastAction, offerUndo } from "../runtime/lastAction";
+import { ask } from "../runtime/sheets";
+import { showToast } from "../runtime/toast";
 import { recordMessage } from "./messageLog";
-import { ask } from "./sheets";
-import { showToast } from "./toast";
 
 async function openOrCopy(phone, text, recorded) {
     if (await openChat(phone, text, recorded)) return true;

@@ -1,14 +1,14 @@
 // The messages that she can choose from: for a client, and of her free times.
-import { daysFrom } from "../core/calendar";
-import { offersFor } from "../core/messaging/offers";
-import { freeDays, shortestVisit } from "../core/slots";
-import { dateIn } from "../core/time";
-import { busyOn } from "../data/queries/freeTimes";
-import { readSituation } from "../data/queries/situation";
-import { useSetup } from "./book";
-import { salonClock, useSalonClock } from "./clock";
-import { ask } from "./sheets";
-import { useQuery } from "./useQuery";
+import { daysFrom } from "../../core/calendar";
+import { offersFor } from "../../core/messaging/offers";
+import { freeDays, shortestVisit } from "../../core/slots";
+import { dateIn } from "../../core/time";
+import { busyOn } from "../../data/queries/freeTimes";
+import { readSituation } from "../../data/queries/situation";
+import { useSetup } from "../runtime/book";
+import { salonClock, useSalonClock } from "../runtime/clock";
+import { ask } from "../runtime/sheets";
+import { useQuery } from "../runtime/useQuery";
 
 const DAYS_OFFERED = 7;
 

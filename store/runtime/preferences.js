@@ -1,7 +1,7 @@
 // Light settings that belong to this phone and are never synced.
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { keyValueStorage } from "../device/system";
+import { keyValueStorage } from "../../device/system";
 
 const DEFAULTS = {
     remindersOn: true,

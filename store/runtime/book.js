@@ -1,10 +1,10 @@
 // The open book, as the rest of the app sees it.
 import { create } from "zustand";
-import { areaCodeOf } from "../core/phone";
-import { openBook } from "../data/book";
-import { liveQueries } from "../data/liveQueries";
-import { readSetup, SETUP_TYPES } from "../data/queries/setup";
-import { newId, openBookFile } from "../device/bookFile";
+import { areaCodeOf } from "../../core/phone";
+import { openBook } from "../../data/book";
+import { liveQueries } from "../../data/liveQueries";
+import { readSetup, SETUP_TYPES } from "../../data/queries/setup";
+import { newId, openBookFile } from "../../device/bookFile";
 
 /** `queries` keeps the screens' answers; `setup` is the business, its hours, services and templates. */
 export const useBook = create(() => ({ book: null, queries: null, setup: null }));

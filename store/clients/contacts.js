@@ -1,14 +1,14 @@
 import { useCallback, useEffect, useState } from "react";
-import { importCandidates } from "../core/contacts";
-import { countOf } from "../core/text";
-import { importClients } from "../data/edits/clients";
-import { knownPhones } from "../data/queries/clients";
-import { readAddressBook, shareMoreContacts } from "../device/addressBook";
-import { onForeground } from "../device/signals";
-import { readBook, useAreaCode, writeBook } from "./book";
-import { useSalonClock } from "./clock";
-import { explain } from "./errors";
-import { showToast } from "./toast";
+import { importCandidates } from "../../core/contacts";
+import { countOf } from "../../core/text";
+import { importClients } from "../../data/edits/clients";
+import { knownPhones } from "../../data/queries/clients";
+import { readAddressBook, shareMoreContacts } from "../../device/addressBook";
+import { onForeground } from "../../device/signals";
+import { readBook, useAreaCode, writeBook } from "../runtime/book";
+import { useSalonClock } from "../runtime/clock";
+import { explain } from "../runtime/errors";
+import { showToast } from "../runtime/toast";
 
 /**
  * The phone's contacts as import candidates: `{ access, lacksBirthdays, candidates, skipped }`, or `{ failure }`.

@@ -1,9 +1,9 @@
-import { readDueList } from "../data/queries/due";
-import { useSalonClock } from "./clock";
-import { preferences, setPreferences, usePreferences } from "./preferences";
+import { readDueList } from "../../data/queries/due";
+import { useSalonClock } from "../runtime/clock";
+import { preferences, setPreferences, usePreferences } from "../runtime/preferences";
+import { choose } from "../runtime/sheets";
+import { useLateQuery, useQuery } from "../runtime/useQuery";
 import { skipMessages } from "./send";
-import { choose } from "./sheets";
-import { useLateQuery, useQuery } from "./useQuery";
 
 function useDueChoices() {
     const { zone, now } = useSalonClock();

@@ -1,13 +1,13 @@
-import { firstNamesMatch } from "../core/messaging/greeting";
-import * as edits from "../data/edits/requests";
-import { pendingRequests, requestById, requestHistory, requestsToDecide } from "../data/queries/requests";
+import { firstNamesMatch } from "../../core/messaging/greeting";
+import * as edits from "../../data/edits/requests";
+import { pendingRequests, requestById, requestHistory, requestsToDecide } from "../../data/queries/requests";
+import { syncNow, useSync } from "../account/sync";
+import { askSamePerson, askWhichOf } from "../clients/clients";
+import { writeBook } from "../runtime/book";
+import { useSalonClock } from "../runtime/clock";
+import { ask, confirmThen } from "../runtime/sheets";
+import { usePagedQuery, useQuery } from "../runtime/useQuery";
 import { confirmIfBlocked } from "./blocks";
-import { writeBook } from "./book";
-import { askSamePerson, askWhichOf } from "./clients";
-import { useSalonClock } from "./clock";
-import { ask, confirmThen } from "./sheets";
-import { syncNow, useSync } from "./sync";
-import { usePagedQuery, useQuery } from "./useQuery";
 
 const SYNC_PATIENCE_MS = 4000;
 

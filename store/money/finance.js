@@ -1,8 +1,8 @@
-import * as edits from "../data/edits/expenses";
-import { expenseCategories, expensesOfMonth, readReport } from "../data/queries/finance";
-import { actionOf, useZone, writeBook } from "./book";
-import { confirmThen } from "./sheets";
-import { useQuery } from "./useQuery";
+import * as edits from "../../data/edits/expenses";
+import { expenseCategories, expensesOfMonth, readReport } from "../../data/queries/finance";
+import { actionOf, useZone, writeBook } from "../runtime/book";
+import { confirmThen } from "../runtime/sheets";
+import { useQuery } from "../runtime/useQuery";
 
 export const useExpenses = (date) => useQuery(expensesOfMonth, useZone(), date);
 

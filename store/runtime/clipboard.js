@@ -1,5 +1,5 @@
-import { shareText } from "../device/share";
-import { copyText } from "../device/system";
+import { shareText } from "../../device/share";
+import { copyText } from "../../device/system";
 import { showToast } from "./toast";
 
 export async function copy(text, done) {

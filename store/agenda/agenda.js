@@ -1,16 +1,16 @@
 import { useMemo } from "react";
-import { agendaDay } from "../core/agenda";
-import { addDays, daysFrom, weekOf } from "../core/calendar";
-import { freeDays, shortestVisit } from "../core/slots";
-import { instantAt, spanOfDays, toIso } from "../core/time";
-import { blocksDuring } from "../data/queries/blocks";
-import { busyOn } from "../data/queries/freeTimes";
-import { openTotals, openVisits } from "../data/queries/openVisits";
-import { hasAnyVisit, visitsDuring } from "../data/queries/visits";
-import { currentSetup, readBook, useSetup } from "./book";
-import { salonClock, useSalonClock } from "./clock";
+import { agendaDay } from "../../core/agenda";
+import { addDays, daysFrom, weekOf } from "../../core/calendar";
+import { freeDays, shortestVisit } from "../../core/slots";
+import { instantAt, spanOfDays, toIso } from "../../core/time";
+import { blocksDuring } from "../../data/queries/blocks";
+import { busyOn } from "../../data/queries/freeTimes";
+import { openTotals, openVisits } from "../../data/queries/openVisits";
+import { hasAnyVisit, visitsDuring } from "../../data/queries/visits";
+import { currentSetup, readBook, useSetup } from "../runtime/book";
+import { salonClock, useSalonClock } from "../runtime/clock";
+import { usePagedQuery, useQuery, useReadAhead } from "../runtime/useQuery";
 import { usePendingRequests } from "./requests";
-import { usePagedQuery, useQuery, useReadAhead } from "./useQuery";
 
 async function readWeek(sql, zone, dates) {
     const span = spanOfDays(zone, dates[0], dates[6]);

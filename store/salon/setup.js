@@ -1,13 +1,13 @@
-import { hourWords } from "../core/dateWords";
-import { bookingLink, isLocalAddress } from "../core/links";
-import { instantAt } from "../core/time";
-import * as edits from "../data/edits/setup";
-import { hasParked } from "../data/incoming";
-import { serverUrl } from "../device/serverAddress";
-import { actionOf, useSetup, writeBook } from "./book";
-import { salonClock } from "./clock";
-import { confirm, confirmThen } from "./sheets";
-import { useQuery } from "./useQuery";
+import { hourWords } from "../../core/dateWords";
+import { bookingLink, isLocalAddress } from "../../core/links";
+import { instantAt } from "../../core/time";
+import * as edits from "../../data/edits/setup";
+import { hasParked } from "../../data/incoming";
+import { serverUrl } from "../../device/serverAddress";
+import { actionOf, useSetup, writeBook } from "../runtime/book";
+import { salonClock } from "../runtime/clock";
+import { confirm, confirmThen } from "../runtime/sheets";
+import { useQuery } from "../runtime/useQuery";
 
 export const openBusiness = actionOf(edits.openBusiness);
 export const updateBusiness = actionOf(edits.updateBusiness);

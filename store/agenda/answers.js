@@ -1,12 +1,12 @@
-import { answerOf } from "../core/answers";
-import { hourWords } from "../core/dateWords";
-import * as edits from "../data/edits/answers";
+import { answerOf } from "../../core/answers";
+import { hourWords } from "../../core/dateWords";
+import * as edits from "../../data/edits/answers";
+import { offerFreedTime } from "../messages/offers";
+import { writeBook } from "../runtime/book";
+import { salonClock } from "../runtime/clock";
+import { offerUndo } from "../runtime/lastAction";
+import { choose } from "../runtime/sheets";
 import { cancelVisit, reopenVisit } from "./appointments";
-import { writeBook } from "./book";
-import { salonClock } from "./clock";
-import { offerUndo } from "./lastAction";
-import { offerFreedTime } from "./offers";
-import { choose } from "./sheets";
 
 export async function setAnswer(visits, isComing) {
     const ids = visits.map(({ id }) => id);

@@ -1,6 +1,6 @@
-import { isBusinessUnsent } from "../data/queries/link";
-import { useSync } from "./sync";
-import { useQuery } from "./useQuery";
+import { isBusinessUnsent } from "../../data/queries/link";
+import { useSync } from "../account/sync";
+import { useQuery } from "../runtime/useQuery";
 
 /** Read again after each sync, which empties the queue without changing the book. */
 export const useIsLinkBehind = () =>

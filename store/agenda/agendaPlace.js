@@ -1,6 +1,6 @@
 // Where the agenda is open. As a route's params, each step would draw every navigator again.
 import { create } from "zustand";
-import { salonClock } from "./clock";
+import { salonClock } from "../runtime/clock";
 
 /** With no `date` it is on today. `bookedId` is the visit whose confirmation is on offer. */
 export const useAgendaPlace = create(() => ({ date: undefined, view: "day", bookedId: undefined }));

@@ -1,6 +1,6 @@
 import { create } from "zustand";
-import { dateIn, MINUTE } from "../core/time";
-import { onForeground } from "../device/signals";
+import { dateIn, MINUTE } from "../../core/time";
+import { onForeground } from "../../device/signals";
 import { currentSetup, useZone } from "./book";
 
 const useClock = create(() => ({ now: Date.now() }));

@@ -1,6 +1,6 @@
-import { Refusal } from "../core/refusal";
-import { ApiError } from "../data/api";
-import { reportFailure } from "../device/crashReports";
+import { Refusal } from "../../core/refusal";
+import { ApiError } from "../../data/api";
+import { reportFailure } from "../../device/crashReports";
 import { showToast } from "./toast";
 
 const TROUBLES = {

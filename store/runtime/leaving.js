@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { askBeforeClosing, onBrowserBack } from "../device/browserBack";
+import { askBeforeClosing, onBrowserBack } from "../../device/browserBack";
 import { closeTopSheet } from "./sheets";
 
 /** The browser's Back closes the top sheet or else calls `leaveScreen`, which returns whether it could. */

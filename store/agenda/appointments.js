@@ -1,18 +1,18 @@
-import { formatMoney } from "../core/money";
-import { isChargeable, receivedOf } from "../core/payments";
-import { toIso } from "../core/time";
-import { endOf, holdsTime } from "../core/visits";
-import * as edits from "../data/edits/appointments";
-import { logCalledOff } from "../data/edits/messages";
-import { recentClients, searchClients, usualServiceIds } from "../data/queries/clients";
-import { visitInContext, visitsByIds } from "../data/queries/visits";
+import { formatMoney } from "../../core/money";
+import { isChargeable, receivedOf } from "../../core/payments";
+import { toIso } from "../../core/time";
+import { endOf, holdsTime } from "../../core/visits";
+import * as edits from "../../data/edits/appointments";
+import { logCalledOff } from "../../data/edits/messages";
+import { recentClients, searchClients, usualServiceIds } from "../../data/queries/clients";
+import { visitInContext, visitsByIds } from "../../data/queries/visits";
+import { askSamePerson } from "../clients/clients";
+import { askAboutMoney } from "../money/payments";
+import { actionOf, currentSetup, useZone, writeBook } from "../runtime/book";
+import { useSalonClock } from "../runtime/clock";
+import { ask, confirmThen } from "../runtime/sheets";
+import { readThen, useQuery } from "../runtime/useQuery";
 import { confirmIfBlocked } from "./blocks";
-import { actionOf, currentSetup, useZone, writeBook } from "./book";
-import { askSamePerson } from "./clients";
-import { useSalonClock } from "./clock";
-import { askAboutMoney } from "./payments";
-import { ask, confirmThen } from "./sheets";
-import { readThen, useQuery } from "./useQuery";
 
 /** `{ visit, sameDay, namedWith }`; `visit` is null once it is deleted. */
 export const useVisit = (id) => useQuery(visitInContext, id, useZone()) ?? {};

@@ -1,17 +1,22 @@
 // Keeps the phone's notifications in step with the book.
 import { create } from "zustand";
-import { quantityWords } from "../core/stock";
-import { takeLowStockAlerts } from "../data/edits/stock";
-import { plannedAlerts } from "../data/queries/due";
-import { reportFailure } from "../device/crashReports";
-import { HAS_NOTIFICATIONS, notificationsAllowed, postAlert, scheduleAlerts } from "../device/notifications";
-import { onForeground } from "../device/signals";
-import { currentBook, currentSetup, onBookChange, readBook, writeBook } from "./book";
-import { coalesce } from "./coalesce";
-import { preferences, setPreferences } from "./preferences";
+import { quantityWords } from "../../core/stock";
+import { takeLowStockAlerts } from "../../data/edits/stock";
+import { plannedAlerts } from "../../data/queries/due";
+import { reportFailure } from "../../device/crashReports";
+import {
+    HAS_NOTIFICATIONS,
+    notificationsAllowed,
+    postAlert,
+    scheduleAlerts,
+} from "../../device/notifications";
+import { onForeground } from "../../device/signals";
+import { currentBook, currentSetup, onBookChange, readBook, writeBook } from "../runtime/book";
+import { coalesce } from "../runtime/coalesce";
+import { preferences, setPreferences } from "../runtime/preferences";
 
-export { HAS_NOTIFICATIONS, onAlertOpened } from "../device/notifications";
-export { openPhoneSettings } from "../device/system";
+export { HAS_NOTIFICATIONS, onAlertOpened } from "../../device/notifications";
+export { openPhoneSettings } from "../../device/system";
 
 const PLANNED_FROM = ["appointment", "client", "messageLog", "business"];
 const STOCK_FROM = ["product", "stockMovement"];

@@ -1,8 +1,8 @@
-import * as edits from "../data/edits/stock";
-import { allProducts } from "../data/queries/stock";
-import { actionOf, writeBook } from "./book";
-import { ask, confirmThen } from "./sheets";
-import { useQuery } from "./useQuery";
+import * as edits from "../../data/edits/stock";
+import { allProducts } from "../../data/queries/stock";
+import { actionOf, writeBook } from "../runtime/book";
+import { ask, confirmThen } from "../runtime/sheets";
+import { useQuery } from "../runtime/useQuery";
 
 export const useProducts = () => useQuery(allProducts);
 
