@@ -37,9 +37,9 @@ export const reportSpans = (zone, date, period) =>
 
 const withProfit = (figures) => ({ ...figures, profit: figures.revenue - figures.expenses });
 
-const FIGURES = ["revenue", "expenses", "owed", "held"];
+const FIGURES = ["revenue", "kept", "expenses"];
 
-/** Adds profit and totals to `[{ first, next, revenue, expenses, owed, held }]`. */
+/** Adds profit and totals to `[{ first, next, revenue, kept, expenses }]`. What was `kept` is a part of the revenue. */
 export const profitReport = (parts) => ({
     parts: parts.map(withProfit),
     total: withProfit(Object.fromEntries(FIGURES.map((name) => [name, sum(parts, (each) => each[name])]))),

@@ -4,7 +4,7 @@
 // after a first `{ at, rev }` that stands for every other field. Without them, it was changed whole at `updatedAt`.
 import { digestOf } from "./digest.js";
 import { groupBy, pick, sum } from "./lists.js";
-import { apart, partsWith, together } from "./parts.js";
+import { partsWith } from "./parts.js";
 
 const DECISION_RANK = { pending: 0, expired: 0, rejected: 1, accepted: 2 };
 
@@ -100,9 +100,8 @@ export function merge(a, b) {
     const envelope = envelopeOf(type, [...changesOf(a), ...changesOf(b)]);
     const whole = [a, b].find((version) => isSameVersion(version, envelope));
     if (whole) return whole;
-    const [ofA, ofB] = [apart(type, a.data), apart(type, b.data)];
-    const parts = partsWith(type, Object.keys({ ...ofA, ...ofB })).map((part) =>
-        pick(isLater(lastChangeTo(b, part), lastChangeTo(a, part)) ? ofB : ofA, part),
+    const parts = partsWith(type, Object.keys({ ...a.data, ...b.data })).map((part) =>
+        pick((isLater(lastChangeTo(b, part), lastChangeTo(a, part)) ? b : a).data, part),
     );
-    return { type, id, ...envelope, deleted, data: together(type, Object.assign({}, ...parts)) };
+    return { type, id, ...envelope, deleted, data: Object.assign({}, ...parts) };
 }

@@ -24,7 +24,7 @@ const between = ([min, max]) => z.int().min(min).max(max);
 const cents = between([0, MAX_CENTS]);
 const phone = z.string().regex(/^\+[1-9]\d{6,14}$/, "must be an E.164 number");
 const time = z.string().refine(isTime, "must be HH:mm");
-const EARLIER_PAYMENTS = /^(?:\d{1,8},(?:pix|cash|card|other|),(?:[\d-]{10}T[\d:.]{12}Z)?(?:\n|$))+$/;
+const paymentMethod = z.enum(["pix", "cash", "card", "other"]);
 const quantity = z.number().min(0).max(LIMITS.quantity);
 
 /** Flat fields that this release doesn't know are kept, so a newer phone loses nothing through it. */
@@ -37,8 +37,6 @@ const subject = shape({
     when: text(LIMITS.id).nullish(),
     isMention: z.boolean().nullish(),
     missed: instant.nullish(),
-    priceBefore: cents.nullish(),
-    priceSet: cents.nullish(),
 });
 
 const ENDS_AFTER_START = [({ start, end }) => start < end, { path: ["end"], error: "must be after start" }];
@@ -80,6 +78,7 @@ export const RECORD_SHAPES = {
         createdAt: instant.optional(),
         deletedAt: instant.nullish(),
         isNotCalledBack: z.boolean().nullish(),
+        paysMonthly: z.boolean().nullish(),
         joinedTo: recordId.nullish(),
         passedOn: text(LIMITS.notes).nullish(),
         removedNotes: text(LIMITS.notes).nullish(),
@@ -99,18 +98,27 @@ export const RECORD_SHAPES = {
         serviceIds: z.array(recordId).max(LIMITS.servicesPerVisit),
         priceCents: cents,
         status: z.enum(["scheduled", "completed", "no_show", "cancelled"]),
-        paymentStatus: z.enum(["unpaid", "paid"]),
         movedFrom: instant.nullish(),
         cancelledBy: text(LIMITS.label).nullish(),
         cancelReason: text(LIMITS.reason).nullish(),
-        receivedCents: cents.nullish(),
-        paidAt: instant.nullish(),
-        paymentMethod: z.enum(["pix", "cash", "card", "other"]).nullish(),
-        priceBeforePayment: cents.nullish(),
-        earlierPayments: text(LIMITS.notes).regex(EARLIER_PAYMENTS).nullish(),
         notes: text(LIMITS.notes).nullish(),
         bookingRequestId: recordId.nullish(),
+        // The server keeps these four for programs. The app reads the payments instead.
+        paymentStatus: z.enum(["unpaid", "paid"]).optional(),
+        receivedCents: cents.nullish(),
+        paidAt: instant.nullish(),
+        paymentMethod: paymentMethod.nullish(),
     }).refine(...ENDS_AFTER_START),
+    payment: shape({
+        clientId: recordId,
+        appointmentId: recordId.nullable().default(null),
+        cents: between([-MAX_CENTS, MAX_CENTS]).refine((amount) => amount !== 0, "must not be zero"),
+        method: paymentMethod,
+        paidAt: instant,
+        groupId: recordId.nullish(),
+        isKept: z.boolean().nullish(),
+        isChecked: z.boolean().nullish(),
+    }),
     visitAnswer: shape({
         appointmentId: recordId,
         clientId: recordId,

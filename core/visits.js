@@ -1,6 +1,5 @@
 // A visit is an appointment with its `client`, `serviceNames` and the `messages` about it.
 import { sum } from "./lists.js";
-import { totalPrice } from "./payments.js";
 import { overlaps } from "./slots.js";
 import { joinList } from "./text.js";
 import { addMinutes, minutesBetween, toIso } from "./time.js";
@@ -24,14 +23,26 @@ export const findClash = (visit, others) =>
 
 export const serviceWords = (...visits) => joinList(visits.flatMap((visit) => visit.serviceNames));
 
-/** While the services of the `saved` visit stay, its own price and length stand, and any new service adds to them. */
+export const totalPrice = (items) => sum(items, (item) => item.priceCents);
+
+/**
+ * The price and length of a visit with these services. A `saved` visit's price moves by that of each service added or
+ * removed, so that an agreed discount stays; when removing leaves nothing of it, the price is null and she types one.
+ * Its own length stands while its services stay, and any new service adds to it.
+ */
 export function visitTotals(serviceIds, services, saved) {
-    const base = saved?.serviceIds.every((id) => serviceIds.includes(id)) ? saved : undefined;
-    const added = services.filter(({ id }) => serviceIds.includes(id) && !base?.serviceIds.includes(id));
+    const had = saved?.serviceIds ?? [];
+    const chosen = services.filter(({ id }) => serviceIds.includes(id));
+    const added = chosen.filter(({ id }) => !had.includes(id));
+    const removed = services.filter(({ id }) => had.includes(id) && !serviceIds.includes(id));
+    const priceCents = (saved?.priceCents ?? 0) + totalPrice(added) - totalPrice(removed);
+    const lengthOf = (some) => sum(some, (service) => service.durationMin);
     return {
-        priceCents: (base?.priceCents ?? 0) + totalPrice(added),
+        priceCents: priceCents <= 0 && totalPrice(removed) > 0 ? null : priceCents,
         durationMin:
-            (base ? minutesBetween(base.start, base.end) : 0) + sum(added, (service) => service.durationMin),
+            saved && had.every((id) => serviceIds.includes(id))
+                ? minutesBetween(saved.start, saved.end) + lengthOf(added)
+                : lengthOf(chosen),
     };
 }
 

@@ -1,4 +1,5 @@
 import { followJoins, JOINED_TYPES } from "./edits/joins.js";
+import { MONEY_TYPES, refreshHoldings } from "./holdings.js";
 import { takeParked } from "./incoming.js";
 import { migrate } from "./migrations.js";
 import { sqlOver } from "./sql.js";
@@ -58,6 +59,7 @@ export async function openBook(database, { ownerId, newId, now = Date.now, onCha
         const result = await writeQuietly(async (tx) => {
             const outcome = await edit(tx, ...args);
             if (JOINED_TYPES.some((type) => untold.types.has(type))) await followJoins(tx);
+            if (MONEY_TYPES.some((type) => untold.types.has(type))) await refreshHoldings(tx);
             [change, untold] = [untold, { types: new Set(), isLocal: false }];
             return outcome;
         });
@@ -69,6 +71,7 @@ export async function openBook(database, { ownerId, newId, now = Date.now, onCha
     await writeQuietly(async (tx) => {
         await claim(tx, ownerId);
         await takeParked(tx);
+        await refreshHoldings(tx);
     });
     return {
         read: (query, ...args) => takeTurn(() => query(sql, ...args)),

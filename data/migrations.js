@@ -9,6 +9,15 @@ function recordTable(type, fields = {}) {
     return `CREATE TABLE ${type} (id TEXT PRIMARY KEY, data TEXT NOT NULL, searchKey TEXT ${columns.join("")});`;
 }
 
+/** Notes whose money must be worked out again whenever a row of `table` comes or goes. */
+const markingMoneyStale = (table) => `
+    CREATE TRIGGER ${table}Added AFTER INSERT ON ${table} BEGIN
+        INSERT OR IGNORE INTO staleMoney VALUES (NEW.clientId);
+    END;
+    CREATE TRIGGER ${table}Removed AFTER DELETE ON ${table} BEGIN
+        INSERT OR IGNORE INTO staleMoney VALUES (OLD.clientId);
+    END;`;
+
 const STEPS = [
     `
     CREATE TABLE syncState (
@@ -117,6 +126,34 @@ const STEPS = [
     CREATE INDEX blockByEnd ON timeBlock ("end");
 
     CREATE INDEX clientJoined ON client (id) WHERE data ->> 'joinedTo' IS NOT NULL;
+    `,
+    `
+    DROP INDEX appointmentOwing;
+    DROP INDEX appointmentEarned;
+    ALTER TABLE appointment DROP COLUMN paymentStatus;
+    CREATE INDEX appointmentCompleted ON appointment (start, priceCents) WHERE status = 'completed';
+
+    ${recordTable("payment", { clientId: "TEXT", appointmentId: "TEXT", cents: "INTEGER", method: "TEXT", paidAt: "TEXT" })}
+    CREATE INDEX paymentByClient ON payment (clientId, appointmentId, cents);
+    CREATE INDEX paymentByDate ON payment (paidAt);
+
+    CREATE TABLE holding (
+        appointmentId TEXT PRIMARY KEY,
+        clientId TEXT NOT NULL,
+        start TEXT NOT NULL,
+        heldCents INTEGER NOT NULL,
+        fromCreditCents INTEGER NOT NULL,
+        owedCents INTEGER NOT NULL,
+        keptCents INTEGER NOT NULL
+    ) WITHOUT ROWID;
+    CREATE INDEX holdingByClient ON holding (clientId);
+    CREATE INDEX holdingOwed ON holding (start, owedCents) WHERE owedCents > 0;
+    CREATE INDEX holdingKept ON holding (start, keptCents) WHERE keptCents > 0;
+    CREATE TABLE clientCredit (clientId TEXT PRIMARY KEY, cents INTEGER NOT NULL) WITHOUT ROWID;
+    CREATE TABLE staleMoney (clientId TEXT PRIMARY KEY) WITHOUT ROWID;
+    INSERT INTO staleMoney SELECT DISTINCT clientId FROM appointment;
+    ${markingMoneyStale("appointment")}
+    ${markingMoneyStale("payment")}
     `,
 ];
 

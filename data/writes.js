@@ -34,6 +34,12 @@ async function write(tx, type, items, make) {
         if (!next) return [];
         const { record, reason } = checkRecord(next);
         if (reason) throw new TypeError(`Invalid ${type}: ${reason}`);
+        tx.journal?.push({
+            type,
+            id,
+            before: previous?.data,
+            after: record.deleted ? undefined : record.data,
+        });
         return [record];
     });
     await storeRecords(tx, records, { queued: true });
@@ -91,11 +97,8 @@ export async function mustFind(sql, type, id) {
     return record;
 }
 
-/** Replaces a record with `edit(record)`. */
-export const change = async (tx, type, id, edit) => put(tx, type, edit(await mustFind(tx, type, id)));
-
-export const patch = (tx, type, id, changes) =>
-    change(tx, type, id, (current) => ({ ...current, ...changes }));
+export const patch = async (tx, type, id, changes) =>
+    put(tx, type, { ...(await mustFind(tx, type, id)), ...changes });
 
 /** What a form does: patches the record with this id or, without one, creates it. */
 export const save = (tx, type, { id, ...fields }) =>

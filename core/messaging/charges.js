@@ -1,17 +1,9 @@
-// Charges. What is owed lives in the visits; the log only keeps what each message asked for.
-import { addDays } from "../calendar.js";
-import { groupsOf, sum } from "../lists.js";
-import {
-    balanceOf,
-    isChargeable,
-    isOwing,
-    receivedOf,
-    shareOut,
-    totalBalance,
-    totalPrice,
-} from "../payments.js";
+// Charges. What is owed follows from the payments; a message only asks, and the log keeps what it asked for.
+import { addDays, firstOf } from "../calendar.js";
+import { ascending, groupsOf } from "../lists.js";
+import { balanceOf, isChargeable, isOwing, totalBalance } from "../payments.js";
 import { DAY, instantAt, toMs } from "../time.js";
-import { holdsTime, isUpcoming } from "../visits.js";
+import { holdsTime, isUpcoming, totalPrice } from "../visits.js";
 import { aboutVisits } from "./drafts.js";
 import { inOrder, messagesOf } from "./heard.js";
 
@@ -20,37 +12,45 @@ const DAYS_BETWEEN_CHARGES = 3;
 /** A charge opened again before it could be due again is the same message. */
 const REPEAT_MS = (DAYS_BETWEEN_CHARGES - 1) * DAY;
 
-const CHARGE_KINDS = ["pix", "deposit"];
+const CHARGE_KINDS = ["pix", "deposit", "part", "fee"];
 
 export const isCharge = ({ kind }) => CHARGE_KINDS.includes(kind);
 
-/** Asks for what is owed, or for `amountCents`. `prices` are those that a discount or a higher amount changes. */
-export function chargeDraft(visits, asked) {
-    const shares = shareOut(visits, asked);
-    const priced = shares.map(({ visit }) => visit);
-    const amountCents = sum(shares, ({ cents }) => cents);
-    return {
-        ...aboutVisits(amountCents < totalBalance(priced) ? "deposit" : "pix", priced, []),
-        amountCents,
-        prices: priced
-            .filter((visit) => !visits.includes(visit))
-            .map(({ id, priceCents }) => ({ id, priceCents })),
-    };
+function chargeKind(visits, amountCents, now) {
+    if (!visits.every(holdsTime)) return "fee";
+    if (amountCents >= totalBalance(visits)) return "pix";
+    return visits.every((visit) => isUpcoming(visit, now)) ? "deposit" : "part";
 }
+
+/** Asks for `amountCents`, or for all that is owed. */
+export const chargeDraft = (visits, now, amountCents = totalBalance(visits)) => ({
+    ...aboutVisits(
+        chargeKind(visits, amountCents, now),
+        [...visits].sort(ascending(({ start }) => start)),
+        [],
+    ),
+    amountCents,
+});
 
 export const bareCodeDraft = (charge) => ({ ...charge, isBareCode: true });
 
-/** Nothing was paid or repriced since the row asked. Format 1 has no `owedCents`: it knew no part payments. */
+/** Nothing was paid, repriced or called off since the row asked. A row may not say what was owed then. */
 function stillHolds(message, visits) {
-    const { priceCents, owedCents } = message;
-    const isStillOn = (visit) => (message.isInAdvance ? visit.status === "scheduled" : holdsTime(visit));
+    const { priceCents, owedCents, amountCents } = message;
+    const owed = totalBalance(visits);
+    function isStillOn(visit) {
+        if (message.kind === "deposit" && message.isInAdvance) return visit.status === "scheduled";
+        return holdsTime(visit) !== (message.kind === "fee");
+    }
     const isAsked = (visit) =>
-        visit && isChargeable(visit) && (message.kind !== "deposit" || isStillOn(visit));
+        visit &&
+        isChargeable(visit) &&
+        isStillOn(visit) &&
+        messagesOf(visit).some(({ id }) => id === message.id);
     return (
-        visits.every((visit) => isAsked(visit) && messagesOf(visit).some(({ id }) => id === message.id)) &&
+        visits.every(isAsked) &&
         (priceCents ?? totalPrice(visits)) === totalPrice(visits) &&
-        (owedCents ?? priceCents ?? totalBalance(visits)) === totalBalance(visits) &&
-        (message.amountCents ?? 0) <= totalBalance(visits)
+        (owedCents ?? priceCents ?? Math.max(amountCents ?? 0, owed)) === owed
     );
 }
 
@@ -58,49 +58,53 @@ function stillHolds(message, visits) {
  * The last charge that named this visit, as a draft that repeats it, while it is still true; otherwise null.
  * `others` must hold any visit that it also named. Only the rows that `counts` accepts are looked at.
  */
-export function standingCharge(visit, others, counts = (message) => !message.skipped) {
+export function standingCharge(visit, others, now, counts = (message) => !message.skipped) {
     const charges = messagesOf(visit).filter((message) => isCharge(message) && counts(message));
     const last = charges.at(-1);
     const named = last?.about.map(({ id }) => [visit, ...others].find((each) => each.id === id));
-    if (!last || !stillHolds(last, named)) return null;
+    if (!last || !named.every(Boolean) || !stillHolds(last, named)) return null;
     return {
-        ...chargeDraft(named, { amountCents: last.amountCents ?? undefined, isDeposit: true }),
+        ...chargeDraft(named, now, last.amountCents ?? undefined),
         dealtWith: [charges.filter(({ sentAt }) => toMs(last.sentAt) - toMs(sentAt) < REPEAT_MS)],
     };
 }
 
 /**
- * For a visit that was charged in advance: that charge or, if its price or her number has changed and nothing has been
- * paid since, the same again.
+ * For a visit that she charged before it was due: that charge or, if its price or her number has changed and nothing
+ * has been paid since, the same again.
  */
-function advanceCharge(visit, others, now) {
-    const standing = standingCharge(visit, others, () => true);
+function earlyCharge(visit, others, now) {
+    const standing = standingCharge(visit, others, now, () => true);
     if (standing || !isUpcoming(visit, now)) return standing;
     const last = inOrder(visit.messages).findLast(
         (message) => isCharge(message) && message.clientId === visit.clientId,
     );
     const isUnpaid =
-        last?.isInAdvance && !last.skipped && last.priceCents - last.owedCents === receivedOf(visit);
+        last?.isInAdvance &&
+        !last.skipped &&
+        last.priceCents - last.owedCents === visit.priceCents - balanceOf(visit);
     if (!isUnpaid || !isChargeable(visit)) return null;
-    const amountCents = Math.min(last.kind === "deposit" ? last.amountCents : Infinity, balanceOf(visit));
-    return chargeDraft([visit], { amountCents, isDeposit: true });
-}
-
-/** For one client's unpaid visits: a single charge for all that she owes or, while those sent still hold, each of them. */
-function chargesOfClient(visits, restingSince, now) {
-    const owing = visits.filter(isOwing);
-    const resting = owing.map((visit) =>
-        standingCharge(visit, visits, ({ sentAt }) => sentAt >= restingSince),
+    return chargeDraft(
+        [visit],
+        now,
+        Math.min(last.kind === "deposit" ? last.amountCents : Infinity, balanceOf(visit)),
     );
-    const deposits = visits
-        .filter((visit) => !isOwing(visit))
-        .map((visit) => advanceCharge(visit, visits, now));
-    return [...(resting.every(Boolean) ? resting : [chargeDraft(owing)]), ...deposits.filter(Boolean)];
 }
 
-export function chargesFor(unpaid, { zone, today, now }) {
+/** For one client's unpaid visits: a single charge for all that is due or, while those sent still hold, each of them. */
+function chargesOfClient(visits, { zone, today, now }) {
     const restingSince = instantAt(zone, addDays(today, 1 - DAYS_BETWEEN_CHARGES));
-    return groupsOf(unpaid, (visit) => visit.clientId).flatMap((own) =>
-        chargesOfClient(own, restingSince, now),
+    // Someone who pays by the month is charged for a month's visits from its last day on.
+    const isDue = (visit) =>
+        isOwing(visit) &&
+        (!visit.client.paysMonthly || visit.start < instantAt(zone, firstOf(addDays(today, 1), "month")));
+    const due = visits.filter(isDue);
+    const resting = due.map((visit) =>
+        standingCharge(visit, visits, now, ({ sentAt }) => sentAt >= restingSince),
     );
+    const early = visits.filter((visit) => !isDue(visit)).map((visit) => earlyCharge(visit, visits, now));
+    return [...(resting.every(Boolean) ? resting : [chargeDraft(due, now)]), ...early.filter(Boolean)];
 }
+
+export const chargesFor = (unpaid, clock) =>
+    groupsOf(unpaid, (visit) => visit.clientId).flatMap((own) => chargesOfClient(own, clock));

@@ -69,6 +69,7 @@ export function previewDraft(template, { visit: realVisit, sameDay = [] }, clock
         status: "scheduled",
         serviceNames: ["Manicure"],
         priceCents: 4000,
+        heldCents: 0,
         messages: [],
     };
     const visit = realVisit ?? made;

@@ -11,7 +11,7 @@ import { addDays, partsOf } from "../calendar.js";
 import { hoursWords, nearDateWords } from "../dateWords.js";
 import { groupsOf } from "../lists.js";
 import { formatMoney } from "../money.js";
-import { balanceOf, isOwing, totalBalance, withoutPayments } from "../payments.js";
+import { balanceOf, isOwing, totalBalance } from "../payments.js";
 import { countOf, joinList } from "../text.js";
 import { addMinutes, dateIn, DAY, instantAt, spanOfDays, toMs } from "../time.js";
 import { isUpcoming, nextStartOf, serviceWords } from "../visits.js";
@@ -87,6 +87,11 @@ function chargeWords({ amountCents, visits }) {
     return `${formatMoney(amountCents)}${part} · ${countOf(visits.length, "atendimento")}`;
 }
 
+const halfThePrice = ({ visit }) => ({
+    visits: [{ ...visit, heldCents: 0, client: { ...visit.client, creditCents: 0 } }],
+    amountCents: Math.round(visit.priceCents / 2),
+});
+
 export const MESSAGE_KINDS = {
     reminder: {
         label: "Lembrete",
@@ -155,7 +160,7 @@ export const MESSAGE_KINDS = {
         fields: OF_A_CHARGE,
         needs: A_WAY_TO_PAY,
         body: "Oi, {client}! Tudo bem? Ficou {price} ({service} – {date}). Se já pagou, pode desconsiderar 😊\nSegue o Pix:\n{pixlink}\n{pixcode}",
-        offer: ({ unpaid }) => unpaid.length > 0 && chargeDraft(unpaid),
+        offer: ({ unpaid, clock }) => unpaid.length > 0 && chargeDraft(unpaid, clock.now),
         isLikely: ({ unpaid }) => unpaid.some(isOwing),
         due: {
             Cobranças: ({ unpaid }, clock) => chargesFor(unpaid, clock),
@@ -227,10 +232,27 @@ export const MESSAGE_KINDS = {
         needs: A_WAY_TO_PAY,
         body: "Oi, {client}! O sinal do seu horário de {when}, às {time}, fica em {price}. O total é {total}, e depois deste Pix ficam faltando {remaining}.\nSegue o Pix:\n{pixlink}\n{pixcode}",
         why: (draft) => `Sinal de ${chargeWords(draft)}`,
-        example: ({ visit }) => ({
-            visits: [withoutPayments(visit)],
-            amountCents: Math.round(visit.priceCents / 2),
-        }),
+        example: halfThePrice,
+    },
+    part: {
+        label: "Cobrança de uma parte",
+        icon: "cash-outline",
+        moment: "daily",
+        fields: [...OF_A_CHARGE, "remaining"],
+        needs: A_WAY_TO_PAY,
+        body: "Oi, {client}! Tudo bem? Esta parte fica em {price} ({service} – {date}), e depois dela ficam faltando {remaining}.\nSegue o Pix:\n{pixlink}\n{pixcode}",
+        why: chargeWords,
+        example: halfThePrice,
+    },
+    fee: {
+        label: "Taxa de falta",
+        icon: "cash-outline",
+        moment: "change",
+        fields: OF_A_CHARGE,
+        needs: A_WAY_TO_PAY,
+        body: "Oi, {client}! Tudo bem? Como o horário de {date}, às {time}, ficou reservado para você, há uma taxa de {price}.\nSegue o Pix:\n{pixlink}\n{pixcode}",
+        why: ({ amountCents }) => `Taxa de ${formatMoney(amountCents)}`,
+        example: halfThePrice,
     },
     free_times: {
         label: "Horários livres",

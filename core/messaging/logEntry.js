@@ -1,8 +1,8 @@
 import { LIMITS } from "../limits.js";
-import { totalBalance, totalPrice } from "../payments.js";
+import { totalBalance } from "../payments.js";
 import { cut } from "../text.js";
 import { toIso, toMs } from "../time.js";
-import { isUpcoming, nextStartOf } from "../visits.js";
+import { isUpcoming, nextStartOf, totalPrice } from "../visits.js";
 import { isCharge } from "./charges.js";
 import { usesPlaceholder } from "./placeholders.js";
 

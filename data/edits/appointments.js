@@ -1,6 +1,5 @@
 import { answerOf } from "../../core/answers.js";
 import { spanWords } from "../../core/dateWords.js";
-import { withMoney, withoutPayments } from "../../core/payments.js";
 import { Refusal } from "../../core/refusal.js";
 import { toIso } from "../../core/time.js";
 import { endOf, findClash, holdsTime } from "../../core/visits.js";
@@ -9,16 +8,13 @@ import { mustFind, patch, put, remove } from "../writes.js";
 import { clearAnswer } from "./answers.js";
 import { saveClient } from "./clients.js";
 import { forgetCancellation, logCalledOff } from "./messages.js";
-import { receivePayment, returnPayments } from "./payments.js";
+import { decideMoney, receivePayment, reprice } from "./payments.js";
 
 const BOOKED = { status: "scheduled", cancelledBy: null, cancelReason: null };
 
 export const NEW_APPOINTMENT = {
     status: "scheduled",
     priceCents: 0,
-    paymentStatus: "unpaid",
-    paidAt: null,
-    paymentMethod: null,
     notes: "",
     bookingRequestId: null,
 };
@@ -41,19 +37,21 @@ async function takeAtHerWord(tx, id) {
 /** A new time or client books a visit again if it is still to happen: a completed one, only if it has yet to start. */
 const isBookedAgain = ({ status, start, end }, now) => (status === "completed" ? start : end) > toIso(now);
 
+/** Money that she keeps needs a cancelled or missed visit to stay on. */
+const keepMoney = (tx, { id, status }) =>
+    holdsTime({ status }) ? setStatus(tx, id, "cancelled", { money: "kept" }) : undefined;
+
 /**
  * Books, or changes what is given of the appointment `id`, and returns the id that the booking has. `client` without
- * an id is a quick-add. What the former client paid `isReturned`, or `isKept`: then it stays on her cancelled visit,
- * and the new client gets one of her own.
+ * an id is a quick-add. `money` is the fate of what a former client paid, as for `decideMoney`. Kept money stays on her
+ * cancelled visit, and the new client gets one of her own.
  */
-export async function saveAppointment(tx, { id, client, priceCents, isReturned, isKept, ...fields }) {
+export async function saveAppointment(tx, { id, client, money, ...fields }) {
     const saved = id ? await mustFind(tx, "appointment", id) : null;
-    if (isKept && holdsTime(saved)) await setStatus(tx, id, "cancelled");
+    if (money === "kept") await keepMoney(tx, saved);
     const appointment = {
-        ...withMoney(isReturned || isKept ? withoutPayments(saved) : (saved ?? NEW_APPOINTMENT), {
-            priceCents: priceCents ?? saved?.priceCents,
-        }),
-        ...(isKept && { id: tx.newId(), bookingRequestId: null }),
+        ...(saved ?? NEW_APPOINTMENT),
+        ...(money === "kept" && { id: tx.newId(), bookingRequestId: null }),
         ...fields,
         ...(client && { clientId: client.id ?? (await saveClient(tx, client)) }),
     };
@@ -63,6 +61,7 @@ export async function saveAppointment(tx, { id, client, priceCents, isReturned, 
     if (saved && (isNewTime || isNewClient)) {
         appointment.movedFrom = isNewClient ? null : saved.start;
         if (isNewClient) await takeAtHerWord(tx, id);
+        if (isNewClient && money !== "kept") await decideMoney(tx, id, money, appointment.clientId);
         await clearAnswer(tx, id);
         if (isBookedAgain(appointment, tx.now)) {
             Object.assign(appointment, BOOKED);
@@ -75,14 +74,14 @@ export async function saveAppointment(tx, { id, client, priceCents, isReturned, 
 }
 
 /**
- * With it she may take a `payment`, or say that what was paid `isReturned`. A cancellation that `isByClient` needs no
- * notice, and with `cancelledBy` "dayOff" everyone gets one.
+ * `money` is the fate of what was paid for it, as for `decideMoney`. A cancellation that `isByClient` needs no notice,
+ * and with `cancelledBy` "dayOff" everyone gets one.
  */
 export async function setStatus(
     tx,
     id,
     status,
-    { payment, isReturned, isByClient, cancelledBy = null, cancelReason = null } = {},
+    { money, isByClient, cancelledBy = null, cancelReason = null } = {},
 ) {
     const current = await mustFind(tx, "appointment", id);
     if (!holdsTime(current)) {
@@ -92,14 +91,23 @@ export async function setStatus(
     }
     if (isByClient) await logCalledOff(tx, id);
     else if (status === "cancelled" && !cancelledBy) await takeAtHerWord(tx, id);
+    await decideMoney(tx, id, money);
     await patch(tx, "appointment", id, { status, cancelledBy, cancelReason });
+}
+
+/** Concluir. She may take a `payment` with it, or say that what it lacks `isForgiven`. */
+export async function completeVisit(tx, id, { payment, isForgiven } = {}) {
+    await setStatus(tx, id, "completed");
     if (payment) await receivePayment(tx, [id], payment);
-    if (isReturned) await returnPayments(tx, id);
+    if (isForgiven) await reprice(tx, [id], 0);
 }
 
 export const explainCancellation = (tx, id, cancelReason) => patch(tx, "appointment", id, { cancelReason });
 
-export async function deleteAppointment(tx, id) {
+/** A visit whose `money` she keeps is cancelled instead. */
+export async function deleteAppointment(tx, id, money) {
+    if (money === "kept") return keepMoney(tx, await mustFind(tx, "appointment", id));
+    await decideMoney(tx, id, money);
     await takeAtHerWord(tx, id);
     await remove(tx, "appointment", [id]);
 }

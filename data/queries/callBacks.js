@@ -1,7 +1,7 @@
 import { addDays, addMonths } from "../../core/calendar.js";
 import { USUAL_RETURN_DAYS } from "../../core/limits.js";
 import { instantAt, spanOfDays } from "../../core/time.js";
-import { IS_OWING, visitsByIds } from "./visits.js";
+import { visitsByIds } from "./visits.js";
 
 const CALLS_A_DAY = 10;
 const MONTHS_GONE = 6;
@@ -16,7 +16,7 @@ const LEFT_HER_LAPSED = `a.status IN ('scheduled', 'completed')
     AND NOT EXISTS (SELECT 1 FROM appointment WHERE clientId = a.clientId AND start > a.start AND status IN ('scheduled', 'completed'))
     AND NOT EXISTS (SELECT 1 FROM messageLog INDEXED BY messageByClient WHERE clientId = a.clientId AND sentAt > a.start AND ${IS_CALL}
         AND (data ->> 'isFromTwin' OR coalesce(data ->> 'phone' = (SELECT phone FROM client WHERE id = a.clientId), 1)))
-    AND NOT EXISTS (SELECT 1 FROM appointment INDEXED BY appointmentByClient WHERE clientId = a.clientId AND ${IS_OWING})
+    AND NOT EXISTS (SELECT 1 FROM holding WHERE clientId = a.clientId AND owedCents > 0)
     AND EXISTS (SELECT 1 FROM client WHERE id = a.clientId AND deletedAt IS NULL AND data ->> 'isNotCalledBack' IS NOT 1)`;
 
 /**

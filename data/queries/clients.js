@@ -3,7 +3,7 @@ import { addDays, partsOf } from "../../core/calendar.js";
 import { ascending, groupsOf } from "../../core/lists.js";
 import { searchWords } from "../../core/text.js";
 import { RECENT_MESSAGES } from "./messages.js";
-import { CLIENT, IS_EARNED, IS_OWING, RECEIVED } from "./visits.js";
+import { CLIENT } from "./visits.js";
 
 const WITH_MESSAGES = `SELECT json_set(${CLIENT}, '$.messages', ${RECENT_MESSAGES}) AS data FROM client c`;
 
@@ -58,10 +58,12 @@ export async function clientById(sql, id, today) {
     const [client, totals] = await Promise.all([
         sql.record(`${WITH_MESSAGES} WHERE c.id = ? AND c.deletedAt IS NULL`, weekBefore(today), id),
         sql.row(
-            `SELECT total(priceCents) FILTER (WHERE ${IS_EARNED}) AS spentCents,
-                    total(priceCents - ${RECEIVED}) FILTER (WHERE ${IS_OWING}) AS owedCents,
+            `SELECT priced - owedCents + kept AS spentCents, owedCents, scheduledCount FROM
+                (SELECT total(priceCents) FILTER (WHERE status = 'completed') AS priced,
                     count(*) FILTER (WHERE status = 'scheduled') AS scheduledCount
-             FROM appointment WHERE clientId = ?`,
+                FROM appointment WHERE clientId = ?),
+                (SELECT total(owedCents) AS owedCents, total(keptCents) AS kept FROM holding WHERE clientId = ?)`,
+            id,
             id,
         ),
     ]);

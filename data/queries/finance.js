@@ -1,5 +1,4 @@
 import { EXPENSE_CATEGORIES, monthSpan, profitReport, reportSpans } from "../../core/finance.js";
-import { IS_EARNED, IS_OWING, RECEIVED } from "./visits.js";
 
 export function expensesOfMonth(sql, zone, date) {
     const { first, next } = monthSpan(zone, date);
@@ -17,19 +16,22 @@ export async function expenseCategories(sql) {
 }
 
 /** SQL for a sum over the visits that start in the span `value`. */
-const ofVisits = (amount, condition) => `(SELECT total(${amount}) FROM appointment
-    WHERE ${condition} AND start >= value ->> 'from' AND start < value ->> 'to')`;
+const ofVisits = (amount, table, condition) =>
+    `(SELECT total(${amount}) FROM ${table} WHERE ${condition} AND start >= value ->> 'from' AND start < value ->> 'to')`;
+
+const PRICED = ofVisits("priceCents", "appointment", "status = 'completed'");
+const OWED = ofVisits("owedCents", "holding", "owedCents > 0");
+const KEPT = ofVisits("keptCents", "holding", "keptCents > 0");
 
 /**
- * Revenue is what was completed and paid, dated by its start. `owed` is what completed visits still lack, and
- * `held` is all that she has received outside the revenue. `period` is "month" or "year".
+ * Revenue is what completed visits hold, with what she `kept` of cancelled and missed ones, dated by their start.
+ * `period` is "month" or "year".
  */
 export async function readReport(sql, zone, date, period) {
     const parts = await sql.rows(
         `SELECT value ->> 'first' AS first, value ->> 'next' AS next,
-            ${ofVisits("priceCents", IS_EARNED)} AS revenue,
-            ${ofVisits(`priceCents - ${RECEIVED}`, IS_OWING)} AS owed,
-            ${ofVisits(`${RECEIVED} - iif(${IS_EARNED}, priceCents, 0)`, "TRUE")} AS held,
+            ${PRICED} - ${OWED} + ${KEPT} AS revenue,
+            ${KEPT} AS kept,
             (SELECT total(amountCents) FROM expense
                 WHERE date >= value ->> 'first' AND date < value ->> 'next') AS expenses
          FROM json_each(?) ORDER BY key`,

@@ -3,11 +3,12 @@ import { addMinutes, dateIn, spanOfDays } from "../../core/time.js";
 import { IN_LIST } from "../sql.js";
 import { ANSWER } from "./answers.js";
 import { messagesAbout } from "./messages.js";
+import { CREDIT, MONEY_OF_VISIT, paymentsAsEntered } from "./payments.js";
 
 const LONGEST_VISIT_MIN = LIMITS.servicesPerVisit * LIMITS.durationMin[1];
 
-/** SQL for the client `c`, with the starts of her scheduled visits as `booked`. */
-export const CLIENT = `json_set(c.data, '$.booked', json((
+/** SQL for the client `c`, with her `creditCents`, and the starts of her scheduled visits as `booked`. */
+export const CLIENT = `json_set(c.data, '$.creditCents', ${CREDIT}, '$.booked', json((
     SELECT json_group_array(start) FROM appointment INDEXED BY appointmentScheduled
     WHERE clientId = c.id AND status = 'scheduled')))`;
 
@@ -23,19 +24,12 @@ export const VISIT = `json_set(a.data,
         (SELECT ${CLIENT} FROM client c WHERE c.id = a.clientId),
         json_object('id', a.clientId, 'name', 'Cliente', 'deletedAt', a.start))),
     '$.answer', ${ANSWER},
+    ${MONEY_OF_VISIT},
     '$.formerClients', ${clientsTold("a.id", "a.clientId")},
     '$.serviceNames', json((
         SELECT json_group_array(s.data ->> 'name') FROM json_each(a.data, '$.serviceIds') AS chosen
         CROSS JOIN service s ON s.id = chosen.value)),
     '$.messages', ${messagesAbout("a.id")})`;
-
-/** SQL for an appointment that counts as revenue. */
-export const IS_EARNED = "status = 'completed' AND paymentStatus = 'paid'";
-
-export const IS_OWING = "status = 'completed' AND paymentStatus = 'unpaid' AND priceCents > 0";
-
-/** SQL for `receivedOf`. */
-export const RECEIVED = "coalesce(data ->> 'receivedCents', iif(paymentStatus = 'paid', priceCents, 0))";
 
 const VISITS = `SELECT ${VISIT} AS data FROM appointment a`;
 
@@ -52,12 +46,19 @@ export const visitById = async (sql, id) => (await sql.record(`${VISITS} WHERE a
 
 export const visitsByIds = (sql, ids) => sql.records(`${VISITS} WHERE a.id ${IN_LIST} ORDER BY a.start`, ids);
 
-/** A visit with the others that a message about it may also name: those of its day, and those charged with it. */
+/**
+ * A visit with its `payments` as she entered them, and the others that a message about it may also name: those of its
+ * day, and those charged with it.
+ */
 export async function visitInContext(sql, id, zone) {
     const visit = await visitById(sql, id);
     if (!visit) return { visit };
     return {
         visit,
+        payments: await paymentsAsEntered(
+            sql,
+            visit.payments.map((payment) => payment.id),
+        ),
         sameDay: await visitsDuring(sql, spanOfDays(zone, dateIn(zone, visit.start))),
         namedWith: await visitsByIds(
             sql,
@@ -65,6 +66,12 @@ export async function visitInContext(sql, id, zone) {
         ),
     };
 }
+
+export const debtsOf = (sql, clientId) =>
+    sql.records(
+        `${VISITS} WHERE a.id IN (SELECT appointmentId FROM holding WHERE clientId = ? AND owedCents > 0) ORDER BY a.start`,
+        clientId,
+    );
 
 /** Of a client's visits: the next scheduled one, the last that she came to, those that she owes and those called off. */
 export const keyVisitsOf = async (sql, clientId, now) => ({
@@ -79,7 +86,7 @@ export const keyVisitsOf = async (sql, clientId, now) => ({
         clientId,
         now,
     ),
-    owing: await sql.records(`${VISITS} WHERE a.clientId = ? AND ${IS_OWING} ORDER BY a.start`, clientId),
+    owing: await debtsOf(sql, clientId),
     cancelled: await sql.records(
         `${VISITS} WHERE a.clientId = ? AND a.status = 'cancelled' AND a.start > ? ORDER BY a.start`,
         clientId,
@@ -93,12 +100,13 @@ export const clientVisits = (sql, clientId, limit) =>
 const WAS_CHARGED = `EXISTS (SELECT 1 FROM messageSubject s CROSS JOIN messageLog m ON m.id = s.messageId
     WHERE s.subjectId = a.id AND m.data ->> 'amountCents' IS NOT NULL)`;
 
-/** Every debt, then the scheduled visits from `since` on that were charged in advance. */
+/** Every debt, then the other visits from `since` on that she has sent a charge for: a deposit or a fee. */
 export const unpaidVisits = async (sql, since) => [
-    ...(await sql.records(`${VISITS} WHERE ${IS_OWING} ORDER BY a.start`)),
     ...(await sql.records(
-        `${VISITS} WHERE a.start >= ? AND a.status = 'scheduled' AND a.paymentStatus = 'unpaid' AND ${WAS_CHARGED}
-         ORDER BY a.start`,
+        `${VISITS} WHERE a.id IN (SELECT appointmentId FROM holding WHERE owedCents > 0) ORDER BY a.start`,
+    )),
+    ...(await sql.records(
+        `${VISITS} WHERE a.start >= ? AND a.status != 'completed' AND ${WAS_CHARGED} ORDER BY a.start`,
         since,
     )),
 ];
@@ -118,7 +126,7 @@ export const changedVisits = async (sql, now) => [
     )),
     // A deleted visit was taken from everyone who had heard of it.
     ...(await sql.records(
-        `SELECT json_object('id', l.id, 'client', json_object('deletedAt', 1), 'serviceNames', json_array(), 'priceCents', 0,
+        `SELECT json_object('id', l.id, 'client', json_object('deletedAt', 1), 'serviceNames', json_array(), 'priceCents', 0, 'heldCents', 0,
             'messages', ${messagesAbout("l.id")}, 'formerClients', ${clientsTold("l.id", "''")}) AS data
          FROM ledger l WHERE l.type = 'appointment' AND l.deleted AND l.id IN (${TOLD_AHEAD})`,
         now,

@@ -4,7 +4,9 @@ import { areaCodeOf } from "../../core/phone";
 import { openBook } from "../../data/book";
 import { liveQueries } from "../../data/liveQueries";
 import { readSetup, SETUP_TYPES } from "../../data/queries/setup";
+import { journalled, undo } from "../../data/undo";
 import { newId, openBookFile } from "../../device/bookFile";
+import { forgetLastAction, useLastAction } from "./lastAction";
 
 /** `queries` keeps the screens' answers; `setup` is the business, its hours, services and templates. */
 export const useBook = create(() => ({ book: null, queries: null, setup: null }));
@@ -17,7 +19,24 @@ export const currentSetup = () => useBook.getState().setup;
 
 export const readBook = (query, ...args) => currentBook().read(query, ...args);
 
-export const writeBook = (edit, ...args) => currentBook().write(edit, ...args);
+/**
+ * Makes an edit that Desfazer can take back, and that the bar names with `words`. Every edit that changes a record
+ * comes through here, so the bar can never stand for an older action than her last.
+ */
+export async function writeUndoably(words, edit, ...args) {
+    const { result, journal } = await currentBook().write(journalled, edit, ...args);
+    if (journal.length > 0) useLastAction.setState(words && { words, journal }, true);
+    return result;
+}
+
+/** Makes an edit that has no Desfazer. */
+export const writeBook = (edit, ...args) => writeUndoably(null, edit, ...args);
+
+export async function undoLastAction() {
+    const last = useLastAction.getState();
+    forgetLastAction();
+    if (last) await writeBook(undo, last.journal);
+}
 
 /** An edit of the data layer, as an action on the open book. */
 export const actionOf =
@@ -56,6 +75,7 @@ export async function loadBook(fileName, ownerId) {
 export async function unloadBook() {
     const { book, queries } = useBook.getState();
     queries?.stop();
+    forgetLastAction();
     useBook.setState({ book: null, queries: null });
     await book?.close();
 }

@@ -6,7 +6,7 @@ import { DEFAULT_TEMPLATES, templateOf } from "../../core/messaging/templates.js
 import { dateIn } from "../../core/time.js";
 import { saveAppointment } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
-import { logMessage, retractMessages } from "../../data/edits/messages.js";
+import { logMessage, removeMessages } from "../../data/edits/messages.js";
 import { readDueList } from "../../data/queries/due.js";
 import { clientMessages } from "../../data/queries/messages.js";
 import { readSituation } from "../../data/queries/situation.js";
@@ -26,7 +26,6 @@ export async function openDesk(wallClock = "2027-05-13 18:00") {
                 (now += 1000),
                 text === null ? undefined : templateOf(draft, DEFAULT_TEMPLATES),
             ),
-            prices: draft.prices,
         });
     const desk = {
         book,
@@ -61,7 +60,7 @@ export async function openDesk(wallClock = "2027-05-13 18:00") {
         send: (draft) => log(draft, desk.words(draft)),
         skip: (draft) => log(draft, null),
         sendFirst: async (title) => desk.send((await desk.rows(title))[0].draft),
-        takeBack: ({ ids }) => book.write(retractMessages, ids),
+        takeBack: ({ ids }) => book.write(removeMessages, ids),
         history: async (clientId) => (await book.read(clientMessages, clientId, 99)).map(({ kind }) => kind),
     };
     return desk;

@@ -54,6 +54,9 @@ export function aVisit(id, wallClock, { client = { id: "ana", name: "Ana Souza" 
         client,
         serviceNames: ["Manicure"],
         messages: [],
+        payments: [],
+        heldCents: 0,
+        fromCreditCents: 0,
         formerClients: [],
         ...changes,
     };
