@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../theme";
 import Button from "../Button";
@@ -7,7 +6,7 @@ import Row, { inRow } from "../layout/Row";
 import { agenda } from "./measures";
 
 /** Under the list and not over it, so that it never covers a row's action. */
-function AgendaActions({ onFreeTimes, onBlock, onAdd }) {
+export default function AgendaActions({ onFreeTimes, onBlock, onAdd }) {
     const quiet = { kind: "plain", small: true, style: agenda.stacked };
     return (
         <View style={styles.bar}>
@@ -25,8 +24,6 @@ function AgendaActions({ onFreeTimes, onBlock, onAdd }) {
         </View>
     );
 }
-
-export default memo(AgendaActions);
 
 const styles = StyleSheet.create({
     bar: { borderTopWidth: 1, borderTopColor: colors.line },

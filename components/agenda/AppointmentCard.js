@@ -47,7 +47,14 @@ function AppointmentCard({ visit, clash, isBlocked, sameDay }) {
             from={from}
             until={`até ${to}`}
             title={visit.client.name}
-            marks={visitMarks({ visit, clash, isBlocked, isReminded, isOpen: isLeftOpen(visit, clock.now) })}
+            marks={visitMarks({
+                visit,
+                now: clock.now,
+                clash,
+                isBlocked,
+                isReminded,
+                isOpen: isLeftOpen(visit, clock.now),
+            })}
             detail={`${serviceWords(visit)} · ${formatMoney(visit.priceCents)}`}
             tone={clash ? "danger" : statusTones[visit.status]}
             action={nextStep()}

@@ -32,7 +32,7 @@ function FollowUp({ visit, draft }) {
                         title="Cliente desmarcou"
                         small
                         style={inRow.grow}
-                        onPress={() => markCancelledByClient(visit.id)}
+                        onPress={() => markCancelledByClient(visit)}
                     />
                 </Row>
             )}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { nearDateWords, spanWords } from "../../core/dateWords";
 import { formatMoney } from "../../core/money";
-import { isOwing, isPaid, paymentWords, receivedOf } from "../../core/payments";
+import { isOwing, paymentWords } from "../../core/payments";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
 import { dateIn } from "../../core/time";
@@ -45,8 +45,8 @@ export default function VisitSummary({ visit, clash }) {
             </AppText>
             <Row wrap>
                 <VisitTags visit={visit} clash={clash} />
-                {!isPaid(visit) && !isOwing(visit) && receivedOf(visit) === 0 && (
-                    <Tag tone="neutral">{paymentWords(visit)}</Tag>
+                {!isOwing(visit) && visit.heldCents === 0 && (
+                    <Tag tone="neutral">{paymentWords(visit, now)}</Tag>
                 )}
             </Row>
             <Notice text={notes && `Observações do cadastro: ${notes}`} />

@@ -4,25 +4,27 @@ import { dayReminderDraft, thanksDraft } from "../../core/messaging/drafts";
 import { kindOf, labelOf } from "../../core/messaging/kinds";
 import { followUpDraft } from "../../core/messaging/notices";
 import { openedStamp, settlingStamp } from "../../core/messaging/stamps";
-import { isChargeable, isPaid, receivedOf } from "../../core/payments";
+import { isChargeable } from "../../core/payments";
 import { overlaps } from "../../core/slots";
 import { dateIn, toIso } from "../../core/time";
 import { holdsTime, isUpcoming } from "../../core/visits";
 import {
-    cancelVisit,
+    cancelVisits,
     completeVisit,
     deleteVisit,
     markMissed,
     reopenVisit,
 } from "../../store/agenda/appointments";
 import { offerFreedTime, offerMessages } from "../../store/messages/offers";
-import { chargeWithPix, markPaid, undoPayment } from "../../store/money/payments";
+import { askToRefund, markPaid } from "../../store/money/payments";
+import { chargeWithPix } from "../../store/money/pix";
 import { useSalonClock } from "../../store/runtime/clock";
 import { useBookNext } from "./useBookNext";
 
 /**
  * All that she can do with a visit now: the `next` step, `shortcuts` for what fits this moment, and the `rare` rest.
  * Each is `{ title, icon, onPress }`, or has a `draft` to send. Any other message is under "Mensagem".
+ * `charge` is the one that she has sent and that still stands.
  */
 export function useVisitActions({ visit, sameDay, namedWith }) {
     const navigation = useNavigation();
@@ -54,13 +56,13 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
         icon: "checkmark",
         onPress: () => completeVisit(visit),
     };
-    // A charge for this visit alone has its own "Marcar como pago", with its amount.
-    const pay = isChargeable(visit) &&
-        standingCharge(visit, namedWith)?.visits.length !== 1 && {
-            title: "Marcar como pago",
-            icon: "cash-outline",
-            onPress: () => markPaid([visit]),
-        };
+    const charge = standingCharge(visit, namedWith, clock.now);
+    const pay = isChargeable(visit) && {
+        title: "Marcar como pago",
+        icon: "cash-outline",
+        // It starts from what she asked for this visit alone.
+        onPress: () => markPaid([visit], charge?.visits.length === 1 ? charge.amountCents : undefined),
+    };
     const again = isCompleted &&
         hasClient && { title: "Agendar a próxima", icon: "calendar-outline", onPress: () => bookNext(visit) };
     const next =
@@ -70,9 +72,11 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
     const others = (actions) => actions.filter((action) => action && action !== next);
 
     return {
+        charge,
         next,
         shortcuts: others([
             !isForLater && complete,
+            charge && pay,
             unsent(remind),
             unsent(thank),
             holdsTime(visit) &&
@@ -100,15 +104,12 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
         ]),
         rare: others([
             isForLater && complete,
-            pay,
+            !charge && pay,
             !holdsTime(visit) &&
                 isChargeable(visit) && { title: "Cobrar com Pix", onPress: () => chargeWithPix(visit) },
-            (receivedOf(visit) > 0 || isPaid(visit)) && {
-                title: "Desfazer pagamento",
-                onPress: () => undoPayment(visit.id),
-            },
+            visit.heldCents > 0 && { title: "Devolver valor", onPress: () => askToRefund(visit) },
             isScheduled && { title: "Faltou", onPress: () => markMissed(visit) },
-            isScheduled && { title: "Cancelar horário", onPress: () => cancelVisit(visit) },
+            isScheduled && { title: "Cancelar horário", onPress: () => cancelVisits([visit]) },
             !isScheduled && { title: "Voltar para agendado", onPress: () => reopenVisit(visit) },
             {
                 title: "Excluir",

@@ -1,10 +1,10 @@
 import { answerOf } from "../../core/answers";
-import { isOwing, isPaid, paymentWords, receivedOf } from "../../core/payments";
+import { isOwing, paymentWords } from "../../core/payments";
 import { STATUS_LABELS } from "../../core/visits";
 import { statusTones } from "../../theme";
 
 /** What is worth saying about a visit, most pressing first, as `{ words, tone }`. Being scheduled goes without saying. */
-export function visitMarks({ visit, clash, isBlocked, isReminded, isOpen }) {
+export function visitMarks({ visit, now, clash, isBlocked, isReminded, isOpen }) {
     const answer = isOpen ? null : answerOf(visit);
     return [
         clash && { words: `Conflito com ${clash.client.name}`, tone: "danger" },
@@ -17,8 +17,8 @@ export function visitMarks({ visit, clash, isBlocked, isReminded, isOpen }) {
         answer === true && { words: "Confirmou", tone: "good" },
         answer === false && { words: "Não vai poder", tone: "danger" },
         answer === null && isReminded && { words: "Sem resposta", tone: "warning" },
-        (isPaid(visit) || isOwing(visit) || receivedOf(visit) > 0) && {
-            words: paymentWords(visit),
+        (isOwing(visit) || visit.heldCents > 0) && {
+            words: paymentWords(visit, now),
             tone: isOwing(visit) ? "warning" : "good",
         },
     ].filter(Boolean);

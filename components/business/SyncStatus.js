@@ -18,6 +18,7 @@ const TYPE_LABELS = {
     expense: "Despesa",
     messageLog: "Mensagem",
     messageTemplate: "Modelo de mensagem",
+    payment: "Pagamento",
     product: "Produto",
     service: "Serviço",
     stockMovement: "Ajuste de estoque",

@@ -5,14 +5,16 @@ import { confirm } from "../../store/runtime/sheets";
 import Button from "../Button";
 import Form from "../inputs/Form";
 import SubmitButton from "../inputs/SubmitButton";
+import Notice from "../Notice";
 import Scroll from "./Scroll";
 import StackScreen from "./StackScreen";
 
 /**
  * A form from `useTypedForm` as a whole screen. Leaving with unsaved changes asks first.
- * `removal` is `{ title, action }`; its action resolves to whether the record is gone. `pinned` stays in view above.
+ * `removal` is `{ title, action }`; its action resolves to whether the record is gone. `pinned` stays in view above,
+ * and `notice` is a sentence beside Salvar.
  */
-export default function FormScreen({ title, form, removal, pinned, children }) {
+export default function FormScreen({ title, form, removal, pinned, notice, children }) {
     const navigation = useNavigation();
     const { isDirty } = useFormState({ control: form.control });
 
@@ -31,7 +33,15 @@ export default function FormScreen({ title, form, removal, pinned, children }) {
 
     return (
         <Form form={form}>
-            <StackScreen title={title} footer={<SubmitButton title="Salvar" />}>
+            <StackScreen
+                title={title}
+                footer={
+                    <>
+                        <Notice text={notice} />
+                        <SubmitButton title="Salvar" />
+                    </>
+                }
+            >
                 {pinned}
                 <Scroll>
                     {children}

@@ -7,6 +7,7 @@ import Footer from "./Footer";
 import Ground from "./Ground";
 import { inRow } from "./Row";
 import TopBar from "./TopBar";
+import UndoBar from "./UndoBar";
 
 /** The frame of a screen pushed over the tabs. `action` is a control for the header's right. */
 export default function StackScreen({ title, action, footer, children }) {
@@ -32,6 +33,7 @@ export default function StackScreen({ title, action, footer, children }) {
                 {action}
             </TopBar>
             <View style={inRow.fill}>{children}</View>
+            <UndoBar />
             <Footer>{footer}</Footer>
         </Ground>
     );

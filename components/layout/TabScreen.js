@@ -10,10 +10,11 @@ import Ground from "./Ground";
 import OfflineBanner from "./OfflineBanner";
 import { inRow } from "./Row";
 import TopBar from "./TopBar";
+import UndoBar from "./UndoBar";
 import UpdateBanner from "./UpdateBanner";
 
-/** The frame of the four tabs. `add` is the floating button's props. */
-export default function TabScreen({ add, children }) {
+/** The frame of the four tabs. `add` is the floating button's props, and `footer` stays put under the undo bar. */
+export default function TabScreen({ add, footer, children }) {
     const navigation = useNavigation();
     const count = usePendingRequests()?.length;
     return (
@@ -37,6 +38,8 @@ export default function TabScreen({ add, children }) {
                 {children}
                 {add && <Button kind="primary" icon="add" style={styles.floating} {...add} />}
             </View>
+            <UndoBar />
+            {footer}
             {/* Below the content, so that nothing moves under her thumb when the signal drops. */}
             <OfflineBanner />
             <UpdateBanner />

@@ -39,25 +39,30 @@ export const TakeBackButton = ({ stamp }) => (
     />
 );
 
-/** A draft's `stamp`, with the ways to correct or repeat it. What stands under a charge agrees with that charge. */
+/** The ways to repeat or correct a draft's `stamp`. */
+export const StampActions = ({ stamp, draft }) => (
+    <Row wrap>
+        {!stamp.skipped && <SendButton draft={draft} title="Reenviar" small />}
+        {!stamp.skipped && isCharge(draft) && (
+            <SendButton draft={bareCodeDraft(draft)} title="Enviar só o código" small />
+        )}
+        <TakeBackButton stamp={stamp} />
+    </Row>
+);
+
+/** A draft's `stamp`, with its actions. What stands under a charge agrees with that charge. */
 export default function Stamp({ stamp, draft }) {
     return (
         <Column gap="xs">
             <StampText message={stamp} />
-            <Row wrap>
-                {isCharge(draft) && (
-                    <Button
-                        title={`Marcar como pago (${formatMoney(draft.amountCents)})`}
-                        small
-                        onPress={() => markPaid(draft.visits, draft.amountCents)}
-                    />
-                )}
-                {!stamp.skipped && <SendButton draft={draft} title="Reenviar" small />}
-                {!stamp.skipped && isCharge(draft) && (
-                    <SendButton draft={bareCodeDraft(draft)} title="Enviar só o código" small />
-                )}
-                <TakeBackButton stamp={stamp} />
-            </Row>
+            {isCharge(draft) && (
+                <Button
+                    title={`Marcar como pago (${formatMoney(draft.amountCents)})`}
+                    small
+                    onPress={() => markPaid(draft.visits, draft.amountCents)}
+                />
+            )}
+            <StampActions stamp={stamp} draft={draft} />
         </Column>
     );
 }

@@ -1,38 +1,23 @@
 import { useState } from "react";
-import { chargeAmount } from "../../core/forms/appointment";
-import { formatAmount, formatMoney } from "../../core/money";
-import { totalBalance, totalPrice } from "../../core/payments";
-import Chip from "../inputs/Chip";
+import { amountField } from "../../core/forms/payment";
+import { formatAmount } from "../../core/money";
 import FieldFrame from "../inputs/FieldFrame";
 import PillInput from "../inputs/PillInput";
-import Row from "../layout/Row";
 
 /**
- * The amount of a charge or a payment for `visits`, starting from `presetCents` or from what is owed.
- * `amount` is `{ amountCents, isDeposit }`, or undefined while what she typed is no amount.
+ * An amount that follows `presetCents` until she types. `amountCents` is undefined while what she typed is no amount,
+ * and `field` holds the props of its AmountField.
  */
-export function useAmount(visits, presetCents) {
+export function useAmount(presetCents) {
     const [edited, setEdited] = useState(null);
-    const [isDeposit, setDeposit] = useState(true);
-    const typed = edited ?? formatAmount(presetCents ?? totalBalance(visits));
-    const { data: amountCents, error } = chargeAmount.safeParse(typed);
-    const amount = error ? undefined : { amountCents, isDeposit };
-    return {
-        amount,
-        field: { visits, amount, typed, error: error?.issues[0], onType: setEdited, onSwitch: setDeposit },
-    };
+    const typed = edited ?? formatAmount(presetCents);
+    const { data: amountCents, error } = amountField.safeParse(typed);
+    return { amountCents, field: { typed, error: error?.issues[0], onType: setEdited } };
 }
 
-function outcomeWords(visits, amount) {
-    const left = totalBalance(visits) - amount.amountCents;
-    if (left === 0) return "";
-    if (left > 0 && amount.isDeposit) return `Ainda faltam ${formatMoney(left)}.`;
-    return `O preço passa de ${formatMoney(totalPrice(visits))} para ${formatMoney(totalPrice(visits) - left)}.`;
-}
-
-export default function AmountField({ label, visits, amount, typed, error, onType, onSwitch }) {
+export default function AmountField({ label, typed, error, hint, onType, children }) {
     return (
-        <FieldFrame label={label} error={error} hint={amount && outcomeWords(visits, amount)}>
+        <FieldFrame label={label} error={error} hint={hint}>
             <PillInput
                 label={label}
                 icon="cash-outline"
@@ -42,17 +27,7 @@ export default function AmountField({ label, visits, amount, typed, error, onTyp
                 isInvalid={Boolean(error)}
                 onChangeText={onType}
             />
-            {amount?.amountCents < totalBalance(visits) && (
-                <Row role="radiogroup" aria-label="Este valor é">
-                    <Chip role="radio" title="Sinal" isOn={amount.isDeposit} onPress={() => onSwitch(true)} />
-                    <Chip
-                        role="radio"
-                        title="Desconto"
-                        isOn={!amount.isDeposit}
-                        onPress={() => onSwitch(false)}
-                    />
-                </Row>
-            )}
+            {children}
         </FieldFrame>
     );
 }

@@ -3,12 +3,17 @@ import QRCode from "react-native-qrcode-svg";
 import { bareCodeDraft, chargeDraft, standingCharge } from "../../core/messaging/charges";
 import { shortNameOf } from "../../core/messaging/greeting";
 import { pixCodeFor } from "../../core/messaging/values";
-import { isChargeable } from "../../core/payments";
+import { formatMoney } from "../../core/money";
+import { balanceOf, isChargeable } from "../../core/payments";
+import { holdsTime } from "../../core/visits";
 import { useVisit } from "../../store/agenda/appointments";
-import { askForPixKey, copyCharge, receivePayment } from "../../store/money/payments";
+import { giveDiscount, markPaid, receivePayment } from "../../store/money/payments";
+import { askForPixKey, copyCharge } from "../../store/money/pix";
 import { useSetup } from "../../store/runtime/book";
+import { useSalonClock } from "../../store/runtime/clock";
 import Button from "../Button";
 import Row, { inRow } from "../layout/Row";
+import { UndoCard } from "../layout/UndoBar";
 import SendButton from "../messages/SendButton";
 import Note from "../Note";
 import Notice from "../Notice";
@@ -16,7 +21,7 @@ import AmountField, { useAmount } from "./AmountField";
 import SheetFrame from "./SheetFrame";
 
 /** The QR, the code and the message all come from one draft, so they can't disagree on the amount. */
-function ChargeActions({ visit, amount, sent, answer }) {
+function ChargeActions({ draft, sent, answer }) {
     const { business } = useSetup();
     if (!business.pixKey) {
         return (
@@ -25,9 +30,15 @@ function ChargeActions({ visit, amount, sent, answer }) {
             </Notice>
         );
     }
-    const draft = chargeDraft([visit], amount);
+    const { visits, amountCents } = draft;
     const code = pixCodeFor(draft, business);
-    const settle = () => receivePayment([visit], { method: "pix", ...amount }).then(() => answer(true));
+
+    async function settle() {
+        // More than is owed needs her word on what the rest is.
+        if (amountCents <= balanceOf(visits[0])) await receivePayment(visits, { method: "pix", amountCents });
+        else if (!(await markPaid(visits, amountCents))) return;
+        answer(true);
+    }
     return (
         <>
             <View style={styles.qr} accessible role="img" aria-label="QR Code do Pix">
@@ -48,17 +59,37 @@ function ChargeActions({ visit, amount, sent, answer }) {
     );
 }
 
+function differenceWords(visit, left) {
+    if (left < 0) return `São ${formatMoney(-left)} a mais do que falta. O preço não muda.`;
+    return left > 0 && holdsTime(visit) && `Ainda faltam ${formatMoney(left)}.`;
+}
+
+/** The amount here is only what the code asks for. Nothing but Desconto and "Marcar como pago" changes the book. */
 export default function ChargeSheet({ visitId, answer }) {
     const { visit } = useVisit(visitId);
-    const sent = visit && standingCharge(visit, []);
-    const { amount, field } = useAmount(visit ? [visit] : [], sent?.amountCents);
+    const { now } = useSalonClock();
+    const sent = visit && standingCharge(visit, [], now);
+    const owed = visit ? balanceOf(visit) : 0;
+    const { amountCents, field } = useAmount(sent?.amountCents ?? owed);
+    const left = owed - (amountCents ?? owed);
     if (visit === undefined) return null;
     if (!visit || !isChargeable(visit))
         return <SheetFrame title="Não há mais nada a cobrar" answer={answer} />;
     return (
         <SheetFrame title={`Pix de ${shortNameOf(visit.client)}`} answer={answer}>
-            <AmountField label="Valor da cobrança (R$)" {...field} />
-            {amount && <ChargeActions visit={visit} amount={amount} sent={sent} answer={answer} />}
+            <AmountField label="Valor da cobrança (R$)" hint={differenceWords(visit, left)} {...field}>
+                {left > 0 && holdsTime(visit) && (
+                    <Button
+                        title={`Desconto de ${formatMoney(left)}`}
+                        small
+                        onPress={() => giveDiscount([visit], amountCents)}
+                    />
+                )}
+            </AmountField>
+            <UndoCard />
+            {amountCents && (
+                <ChargeActions draft={chargeDraft([visit], now, amountCents)} sent={sent} answer={answer} />
+            )}
         </SheetFrame>
     );
 }

@@ -12,6 +12,7 @@ import FreeTimesSheet from "./FreeTimesSheet";
 import GreetingSheet from "./GreetingSheet";
 import JoinSheet from "./JoinSheet";
 import MessagesSheet from "./MessagesSheet";
+import MoneySheet from "./MoneySheet";
 import NextVisitSheet from "./NextVisitSheet";
 import PaymentSheet from "./PaymentSheet";
 import PhoneSheet from "./PhoneSheet";
@@ -29,6 +30,7 @@ const SHEETS = {
     greeting: GreetingSheet,
     join: JoinSheet,
     messages: MessagesSheet,
+    money: MoneySheet,
     nextVisit: NextVisitSheet,
     payment: PaymentSheet,
     phone: PhoneSheet,

@@ -47,5 +47,3 @@ export const appointmentValues = ({ client, start, serviceIds = [], priceCents =
     price: formatAmount(priceCents),
     notes: notes ?? "",
 });
-
-export const chargeAmount = money({ missing: "Digite o valor.", min: 1 });

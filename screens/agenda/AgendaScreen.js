@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useLayoutEffect, useMemo, useRef } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 import AgendaActions from "../../components/agenda/AgendaActions";
 import AgendaToolbar from "../../components/agenda/AgendaToolbar";
@@ -14,12 +13,16 @@ import { weekOf } from "../../core/calendar";
 import { suggestStart, useAgendaWeek, useOpenTotals } from "../../store/agenda/agenda";
 import { resetAgendaPlace, showDay, showOnAgenda, useAgendaPlace } from "../../store/agenda/agendaPlace";
 import { offerFreeTimes } from "../../store/messages/offers";
-import { useSalonClock } from "../../store/runtime/clock";
+import { salonClock, useSalonClock } from "../../store/runtime/clock";
 
 const showToday = () => showOnAgenda({ date: undefined });
 
-function Agenda() {
-    const navigation = useNavigation();
+const shownDate = () => useAgendaPlace.getState().date ?? salonClock().today;
+
+const offerShownTimes = () =>
+    offerFreeTimes(useAgendaPlace.getState().view === "week" ? weekOf(shownDate()) : [shownDate()]);
+
+function Agenda({ onAdd }) {
     const { today } = useSalonClock();
     const { date = today, view, bookedId } = useAgendaPlace();
     const week = useAgendaWeek(date);
@@ -27,25 +30,6 @@ function Agenda() {
     const booked = day?.visits.find(({ id }) => id === bookedId);
     const leftOpen = useOpenTotals();
     const pull = usePullToSync();
-
-    // The same functions on every day, so that the bar below is drawn once.
-    const shown = useRef(null);
-    useLayoutEffect(() => {
-        shown.current = { date, today, dates: view === "week" ? weekOf(date) : [date] };
-    });
-    const actions = useMemo(
-        () => ({
-            onFreeTimes: () => offerFreeTimes(shown.current.dates),
-            onBlock: () => navigation.navigate("BlockForm", { date: shown.current.date }),
-            async onAdd() {
-                const start = await suggestStart(shown.current.date, {
-                    orLater: shown.current.date === shown.current.today,
-                });
-                navigation.navigate("AppointmentForm", { start });
-            },
-        }),
-        [navigation],
-    );
 
     return (
         <>
@@ -66,7 +50,7 @@ function Agenda() {
                             )
                         }
                         notice={date === today && <OpenVisitsNotice {...leftOpen} />}
-                        onAdd={actions.onAdd}
+                        onAdd={onAdd}
                         onToday={showToday}
                         {...pull}
                     />
@@ -80,17 +64,24 @@ function Agenda() {
                     />
                 )}
             </View>
-            <AgendaActions {...actions} />
         </>
     );
 }
 
 /** The frame is apart from the agenda, so that changing the day doesn't draw it again. */
-export default function AgendaScreen() {
+export default function AgendaScreen({ navigation }) {
     useEffect(() => resetAgendaPlace, []);
+
+    async function add() {
+        const start = await suggestStart(shownDate(), { orLater: shownDate() === salonClock().today });
+        navigation.navigate("AppointmentForm", { start });
+    }
+
+    const block = () => navigation.navigate("BlockForm", { date: shownDate() });
+
     return (
-        <TabScreen>
-            <Agenda />
+        <TabScreen footer={<AgendaActions onFreeTimes={offerShownTimes} onBlock={block} onAdd={add} />}>
+            <Agenda onAdd={add} />
         </TabScreen>
     );
 }

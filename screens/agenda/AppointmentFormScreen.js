@@ -16,12 +16,19 @@ import { isDate, isTime } from "../../core/calendar";
 import { hourWords } from "../../core/dateWords";
 import { durationWords } from "../../core/duration";
 import { appointmentForm, appointmentValues } from "../../core/forms/appointment";
-import { formatAmount, formatMoney } from "../../core/money";
+import { formatAmount, formatMoney, parseMoney } from "../../core/money";
 import { addMinutes, instantAt } from "../../core/time";
 import { visitTotals } from "../../core/visits";
 import { saveAppointment } from "../../store/agenda/appointments";
 import { useAreaCode, useSetup } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
+
+/** The price's field is often out of view, so any change to a saved visit's price is said beside Salvar. */
+function priceChangeWords({ priceCents }, typed) {
+    const cents = parseMoney(typed);
+    if (cents === null) return `O valor era ${formatMoney(priceCents)}. Digite o novo, mais abaixo.`;
+    return cents !== priceCents && `O valor passa de ${formatMoney(priceCents)} para ${formatMoney(cents)}.`;
+}
 
 /** Edits `visit`, or books a new one at `start`, perhaps with its `client`, `serviceIds` and `priceCents`. */
 export default function AppointmentFormScreen({ navigation, route }) {
@@ -42,9 +49,9 @@ export default function AppointmentFormScreen({ navigation, route }) {
             else showBooked(id, all.start);
         },
     });
-    const [serviceIds, date, time] = useWatch({
+    const [serviceIds, date, time, price] = useWatch({
         control: form.control,
-        name: ["serviceIds", "date", "time"],
+        name: ["serviceIds", "date", "time", "price"],
     });
     const { durationMin, priceCents } = visitTotals(serviceIds, services, visit);
     // Once she has typed a price it stands, whatever she ticks.
@@ -52,7 +59,8 @@ export default function AppointmentFormScreen({ navigation, route }) {
 
     function chooseServices(ids) {
         form.setValue("serviceIds", ids, { shouldDirty: true });
-        if (!isPriceTyped) form.setValue("price", formatAmount(visitTotals(ids, services, visit).priceCents));
+        const cents = visitTotals(ids, services, visit).priceCents;
+        if (!isPriceTyped) form.setValue("price", cents === null ? "" : formatAmount(cents));
     }
 
     const chooseAdded = useEffectEvent((id) => chooseServices([...new Set([...serviceIds, id])]));
@@ -61,7 +69,11 @@ export default function AppointmentFormScreen({ navigation, route }) {
     }, [addedServiceId]);
 
     return (
-        <FormScreen title={visit ? "Editar agendamento" : "Novo agendamento"} form={form}>
+        <FormScreen
+            title={visit ? "Editar agendamento" : "Novo agendamento"}
+            form={form}
+            notice={visit && priceChangeWords(visit, price)}
+        >
             <ClientPicker />
             <ServicePicker
                 services={services.filter(({ id, active }) => active || visit?.serviceIds.includes(id))}
@@ -95,7 +107,7 @@ export default function AppointmentFormScreen({ navigation, route }) {
                 name="price"
                 label="Valor"
                 hint={
-                    isPriceTyped && durationMin > 0 && `Sem a sua mudança, seria ${formatMoney(priceCents)}.`
+                    isPriceTyped && priceCents > 0 && `Sem a sua mudança, seria ${formatMoney(priceCents)}.`
                 }
                 onTyped={(text) => setPriceTyped(text !== "")}
             />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { useVisitActions } from "../../components/agenda/useVisitActions";
 import VisitFollowUps from "../../components/agenda/VisitFollowUps";
+import VisitMoney from "../../components/agenda/VisitMoney";
 import VisitSummary from "../../components/agenda/VisitSummary";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
@@ -12,7 +13,6 @@ import StackScreen from "../../components/layout/StackScreen";
 import SendButton from "../../components/messages/SendButton";
 import { StampCard } from "../../components/messages/Stamp";
 import Shortcut from "../../components/Shortcut";
-import { standingCharge } from "../../core/messaging/charges";
 import { confirmationDraft, dayReminderDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts";
 import { findClash } from "../../core/visits";
 import { useVisit } from "../../store/agenda/appointments";
@@ -34,9 +34,8 @@ function NextStep({ draft, label, ...button }) {
     return draft ? <SendButton draft={draft} title={label} /> : <Button kind="primary" {...button} />;
 }
 
-function Stamps({ visit, sameDay, namedWith }) {
+function Stamps({ visit, sameDay }) {
     const clock = useSalonClock();
-    const charge = standingCharge(visit, namedWith);
     return (
         <>
             {visit.status === "scheduled" && (
@@ -49,7 +48,6 @@ function Stamps({ visit, sameDay, namedWith }) {
                 </>
             )}
             <StampCard draft={thanksDraft([visit])} />
-            {charge && <StampCard draft={charge} />}
         </>
     );
 }
@@ -63,7 +61,7 @@ function FormerFollowUps({ id }) {
 function Visit({ formerId, ...context }) {
     const { visit, sameDay } = context;
     const navigation = useNavigation();
-    const { next, shortcuts, rare } = useVisitActions(context);
+    const { charge, next, shortcuts, rare } = useVisitActions(context);
     return (
         <StackScreen
             title={TITLE}
@@ -97,6 +95,7 @@ function Visit({ formerId, ...context }) {
                         ),
                     )}
                 </Row>
+                <VisitMoney visit={visit} payments={context.payments} charge={charge} />
                 <Stamps {...context} />
             </Scroll>
         </StackScreen>

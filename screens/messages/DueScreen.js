@@ -13,7 +13,6 @@ import SectionTitle from "../../components/layout/SectionTitle";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import DueCard from "../../components/messages/DueCard";
-import UndoBar from "../../components/messages/UndoBar";
 import Note from "../../components/Note";
 import ProgressBar from "../../components/ProgressBar";
 import { dateWords } from "../../core/dateWords";
@@ -135,7 +134,6 @@ function Desk({ navigation }) {
                 ListFooterComponent={dueCount + declinedCount > 0 && more}
                 {...pull}
             />
-            <UndoBar />
         </TabScreen>
     );
 }

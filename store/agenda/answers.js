@@ -1,20 +1,19 @@
-import { answerOf } from "../../core/answers";
 import { hourWords } from "../../core/dateWords";
 import * as edits from "../../data/edits/answers";
 import { offerFreedTime } from "../messages/offers";
-import { writeBook } from "../runtime/book";
+import { writeUndoably } from "../runtime/book";
 import { salonClock } from "../runtime/clock";
-import { offerUndo } from "../runtime/lastAction";
 import { choose } from "../runtime/sheets";
-import { cancelVisit, reopenVisit } from "./appointments";
+import { cancelVisits } from "./appointments";
 
-export async function setAnswer(visits, isComing) {
-    const ids = visits.map(({ id }) => id);
-    await writeBook(edits.setAnswer, ids, isComing);
-    if (isComing)
-        offerUndo(`${visits[0].client.name} confirmou`, () =>
-            writeBook(edits.setAnswer, ids, answerOf(visits[0])),
-        );
+export function setAnswer(visits, isComing) {
+    const { name } = visits[0].client;
+    return writeUndoably(
+        isComing ? `${name} confirmou` : `Você tirou a confirmação de ${name}`,
+        edits.setAnswer,
+        visits.map(({ id }) => id),
+        isComing,
+    );
 }
 
 /** "Desmarcou": asks which, if she has several visits that day, cancels, and offers the time that is freed. */
@@ -27,10 +26,5 @@ export async function cancelForClient(visits) {
         visits.length > 1
             ? await choose("Qual horário?", null, [...options, { label: "Todos", value: visits }])
             : visits;
-    for (const visit of chosen ?? []) if (!(await cancelVisit(visit, true))) return;
-    if (!chosen) return;
-    offerUndo(`Você cancelou o horário de ${chosen[0].client.name}`, async () => {
-        for (const visit of chosen) await reopenVisit(visit);
-    });
-    await offerFreedTime(chosen);
+    if (chosen && (await cancelVisits(chosen, true))) await offerFreedTime(chosen);
 }

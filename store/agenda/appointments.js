@@ -1,5 +1,6 @@
+import { ownHolding } from "../../core/holdings";
 import { formatMoney } from "../../core/money";
-import { isChargeable, receivedOf } from "../../core/payments";
+import { creditToUse, isChargeable } from "../../core/payments";
 import { toIso } from "../../core/time";
 import { endOf, holdsTime } from "../../core/visits";
 import * as edits from "../../data/edits/appointments";
@@ -8,9 +9,10 @@ import { recentClients, searchClients, usualServiceIds } from "../../data/querie
 import { visitInContext, visitsByIds } from "../../data/queries/visits";
 import { askSamePerson } from "../clients/clients";
 import { askAboutMoney } from "../money/payments";
-import { actionOf, currentSetup, useZone, writeBook } from "../runtime/book";
+import { currentSetup, useZone, writeBook, writeUndoably } from "../runtime/book";
 import { useSalonClock } from "../runtime/clock";
-import { ask, confirmThen } from "../runtime/sheets";
+import { ask, confirm } from "../runtime/sheets";
+import { showToast } from "../runtime/toast";
 import { readThen, useQuery } from "../runtime/useQuery";
 import { confirmIfBlocked } from "./blocks";
 
@@ -31,34 +33,63 @@ export async function saveAppointment(fields, saved) {
     if (sameAs === undefined) return undefined;
     const client = sameAs ?? fields.client;
     const isGivenAway = saved && client && saved.clientId !== client.id;
-    const money = isGivenAway ? await askAboutMoney(saved, "Passar o horário para outra pessoa?", true) : {};
-    return money && writeBook(edits.saveAppointment, { ...fields, ...money, client, id: saved?.id });
+    const money = isGivenAway
+        ? await askAboutMoney(saved, "Passar o horário para outra pessoa?", true)
+        : "credit";
+    return money && writeBook(edits.saveAppointment, { ...fields, money, client, id: saved?.id });
 }
-
-const setStatus = (visit, status, details) => writeBook(edits.setStatus, visit.id, status, details);
 
 /** "Voltar para agendado". A visit that had freed its time asks before it takes blocked time. */
 export const reopenVisit = async (visit) =>
-    (holdsTime(visit) || (await confirmIfBlocked(visit))) && setStatus(visit, "scheduled");
+    (holdsTime(visit) || (await confirmIfBlocked(visit))) &&
+    writeUndoably(
+        `O horário de ${visit.client.name} voltou para a agenda`,
+        edits.setStatus,
+        visit.id,
+        "scheduled",
+    );
 
+/** Concluir asks how the visit was paid, unless its own payments and her credit already cover it. */
 export function completeVisit(visit) {
-    const complete = (payment) => setStatus(visit, "completed", { payment });
-    return isChargeable(visit)
-        ? ask("payment", { ids: [visit.id], onPaid: complete, onOwing: complete })
-        : complete();
+    const { name, creditCents } = visit.client;
+    const complete = (words, how) =>
+        writeUndoably(`Você concluiu ${name}${words}`, edits.completeVisit, visit.id, how);
+    if (isChargeable(visit)) {
+        return ask("payment", {
+            ids: [visit.id],
+            onPaid: (payment) => complete(` e recebeu ${formatMoney(payment.amountCents)}`, { payment }),
+            onForgiven: () => complete(", com desconto", { isForgiven: true }),
+            onOwing: () => complete(", que ainda não pagou"),
+        });
+    }
+    const used = creditToUse(visit);
+    const left = creditCents > used ? `sobram ${formatMoney(creditCents - used)}` : "ele acabou";
+    return complete(used > 0 ? `. Pago com o crédito; ${left}` : "");
 }
 
-async function callOff(visit, status, question, details) {
-    const money = await askAboutMoney(visit, question);
-    if (money) await setStatus(visit, status, { ...money, ...details });
-    return Boolean(money);
+/** Asks about each visit's money, and then changes them all in one write, which one Desfazer takes back. */
+async function callOff(visits, status, { question, words, isByClient }) {
+    const fates = new Map();
+    for (const visit of visits) {
+        fates.set(visit.id, await askAboutMoney(visit, question));
+        if (!fates.get(visit.id)) return false;
+    }
+    await writeUndoably(`${words} ${visits[0].client.name}`, async (tx) => {
+        for (const [id, money] of fates) await edits.setStatus(tx, id, status, { money, isByClient });
+    });
+    return true;
 }
 
-/** Resolves to whether it was cancelled. */
-export const cancelVisit = (visit, isByClient) =>
-    callOff(visit, "cancelled", "Cancelar este horário?", { isByClient });
+/** For visits of one client. Resolves to whether they were cancelled. */
+export const cancelVisits = (visits, isByClient) =>
+    callOff(visits, "cancelled", {
+        question: "Cancelar este horário?",
+        words: "Você cancelou o horário de",
+        isByClient,
+    });
 
-export const markMissed = (visit) => callOff(visit, "no_show", "Marcar a falta?");
+export const markMissed = (visit) =>
+    callOff([visit], "no_show", { question: "Marcar a falta?", words: "Você marcou a falta de" });
 
 export const askCancelReason = (visit) =>
     ask("reason", {
@@ -69,19 +100,21 @@ export const askCancelReason = (visit) =>
         onSave: ({ reason }) => writeBook(edits.explainCancellation, visit.id, reason || null),
     });
 
-export const markCancelledByClient = actionOf(logCalledOff);
+export const markCancelledByClient = ({ id, client }) =>
+    writeUndoably(`${client.name} desmarcou`, logCalledOff, id);
 
-export const deleteVisit = (visit) =>
-    confirmThen(
-        [
-            "Excluir este agendamento?",
-            receivedOf(visit) > 0
-                ? `Você já recebeu ${formatMoney(receivedOf(visit))} por ele, e o valor sai dos relatórios.`
-                : "Não dá para desfazer.",
-            "Excluir",
-        ],
-        () => writeBook(edits.deleteAppointment, visit.id),
-    );
+/** Resolves to whether the visit is gone: one whose money she keeps stays, as cancelled. */
+export async function deleteVisit(visit) {
+    const question = "Excluir este agendamento?";
+    const money =
+        ownHolding(visit, visit.payments) > 0
+            ? await askAboutMoney(visit, question)
+            : (await confirm(question, "Não dá para desfazer.", "Excluir")) && "credit";
+    if (!money) return false;
+    await writeBook(edits.deleteAppointment, visit.id, money);
+    if (money === "kept") showToast("O horário está livre. O agendamento fica no histórico, com o valor.");
+    return money !== "kept";
+}
 
 /** Whom the booking form offers: the matches for what she typed or, before that, the recent clients. */
 const suggestedClients = (sql, typed, now, limit) =>

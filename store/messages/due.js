@@ -1,5 +1,6 @@
 import { readDueList } from "../../data/queries/due";
 import { useSalonClock } from "../runtime/clock";
+import { forgetLastAction } from "../runtime/lastAction";
 import { preferences, setPreferences, usePreferences } from "../runtime/preferences";
 import { choose } from "../runtime/sheets";
 import { useLateQuery, useQuery } from "../runtime/useQuery";
@@ -20,17 +21,22 @@ export function useDueCount() {
     return dueCount + declinedCount;
 }
 
-export const remindThrough = (date) => setPreferences({ remindThrough: date });
+function changeDesk(changes) {
+    forgetLastAction();
+    setPreferences(changes);
+}
+
+export const remindThrough = (date) => changeDesk({ remindThrough: date });
 
 export const turnSectionOn = (title) =>
-    setPreferences({ sectionsOff: preferences().sectionsOff.filter((each) => each !== title) });
+    changeDesk({ sectionsOff: preferences().sectionsOff.filter((each) => each !== title) });
 
 export async function offerSectionOptions({ title, data }) {
     const action = await choose(title, "Uma seção desligada some desta lista até você ligá-la de novo.", [
         { label: `Pular todas (${data.length})`, value: () => skipMessages(data.map(({ draft }) => draft)) },
         {
             label: "Desligar esta seção",
-            value: () => setPreferences({ sectionsOff: [...preferences().sectionsOff, title] }),
+            value: () => changeDesk({ sectionsOff: [...preferences().sectionsOff, title] }),
         },
     ]);
     await action?.();

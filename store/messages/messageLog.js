@@ -2,16 +2,19 @@ import { logEntry } from "../../core/messaging/logEntry";
 import { logMessage } from "../../data/edits/messages";
 import { newId } from "../../device/bookFile";
 import { reportFailure } from "../../device/crashReports";
-import { writeBook } from "../runtime/book";
+import { writeUndoably } from "../runtime/book";
 import { preferences, setPreferences } from "../runtime/preferences";
 import { showToast } from "../runtime/toast";
 
-/** Writes the row that is waiting, if any, and resolves to its id. It never rejects: the chat matters more. */
-export async function writeWaitingRow() {
+/**
+ * Writes the row that is waiting, if any, and resolves to its id. It never rejects: the chat matters more.
+ * `words` are for the undo bar.
+ */
+export async function writeWaitingRow(words = null) {
     const { waitingRow } = preferences();
     if (!waitingRow) return undefined;
     try {
-        return await writeBook(logMessage, waitingRow);
+        return await writeUndoably(words, logMessage, waitingRow);
     } catch (error) {
         reportFailure(error);
         showToast("Não deu para registrar esta mensagem. Veja se há espaço no aparelho.");
@@ -25,9 +28,7 @@ export async function writeWaitingRow() {
  * Logs a draft as opened with `text`. A browser can't wait for its database before it opens
  * the chat, and may then close this page, so the row is first kept where the next launch will find it.
  */
-export function recordMessage(draft, text, template) {
-    setPreferences({
-        waitingRow: { id: newId(), ...logEntry(draft, text, Date.now(), template), prices: draft.prices },
-    });
-    return writeWaitingRow();
+export function recordMessage(words, draft, text, template) {
+    setPreferences({ waitingRow: { id: newId(), ...logEntry(draft, text, Date.now(), template) } });
+    return writeWaitingRow(words);
 }

@@ -4,15 +4,14 @@ import { logEntry } from "../../core/messaging/logEntry";
 import { templateOf } from "../../core/messaging/templates";
 import { Refusal } from "../../core/refusal";
 import { saveClient } from "../../data/edits/clients";
-import { logSkips, removeMessages, retractMessages } from "../../data/edits/messages";
+import { logSkips, removeMessages } from "../../data/edits/messages";
 import { updateBusiness } from "../../data/edits/setup";
 import { serverUrl } from "../../device/serverAddress";
 import { copyText } from "../../device/system";
 import { CHAT_FAILURE, openChat } from "../../device/whatsapp";
-import { actionOf, currentSetup, useSetup, writeBook } from "../runtime/book";
+import { actionOf, currentSetup, useSetup, writeBook, writeUndoably } from "../runtime/book";
 import { useSalonClock } from "../runtime/clock";
 import { attempt } from "../runtime/errors";
-import { forgetLastAction, offerUndo } from "../runtime/lastAction";
 import { ask } from "../runtime/sheets";
 import { showToast } from "../runtime/toast";
 import { recordMessage } from "./messageLog";
@@ -53,33 +52,31 @@ export async function sendMessage(draft, business = currentSetup().business) {
     }
 
     const text = composeMessage(draft, salon);
-    const recorded = recordMessage(draft, text, templateOf(draft, salon.templates));
+    const words = client.name ? `Você abriu a conversa de ${client.name}` : "Você abriu o WhatsApp";
+    const recorded = recordMessage(words, draft, text, templateOf(draft, salon.templates));
     const isOpened = await openOrCopy(client.phone, text, recorded);
     const id = await recorded;
-    const words = client.name ? `Você abriu a conversa de ${client.name}` : "Você abriu o WhatsApp";
-    if (id && isOpened) offerUndo(words, () => takeBack({ ids: [id] }));
-    // The words were copied instead, so a discount in them stands.
-    else if (id) await writeBook(removeMessages, [id]);
+    if (id && !isOpened) await writeBook(removeMessages, [id]);
     return isOpened;
 }
 
 /** "Testar comigo": her own chat, and no stamp. */
 export const sendToMyself = (text) => openOrCopy(currentSetup().business.whatsappPhone, text);
 
-export async function skipMessages(drafts) {
-    const ids = await writeBook(
+export const skipMessages = (drafts) =>
+    writeUndoably(
+        `Você pulou ${drafts.length > 1 ? `${drafts.length} mensagens` : drafts[0].client.name}`,
         logSkips,
         drafts.map((draft) => logEntry(draft, null, Date.now())),
     );
-    const words = `Você pulou ${drafts.length > 1 ? `${drafts.length} mensagens` : drafts[0].client.name}`;
-    offerUndo(words, () => takeBack({ ids }));
-}
 
-/** "Não enviei", and the undoing of a skip. */
-export async function takeBack({ ids }) {
-    forgetLastAction();
-    await writeBook(retractMessages, ids);
-}
+/** "Não enviei", and "Voltar para a lista" for a skip. */
+export const takeBack = ({ ids, skipped }) =>
+    writeUndoably(
+        skipped ? "A mensagem voltou para a lista" : "Você marcou a mensagem como não enviada",
+        removeMessages,
+        ids,
+    );
 
 /** What `core/messaging/compose.js` needs for the words that `sendMessage` would send now. */
 export function useSalon() {

@@ -1,63 +1,98 @@
+import { ownHolding } from "../../core/holdings";
 import { formatMoney } from "../../core/money";
-import { receivedOf } from "../../core/payments";
+import { totalBalance } from "../../core/payments";
 import * as edits from "../../data/edits/payments";
-import { updateBusiness } from "../../data/edits/setup";
-import { recordMessage } from "../messages/messageLog";
-import { actionOf, currentSetup, writeBook } from "../runtime/book";
-import { copy } from "../runtime/clipboard";
-import { offerUndo } from "../runtime/lastAction";
+import { writeUndoably } from "../runtime/book";
 import { ask, choose } from "../runtime/sheets";
+
+const idsOf = (visits) => visits.map(({ id }) => id);
+
+export const receivePayment = (visits, payment) =>
+    writeUndoably(
+        `Você recebeu ${formatMoney(payment.amountCents)} de ${visits[0].client.name}`,
+        edits.receivePayment,
+        idsOf(visits),
+        payment,
+    );
+
+/** Lowers the price until the visits lack only `amountCents`. */
+export const giveDiscount = (visits, amountCents) =>
+    writeUndoably(
+        `Você deu ${formatMoney(totalBalance(visits) - amountCents)} de desconto para ${visits[0].client.name}`,
+        edits.reprice,
+        idsOf(visits),
+        amountCents,
+    );
 
 /** Asks how, and how much. `amountCents` is what a charge asked for. Resolves to whether she marked it. */
 export const markPaid = (visits, amountCents) =>
     ask("payment", {
-        ids: visits.map((visit) => visit.id),
+        ids: idsOf(visits),
         amountCents,
         onPaid: (payment) => receivePayment(visits, payment),
+        onForgiven: () => giveDiscount(visits, 0),
     });
 
-export async function receivePayment(visits, payment) {
-    const paidIds = await writeBook(
-        edits.receivePayment,
-        visits.map((visit) => visit.id),
-        payment,
+export const removePayment = ({ id, cents }) =>
+    writeUndoably(
+        `Você removeu ${cents > 0 ? "o pagamento" : "a devolução"} de ${formatMoney(Math.abs(cents))}`,
+        edits.removePayment,
+        id,
     );
-    offerUndo(`Você marcou ${formatMoney(payment.amountCents)} como pago`, async () => {
-        for (const id of paidIds) await undoPayment(id);
-    });
-}
 
-export const undoPayment = actionOf(edits.undoPayment);
+export const markChecked = ({ ids }) =>
+    writeUndoably("Você manteve os dois valores", async (tx) => {
+        for (const id of ids) await edits.markChecked(tx, id);
+    });
+
+export const askToAddCredit = ({ id, name }) =>
+    ask("money", {
+        title: "Adicionar crédito",
+        message: `O que ${name} pagou adiantado. Ele paga os atendimentos sozinho, conforme você conclui.`,
+        submit: { title: "Adicionar" },
+        onSave: (money) =>
+            writeUndoably(
+                `${name} deixou ${formatMoney(money.amountCents)} de crédito`,
+                edits.addCredit,
+                id,
+                money,
+            ),
+    });
+
+const askToReturn = ({ name }, edit, id, sheet) =>
+    ask("money", {
+        submit: { title: "Devolver" },
+        onSave: (money) =>
+            writeUndoably(`Você devolveu ${formatMoney(money.amountCents)} para ${name}`, edit, id, money),
+        ...sheet,
+    });
+
+export const askToReturnCredit = (client) =>
+    askToReturn(client, edits.returnCredit, client.id, {
+        title: "Devolver crédito",
+        message: `${client.name} tem ${formatMoney(client.creditCents)} de crédito.`,
+        amountCents: client.creditCents,
+    });
+
+export const askToRefund = ({ id, client, heldCents, status }) =>
+    askToReturn(client, edits.refundVisit, id, {
+        title: "Devolver valor",
+        message: `Você recebeu ${formatMoney(heldCents)} de ${client.name} por este horário.`,
+        amountCents: heldCents,
+        mayStayOwed: status === "completed",
+    });
 
 /**
- * What becomes of the money on a visit that is called off or `isGivenAway`: `{ isKept }`, `{ isReturned }`,
- * `{}` when it stays on the visit, or undefined when she backs out.
+ * What becomes of the money on a visit that is called off, deleted or `isGivenAway`, as `decideMoney` takes it; or
+ * undefined when she backs out.
  */
 export async function askAboutMoney(visit, title, isGivenAway) {
-    if (receivedOf(visit) === 0) return {};
-    return choose(
-        title,
-        `Você já recebeu ${formatMoney(receivedOf(visit))} de ${visit.client.name} por este horário.`,
-        [
-            { label: "Fiquei com o valor", value: { isKept: true } },
-            { label: "Devolvi o valor", value: { isReturned: true } },
-            ...(isGivenAway ? [{ label: "Foi a outra pessoa que pagou", value: {} }] : []),
-        ],
-    );
-}
-
-export const askForPixKey = () => ask("pixKey", { onSave: actionOf(updateBusiness) });
-
-/** The PIX sheet, after asking for a key if there is none. */
-export async function chargeWithPix(visit) {
-    if (currentSetup().business.pixKey || (await askForPixKey())) await ask("charge", { visitId: visit.id });
-}
-
-/** A copied code is as good as a sent one: a discount takes effect, and a deposit waits to be paid. */
-export const copyCharge = (charge, code) =>
-    Promise.all([
-        copy(code, "Código Pix copiado."),
-        charge.kind === "deposit"
-            ? recordMessage({ ...charge, isCopied: true }, code)
-            : writeBook(edits.setPrices, charge.prices),
+    const cents = ownHolding(visit, visit.payments);
+    if (cents === 0) return "credit";
+    return choose(title, `Você já recebeu ${formatMoney(cents)} de ${visit.client.name} por este horário.`, [
+        { label: "Fica de crédito", value: "credit" },
+        { label: "Fiquei com o valor", value: "kept" },
+        { label: "Devolvi", value: "returned" },
+        ...(isGivenAway ? [{ label: "Foi a outra pessoa que pagou", value: "passedOn" }] : []),
     ]);
+}
