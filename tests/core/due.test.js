@@ -51,7 +51,7 @@ test("one reminder per client and day, for what is still to come", () => {
 });
 
 test("thank-yous are for today and yesterday, and lapse at the salon's midnight", () => {
-    const visits = [aVisit("v", "2027-05-12 23:30", { status: "completed", paymentStatus: "paid" })];
+    const visits = [aVisit("v", "2027-05-12 23:30", { status: "completed", heldCents: 8000 })];
     assert.deepEqual(outline(listAt("2027-05-13 23:59", { visits })), { Agradecimentos: ["v"] });
     assert.deepEqual(outline(listAt("2027-05-14 00:00", { visits })), {});
 });

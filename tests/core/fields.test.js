@@ -51,7 +51,7 @@ test("the next visit, the key and a deposit's parts read as a person would write
         "amanhã, 14/05, às 14h\n246.813.579-28",
     );
     assert.match(
-        composeMessage(chargeDraft([visit], { amountCents: 3000, isDeposit: true }), salon, {
+        composeMessage(chargeDraft([visit], salon.now, 3000), salon, {
             isFolded: true,
         }),
         /fica em R\$ 30,00\. O total é R\$ 80,00, e depois deste Pix ficam faltando R\$ 50,00\.\nSegue o Pix:\n\[código Pix\]$/,

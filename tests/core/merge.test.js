@@ -3,7 +3,6 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { edited, isSameVersion, merge } from "../../core/merge.js";
 import { changedFields } from "../../core/parts.js";
-import { withMoney, withoutLastPayment, withPayment } from "../../core/payments.js";
 import { checkRecord } from "../../core/records.js";
 import { addMinutes } from "../../core/time.js";
 import { holds } from "../support/property.js";
@@ -13,9 +12,8 @@ const START = at("2027-05-14 10:00");
 const EDITS = [
     (visit, n) => ({ ...visit, notes: `nota ${n}` }),
     (visit, n) => ({ ...visit, start: addMinutes(START, n * 90), end: addMinutes(START, n * 90 + 30) }),
-    (visit, n) => withMoney(visit, { priceCents: n * 2000 }),
-    (visit, n) => withPayment(visit, { cents: 1 + n * 1000, method: "pix", paidAt: START }),
-    withoutLastPayment,
+    (visit, n) => ({ ...visit, priceCents: n * 2000 }),
+    (visit, n) => ({ ...visit, clientId: `client ${n}` }),
     (visit, n) => ({ ...visit, status: n % 2 ? "completed" : "cancelled" }),
     (visit, n) => ({ ...visit, [`fromANewerRelease${n % 2}`]: n }),
 ];

@@ -49,12 +49,12 @@ test("any valid charge gives a code that an independent parser reads back, and o
     );
 });
 
-const charge = chargeDraft([aVisit("7d3f-2a9c", "2027-05-14 14:00")], { amountCents: 7050 });
+const charge = chargeDraft([aVisit("7d3f-2a9c", "2027-05-14 14:00", { priceCents: 7050 })], aSalon().now);
 const code = pixCodeFor(charge, aSalon().business);
 const opening =
     "Oi, Ana! Tudo bem? Ficou R$ 70,50 (Manicure – sexta, 14/05). Se já pagou, pode desconsiderar 😊\nSegue o Pix:";
 
-test("the message and its code carry the edited amount, and no bold marks", () => {
+test("the message and its code carry the same amount, and no bold marks", () => {
     assert.equal(composeMessage(charge, aSalon()), `${opening}\n${code}`);
     assert.equal(parsePix(code).transactionAmount, 70.5);
     assert.doesNotMatch(code, /\*/);

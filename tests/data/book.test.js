@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { NO_BIRTHDAY } from "../../core/birthday.js";
 import { weekOf } from "../../core/calendar.js";
-import { deleteAppointment, saveAppointment, setStatus } from "../../data/edits/appointments.js";
+import { completeVisit, deleteAppointment, saveAppointment, setStatus } from "../../data/edits/appointments.js";
 import { deleteClient, saveClient } from "../../data/edits/clients.js";
 import { mergeClient } from "../../data/edits/joins.js";
 import { removeService, saveService } from "../../data/edits/setup.js";
@@ -104,7 +104,7 @@ test("two records of one person become one, with her visits and both notes", asy
     const kept = await book.write(saveClient, { name: "Ana", notes: "francesinha" });
     const twin = await book.write(saveClient, { name: "Ana Unha" });
     const visit = await bookAt(book, "2027-05-14 10:00", { client: { id: twin } });
-    await book.write(setStatus, visit, "completed", { payment: { method: "cash" } });
+    await book.write(completeVisit, visit, { payment: { method: "cash" } });
     await book.write(mergeClient, kept, {
         id: twin,
         ...NO_BIRTHDAY,

@@ -1,14 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { daysFrom } from "../../core/calendar.js";
-import { setStatus } from "../../data/edits/appointments.js";
+import { completeVisit, setStatus } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { saveService } from "../../data/edits/setup.js";
 import { openDesk } from "../support/desk.js";
 
 async function came(desk, clientId, wallClock, money = { payment: { method: "pix" } }) {
     const id = await desk.add(clientId, wallClock);
-    await desk.book.write(setStatus, id, "completed", money);
+    await desk.book.write(completeVisit, id, money);
     return id;
 }
 

@@ -6,7 +6,7 @@ import { composeMessage, previewDraft } from "../../core/messaging/compose.js";
 import { birthdayDraft, confirmationDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts.js";
 import { openedStamp } from "../../core/messaging/stamps.js";
 import { DEFAULT_TEMPLATES } from "../../core/messaging/templates.js";
-import { setStatus } from "../../data/edits/appointments.js";
+import { completeVisit, setStatus } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { mergeClient } from "../../data/edits/joins.js";
 import { logMessage } from "../../data/edits/messages.js";
@@ -32,7 +32,7 @@ const isDone = async (desk) => (await desk.list()).dueCount === 0;
 test("a visit given to another client brings her no stamp, and her undo leaves the first one's message", async () => {
     const { desk, ana, id } = await reminded();
     await desk.send(thanksDraft([await desk.visit(id)]));
-    await desk.send(chargeDraft([await desk.visit(id)]));
+    await desk.send(chargeDraft([await desk.visit(id)], desk.clock().now));
     await desk.edit(id, { client: { id: await desk.addClient("Bia", OTHER_PHONE) } });
     const visit = await desk.visit(id);
     assert.deepEqual((await desk.outline()).Lembretes, ["Bia"]);
@@ -112,7 +112,7 @@ test("a skip can still be undone after midnight", async () => {
 
 test("a visit completed ahead of its day isn't thanked from the list until then", async () => {
     const { desk, id } = await reminded();
-    await desk.book.write(setStatus, id, "completed", { payment: { method: "pix" } });
+    await desk.book.write(completeVisit, id, { payment: { method: "pix" } });
     assert.deepEqual(await desk.outline(), {});
 });
 

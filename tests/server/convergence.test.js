@@ -20,7 +20,7 @@ const RUNS = Number(process.env.RUNS ?? 4);
 const STEPS = 300;
 const CLOCK_ERRORS = [0, 400 * DAY, -3 * DAY];
 const TYPES = Object.keys(RECORD_SHAPES);
-const REMOVABLE = ["appointment", "expense", "product", "messageLog"];
+const REMOVABLE = ["appointment", "payment", "expense", "product", "messageLog"];
 
 class NetworkFault extends Error {}
 

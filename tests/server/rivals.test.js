@@ -3,15 +3,15 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { hoursForm, hoursValues, pixForm, pixValues } from "../../core/forms/business.js";
 import { pick } from "../../core/lists.js";
-import { receivedOf } from "../../core/payments.js";
 import { guessZone } from "../../core/time.js";
-import { saveAppointment, setStatus } from "../../data/edits/appointments.js";
+import { completeVisit, saveAppointment, setStatus } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { mergeClient } from "../../data/edits/joins.js";
 import { receivePayment } from "../../data/edits/payments.js";
 import { openBusiness, updateBusiness } from "../../data/edits/setup.js";
 import { searchClients } from "../../data/queries/clients.js";
 import { readSetup } from "../../data/queries/setup.js";
+import { visitById } from "../../data/queries/visits.js";
 import { queueStatus } from "../../data/queue.js";
 import { bookAt, contentsOf } from "../support/phone.js";
 import { appointment, booked, client, openSalon, tomorrowAt } from "../support/salon.js";
@@ -43,20 +43,29 @@ async function rivals(onA, onB, records = booked()) {
 
 const holdsAll = (record, expected) => assert.deepEqual(pick(record, Object.keys(expected)), expected);
 const note = (phone) => phone.write(saveAppointment, { id: "visit", notes: "francesinha" });
-const completePaid = (phone) => phone.write(setStatus, "visit", "completed", { payment: { method: "pix" } });
+const completePaid = (phone) => phone.write(completeVisit, "visit", { payment: { method: "pix" } });
 
 test("a note undoes neither a payment nor a cancellation", async () => {
     const paid = await rivals(completePaid, note);
-    holdsAll(paid.appointment[0], { status: "completed", paymentStatus: "paid", notes: "francesinha" });
+    holdsAll(await paid.b.read(visitById, "visit"), {
+        status: "completed",
+        heldCents: 8000,
+        notes: "francesinha",
+    });
     const cancelled = await rivals((a) => a.write(setStatus, "visit", "cancelled"), note);
     holdsAll(cancelled.appointment[0], { status: "cancelled", notes: "francesinha" });
 });
 
 test("a payment on one phone and a higher price on the other leave the difference owed", async () => {
-    const { appointment } = await rivals(completePaid, (b) =>
+    const { a, salon } = await rivals(completePaid, (b) =>
         b.write(saveAppointment, { id: "visit", priceCents: 10000 }),
     );
-    holdsAll(appointment[0], { paymentStatus: "unpaid", receivedCents: 8000, priceCents: 10000 });
+    holdsAll(await a.read(visitById, "visit"), { heldCents: 8000, priceCents: 10000 });
+    holdsAll((await salon.stored("appointment"))[0].data, {
+        paymentStatus: "unpaid",
+        receivedCents: 8000,
+        priceCents: 10000,
+    });
 });
 
 test("a birthday keeps an allergy note, and the link's switch keeps a new PIX key", async () => {
@@ -158,21 +167,22 @@ test("a program that sends back what it was given, edited, changes the whole rec
     ]);
     holdsAll((await salon.stored("appointment"))[0].data, {
         priceCents: 9000,
-        paymentStatus: "paid",
+        paymentStatus: "unpaid",
+        receivedCents: 8000,
         notes: "",
     });
 });
 
-test("in a plain upload a changed paymentStatus decides, and an unchanged one keeps the deposit", async () => {
-    const deposit = (a) =>
-        a.write(receivePayment, ["visit"], { method: "pix", amountCents: 3000, isDeposit: true });
-    const { salon } = await rivals(deposit, note);
-    for (const [changes, received] of [
+test("a plain upload can mark a visit paid and unpaid again, and her deposit stays", async () => {
+    const deposit = (a) => a.write(receivePayment, ["visit"], { method: "pix", amountCents: 3000 });
+    const { salon, b, syncBoth } = await rivals(deposit, note);
+    for (const [changes, held] of [
         [{ notes: "outra", receivedCents: undefined }, 3000],
         [{ paymentStatus: "paid" }, 8000],
-        [{ paymentStatus: "unpaid" }, 0],
+        [{ paymentStatus: "unpaid" }, 3000],
     ]) {
         await salon.edit("appointment", "visit", changes);
-        assert.equal(receivedOf((await salon.stored("appointment"))[0].data), received);
+        await syncBoth();
+        assert.equal((await b.read(visitById, "visit")).heldCents, held);
     }
 });

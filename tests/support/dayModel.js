@@ -1,10 +1,6 @@
-// What each client last heard and owes, kept the plain way: nothing here comes from the product's rules.
+// What each client last heard, kept the plain way: nothing here comes from the product's rules.
 // Days are whole numbers, and a visit's `slot` is its day times 100 plus its hour.
 export const dayOf = (slot) => Math.floor(slot / 100);
-
-const paid = (visit) => visit.payments.reduce((a, b) => a + b, 0);
-
-export const balance = (visit) => Math.max(0, visit.price - paid(visit));
 
 export function dayModel() {
     const model = { today: 0, phones: {}, visits: [], log: [] };
@@ -79,22 +75,6 @@ export function dayModel() {
                 row.phone === model.phones[visit.client],
         );
 
-    /** The last charge that named the visit, if all its visits still have the client, price and balance that they had. */
-    function chargeOn(visit, counts) {
-        const row = rowsOf(visit).findLast((each) => each.amount && counts(each));
-        const named = model.visits.filter(({ id }) => row?.ids.includes(id));
-        const sum = (pick) => named.reduce((total, each) => total + pick(each), 0);
-        const holds =
-            row &&
-            named.every(
-                (each) => each.client === visit.client && each.status === visit.status && balance(each) > 0,
-            ) &&
-            !(row.kind === "deposit" && row.isInAdvance && visit.status !== "scheduled") &&
-            sum(balance) === sum(({ id }) => row.asked[id].balance) &&
-            sum(({ price }) => price) === sum(({ id }) => row.asked[id].price);
-        return holds ? row : null;
-    }
-
     /** The visit is its client's again, so nothing excuses the notice of its next cancellation. */
     model.reopen = (visit) => {
         const isExcuse = ({ skipped, kind, client, ids }) =>
@@ -105,33 +85,7 @@ export function dayModel() {
         model.log = model.log.filter((row) => !isExcuse(row));
     };
 
-    /** A discount from before a payment is older than whatever payments now stand after it. */
-    model.pay = (visit, cents) => {
-        for (const { discounted } of model.log.filter((row) => row.discounted?.visit === visit))
-            discounted.paymentCount = Math.min(discounted.paymentCount, visit.payments.length);
-        visit.payments.push(cents);
-    };
-
-    /** A discount of R$ 10 goes with its message, unless the visit was repriced, paid or charged since. */
-    model.takeBack = (ids) => {
-        for (const row of model.log.filter(({ id }) => ids.includes(id)).reverse()) {
-            const { visit, price, paymentCount } = row.discounted || {};
-            const later = model.log.slice(model.log.indexOf(row) + 1).filter(({ id }) => !ids.includes(id));
-            const isCharged = later.some(
-                (other) => other.amount && !other.skipped && other.ids.includes(visit?.id),
-            );
-            if (visit && visit.price === price && visit.payments.length <= paymentCount && !isCharged)
-                visit.price += 1000;
-        }
-        model.log = model.log.filter(({ id }) => !ids.includes(id));
-    };
-
-    model.owed = (client) =>
-        model.visits.filter(
-            (visit) => visit.client === client && visit.status === "completed" && balance(visit) > 0,
-        );
-
-    /** Para enviar, as sorted lines. */
+    /** Avisos and Lembretes, as sorted lines. */
     model.expected = () => {
         const lines = new Set();
         const ahead = model.visits.filter(
@@ -141,31 +95,9 @@ export function dayModel() {
             if (!isReminded(visit) && !noticeFor(visit, visit.client))
                 lines.add(`Lembretes ${visit.client} day ${dayOf(visit.slot)}`);
         }
-        const waiting = (client, row) =>
-            !row.skipped && lines.add(`Aguardando pagamento ${client} ${row.amount}`);
         for (const client of Object.keys(model.phones)) {
             for (const visit of model.visits.filter((each) => noticeFor(each, client)))
                 lines.add(`Avisos ${client} ${noticeFor(visit, client)} ${visit.id}`);
-            const owed = model.owed(client);
-            const charges = owed.map((visit) => chargeOn(visit, (row) => row.day > model.today - 3));
-            if (charges.every(Boolean)) charges.forEach((row) => waiting(client, row));
-            else lines.add(`Cobranças ${client} ${owed.reduce((total, visit) => total + balance(visit), 0)}`);
-        }
-        for (const visit of model.visits.filter(
-            ({ status, slot }) => status === "scheduled" && dayOf(slot) >= model.today - 1,
-        )) {
-            const row = chargeOn(visit, () => true);
-            const last = model.log.findLast(
-                ({ amount, client, ids }) => amount && client === visit.client && ids.includes(visit.id),
-            );
-            const asked = last?.asked[visit.id];
-            const isIgnored =
-                last?.isInAdvance && !last.skipped && asked.price - asked.balance === paid(visit);
-            if (row) waiting(visit.client, row);
-            else if (isIgnored && isAhead(visit.slot) && balance(visit) > 0)
-                lines.add(
-                    `Cobranças ${visit.client} ${last.kind === "deposit" ? Math.min(last.amount, balance(visit)) : balance(visit)}`,
-                );
         }
         return [...lines].sort();
     };

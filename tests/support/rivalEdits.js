@@ -28,9 +28,9 @@ export const PARTS = {
         named("notes"),
         (n) => ({ start: instantOf(n), end: instantOf(n + 1), serviceIds: [`service ${n}`] }),
         (n) => ({ status: ["scheduled", "completed", "no_show", "cancelled"][n % 4] }),
-        (n) => ({ priceCents: 50_000 + n, paymentStatus: "unpaid" }),
-        (n) => ({ receivedCents: n, paidAt: instantOf(n), paymentMethod: n % 2 ? "pix" : "cash" }),
+        counted("priceCents"),
     ],
+    payment: [named("clientId"), (n) => ({ isKept: n % 2 === 0 }), (n) => ({ isChecked: n % 2 === 0 })],
     visitAnswer: [
         (n) => ({
             appointmentId: "a",
@@ -67,6 +67,7 @@ const FIXED = {
         createdAt: instantOf(0),
     },
     messageLog: { kind: "thanks", about: [], sentAt: instantOf(0) },
+    payment: { appointmentId: null, cents: 5000, method: "pix", paidAt: instantOf(0) },
     expense: { date: "2030-01-01" },
     stockMovement: { reason: "adjust", createdAt: instantOf(0) },
 };
