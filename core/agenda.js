@@ -1,9 +1,8 @@
 import { weekdayOf } from "./calendar.js";
 import { ascending } from "./lists.js";
-import { totalPrice } from "./payments.js";
 import { freeSlots, overlaps, workingPeriods } from "./slots.js";
 import { MINUTE, spanOfDays, toIso } from "./time.js";
-import { findClash, holdsTime } from "./visits.js";
+import { findClash, holdsTime, totalPrice } from "./visits.js";
 
 /**
  * One day of the agenda, in order: `{ block }`, `{ visit, clash, isBlocked }`, `{ request }` and, between them, `{ slots }`.

@@ -33,3 +33,9 @@ export const pick = (object, fields) =>
 export const isSameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
 export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
+
+export const without = (object, fields) =>
+    Object.fromEntries(Object.entries(object).filter(([field]) => !fields.includes(field)));
+
+export const chunksOf = (items, size) =>
+    range(Math.ceil(items.length / size)).map((index) => items.slice(index * size, (index + 1) * size));

@@ -8,6 +8,9 @@ import { MAX_CENTS } from "./money.js";
 import { hasHalfEmoji } from "./text.js";
 import { isZone, toIso } from "./time.js";
 
+/** The stored format that this release writes, on the phone and on the server. */
+export const FORMAT = 3;
+
 export const recordId = z
     .string()
     .min(1)
@@ -103,11 +106,13 @@ export const RECORD_SHAPES = {
         cancelReason: text(LIMITS.reason).nullish(),
         notes: text(LIMITS.notes).nullish(),
         bookingRequestId: recordId.nullish(),
-        // The server keeps these four for programs. The app reads the payments instead.
+        // The server keeps these totals for programs (totals.js). The app reads the payments instead.
         paymentStatus: z.enum(["unpaid", "paid"]).optional(),
         receivedCents: cents.nullish(),
         paidAt: instant.nullish(),
         paymentMethod: paymentMethod.nullish(),
+        countedCents: cents.nullish(),
+        timesLowered: z.int().min(0).nullish(),
     }).refine(...ENDS_AFTER_START),
     payment: shape({
         clientId: recordId,
@@ -118,6 +123,7 @@ export const RECORD_SHAPES = {
         groupId: recordId.nullish(),
         isKept: z.boolean().nullish(),
         isChecked: z.boolean().nullish(),
+        isFromUpload: z.boolean().nullish(),
     }),
     visitAnswer: shape({
         appointmentId: recordId,

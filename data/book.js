@@ -4,6 +4,7 @@ import { takeParked } from "./incoming.js";
 import { migrate } from "./migrations.js";
 import { sqlOver } from "./sql.js";
 import { storedRecords, storeRecords } from "./storage.js";
+import { upgrade } from "./upgrade.js";
 import { readSyncState } from "./writes.js";
 
 /**
@@ -71,6 +72,7 @@ export async function openBook(database, { ownerId, newId, now = Date.now, onCha
     await writeQuietly(async (tx) => {
         await claim(tx, ownerId);
         await takeParked(tx);
+        await upgrade(tx);
         await refreshHoldings(tx);
     });
     return {

@@ -6,6 +6,7 @@ import { checkRecord } from "../core/records.js";
 import { markAnswered, unsentKeys } from "./queue.js";
 import { IN_KEYS } from "./sql.js";
 import { storedRecords, storeRecords } from "./storage.js";
+import { takeTotals } from "./totals.js";
 
 async function sortOut(tx, incoming) {
     const checked = incoming.map((sent) => ({ sent, record: checkRecord(sent).record }));
@@ -28,7 +29,7 @@ async function sortOut(tx, incoming) {
  */
 export async function takeIncoming(tx, incoming) {
     if (incoming.length === 0) return;
-    const records = await sortOut(tx, incoming);
+    const records = await takeTotals(tx, await sortOut(tx, incoming));
     const stored = await storedRecords(tx, records);
     const unsent = stored.size > 0 ? await unsentKeys(tx, records) : new Set();
     const [echoes, news, blends] = [[], [], []];

@@ -128,6 +128,8 @@ const STEPS = [
     CREATE INDEX clientJoined ON client (id) WHERE data ->> 'joinedTo' IS NOT NULL;
     `,
     `
+    ALTER TABLE syncState ADD COLUMN format INTEGER NOT NULL DEFAULT 2;
+    CREATE INDEX ledgerStandIn ON ledger (rev) WHERE type = 'payment' AND updatedAt = 0;
     DROP INDEX appointmentOwing;
     DROP INDEX appointmentEarned;
     ALTER TABLE appointment DROP COLUMN paymentStatus;

@@ -52,6 +52,8 @@ export const markAnswered = (tx, answers) =>
 /** After a sign-in or a server restore: upload the whole book and pull from the start. */
 export async function startOver(tx) {
     await retryRefused(tx);
+    // A payment that goes up no longer stands in for the server's (totals.js).
+    await tx.run("UPDATE ledger SET updatedAt = 1 WHERE type = 'payment' AND updatedAt = 0");
     await tx.run("UPDATE ledger SET queued = ? WHERE queued = 0", COPIED);
     await tx.run("UPDATE syncState SET cursor = 0, syncCount = 0");
 }

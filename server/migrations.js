@@ -105,4 +105,24 @@ export const MIGRATIONS = {
                 FROM records GROUP BY owner_id, type`.execute(db);
         },
     },
+    // upgrade.js fills these columns, account by account.
+    "006-records-by-client": {
+        async up({ schema }) {
+            await schema
+                .alterTable("accounts")
+                .addColumn("format", "integer", (column) => column.notNull().defaultTo(2))
+                .execute();
+            for (const [name, type] of Object.entries({
+                client_id: "text",
+                visit_id: "text",
+                cents: "integer",
+            }))
+                await schema.alterTable("records").addColumn(name, type).execute();
+            await schema
+                .createIndex("records_by_client")
+                .on("records")
+                .columns(["owner_id", "client_id", "visit_id", "cents"])
+                .execute();
+        },
+    },
 };

@@ -2,6 +2,7 @@ import { isIPv6 } from "node:net";
 import { buildApp } from "./app.js";
 import { openDatabase } from "./database.js";
 import { SetupError } from "./settings.js";
+import { upgradeAccounts } from "./upgrade.js";
 
 const GRACE_MS = 5000;
 
@@ -20,6 +21,7 @@ export async function startServer(settings) {
     const { HOST: host, PORT: port } = settings;
     const db = await openDatabase(settings);
     try {
+        await upgradeAccounts(db);
         const app = await buildApp(db, settings);
         await app.listen({ host, port });
         const shownHost = ["0.0.0.0", "::"].includes(host) ? "localhost" : host;

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { FORMAT } from "../../core/records.js";
 import { Refusal } from "../../core/refusal.js";
 import { HOUR, MINUTE } from "../../core/time.js";
 import { dropDeletedPages } from "../database.js";
@@ -43,7 +44,13 @@ export const countSignUp = (db, address) =>
 export async function signUp(db, { email, password }) {
     const account = await db
         .insertInto("accounts")
-        .values({ id: randomUUID(), email, password_hash: await hashPassword(password), cursor: 0 })
+        .values({
+            id: randomUUID(),
+            email,
+            password_hash: await hashPassword(password),
+            cursor: 0,
+            format: FORMAT,
+        })
         .onConflict((conflict) => conflict.column("email").doNothing())
         .returning("id")
         .executeTakeFirst();

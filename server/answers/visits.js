@@ -39,9 +39,9 @@ export async function withDetails(db, ownerId, visits) {
     }));
 }
 
-/** Stores under the account's lock, and returns its new cursor. Giving the same answer again stores nothing. */
+/** Stores under the account's lock. Giving the same answer again stores nothing. */
 export async function writeAnswers(trx, account, visits, isComing) {
-    if (visits.length === 0) return account.cursor;
+    if (visits.length === 0) return;
     const ownerId = account.id;
     const answers = (await withAnswers(trx, ownerId, visits))
         .filter((visit) => answerOf(visit) !== isComing)
@@ -58,7 +58,7 @@ export async function writeAnswers(trx, account, visits, isComing) {
             data: { ...previous?.data, ...answer.data, id: answer.id, businessId: ownerId },
         };
     });
-    return storeRecords(trx, account, records, stored);
+    await storeRecords(trx, account, records, stored);
 }
 
 export const storeAnswer = (db, ownerId, visits, isComing) =>

@@ -8,7 +8,7 @@ import { addMinutes, dateIn, DAY, toIso } from "../../core/time.js";
 import { withAccountLock } from "../accounts/accounts.js";
 import { parseInput } from "../errors.js";
 import { fieldOf } from "../sync/fields.js";
-import { findRecords, fromRow, ownRecords, storeRecords } from "../sync/records.js";
+import { findRecords, fromRow, ownRecords, serverVersion, storeRecords } from "../sync/records.js";
 import { countAttempt } from "../throttle.js";
 import { CLOSED, freeDays, readSalon, serviceOf } from "./offer.js";
 
@@ -44,15 +44,6 @@ async function earlierRequest(trx, ownerId, formId) {
     return row && fromRow(row).data;
 }
 
-const versionOf = (id, data) => ({
-    type: "bookingRequest",
-    id,
-    updatedAt: Date.now(),
-    rev: randomUUID(),
-    deleted: !data,
-    data: data ?? {},
-});
-
 /** The address and the chat are told only here, to someone who has asked for a time. */
 const receiptOf = (business, request, stored = request) => ({
     id: request.id,
@@ -85,7 +76,7 @@ export const requestBooking = (db, ownerId, body, address) =>
         if (!business.bookingEnabled) throw new Refusal(`${CLOSED}.`, { status: 409 });
         const service = serviceOf(salon, serviceId);
         await countRequest(trx, business, phone, address);
-        const cursor = await storeRecords(trx, account, earlier ? [versionOf(earlier.id, null)] : []);
+        if (earlier) await storeRecords(trx, account, [serverVersion("bookingRequest", earlier.id)]);
         const [{ slots }] = await freeDays(trx, salon, service, dateIn(business.timezone, start));
         if (!slots.includes(start)) {
             throw new Refusal("Esse horário não está mais livre. Escolha outro.", {
@@ -104,6 +95,6 @@ export const requestBooking = (db, ownerId, body, address) =>
             decidedAt: null,
             appointmentId: null,
         };
-        await storeRecords(trx, { ...account, cursor }, [versionOf(id, data)]);
+        await storeRecords(trx, account, [serverVersion("bookingRequest", id, data)]);
         return receiptOf(business, data);
     });

@@ -22,8 +22,8 @@ const dialectOf = (db) => (db.getExecutor().adapter instanceof SqliteAdapter ? S
 /** SQL for a text field of a record. */
 export const fieldOf = (db, name) => dialectOf(db).field(name);
 
-/** The `id` and the fields `names` of each live record that `query` finds. */
+/** The `id` and the fields `names` of each live record that `query` finds, with any column that it selects. */
 export async function readFields(db, query, names) {
     const rows = await query.select(["id", dialectOf(db).fields(names).as("fields")]).execute();
-    return rows.map(({ id, fields }) => ({ ...JSON.parse(fields), id }));
+    return rows.map(({ fields, ...columns }) => ({ ...JSON.parse(fields), ...columns }));
 }

@@ -2,7 +2,7 @@ import { QUOTAS } from "../../core/limits.js";
 import { sum } from "../../core/lists.js";
 import { growthOf } from "./storageUse.js";
 
-/** An edit may go this far past a quota of bytes, so that a full account can still cancel, receive and remove. */
+/** An edit or a payment may go this far past a quota of bytes, so that a full account can still cancel, receive and remove. */
 const EDIT_MARGIN = 1.1;
 
 const megabytes = (bytes) => `${bytes / 2 ** 20} MB`;
@@ -11,7 +11,8 @@ const megabytes = (bytes) => `${bytes / 2 ** 20} MB`;
 export function quotaFault(use, record, replaced) {
     const growth = growthOf(record, replaced);
     const isOver = (used, quota) =>
-        growth.bytes > 0 && used + growth.bytes > quota * (replaced ? EDIT_MARGIN : 1);
+        growth.bytes > 0 &&
+        used + growth.bytes > quota * (replaced || record.type === "payment" ? EDIT_MARGIN : 1);
     if (
         isOver(
             sum([...use.values()], ({ bytes }) => bytes),

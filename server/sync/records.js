@@ -1,29 +1,22 @@
 // The `records` table: every owner's book, one row a record, in the order of the account's cursor.
+import { randomUUID } from "node:crypto";
 import { SYNC_LIMITS } from "../../core/limits.js";
-import { groupBy, sum } from "../../core/lists.js";
+import { chunksOf, groupBy, sum } from "../../core/lists.js";
 import { keyOf } from "../../core/merge.js";
-import { toMs } from "../../core/time.js";
-import { holdsTime } from "../../core/visits.js";
+import { columnsOf, INDEXED_COLUMNS } from "./columns.js";
 import { addUse, growthOf, storedBytes, storeGrowth } from "./storageUse.js";
 
-const FREE = { busy_from: null, busy_until: null, released_by: null };
-const REPLACED = ["updated_at", "rev", "changes", "deleted", "data", "seq", ...Object.keys(FREE)];
+const REPLACED = ["updated_at", "rev", "changes", "deleted", "data", "seq", ...INDEXED_COLUMNS];
 
-const HOLDS_TIME = {
-    appointment: holdsTime,
-    bookingRequest: ({ status }) => status === "pending" || status === "accepted",
-    timeBlock: () => true,
-};
-
-/** The time that a record keeps off the booking page. An accepted request keeps it until its appointment arrives. */
-function busyColumns({ type, deleted, data }) {
-    if (deleted || !HOLDS_TIME[type]?.(data)) return FREE;
-    return {
-        busy_from: toMs(data.start),
-        busy_until: data.end ? toMs(data.end) : toMs(data.start) + 1,
-        released_by: data.status === "accepted" ? (data.appointmentId ?? null) : null,
-    };
-}
+/** A record that the server itself writes or, without `data`, deletes. */
+export const serverVersion = (type, id, data) => ({
+    type,
+    id,
+    updatedAt: Date.now(),
+    rev: randomUUID(),
+    deleted: !data,
+    data: data ?? {},
+});
 
 export const ownRecords = (db, ownerId) => db.selectFrom("records").where("owner_id", "=", ownerId);
 
@@ -82,11 +75,11 @@ export async function pageAfter(db, ownerId, cursor) {
 }
 
 /**
- * Stores records under the account's lock, each at the next cursor value. Returns the new cursor.
+ * Stores records under the account's lock, each at the next cursor value, and moves `account.cursor` on.
  * `replaced` is what `findRecords` gives for them, from a caller that has it already.
  */
 export async function storeRecords(trx, account, records, replaced) {
-    if (records.length === 0) return account.cursor;
+    if (records.length === 0) return;
     const stored = replaced ?? (await findRecords(trx, account.id, records));
     const growth = new Map();
     for (const record of records) addUse(growth, record.type, growthOf(record, stored.get(keyOf(record))));
@@ -102,16 +95,17 @@ export async function storeRecords(trx, account, records, replaced) {
         deleted: Number(record.deleted),
         data: JSON.stringify(record.data),
         seq: account.cursor + index + 1,
-        ...busyColumns(record),
+        ...columnsOf(record),
     }));
     const replace = (row) =>
         Object.fromEntries(REPLACED.map((column) => [column, row.ref(`excluded.${column}`)]));
-    await trx
-        .insertInto("records")
-        .values(rows)
-        .onConflict((conflict) => conflict.columns(["owner_id", "type", "id"]).doUpdateSet(replace))
-        .execute();
-    const cursor = account.cursor + records.length;
-    await trx.updateTable("accounts").set({ cursor }).where("id", "=", account.id).execute();
-    return cursor;
+    for (const chunk of chunksOf(rows, SYNC_LIMITS.recordsUp)) {
+        await trx
+            .insertInto("records")
+            .values(chunk)
+            .onConflict((conflict) => conflict.columns(["owner_id", "type", "id"]).doUpdateSet(replace))
+            .execute();
+    }
+    account.cursor += records.length;
+    await trx.updateTable("accounts").set({ cursor: account.cursor }).where("id", "=", account.id).execute();
 }

@@ -71,10 +71,10 @@ async function sync(trx, account, session, request, receivedAt) {
         .where("token_hash", "=", session.token_hash)
         .execute();
 
-    const { latest, refused } = await takeUploads(trx, account, request, receivedAt);
+    const refused = await takeUploads(trx, account, request, receivedAt);
     const rows = await pageAfter(trx, account.id, restored ? 0 : request.cursor);
     return replyOf({
-        latest,
+        latest: account.cursor,
         rows,
         refused,
         restored,

@@ -3,10 +3,11 @@ import { LIMITS } from "../../core/limits.js";
 import { ascending, pick, range } from "../../core/lists.js";
 import { keyOf, merge } from "../../core/merge.js";
 import { DECISION } from "../../core/parts.js";
-import { withPlainPayment } from "../../core/payments.js";
 import { checkRecord } from "../../core/records.js";
 import { fold } from "../../core/text.js";
 import { writeAnswers } from "../answers/visits.js";
+import { refreshTotals } from "../money/totals.js";
+import { hasTotals, readImpliedPayments, withStoredTotals } from "../money/uploadedTotals.js";
 import { byOwnClock, notAhead } from "./clock.js";
 import { quotaFault } from "./quota.js";
 import { findRecords, storeRecords } from "./records.js";
@@ -47,9 +48,8 @@ function sortOut(uploads, ownerId) {
     return { valid, refused };
 }
 
-/** The server owns a request's content, and the phone its decision. A plain upload of a visit says if it is paid. */
-function dataMeant({ type, changes, data }, stored) {
-    if (type === "appointment" && !changes) return withPlainPayment(data, stored);
+/** The server owns a request's content, and the phone its decision. */
+function dataMeant({ type, data }, stored) {
     if (type !== "bookingRequest" || !stored) return data;
     const { isReplySkipped: _earlier, ...asked } = stored;
     return { ...asked, rejectReason: null, decidedAt: null, appointmentId: null, ...pick(data, DECISION) };
@@ -69,12 +69,21 @@ const movedPlainly = (changed, stored) =>
         })
         .map(({ id, data }) => ({ ...data, id }));
 
-/** Merges the uploads with what the server has. Returns the account's cursor and the refusals. */
+/** An appointment as it is stored, once its upload has led to these changes of `payments`. */
+function withOwnTotals(record, rival, payments) {
+    if (record.type !== "appointment" || record.deleted) return record;
+    const data = withStoredTotals(record.data, rival?.data);
+    if (payments.some(({ deleted }) => deleted)) data.timesLowered = (data.timesLowered ?? 0) + 1;
+    return { ...record, data };
+}
+
+/** Merges the uploads with what the server has. Returns the refusals. */
 export async function takeUploads(trx, account, { records, sentAt }, now) {
     const { valid, refused } = sortOut(records, account.id);
     const stored = await findRecords(trx, account.id, valid);
     const changed = new Map();
     const use = await readUse(trx, account.id);
+    const paymentsImpliedBy = await readImpliedPayments(trx, account.id, valid);
     // Deletes go first, to make room for the rest.
     for (const upload of valid.sort(ascending(({ deleted }) => !deleted))) {
         const rival = changed.get(keyOf(upload)) ?? stored.get(keyOf(upload));
@@ -82,13 +91,24 @@ export async function takeUploads(trx, account, { records, sentAt }, now) {
             upload.deleted || rival?.deleted ? upload : { ...upload, data: dataMeant(upload, rival?.data) };
         const sent = byOwnClock(meant, now, sentAt);
         const merged = notAhead(rival ? merge(rival, sent) : sent, now, sentAt);
+        // A payment marked on an older phone counts even when a later edit has beaten the rest of its record.
+        const payments =
+            hasTotals(upload) && (upload.changes || merged !== rival)
+                ? await paymentsImpliedBy(upload, rival)
+                : [];
         // A sender whose dates were moved can't work out the result, so it is stored again for the reply to carry.
-        if (merged === rival && sent === meant) continue;
+        if (merged === rival && sent === meant && payments.length === 0) continue;
+        const record = withOwnTotals(merged, rival, payments);
+        const lacksRoom = () =>
+            quotaFault(use, record, rival) ??
+            payments.map((payment) => !payment.deleted && quotaFault(use, payment)).find(Boolean);
         // Two versions within the size limits may add up to one that isn't.
-        const { reason = quotaFault(use, merged, rival) } = merged === sent ? {} : checkRecord(merged);
+        const { reason = lacksRoom() } = merged === sent ? {} : checkRecord(merged);
         if (!reason) {
-            changed.set(keyOf(upload), merged);
-            addUse(use, merged.type, growthOf(merged, rival));
+            for (const each of [...payments, record]) {
+                changed.set(keyOf(each), each);
+                addUse(use, each.type, growthOf(each, each === record && rival));
+            }
         }
         // A delete lacks room only when its record was never stored, so it is done without a tombstone.
         else if (!merged.deleted) refused.push({ type: upload.type, id: upload.id, reason });
@@ -96,9 +116,12 @@ export async function takeUploads(trx, account, { records, sentAt }, now) {
     const business = changed.get(keyOf({ type: "business", id: account.id }));
     if (business)
         business.data.bookingSlug = account.slug ?? (await giveSlug(trx, account, business.data.name));
-    const cursor = await storeRecords(trx, account, [...changed.values()], stored);
-    return {
-        refused,
-        latest: await writeAnswers(trx, { ...account, cursor }, movedPlainly(changed, stored), null),
-    };
+    await storeRecords(trx, account, [...changed.values()]);
+    await refreshTotals(
+        trx,
+        account,
+        [...changed].flatMap(([key, record]) => [record, stored.get(key) ?? record]),
+    );
+    await writeAnswers(trx, account, movedPlainly(changed, stored), null);
+    return refused;
 }

@@ -6,17 +6,25 @@ import { test } from "node:test";
 import { fileURLToPath } from "node:url";
 import Sqlite from "better-sqlite3";
 import pg from "pg";
-import { pick } from "../../core/lists.js";
+import { pick, without } from "../../core/lists.js";
+import { keyOf } from "../../core/merge.js";
 import { reminderDraft } from "../../core/messaging/drafts.js";
 import { openedStamp } from "../../core/messaging/stamps.js";
+import { toIso } from "../../core/time.js";
+import { TOTAL_FIELDS } from "../../core/totals.js";
+import { removePayment } from "../../data/edits/payments.js";
+import { takeIncoming } from "../../data/incoming.js";
 import { readReport } from "../../data/queries/finance.js";
 import { allProducts } from "../../data/queries/stock.js";
 import { visitById } from "../../data/queries/visits.js";
 import { nextUpload } from "../../data/queue.js";
+import { syncBook } from "../../data/syncClient.js";
 import { contentsOf, openPhone } from "../support/phone.js";
-import { ZONE } from "../support/samples.js";
+import { appointment } from "../support/salon.js";
+import { at, ZONE } from "../support/samples.js";
 import { PASSWORD, startTestServer, withDatabase } from "../support/server.js";
 import { isPostgres, newStorage, tempFolder } from "../support/storage.js";
+import { postTo } from "../support/twoPhones.js";
 
 const FIXTURES = fileURLToPath(new URL("../fixtures/", import.meta.url));
 
@@ -37,12 +45,95 @@ async function serverStorageFrom(fixture) {
     return storage;
 }
 
+/** The amounts that each fixture's totals or payments stand for. */
+const AMOUNTS = { "format-1": [8000], "format-2": [1000, 2000, 8000] };
+
+const amountsOn = async (book) => (await contentsOf(book)).payment.map(({ cents }) => cents).sort();
+
+/** The fixture's phone, on which its own release has changed the `totals` of a visit and not yet sent that. */
+function withUnsent(fixture, id, totals) {
+    const path = copyOf(fixture, "phone.db");
+    const database = new Sqlite(path);
+    database
+        .prepare("UPDATE appointment SET data = json_patch(data, ?) WHERE id = ?")
+        .run(JSON.stringify(totals), id);
+    database.prepare("UPDATE ledger SET queued = 1 WHERE type = 'appointment' AND id = ?").run(id);
+    database.close();
+    return path;
+}
+
+for (const fixture of ["format-1", "format-2"]) {
+    test(`${fixture}: an unsent payment and a phone that upgrades later lose and double nothing`, async (t) => {
+        const { email, ownerId, remindedId, phone } = JSON.parse(
+            readFileSync(join(FIXTURES, fixture, "expected.json")),
+        );
+        const {
+            receivedCents = 0,
+            paidAt,
+            earlierPayments,
+        } = phone.appointment.find(({ id }) => id === remindedId);
+        const path = withUnsent(fixture, remindedId, {
+            paymentStatus: "paid",
+            receivedCents: null,
+            paidAt: toIso(Date.now()),
+            earlierPayments: earlierPayments && `${earlierPayments}\n${receivedCents},pix,${paidAt}`,
+        });
+        const first = await openPhone({ path, ownerId });
+        const all = [...AMOUNTS[fixture], 8000 - receivedCents].sort();
+        assert.deepEqual(await amountsOn(first), all);
+
+        const server = await startTestServer(await serverStorageFrom(fixture));
+        t.after(() => server.stop());
+        const post = postTo(
+            server,
+            (await server.call("POST /auth/signin", { email, password: PASSWORD })).body,
+        );
+        await syncBook(first, post);
+        assert.deepEqual(await amountsOn(first), all);
+
+        const mistake = (await contentsOf(first)).payment.find(
+            ({ appointmentId }) => appointmentId !== remindedId,
+        );
+        await first.write(removePayment, mistake.id);
+        await syncBook(first, post);
+        const late = await openPhone({ path: copyOf(fixture, "phone.db"), ownerId });
+        for (const book of [late, first]) await syncBook(book, post);
+        assert.deepEqual(await amountsOn(late), all.slice(0, -1));
+        assert.deepEqual((await contentsOf(late)).payment, (await contentsOf(first)).payment);
+    });
+}
+
+test("a total that a 1.1 server sends stands as a payment until the server says otherwise", async () => {
+    const book = await openPhone();
+    const pull = (data, updatedAt) =>
+        book.write(takeIncoming, [
+            { ...appointment("visit", "ana", at("2027-01-05 10:00"), data), updatedAt },
+        ]);
+    await pull({ receivedCents: 5000, status: "no_show" }, 1000);
+    assert.equal((await book.read(readReport, ZONE, "2027-01-01", "month")).total.kept, 5000);
+    await pull({}, 2000);
+    assert.deepEqual([await amountsOn(book), (await book.read(nextUpload)).records], [[], []]);
+});
+
+/** Without the fields that only serve to convert totals. */
+const byKey = (records) =>
+    Object.fromEntries(
+        records.map((record) => [
+            keyOf(record),
+            { ...record, data: without(record.data, ["earlierPayments", "countedCents"]) },
+        ]),
+    );
+
 for (const fixture of readdirSync(FIXTURES)) {
     const expected = JSON.parse(readFileSync(join(FIXTURES, fixture, "expected.json")));
 
     test(`the phone's database of ${fixture} opens whole, with its queue`, async () => {
         const book = await openPhone({ path: copyOf(fixture, "phone.db"), ownerId: expected.ownerId });
-        assert.deepEqual(pick(await contentsOf(book), Object.keys(expected.phone)), expected.phone);
+        assert.deepEqual(pick(await contentsOf(book), Object.keys(expected.phone)), {
+            ...expected.phone,
+            appointment: expected.phone.appointment.map((visit) => without(visit, TOTAL_FIELDS)),
+        });
+        assert.deepEqual(await amountsOn(book), AMOUNTS[fixture]);
         assert.deepEqual(
             (await book.read(nextUpload)).records.map(({ data }) => data.name),
             ["Ainda não enviada"],
@@ -58,10 +149,11 @@ for (const fixture of readdirSync(FIXTURES)) {
         const { token } = (
             await server.call("POST /auth/signin", { email: expected.email, password: PASSWORD })
         ).body;
-        assert.deepEqual(
-            (await server.call("POST /sync", { cursor: 0 }, { token })).body.records,
-            expected.server,
-        );
+        const { records } = (await server.call("POST /sync", { cursor: 0 }, { token })).body;
+
+        const payments = records.filter(({ type }) => type === "payment");
+        assert.deepEqual(byKey(records), { ...byKey(payments), ...byKey(expected.server) });
+        assert.deepEqual(payments.map(({ data }) => data.cents).sort(), AMOUNTS[fixture]);
         assert.equal((await server.call(`GET /public/${expected.slug}`)).body.name, "Studio Bela");
     });
 }

@@ -167,8 +167,7 @@ test("a program that sends back what it was given, edited, changes the whole rec
     ]);
     holdsAll((await salon.stored("appointment"))[0].data, {
         priceCents: 9000,
-        paymentStatus: "unpaid",
-        receivedCents: 8000,
+        paymentStatus: "paid",
         notes: "",
     });
 });
