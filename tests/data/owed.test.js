@@ -169,10 +169,10 @@ test("a deposit is due again when the price or her phone changes, until it is se
     await desk.edit(id, { priceCents: 20000 });
     assert.deepEqual(await amounts(desk, "Cobranças"), [5000]);
     await desk.sendFirst("Cobranças");
-    assert.deepEqual(await desk.outline(), { "Aguardando pagamento": ["Ana"] });
+    assert.deepEqual(await desk.outline(), { Lembretes: ["Ana"], "Aguardando pagamento": ["Ana"] });
     await desk.book.write(saveClient, { id: ana, phone: "+5521987650000" });
     await desk.skip((await desk.rows("Cobranças"))[0].draft);
-    assert.deepEqual(await desk.outline(), { Puladas: ["Ana"] });
+    assert.deepEqual(await desk.outline(), { Lembretes: ["Ana"], Puladas: ["Ana"] });
 });
 
 test("a deposit that was never paid doesn't put off the charge for the completed visit", async () => {
@@ -187,12 +187,21 @@ test("a deposit that was never paid doesn't put off the charge for the completed
 
 test("what she has asked for still waits while Cobranças is turned off", async () => {
     const { desk } = await askedForDeposit();
-    assert.deepEqual(await desk.outline({ sectionsOff: ["Cobranças"] }), { "Aguardando pagamento": ["Ana"] });
+    assert.deepEqual(await desk.outline({ sectionsOff: ["Cobranças"] }), {
+        Lembretes: ["Ana"],
+        "Aguardando pagamento": ["Ana"],
+    });
 });
 
-test("a joint discount that covers a whole visit can be undone on that visit too", async () => {
+test("Desfazer after a Desconto over two debts leaves the earlier payment, and R$ 130 owed", async () => {
     const { desk, ids } = await owing(8000, 8000);
-    await pay(desk, ids, 8000, false);
-    for (const id of ids) await desk.book.write(undoPayment, id);
-    assert.deepEqual(await amounts(desk, "Cobranças"), [16000]);
+    await pay(desk, [ids[1]], 3000);
+    const desfazer = await undoable(desk, receivePayment, ids, {
+        method: "pix",
+        amountCents: 8000,
+        changesPrice: true,
+    });
+    assert.deepEqual(await amounts(desk, "Cobranças"), []);
+    await desfazer();
+    assert.deepEqual(await amounts(desk, "Cobranças"), [13000]);
 });

@@ -85,6 +85,8 @@ export function dayModel() {
         model.log = model.log.filter((row) => !isExcuse(row));
     };
 
+    model.takeBack = (ids) => (model.log = model.log.filter(({ id }) => !ids.includes(id)));
+
     /** Avisos and Lembretes, as sorted lines. */
     model.expected = () => {
         const lines = new Set();
