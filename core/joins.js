@@ -34,6 +34,7 @@ export const joinedParts = (kept, twin) => ({
     phone: kept.phone ?? twin.phone,
     greeting: kept.greeting ?? twin.greeting,
     ...joinedBirthday(kept, twin),
+    ...(twin.paysMonthly && { paysMonthly: true }),
 });
 
 /** The kept client's details once she has gained what only her twin had. */
@@ -46,6 +47,7 @@ const DETAILS = {
     greeting: ["Chamar de", ({ greeting }) => greeting ?? ""],
     birthday: ["Aniversário", formatBirthday],
     notes: ["Observações", ({ notes }) => notes ?? ""],
+    paysMonthly: ["Pagamento", ({ paysMonthly }) => (paysMonthly ? "no fim do mês" : "")],
     isNotCalledBack: ["Hora de voltar", ({ isNotCalledBack }) => (isNotCalledBack ? "não chamar" : "")],
     visitCount: ["Atendimentos", ({ visitCount }) => String(visitCount ?? "")],
 };
@@ -81,7 +83,7 @@ export function likelyTwins(client, others) {
 }
 
 /** The parts that a twin can pass on whole. One whose first field is empty has nothing to give. */
-const PASSED_PARTS = [["phone"], ["greeting"], BIRTHDAY, ["isNotCalledBack"]];
+const PASSED_PARTS = [["phone"], ["greeting"], BIRTHDAY, ["isNotCalledBack"], ["paysMonthly"]];
 
 const filledParts = (twin) => PASSED_PARTS.filter(([field]) => twin[field]);
 

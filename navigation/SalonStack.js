@@ -12,6 +12,7 @@ import ClientFormScreen from "../screens/clients/ClientFormScreen";
 import ClientScreen from "../screens/clients/ClientScreen";
 import ImportContactsScreen from "../screens/clients/ImportContactsScreen";
 import JoinClientScreen from "../screens/clients/JoinClientScreen";
+import DebtorsScreen from "../screens/finance/DebtorsScreen";
 import ExpenseFormScreen from "../screens/finance/ExpenseFormScreen";
 import TemplateScreen from "../screens/messages/TemplateScreen";
 import TemplatesScreen from "../screens/messages/TemplatesScreen";
@@ -40,6 +41,7 @@ const SCREENS = {
     JoinClient: () => JoinClientScreen,
     Birthdays: () => BirthdaysScreen,
     ImportContacts: () => ImportContactsScreen,
+    Debtors: () => DebtorsScreen,
     ExpenseForm: () => ExpenseFormScreen,
     Requests: () => RequestsScreen,
     BookingLink: () => BookingLinkScreen,

@@ -7,7 +7,7 @@ import { reminderDraft, thanksDraft } from "../core/messaging/drafts.js";
 import { logEntry } from "../core/messaging/logEntry.js";
 import { DEFAULT_TEMPLATES } from "../core/messaging/templates.js";
 import { addMinutes, dateIn, DAY, instantAt, toIso, toMs } from "../core/time.js";
-import { visitTotals } from "../core/visits.js";
+import { holdsTime, visitTotals } from "../core/visits.js";
 import { seededRandom } from "./random.js";
 
 const FIRST_NAMES =
@@ -77,24 +77,42 @@ function sampleClient(random, index, today) {
     };
 }
 
-const OWING = { status: "completed", paymentStatus: "unpaid" };
+// How a visit ends. `pays` has a `[share of the price, days ahead of the visit]` for each of its payments.
+const DEPOSIT = [0.4, 2];
+const OWING = { status: "completed", pays: [] };
+const PART_PAID = { status: "completed", pays: [[0.5, 0]] };
 
-const paid = (random, start) => ({
-    status: "completed",
-    paymentStatus: "paid",
-    paidAt: start,
-    paymentMethod: random.pick(["pix", "pix", "card", "cash"]),
-});
+/** Now and then she pays more, which leaves her with credit. */
+function paid(random) {
+    if (random.chance(2)) return { status: "completed", pays: [[1.2, 0]] };
+    return { status: "completed", pays: random.chance(10) ? [DEPOSIT, [0.6, 0]] : [[1, 0]] };
+}
+
+const owing = (random) => (random.chance(30) ? PART_PAID : OWING);
 
 function outcome(random, start, daysAgo) {
-    if (toMs(start) > Date.now()) return { status: "scheduled", paymentStatus: "unpaid" };
-    if (random.chance(8)) return { status: random.pick(["cancelled", "no_show"]), paymentStatus: "unpaid" };
-    return daysAgo < 5 && random.chance(10) ? OWING : paid(random, start);
+    if (toMs(start) > Date.now())
+        return { status: "scheduled", pays: random.chance(15) ? [[0.4, 1 - daysAgo]] : [] };
+    if (random.chance(8))
+        return { status: random.pick(["cancelled", "no_show"]), pays: random.chance(30) ? [DEPOSIT] : [] };
+    return daysAgo < 5 && random.chance(10) ? owing(random) : paid(random);
 }
+
+const paymentsFor = (random, visit, pays) =>
+    pays.map(([share, daysAhead], index) => ({
+        id: `payment-${index}-${visit.id}`,
+        clientId: visit.clientId,
+        appointmentId: visit.id,
+        cents: Math.round(share * visit.priceCents),
+        method: random.pick(["pix", "pix", "card", "cash"]),
+        paidAt: toIso(toMs(visit.start) - daysAhead * DAY),
+        ...(!holdsTime(visit) && { isKept: true }),
+    }));
 
 function* visitWithMessages(random, { id, start, daysAgo, client, ending }) {
     const service = random.pick(SERVICES);
     const { priceCents, durationMin } = visitTotals([service.id], SERVICES);
+    const { status, pays } = ending ?? outcome(random, start, daysAgo);
     const appointment = {
         id,
         clientId: client.id,
@@ -102,9 +120,10 @@ function* visitWithMessages(random, { id, start, daysAgo, client, ending }) {
         end: addMinutes(start, durationMin),
         serviceIds: [service.id],
         priceCents,
-        ...(ending ?? outcome(random, start, daysAgo)),
+        status,
     };
     yield ["appointment", appointment];
+    for (const payment of paymentsFor(random, appointment, pays)) yield ["payment", payment];
 
     const visit = { ...appointment, client, serviceNames: [service.name], messages: [] };
     const drafts = [
@@ -192,7 +211,7 @@ function* visitsLongAgo(random, today, clients, isOwing) {
         const daysAgo = nearest + (index % days);
         const time = AFTER_HOURS[Math.floor(index / days) % AFTER_HOURS.length];
         const start = instantAt(ZONE, addDays(today, -daysAgo), time);
-        const ending = isOwing(index) ? OWING : paid(random, start);
+        const ending = isOwing(index) ? owing(random) : paid(random);
         yield* visitWithMessages(random, { id: `old-visit-${index}`, start, daysAgo, client, ending });
     }
 }

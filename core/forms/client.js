@@ -20,6 +20,7 @@ export const clientForm = ({ areaCode, today }) =>
                     parseBirthday(text, today) ?? refuse("Data inválida. Use dia/mês ou dia/mês/ano: 14/05."),
             ),
             notes: words(LIMITS.notes, { multiline: true }),
+            paysMonthly: z.boolean(),
             isNotCalledBack: z.boolean(),
         })
         .transform(({ birthday, greeting, ...client }) => ({
@@ -34,6 +35,7 @@ export const clientValues = (client = { name: "" }) => ({
     phone: formatPhone(client.phone ?? ""),
     birthday: formatBirthday(client),
     notes: client.notes ?? "",
+    paysMonthly: Boolean(client.paysMonthly),
     isNotCalledBack: Boolean(client.isNotCalledBack),
 });
 

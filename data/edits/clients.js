@@ -27,7 +27,11 @@ export async function saveClient(tx, { id, ...fields }) {
  * The twins known here go with her; one joined elsewhere meanwhile takes her place.
  */
 export async function deleteClient(tx, id) {
-    const hasHistory = await tx.row("SELECT 1 FROM appointment WHERE clientId = ? LIMIT 1", id);
+    const hasHistory = await tx.row(
+        "SELECT 1 FROM appointment WHERE clientId = ? UNION ALL SELECT 1 FROM payment WHERE clientId = ? LIMIT 1",
+        id,
+        id,
+    );
     const details = !hasHistory && {
         phone: null,
         ...NO_BIRTHDAY,

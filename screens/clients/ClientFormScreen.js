@@ -81,6 +81,11 @@ export default function ClientFormScreen({ navigation, route }) {
                 trailing={calendar}
             />
             <TextField name="notes" label="Observações" multiline />
+            <SwitchField
+                name="paysMonthly"
+                title="Paga no fim do mês"
+                detail="Só entra em Cobranças no último dia do mês."
+            />
             {client && (
                 <SwitchField
                     name="isNotCalledBack"

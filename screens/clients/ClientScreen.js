@@ -5,7 +5,8 @@ import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
-import Figure from "../../components/finance/Figure";
+import ClientMoney from "../../components/finance/ClientMoney";
+import PaymentRow from "../../components/finance/PaymentRow";
 import IconButton from "../../components/IconButton";
 import Segments from "../../components/inputs/Segments";
 import ItemCard from "../../components/ItemCard";
@@ -36,7 +37,7 @@ import { deleteClient, useClientPage } from "../../store/clients/clients";
 import { offerMessages } from "../../store/messages/offers";
 import { useSalonClock } from "../../store/runtime/clock";
 
-const TABS = { visits: "Atendimentos", messages: "Mensagens" };
+const TABS = { visits: "Atendimentos", payments: "Pagamentos", messages: "Mensagens" };
 
 const ROWS_IN_VIEW = 3;
 
@@ -51,7 +52,7 @@ const SentMessage = ({ message, history }) => (
     </Card>
 );
 
-function ClientPage({ client, visits, messages, moreAfter }) {
+function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
     const navigation = useNavigation();
     const { zone, today } = useSalonClock();
     const [tab, setTab] = useState("visits");
@@ -81,8 +82,6 @@ function ClientPage({ client, visits, messages, moreAfter }) {
                 <GreetingPrompt client={client} />
                 {formatBirthday(client) !== "" && <Note>Aniversário: {formatBirthday(client)}</Note>}
                 {Boolean(client.notes) && <Note>{client.notes}</Note>}
-                <Figure name="Total gasto" cents={client.spentCents} />
-                {client.owedCents > 0 && <Figure name="Deve" cents={client.owedCents} variant="strong" />}
             </Card>
             <Row wrap style={{ justifyContent: "space-around" }}>
                 <Shortcut icon="calendar-outline" title="Agendar" onPress={book} />
@@ -105,6 +104,7 @@ function ClientPage({ client, visits, messages, moreAfter }) {
                     onPress={async () => (await deleteClient(client)) && navigation.goBack()}
                 />
             </Row>
+            <ClientMoney client={client} debts={debts} />
             <Button
                 title="Juntar com outro cadastro"
                 kind="plain"
@@ -122,6 +122,12 @@ function ClientPage({ client, visits, messages, moreAfter }) {
             renderItem: renderVisit,
             onEndReached: () => moreAfter(visits),
             empty: <EmptyState icon="calendar-clear-outline" title="Nenhum atendimento ainda" />,
+        },
+        payments: {
+            data: payments,
+            renderItem: ({ item }) => <PaymentRow payment={item} isDoubtful={item.isDoubtful} />,
+            onEndReached: () => moreAfter(payments),
+            empty: <EmptyState icon="cash-outline" title="Nenhum pagamento ainda" />,
         },
         messages: {
             data: messages,

@@ -3,19 +3,21 @@ import { View } from "react-native";
 import AppText from "../../components/AppText";
 import ExpenseList from "../../components/finance/ExpenseList";
 import ProfitReport from "../../components/finance/ProfitReport";
+import Takings from "../../components/finance/Takings";
 import Segments from "../../components/inputs/Segments";
 import { page } from "../../components/layout/page";
 import TabScreen from "../../components/layout/TabScreen";
 import { firstOf } from "../../core/calendar";
 import { useSalonClock } from "../../store/runtime/clock";
 
-const TABS = { expenses: "Despesas", reports: "Relatórios" };
+const TABS = { result: "Resultado", takings: "Entradas", expenses: "Despesas" };
+const CONTENTS = { result: ProfitReport, takings: Takings, expenses: ExpenseList };
 
 export default function FinanceScreen({ navigation, route }) {
     const { today } = useSalonClock();
     const { date = today } = route.params ?? {};
-    const [tab, setTab] = useState("expenses");
-    const Content = tab === "expenses" ? ExpenseList : ProfitReport;
+    const [tab, setTab] = useState("result");
+    const Content = CONTENTS[tab];
     const thisMonth = firstOf(today, "month");
 
     // A month chosen before this one began is no longer a choice that she remembers making.

@@ -8,10 +8,11 @@ import { countOf } from "../../core/text";
 import * as edits from "../../data/edits/clients";
 import { mergeClient } from "../../data/edits/joins";
 import { celebratingOn, clientById, clientsWithPhone, searchClients } from "../../data/queries/clients";
+import { clientPayments } from "../../data/queries/finance";
 import { clientToJoin, suggestedTwins } from "../../data/queries/joins";
 import { clientMessages } from "../../data/queries/messages";
-import { clientVisits } from "../../data/queries/visits";
-import { readBook, writeBook } from "../runtime/book";
+import { clientVisits, debtsOf } from "../../data/queries/visits";
+import { readBook, writeBook, writeUndoably } from "../runtime/book";
 import { salonClock, useSalonClock } from "../runtime/clock";
 import { ask, choose, confirmThen } from "../runtime/sheets";
 import { showToast } from "../runtime/toast";
@@ -22,15 +23,17 @@ export const useClientList = (typed) => usePagedQuery(searchClients, typed);
 export const useClientMatches = (typed, limit) => useQuery(searchClients, typed, limit);
 
 async function readClientPage(sql, id, today, limit) {
-    const [client, visits, messages] = await Promise.all([
+    const [client, debts, visits, payments, messages] = await Promise.all([
         clientById(sql, id, today),
+        debtsOf(sql, id),
         clientVisits(sql, id, limit),
+        clientPayments(sql, id, limit),
         clientMessages(sql, id, limit),
     ]);
-    return { client, visits, messages };
+    return { client, debts, visits, payments, messages };
 }
 
-/** Read at once, so that her page is drawn once. `moreAfter(rows)` asks for more of either list. */
+/** Read at once, so that her page is drawn once. `moreAfter(rows)` asks for more of any of its lists. */
 export function useClientPage(id) {
     const [limit, moreAfter] = usePaging();
     return { ...useQuery(readClientPage, id, useSalonClock().today, limit), moreAfter };
@@ -109,15 +112,15 @@ export const askGreeting = (client) =>
         onSave: ({ greeting }) => writeBook(edits.saveClient, { id: client.id, greeting }),
     });
 
-export async function stopCallingBack({ id, name }) {
-    await writeBook(edits.saveClient, { id, isNotCalledBack: true });
-    showToast(`${name} saiu de Hora de voltar. Dá para mudar no cadastro.`);
-}
+export const stopCallingBack = ({ id, name }) =>
+    writeUndoably(`${name} saiu de Hora de voltar`, edits.saveClient, { id, isNotCalledBack: true });
 
 export async function deleteClient({ id, name }) {
-    const { scheduledCount, owedCents } = await readBook(clientById, id, salonClock().today);
+    const { scheduledCount, owedCents, creditCents } = await readBook(clientById, id, salonClock().today);
     const warning = [
         owedCents > 0 && `Ainda há ${formatMoney(owedCents)} a receber, e a cobrança sai da sua lista.`,
+        creditCents > 0 &&
+            `Ainda há ${formatMoney(creditCents)} de crédito. Se for devolver, marque antes de excluir.`,
         scheduledCount > 0 && `Na agenda ainda há ${countOf(scheduledCount, "horário")} em seu nome.`,
         "Os atendimentos já feitos continuam nos relatórios.",
     ];

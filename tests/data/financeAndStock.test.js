@@ -33,11 +33,13 @@ test("revenue is completed and paid, in the salon's month, whoever has been dele
     const totalOf = async (date) => (await book.read(readReport, ZONE, date, "month")).total;
     assert.deepEqual(await totalOf("2027-05-15"), {
         revenue: 10000,
+        kept: 0,
         expenses: 0,
         profit: 10000,
     });
     assert.deepEqual(await totalOf("2027-06-15"), {
         revenue: 0,
+        kept: 0,
         expenses: 3000,
         profit: -3000,
     });
@@ -47,7 +49,7 @@ test("a year's twelve months add up to its totals, and each equals its own repor
     const book = await openPhone();
     await onboard(book);
     const random = seededRandom(7);
-    const expected = { revenue: 0, expenses: 0 };
+    const expected = { revenue: 0, kept: 0, expenses: 0 };
     for (const date of range(124).map((index) => addDays("2026-12-31", index * 3))) {
         const [revenue, expenses] = [random.between(0, 20000), random.between(1, 20000)];
         await earn(book, `${date} ${random.pick(["00:00", "23:30"])}`, revenue);

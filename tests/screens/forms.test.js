@@ -48,7 +48,7 @@ test("the report draws, and the booking link goes to the share sheet", async () 
     const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
     await openApp();
     await tap("Finanças", "tab");
-    await tap("Relatórios", "tab");
+    await tap("Resultado", "tab");
     const chart = await screen.findByLabelText(/^Gráfico/);
     await act(async () => chart.props.onLayout({ nativeEvent: { layout: { width: 300 } } }));
     expect(screen.getAllByText("200", { includeHiddenElements: true })).toHaveLength(1);
