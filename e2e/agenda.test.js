@@ -60,6 +60,7 @@ test("seven visits, reminded or not and with gaps between them, are in view with
     await her.tap("Confirmou: Alice Lima");
     await her.find("button", /^9h · Alice Lima.*Confirmou/).waitFor();
     await her.find("button", /^13h · Dora.*Sem resposta/).waitFor();
+    await her.tap("Fechar aviso");
     await auditSizes(her, "agenda-full");
 
     const rows = her.find("button", /^(?!19h)\d+h\d* · /);

@@ -61,7 +61,7 @@ test("offline, a day is called off and seven clients are told in thirteen taps",
     await her.fill({ "Nome (opcional)": "Médico" });
     await her.tap("Salvar");
     await her.sees("Desmarcar 7 horários?");
-    await her.sees(/às 16h · Gina Lima\s+Você já recebeu R\$\s20,00, e o valor continua registrado/);
+    await her.sees(/às 16h · Gina Lima\s+Você já recebeu R\$\s20,00, e o valor fica de crédito/);
     await auditWidths(her, "day-off");
     await her.tap(her.field("Motivo (opcional)"));
     await her.fill({ "Motivo (opcional)": "Estou doente." });

@@ -33,7 +33,7 @@ test("a visit is completed, left owing, paid, and thanked; paid ones ask before 
     await her.tap("Fechar");
     await fromMore(her, "Concluir");
     await her.sees("Concluído");
-    await fromMore(her, "Desfazer pagamento");
+    await her.tap(/^Remover R\$/);
     await her.sees("A receber");
     await fromMore(her, "Excluir");
     await her.sees("Não dá para desfazer.");
@@ -165,6 +165,7 @@ test("acceptance check 9: May shows revenue R$ 150, expenses R$ 30 and profit R$
         records: [client("ana", "Ana"), earned("a", "03", 10000), earned("b", "31", 5000)],
     });
     await her.tab("Finanças");
+    await her.tap("Despesas", "tab");
     for (const [date, amount, category] of [
         [`${year}-06-01`, "200", "Cursos"],
         [`${year}-05-10`, "R$ 30", " MATERIAIS"],
@@ -175,7 +176,7 @@ test("acceptance check 9: May shows revenue R$ 150, expenses R$ 30 and profit R$
         await her.tap("Salvar");
     }
     await her.sees("Materiais");
-    await her.tap("Relatórios", "tab");
+    await her.tap("Resultado", "tab");
     await her.sees(`Maio de ${year}`);
     for (const words of ["Receita: R$ 150,00", "Despesas: R$ 30,00", "Lucro: R$ 120,00"])
         await figure(her, words);

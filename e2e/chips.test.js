@@ -8,6 +8,7 @@ const { owner } = await startWorld();
 test("ticking a chip moves no chip", async (t) => {
     const { her } = await owner(t);
     await her.tab("Finanças");
+    await her.tap("Despesas", "tab");
     await her.tap(/^(Nova|Adicionar) despesa/);
     const chips = her.page.getByRole("radio");
     const boxes = () =>

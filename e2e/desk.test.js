@@ -21,7 +21,7 @@ test("Desfazer undoes whatever she last did to a row, and the bar can be put awa
     await her.send(her.find("button", /^Enviar para/).first());
     await her.tap("Marcar como pago");
     await her.tap("Pix");
-    await her.sees("Você marcou R$ 160,00 como pago");
+    await her.sees("Você recebeu R$ 160,00 de Conceição D'Ávila");
     await auditWidths(her, "desk-undo");
     await her.tap("Desfazer");
     await her.sees("R$ 160,00 · 2 atendimentos");

@@ -15,6 +15,7 @@ test("left open over a month's end, a new expense is dated today", async (t) => 
     const { her } = await owner(t);
     await comeBackAt(her, "2040-05-31T15:00:00Z");
     await her.tab("Finanças");
+    await her.tab("Despesas");
     await her.tap("Adicionar despesa");
     await her.fill({ "Valor (R$)": "30" });
     await her.tap("Materiais", "radio");

@@ -60,9 +60,11 @@ function tour(her, isEmpty) {
         ]),
         ["client-form", () => her.tap("Adicionar cliente").then(() => her.tap("Salvar"))],
         ["import", back(() => her.tap("Importar contatos"))],
-        ["expenses", back(() => her.tab("Finanças"))],
+        ["result", back(() => her.tab("Finanças"))],
+        ["takings", () => her.tap("Entradas", "tab")],
+        ["expenses", () => her.tap("Despesas", "tab")],
         ["expense-form", () => her.tap("Adicionar despesa")],
-        ["report-month", back(() => her.tap("Relatórios", "tab"))],
+        ["report-month", back(() => her.tap("Resultado", "tab"))],
         ["report-year", () => her.tap("Ano", "tab")],
         ["requests", () => her.tap(/^Pedidos/)],
         ...whenFull([

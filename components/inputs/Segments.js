@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
         ...shadow.card,
     },
-    segment: { flexGrow: 1, paddingHorizontal: space.md, borderRadius: radius.pill },
+    segment: { flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radius.pill },
     on: { backgroundColor: colors.primary },
 });

@@ -53,10 +53,10 @@ const A_WAY_TO_PAY = {
 
 export const MOMENTS = {
     daily: "No dia a dia",
+    own: "Seus modelos",
     request: "Resposta a pedido",
     change: "Quando algo muda",
     filling: "Para garantir e encher a agenda",
-    own: "Seus modelos",
 };
 
 function timesWords({ visits }, { zone, today }) {

@@ -37,7 +37,7 @@ import { deleteClient, useClientPage } from "../../store/clients/clients";
 import { offerMessages } from "../../store/messages/offers";
 import { useSalonClock } from "../../store/runtime/clock";
 
-const TABS = { visits: "Atendimentos", payments: "Pagamentos", messages: "Mensagens" };
+const TABS = { visits: "Horários", payments: "Pagamentos", messages: "Mensagens" };
 
 const ROWS_IN_VIEW = 3;
 
