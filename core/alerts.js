@@ -17,7 +17,7 @@ const NAMES_SHOWN = 6;
 
 /** One alert on the evening before each day that has reminders waiting. */
 export function reminderAlerts(visits, { zone, now, time }) {
-    const waiting = sectionItems("Lembretes", { visits }, { zone, now }).filter(({ stamp }) => !stamp);
+    const waiting = sectionItems("reminders", { visits }, { zone, now }).filter(({ stamp }) => !stamp);
     return [...groupBy(waiting, ({ draft }) => dateIn(zone, draft.visits[0].start))]
         .map(([date, items]) => ({
             id: `reminders-${date}`,

@@ -8,12 +8,8 @@ import { clientDayOf, reminderDraft, replyDraft } from "./drafts.js";
 import { lastUntrue } from "./heard.js";
 import { MESSAGE_KINDS } from "./kinds.js";
 import { noticesFor } from "./notices.js";
+import { SECTIONS } from "./sections.js";
 import { isStampOf, openedStamp, settlingStamp } from "./stamps.js";
-
-const SECTIONS = ["Avisos", "Respostas", "Lembretes", "Aniversários", "Agradecimentos", "Cobranças"];
-
-/** Calling back is never urgent, so it comes last and isn't counted. */
-const CALL_BACKS = "Hora de voltar";
 
 const isReachable = ({ client }) => !client.deletedAt;
 
@@ -27,8 +23,8 @@ const itemOf = (draft) => ({
 const uniqueBy = (items, keyOf) => groupsOf(items, keyOf).map(([first]) => first);
 
 /** Every item of one section, due or not, earliest first. */
-export function sectionItems(title, book, clock) {
-    const drafts = Object.values(MESSAGE_KINDS).flatMap(({ due }) => due?.[title]?.(book, clock) ?? []);
+export function sectionItems(id, book, clock) {
+    const drafts = Object.values(MESSAGE_KINDS).flatMap(({ due }) => due?.[id]?.(book, clock) ?? []);
     const items = drafts
         .filter(isReachable)
         .sort(ascending(({ visits }) => visits[0]?.start))
@@ -38,7 +34,7 @@ export function sectionItems(title, book, clock) {
 
 /** Nobody is listed twice for one change: a visit that waits for a notice is in no other section meanwhile. */
 function bookFrom({ visits, changed, requests, ...rest }, now, sectionsOff) {
-    const notices = sectionsOff.includes("Avisos") ? [] : noticesFor(changed, now);
+    const notices = sectionsOff.includes("notices") ? [] : noticesFor(changed, now);
     const waiting = notices.filter((draft) => !settlingStamp(draft)).flatMap((draft) => draft.visits);
     const isClear = (visit) =>
         !waiting.some(({ id, client }) => id === visit.id && client.id === visit.client.id);
@@ -55,7 +51,7 @@ function bookFrom({ visits, changed, requests, ...rest }, now, sectionsOff) {
 
 /** Of the reminders for these visits, those that were opened and that the client hasn't answered. */
 const awaitingAnswer = (visits, clock) =>
-    sectionItems("Lembretes", { visits }, clock)
+    sectionItems("reminders", { visits }, clock)
         .map((item) => ({
             ...item,
             key: `awaiting ${item.key}`,
@@ -86,11 +82,11 @@ const declined = (visits, clock) =>
 export function dueList({ zone, now, sectionsOff = [], ...read }) {
     const clock = { zone, now, today: dateIn(zone, now) };
     const book = bookFrom(read, now, sectionsOff);
-    const itemsOf = (title) =>
-        sectionItems(title, book, clock).filter(({ stamp }) => stamp || !sectionsOff.includes(title));
-    const dueIn = (title, data) => ({ title, isDue: true, data: data.filter(({ stamp }) => !stamp) });
-    const counted = SECTIONS.map((title) => ({ title, data: itemsOf(title) }));
-    const [items, callBacks] = [counted.flatMap(({ data }) => data), itemsOf(CALL_BACKS)];
+    const itemsOf = (id) =>
+        sectionItems(id, book, clock).filter(({ stamp }) => stamp || !sectionsOff.includes(id));
+    const bySection = Object.fromEntries(Object.keys(SECTIONS).map((id) => [id, itemsOf(id)]));
+    const { callBacks, ...counted } = bySection;
+    const items = Object.values(counted).flat();
     const [awaiting, notComing] = [awaitingAnswer(book.changed, clock), declined(book.changed, clock)];
 
     const handled = uniqueBy(
@@ -102,15 +98,18 @@ export function dueList({ zone, now, sectionsOff = [], ...read }) {
     const opened = handled.filter(
         ({ stamp }) => !stamp.skipped && !awaiting.some((each) => each.stamp.id === stamp.id),
     );
-    const sections = [
-        ...counted.map(({ title, data }) => dueIn(title, data)),
-        { title: "Não vão poder", data: notComing },
-        { title: "Aguardando resposta", data: awaiting },
-        { title: "Aguardando pagamento", data: opened.filter(({ draft }) => isCharge(draft)) },
-        dueIn(CALL_BACKS, callBacks),
-        { title: "Puladas", data: handled.filter(({ stamp }) => stamp.skipped) },
-        { title: "Feitas hoje", data: opened.filter((item) => isToday(item) && !isCharge(item.draft)) },
-    ];
+    const past = {
+        declined: notComing,
+        awaitingAnswer: awaiting,
+        awaitingPayment: opened.filter(({ draft }) => isCharge(draft)),
+        skipped: handled.filter(({ stamp }) => stamp.skipped),
+        done: opened.filter((item) => isToday(item) && !isCharge(item.draft)),
+    };
+    const sections = Object.entries(SECTIONS).map(([id, section]) => ({
+        ...section,
+        id,
+        data: past[id] ?? bySection[id].filter(({ stamp }) => !stamp),
+    }));
     return {
         sections: sections.filter(({ data }) => data.length > 0),
         dueCount: items.filter(({ stamp }) => !stamp).length,
@@ -121,10 +120,10 @@ export function dueList({ zone, now, sectionsOff = [], ...read }) {
 
 /**
  * The sections with the row that she was about to send still first or, once it is done, the next of its section.
- * `head` is `{ title, key }`. Whatever an undo or a sync brings in goes after it.
+ * `head` is `{ section, key }`. Whatever an undo or a sync brings in goes after it.
  */
 export function withHeadKept(sections, head) {
-    const section = sections.find(({ title, isDue }) => isDue && title === head?.title);
+    const section = sections.find(({ id, isDue }) => isDue && id === head?.section);
     if (!section) return sections;
     const data = [...section.data].sort(ascending(({ key }) => key !== head.key));
     return [{ ...section, data }, ...sections.filter((each) => each !== section)];

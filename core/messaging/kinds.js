@@ -105,7 +105,7 @@ export const MESSAGE_KINDS = {
         isLikely: ({ visit, clock }) =>
             isUpcoming(visit, clock.now) && toMs(visit.start) - clock.now < REMINDER_DAYS * DAY,
         due: {
-            Lembretes: ({ visits }, clock) =>
+            reminders: ({ visits }, clock) =>
                 perClientDay(
                     visits.filter((visit) => isUpcoming(visit, clock.now) && answerOf(visit) !== false),
                     clock.zone,
@@ -125,7 +125,7 @@ export const MESSAGE_KINDS = {
         isLikely: ({ served, clock }) =>
             served.status === "completed" && clock.now - toMs(served.start) < 2 * DAY,
         due: {
-            Agradecimentos({ visits }, { zone, today }) {
+            thanks({ visits }, { zone, today }) {
                 const { from, to } = spanOfDays(zone, addDays(today, -1), today);
                 const done = visits.filter(
                     ({ status, start }) => status === "completed" && start >= from && start < to,
@@ -146,7 +146,7 @@ export const MESSAGE_KINDS = {
         isLikely: ({ client, clock }) =>
             wishDates(clock.today).some((date) => birthdayIn(partsOf(date).year, client) === date),
         due: {
-            Aniversários: ({ celebrating }, { zone }) =>
+            birthdays: ({ celebrating }, { zone }) =>
                 celebrating.map((client) => birthdayDraft(client, client.birthdayOn, zone)),
         },
         why: ({ date }, { today }) =>
@@ -163,7 +163,7 @@ export const MESSAGE_KINDS = {
         offer: ({ unpaid, clock }) => unpaid.length > 0 && chargeDraft(unpaid, clock.now),
         isLikely: ({ unpaid }) => unpaid.some(isOwing),
         due: {
-            Cobranças: ({ unpaid }, clock) => chargesFor(unpaid, clock),
+            charges: ({ unpaid }, clock) => chargesFor(unpaid, clock),
         },
         why: chargeWords,
         example: ({ visit }) => ({ amountCents: balanceOf(visit) || visit.priceCents }),
@@ -177,7 +177,7 @@ export const MESSAGE_KINDS = {
         body: "Oi, {client}! Seu horário está confirmado: {date}, às {time} ({service}).\nQualquer imprevisto, é só me avisar. Até lá! 😊",
         offer: ({ visit }) => visit?.status === "scheduled" && confirmationDraft(visit),
         isLikely: ({ visit, clock }) => isUpcoming(visit, clock.now) && stillTrue(visit).length === 0,
-        due: { Avisos: noticesOf("booking_accept"), Respostas: repliesOf("booking_accept") },
+        due: { notices: noticesOf("booking_accept"), replies: repliesOf("booking_accept") },
         why: leading("Marcado:"),
     },
     booking_reject: {
@@ -187,7 +187,7 @@ export const MESSAGE_KINDS = {
         isStored: true,
         fields: [...ABOUT_A_VISIT, "reason"],
         body: "Oi, {client}! Poxa, não vou conseguir te atender {date}, às {time}.\n{reason}\nVamos tentar outro horário? Me conta quando fica bom para você 💛",
-        due: { Respostas: repliesOf("booking_reject") },
+        due: { replies: repliesOf("booking_reject") },
         why: leading("Recusado:"),
         example: () => ({ reason: "Esse horário acabou de ser ocupado." }),
     },
@@ -199,7 +199,7 @@ export const MESSAGE_KINDS = {
         body: "Oi, {client}! Seu horário mudou: era {before}, e agora é {when}, às {time} ({service}).\nSe não der para você, é só me avisar 😊",
         offer: followUpOf("reschedule"),
         isLikely: () => true,
-        due: { Avisos: noticesOf("reschedule") },
+        due: { notices: noticesOf("reschedule") },
         why: leading("Mudou para"),
         example: ({ visit }) => ({ before: addMinutes(visit.start, -120) }),
     },
@@ -211,7 +211,7 @@ export const MESSAGE_KINDS = {
         body: "Oi, {client}! Precisei cancelar o seu horário de {when}, às {time}. Me desculpa!\n{reason}\nVamos remarcar? Me conta quando fica bom para você 💛",
         offer: ({ cancelled, clock }) => cancelled && cancellationDraft([cancelled], clock.now),
         isLikely: ({ cancelled, clock }) => Boolean(followUpDraft(cancelled, clock.now)),
-        due: { Avisos: noticesOf("cancellation") },
+        due: { notices: noticesOf("cancellation") },
         why: leading("Cancelado:"),
         example: () => ({ reason: "Tive um imprevisto." }),
     },
@@ -280,7 +280,7 @@ export const MESSAGE_KINDS = {
         offer: ({ client, served, clock }) =>
             served && !nextStartOf(client, clock.now) && callBackDraft(served),
         due: {
-            "Hora de voltar": ({ lapsed, called }) => [
+            callBacks: ({ lapsed, called }) => [
                 ...lapsed.map(callBackDraft),
                 ...called.map(callBackDraft).filter(settlingStamp),
             ],

@@ -17,6 +17,7 @@ import Note from "../../components/Note";
 import ProgressBar from "../../components/ProgressBar";
 import { dateWords } from "../../core/dateWords";
 import { withHeadKept } from "../../core/messaging/due";
+import { SECTIONS } from "../../core/messaging/sections";
 import { offerSectionOptions, remindThrough, turnSectionOn, useDueList } from "../../store/messages/due";
 import { usePreferences } from "../../store/runtime/preferences";
 import { size, space } from "../../theme";
@@ -27,7 +28,7 @@ function useSteadySections(sections = []) {
     const isFocused = useIsFocused();
     const steady = withHeadKept(sections, head);
     const first =
-        isFocused && steady[0]?.isDue ? { title: steady[0].title, key: steady[0].data[0].key } : null;
+        isFocused && steady[0]?.isDue ? { section: steady[0].id, key: steady[0].data[0].key } : null;
     if (first?.key !== head?.key) setHead(first);
     return steady;
 }
@@ -72,13 +73,13 @@ function Desk({ navigation }) {
                     onPress={() => remindThrough(furtherDate)}
                 />
             )}
-            {sectionsOff.map((title) => (
+            {sectionsOff.map((id) => (
                 <Button
-                    key={title}
-                    title={`Ligar a seção ${title}`}
+                    key={id}
+                    title={`Ligar a seção ${SECTIONS[id].title}`}
                     kind="plain"
                     small
-                    onPress={() => turnSectionOn(title)}
+                    onPress={() => turnSectionOn(id)}
                 />
             ))}
         </Column>

@@ -28,15 +28,15 @@ function changeDesk(changes) {
 
 export const remindThrough = (date) => changeDesk({ remindThrough: date });
 
-export const turnSectionOn = (title) =>
-    changeDesk({ sectionsOff: preferences().sectionsOff.filter((each) => each !== title) });
+export const turnSectionOn = (id) =>
+    changeDesk({ sectionsOff: preferences().sectionsOff.filter((each) => each !== id) });
 
-export async function offerSectionOptions({ title, data }) {
+export async function offerSectionOptions({ id, title, data }) {
     const action = await choose(title, "Uma seção desligada some desta lista até você ligá-la de novo.", [
         { label: `Pular todas (${data.length})`, value: () => skipMessages(data.map(({ draft }) => draft)) },
         {
             label: "Desligar esta seção",
-            value: () => changeDesk({ sectionsOff: [...preferences().sectionsOff, title] }),
+            value: () => changeDesk({ sectionsOff: [...preferences().sectionsOff, id] }),
         },
     ]);
     await action?.();

@@ -1,6 +1,7 @@
 // Light settings that belong to this phone and are never synced.
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { SECTIONS } from "../../core/messaging/sections";
 import { keyValueStorage } from "../../device/system";
 
 const DEFAULTS = {
@@ -11,7 +12,7 @@ const DEFAULTS = {
     hasAskedToNotify: false,
     /** The furthest day that she has reached for in Para enviar. */
     remindThrough: null,
-    /** The sections of Para enviar that she has turned off. */
+    /** The ids of the sections of Para enviar that she has turned off. */
     sectionsOff: [],
     /** Failed syncs in a row, from which the next retry's delay follows. */
     syncFailures: 0,
@@ -30,6 +31,14 @@ export const usePreferences = create(
         name: "preferences",
         storage: createJSONStorage(() => keyValueStorage),
         skipHydration: true,
+        version: 1,
+        // Version 0 kept the sections' titles.
+        migrate: (stored) => ({
+            ...stored,
+            sectionsOff: Object.keys(SECTIONS).filter((id) =>
+                stored.sectionsOff?.includes(SECTIONS[id].title),
+            ),
+        }),
     }),
 );
 

@@ -115,8 +115,8 @@ test("one of her own templates that gives the hour has told the client", async (
 test("with Avisos turned off, a client whose visit moved is still reminded", async () => {
     const { desk, ids } = await reminded("08:00");
     await desk.move(ids[0], "2027-05-14 09:00");
-    assert.deepEqual(await desk.outline({ sectionsOff: ["Avisos"] }), { Lembretes: ["Ana"] });
-    assert.equal((await desk.list({ sectionsOff: ["Avisos", "Lembretes"] })).dueCount, 0);
+    assert.deepEqual(await desk.outline({ sectionsOff: ["notices"] }), { Lembretes: ["Ana"] });
+    assert.equal((await desk.list({ sectionsOff: ["notices", "reminders"] })).dueCount, 0);
 });
 
 const giveToBia = async (desk, id) =>

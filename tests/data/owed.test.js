@@ -187,7 +187,7 @@ test("a deposit that was never paid doesn't put off the charge for the completed
 
 test("what she has asked for still waits while Cobranças is turned off", async () => {
     const { desk } = await askedForDeposit();
-    assert.deepEqual(await desk.outline({ sectionsOff: ["Cobranças"] }), {
+    assert.deepEqual(await desk.outline({ sectionsOff: ["charges"] }), {
         Lembretes: ["Ana"],
         "Aguardando pagamento": ["Ana"],
     });
