@@ -1,15 +1,18 @@
 import { useState } from "react";
 import { blockTitle, blockWords } from "../core/blocks";
-import { hourWords } from "../core/dateWords";
-import { acceptAsBooked, acceptRequest, rejectRequest } from "../store/agenda/requests";
+import { hourWords, momentWords } from "../core/dateWords";
+import { likelyAnswer } from "../core/requests";
+import { acceptAsBooked, acceptAsMove, acceptRequest, rejectRequest } from "../store/agenda/requests";
 import { useSalonClock } from "../store/runtime/clock";
 import { explain } from "../store/runtime/errors";
 import Button from "./Button";
 import Row, { inRow } from "./layout/Row";
 import Notice from "./Notice";
 
-const warningOf = ({ booked, clash, block }, zone) =>
+const warningOf = ({ declined, booked, clash, block }, { zone, today }) =>
     [
+        declined &&
+            `${declined.client.name} avisou que não vai poder ${momentWords(zone, declined.start, today)}.`,
         booked && `${booked.client.name} já está na agenda às ${hourWords(zone, booked.start)}.`,
         clash &&
             clash.id !== booked?.id &&
@@ -21,9 +24,10 @@ const warningOf = ({ booked, clash, block }, zone) =>
 
 /** The answers to a pending request, under whatever has taken its time. */
 export default function RequestDecision({ request, onDecided }) {
-    const { zone } = useSalonClock();
+    const clock = useSalonClock();
     const [problem, setProblem] = useState(null);
-    const { booked } = request.inTheWay;
+    const { declined, booked } = request.inTheWay;
+    const likely = likelyAnswer(request);
 
     const deciding = (decide) => async () => {
         setProblem(null);
@@ -38,19 +42,30 @@ export default function RequestDecision({ request, onDecided }) {
         <>
             <Notice
                 tone={problem ? "danger" : "warning"}
-                text={problem ?? warningOf(request.inTheWay, zone)}
+                text={problem ?? warningOf(request.inTheWay, clock)}
             />
-            {booked && <Button title="Já agendei" kind="primary" onPress={deciding(acceptAsBooked)} />}
+            {declined && <Button title="Remarcar" kind="primary" isSlow onPress={deciding(acceptAsMove)} />}
+            {likely === "booked" && (
+                <Button title="Já agendei" kind="primary" onPress={deciding(acceptAsBooked)} />
+            )}
             <Row wrap>
                 <Button title="Recusar" style={inRow.grow} onPress={deciding(rejectRequest)} />
                 <Button
                     title="Aceitar"
-                    kind={booked ? "outline" : "primary"}
+                    kind={likely === "accept" ? "primary" : "outline"}
                     isSlow
                     style={inRow.grow}
                     onPress={deciding(acceptRequest)}
                 />
             </Row>
+            {booked && likely !== "booked" && (
+                <Button
+                    title="É o horário que já marquei"
+                    kind="plain"
+                    small
+                    onPress={deciding(acceptAsBooked)}
+                />
+            )}
         </>
     );
 }

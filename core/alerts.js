@@ -4,7 +4,7 @@ import { birthdayIn } from "./birthday.js";
 import { addDays, partsOf } from "./calendar.js";
 import { ascending, groupBy } from "./lists.js";
 import { birthdayDraft } from "./messaging/drafts.js";
-import { sectionItems } from "./messaging/due.js";
+import { dueReminders } from "./messaging/due.js";
 import { shortNameOf } from "./messaging/greeting.js";
 import { settlingStamp } from "./messaging/stamps.js";
 import { countOf, joinList } from "./text.js";
@@ -16,8 +16,8 @@ const BIRTHDAY_TIME = "09:00";
 const NAMES_SHOWN = 6;
 
 /** One alert on the evening before each day that has reminders waiting. */
-export function reminderAlerts(visits, { zone, now, time }) {
-    const waiting = sectionItems("reminders", { visits }, { zone, now }).filter(({ stamp }) => !stamp);
+export function reminderAlerts(visits, { zone, now, time, sectionsOff, remindUntil }) {
+    const waiting = dueReminders({ visits, sectionsOff, remindUntil }, { zone, now });
     return [...groupBy(waiting, ({ draft }) => dateIn(zone, draft.visits[0].start))]
         .map(([date, items]) => ({
             id: `reminders-${date}`,

@@ -1,6 +1,6 @@
 import { addDays, partsOf, weekdayOf } from "./calendar.js";
 import { groupBy } from "./lists.js";
-import { joinList, twoDigits } from "./text.js";
+import { joinAll, joinList, twoDigits } from "./text.js";
 import { dateIn, timeIn } from "./time.js";
 
 export const WEEKDAYS = ["domingo", "segunda", "terça", "quarta", "quinta", "sexta", "sábado"];
@@ -62,4 +62,20 @@ export function salutationAt(zone, now) {
     const time = timeIn(zone, now);
     if (time < "05:00" || time >= "18:00") return "Boa noite";
     return time < "12:00" ? "Bom dia" : "Boa tarde";
+}
+
+/** "14, 21 e 28/01", for dates in order. */
+export const shortDatesWords = (dates) =>
+    joinAll(
+        dates.map((date, index) =>
+            dates[index + 1]?.slice(0, 7) === date.slice(0, 7) ? date.slice(8) : dayAndMonth(partsOf(date)),
+        ),
+    );
+
+/** The visits' day, as `wordsFor(start)` says it, or "3 vezes: 14, 21 e 28/01". */
+export function daysWords(zone, visits, wordsFor) {
+    const dates = [...new Set(visits.map(({ start }) => dateIn(zone, start)))];
+    return dates.length > 1
+        ? `${dates.length} vezes: ${shortDatesWords(dates)}`
+        : visits[0] && wordsFor(visits[0].start);
 }

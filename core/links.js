@@ -15,9 +15,7 @@ export function chatLinks(phone, text) {
 
 const isSecure = (serverUrl) => serverUrl.startsWith("https://");
 
-/** The payment page for a PIX code; empty until the server has an https address that a client can open. */
-export const paymentLink = (serverUrl, code) =>
-    isSecure(serverUrl) ? `${serverUrl}/pix#${encodeURIComponent(code)}` : "";
+export const paymentLink = (serverUrl, slug, token) => `${serverUrl}/p/${slug}/${token}`;
 
 export const bookingLink = (serverUrl, slug) => `${serverUrl}/agendar/${slug}`;
 
@@ -29,8 +27,13 @@ const LOCAL_HOST =
 /** Whether only this computer or this Wi-Fi can reach the address. */
 export const isLocalAddress = (serverUrl) => LOCAL_HOST.test(new URL(serverUrl).hostname);
 
-export const whyNoPaymentLink = (serverUrl) =>
-    isSecure(serverUrl) ? null : "o servidor ainda não tem um endereço https";
+/** The page is made from the key that the server has, so the link waits until that is this phone's. */
+export function whyNoPaymentLink(serverUrl, business) {
+    if (!isSecure(serverUrl)) return "o servidor ainda não tem um endereço https";
+    return business.isUnsent
+        ? "os dados do seu negócio ainda não chegaram ao servidor"
+        : whyUnreachable(serverUrl, business);
+}
 
 /** Why a client couldn't open one of the salon's pages, or null. */
 export function whyUnreachable(serverUrl, { bookingSlug, linkSecret }) {

@@ -39,3 +39,6 @@ export const without = (object, fields) =>
 
 export const chunksOf = (items, size) =>
     range(Math.ceil(items.length / size)).map((index) => items.slice(index * size, (index + 1) * size));
+
+/** The first item for each key. */
+export const uniqueBy = (items, keyOf) => groupsOf(items, keyOf).map(([first]) => first);

@@ -1,7 +1,6 @@
-// The BR Code: EMV fields of id, two-digit length and value. The payment page loads this file as it is,
-// so it and its imports use no package.
+// The BR Code: EMV fields of id, two-digit length and value.
 import { LIMITS } from "./limits.js";
-import { formatDotted, parseMoney } from "./money.js";
+import { formatDotted } from "./money.js";
 import { oneLine, twoDigits, withoutAccents } from "./text.js";
 
 const PIX_DOMAIN = "br.gov.bcb.pix";
@@ -48,36 +47,12 @@ export function buildPixCode({ key, name, city, amountCents, txid }) {
     return payload + crc16(payload);
 }
 
-function readFields(text) {
-    const fields = {};
-    for (let at = 0; at < text.length;) {
-        const [, id, length] = text.slice(at, at + 4).match(/^(\d\d)(\d\d)$/) ?? [];
-        const end = at + 4 + Number(length);
-        if (!id || end > text.length) return null;
-        fields[id] = text.slice(at + 4, end);
-        at = end;
-    }
-    return fields;
-}
-
-/** What a code charges, or null when it is damaged or isn't PIX. */
-export function readPixCode(code) {
-    if (!/^[ -~]{1,512}$/.test(code) || crc16(code.slice(0, -4)) !== code.slice(-4)) return null;
-    const fields = readFields(code);
-    const account = readFields(fields?.["26"] ?? "");
-    if (account?.["00"]?.toLowerCase() !== PIX_DOMAIN || !fields["59"]) return null;
-    const amountCents = parseMoney((fields["54"] ?? "0").replace(".", ","));
-    return amountCents === null
-        ? null
-        : { key: account["01"], name: fields["59"], city: fields["60"], amountCents };
-}
-
-/** The sound code that a link's fragment opens with, or "". A chat may have stuck a "." or an emoji to its end. */
-export function codeInFragment(fragment) {
-    // A code is ASCII, so the other escapes, whole or cut short, can stay as they are.
-    const text = fragment.replace(/%[0-7][0-9a-f]/gi, decodeURIComponent);
-    const candidates = [...text.matchAll(/(?=6304[0-9A-F]{4})/g)].map(({ index }) =>
-        text.slice(0, index + 8),
-    );
-    return candidates.find(readPixCode) ?? "";
-}
+/** The code that charges `amountCents` for a business. */
+export const chargeCode = (business, { amountCents, txid }) =>
+    buildPixCode({
+        key: business.pixKey,
+        name: business.merchantName || business.name,
+        city: business.merchantCity || "Brasil",
+        amountCents,
+        txid,
+    });

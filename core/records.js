@@ -40,6 +40,9 @@ const subject = shape({
     when: text(LIMITS.id).nullish(),
     isMention: z.boolean().nullish(),
     missed: instant.nullish(),
+    replacedBy: recordId.nullish(),
+    bookedAt: instant.nullish(),
+    services: text(LIMITS.notes).nullish(),
 });
 
 const ENDS_AFTER_START = [({ start, end }) => start < end, { path: ["end"], error: "must be after start" }];
@@ -101,7 +104,7 @@ export const RECORD_SHAPES = {
         serviceIds: z.array(recordId).max(LIMITS.servicesPerVisit),
         priceCents: cents,
         status: z.enum(["scheduled", "completed", "no_show", "cancelled"]),
-        movedFrom: instant.nullish(),
+        bookedAt: instant.nullish(),
         cancelledBy: text(LIMITS.label).nullish(),
         cancelReason: text(LIMITS.reason).nullish(),
         notes: text(LIMITS.notes).nullish(),
@@ -129,6 +132,7 @@ export const RECORD_SHAPES = {
         appointmentId: recordId,
         clientId: recordId,
         start: instant,
+        phone: phone.nullish(),
         isComing: z.boolean().nullish(),
         answeredAt: instant,
     }),
@@ -154,6 +158,7 @@ export const RECORD_SHAPES = {
         kind: filled(LIMITS.label),
         name: filled(LIMITS.label).nullish(),
         body: filled(LIMITS.template),
+        ownWords: text(LIMITS.notes).nullish(),
     }),
     messageLog: shape({
         kind: filled(LIMITS.label),

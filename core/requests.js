@@ -22,3 +22,9 @@ export const termsWords = ({ start, end, durationMin = minutesBetween(start, end
 export const isForRequester = ({ client }, { clientName, clientPhone }) =>
     !client.deletedAt &&
     (client.phone ? client.phone === clientPhone : firstNamesMatch(client.name, clientName));
+
+/** The answer that a pending request leads with: "move" a visit that she declined, "booked" by hand already, or "accept". */
+export function likelyAnswer({ serviceId, inTheWay: { declined, booked } }) {
+    if (booked?.serviceIds.includes(serviceId) && !declined) return "booked";
+    return declined ? "move" : "accept";
+}

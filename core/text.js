@@ -37,11 +37,11 @@ export const cut = (text, length) => withoutHalfEmoji(text.slice(0, length));
 
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
+export const joinAll = (items) =>
+    items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} e ${items.at(-1)}`;
+
 /** "Manicure, Pedicure e Escova", each item once. */
-export function joinList(items) {
-    const unique = [...new Set(items)];
-    return unique.length < 2 ? unique.join("") : `${unique.slice(0, -1).join(", ")} e ${unique.at(-1)}`;
-}
+export const joinList = (items) => joinAll([...new Set(items)]);
 
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 

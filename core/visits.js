@@ -16,6 +16,8 @@ export const holdsTime = ({ status }) => status === "scheduled" || status === "c
 
 export const isUpcoming = (visit, now) => visit.status === "scheduled" && visit.start > toIso(now);
 
+export const isMissed = (visit, now) => visit.status === "no_show" && visit.start <= toIso(now);
+
 export const findClash = (visit, others) =>
     holdsTime(visit)
         ? others.find((other) => other.id !== visit.id && holdsTime(other) && overlaps(visit, other))
@@ -48,6 +50,3 @@ export function visitTotals(serviceIds, services, saved) {
 
 export const endOf = ({ start, serviceIds }, services, saved) =>
     addMinutes(start, visitTotals(serviceIds, services, saved).durationMin);
-
-/** `client.booked` holds the starts of all her scheduled visits. */
-export const nextStartOf = (client, now) => client.booked?.filter((start) => start > toIso(now)).sort()[0];

@@ -130,6 +130,7 @@ const STEPS = [
     `
     ALTER TABLE syncState ADD COLUMN format INTEGER NOT NULL DEFAULT 2;
     CREATE INDEX ledgerStandIn ON ledger (rev) WHERE type = 'payment' AND updatedAt = 0;
+    CREATE VIEW deletedAppointment AS SELECT id FROM ledger WHERE type = 'appointment' AND deleted;
     DROP INDEX appointmentOwing;
     DROP INDEX appointmentEarned;
     ALTER TABLE appointment DROP COLUMN paymentStatus;
@@ -156,6 +157,20 @@ const STEPS = [
     INSERT INTO staleMoney SELECT DISTINCT clientId FROM appointment;
     ${markingMoneyStale("appointment")}
     ${markingMoneyStale("payment")}
+
+    ALTER TABLE messageLog ADD COLUMN kind TEXT GENERATED ALWAYS AS (data ->> 'kind');
+    DROP INDEX messageCallBack;
+    CREATE INDEX messageByKind ON messageLog (kind, sentAt);
+    ALTER TABLE messageSubject ADD COLUMN kind TEXT;
+    ALTER TABLE messageSubject ADD COLUMN clientId TEXT;
+    UPDATE messageSubject SET (kind, clientId) = (SELECT kind, clientId FROM messageLog WHERE id = messageId);
+    DROP INDEX subjectByTold;
+    CREATE INDEX subjectByTold ON messageSubject (told, kind, clientId) WHERE told IS NOT NULL;
+    DROP TRIGGER messageAdded;
+    CREATE TRIGGER messageAdded AFTER INSERT ON messageLog BEGIN
+        INSERT OR IGNORE INTO messageSubject
+        SELECT value ->> 'id', NEW.id, value ->> 'when', NEW.kind, NEW.clientId FROM json_each(NEW.data, '$.about');
+    END;
     `,
 ];
 

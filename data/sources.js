@@ -3,7 +3,12 @@
 import { MONEY_TYPES } from "./holdings.js";
 
 /** Tables that are filled from the records of other types. */
-const FILLED_FROM = { messageSubject: ["messageLog"], holding: MONEY_TYPES, clientCredit: MONEY_TYPES };
+const FILLED_FROM = {
+    messageSubject: ["messageLog"],
+    deletedAppointment: ["appointment"],
+    holding: MONEY_TYPES,
+    clientCredit: MONEY_TYPES,
+};
 
 /** Tables that any write may change. */
 const SHARED_TABLES = /\b(ledger|syncState|lowStockAlert)\b/;

@@ -17,6 +17,7 @@ async function applyPage(tx, { sent, reply, receivedAt }) {
         tx,
         sent.map((record) => ({ ...record, refusal: refusals.get(keyOf(record)) })),
     );
+    if (sent.some(({ type }) => type === "business")) tx.noteChange("business", false);
     if (reply.restored) await startOver(tx);
     await takeIncoming(tx, reply.records);
     if (reply.linkSecret && reply.linkSecret !== (await readSyncState(tx)).linkSecret) {

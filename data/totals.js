@@ -1,10 +1,9 @@
+// The phone keeps no totals. Those that the server hasn't turned into payments yet become payments here.
 import { without } from "../core/lists.js";
 import { keyOf } from "../core/merge.js";
 import { paymentsInTotals, TOTAL_FIELDS } from "../core/totals.js";
 import { IN_LIST } from "./sql.js";
 import { storedRecords, storeRecords } from "./storage.js";
-
-// The phone keeps no totals. Those that the server hasn't turned into payments yet become payments here.
 
 /**
  * Stores the payments in these visits' totals. Only those of an unsent visit are `queued`. The others stand in for

@@ -36,7 +36,7 @@ async function reminded(t) {
     return { her, guest, link };
 }
 
-test("the client confirms by link, the mark reaches the agenda with no tap, and a move makes the link harmless", async (t) => {
+test("the client confirms by link, the mark reaches the agenda with no tap, and a move to another day makes the link harmless", async (t) => {
     const { her, guest, link } = await reminded(t);
     assert.deepEqual(await audit(guest.page, "public-answer"), []);
     await guest.tap("Confirmo");
@@ -47,7 +47,7 @@ test("the client confirms by link, the mark reaches the agenda with no tap, and 
 
     await her.tap(/^14h/);
     await her.tap("Editar");
-    await her.fill({ Início: "15:00" });
+    await her.fill({ Data: dayFromNow(2) });
     await her.tap("Salvar");
     await her.find("button", /^Confirmou: /).waitFor();
     await eventually(async () => assert.equal((await guest.page.goto(link)).status(), 404));
@@ -107,7 +107,7 @@ test("a lapsed client is called back from the last section, outside the badge", 
     assert.deepEqual(await audit(her.page, "call-back"), []);
     assert.equal(
         (await her.send(/^Enviar para/)).text,
-        "Oi, Conceição! Tudo bem? Já faz um tempinho desde a última vez. Vamos marcar o seu próximo horário? 💛",
+        "Oi, Conceição! Tudo bem? Já faz um tempinho desde a última vez. Vamos marcar o seu próximo horário? 😊",
     );
     await her.tap("Desfazer");
     await her.tap("Não chamar mais");

@@ -69,7 +69,7 @@ test("offline, a day is called off and seven clients are told in thirteen taps",
     for (const [index, name] of NAMES.entries()) {
         assert.deepEqual(await her.send(`Enviar para ${name} Lima`), {
             phone: `551198765000${index}`,
-            text: `Oi, ${name}! Precisei cancelar o seu horário de ${tomorrowAsSaid}, às ${10 + index}h. Me desculpa!\nEstou doente.\nVamos remarcar? Me conta quando fica bom para você 💛`,
+            text: `Oi, ${name}! Vou precisar cancelar o seu horário (${tomorrowAsSaid}, às ${10 + index}h). Desculpe o transtorno!\nEstou doente.\nQuando quiser marcar um novo horário, é só me chamar.`,
         });
     }
     assert.equal(her.taps, 13);

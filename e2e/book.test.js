@@ -16,7 +16,7 @@ test("a visit is completed, left owing, paid, and thanked; paid ones ask before 
     await fromMore(her, "Concluir");
     await her.tap("Ainda não pagou");
     await her.sees("A receber");
-    assert.match((await her.send("Enviar agradecimento")).text, /^Oi, Conceição! Adorei te atender/);
+    assert.match((await her.send("Enviar agradecimento")).text, /^Oi, Conceição! Foi um prazer te atender/);
     await her.tap("Marcar como pago");
     await her.tap("Dinheiro");
     await her.tap("Ver cliente");

@@ -116,7 +116,7 @@ test("a rejection's reason reaches the chat from Para enviar, and the visitor do
     await her.sees("Respostas");
     assert.deepEqual(await her.send("Enviar para Lia Reis"), {
         phone: "5521987654321",
-        text: `Oi, Lia! Poxa, não vou conseguir te atender ${tomorrowWords}, às 9h.\nTenho médico & curso 😕\nVamos tentar outro horário? Me conta quando fica bom para você 💛`,
+        text: `Oi, Lia! Poxa, não vou conseguir te atender ${tomorrowWords}, às 9h.\nTenho médico & curso 😕\nVamos tentar outro horário? Me conta quando fica bom para você.`,
     });
     await her.tab("Clientes");
     await her.sees("Sua lista ainda está vazia");

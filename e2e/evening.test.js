@@ -66,7 +66,7 @@ test("an evening with the API unreachable: ten reminders in eleven taps, a birth
     await her.sees("10 de 12 feitas hoje");
     assert.deepEqual(await her.send(nextSend(her)), {
         phone: "5511987652222",
-        text: "Feliz aniversário, Dona Cida! 🎉 Muita saúde, alegria e um ano lindo para você!\nCom carinho, Studio Bela",
+        text: "Feliz aniversário, Dona Cida! 🎉 Muita saúde, alegria e um ótimo ano para você!\nUm abraço, Studio Bela",
     });
     await her.sees("11 de 12 feitas hoje");
     const charge = await her.send(nextSend(her));
@@ -202,7 +202,7 @@ test("a section can be skipped whole, brought back, and turned off and on", asyn
     await her.tab("Mensagens");
     await her.tap("Opções de Lembretes");
     await her.tap("Pular todas (10)");
-    await her.sees("10 de 12 feitas hoje");
+    await her.sees("0 de 2 feitas hoje");
     await her.tap("Desfazer");
     await her.tap("Opções de Lembretes");
     await her.tap("Desligar esta seção");

@@ -92,7 +92,7 @@ test("a move, a cancellation and a no-show are each told in one tap", async (t) 
     await her.sees("Horário alterado");
     assert.deepEqual(await audit(her.page, "moved"), []);
     await tells(
-        `Oi, Conceição! Seu horário mudou: era ${tomorrowAsSaid}, às 14h, e agora é ${tomorrowAsSaid}, às 15h30 (Manicure).\nSe não der para você, é só me avisar 😊`,
+        `Oi, Conceição! Seu horário foi remarcado: era ${tomorrowAsSaid}, às 14h, e agora é ${tomorrowAsSaid}, às 15h30 (Manicure).\nSe não der para você, é só me avisar 😊`,
     );
 
     await fromMore(her, "Cancelar horário");
@@ -102,7 +102,7 @@ test("a move, a cancellation and a no-show are each told in one tap", async (t) 
     await her.sees(/Me desculpa!\s+Fiquei gripada/);
     assert.deepEqual(await audit(her.page, "cancelled"), []);
     await tells(
-        `Oi, Conceição! Precisei cancelar o seu horário de ${tomorrowAsSaid}, às 15h30. Me desculpa!\nFiquei gripada.\nVamos remarcar? Me conta quando fica bom para você 💛`,
+        `Oi, Conceição! Vou precisar cancelar o seu horário (${tomorrowAsSaid}, às 15h30). Desculpe o transtorno!\nFiquei gripada.\nQuando quiser marcar um novo horário, é só me chamar.`,
     );
 
     await fromMore(her, "Voltar para agendado");

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { appointment, booked, client, tomorrowAt } from "../tests/support/salon.js";
 import { reminderText, showTomorrow } from "./support/journeys.js";
+import { auditWidths } from "./support/widths.js";
 import { eventually, startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
@@ -36,11 +37,11 @@ test("the preview equals the text in the link, whatever she types", async (t) =>
 test("chips insert at the cursor, marks are drawn, and the counter follows", async (t) => {
     const { her } = await editing(t, /^Aniversário/);
     assert.deepEqual(await her.find("button", /^Inserir/).allTextContents(), [
-        "Cliente",
-        "Bom dia",
-        "Salão",
-        "Endereço",
-        "Link de agendamento",
+        "Cliente\nAna",
+        "Bom dia\nou boa tarde, boa noite",
+        "Salão\no nome do negócio",
+        "Endereço\no do seu negócio",
+        "Link de agendamento\npara pedir horário",
     ]);
     await her.fill({ Mensagem: "*Oi* !" });
     await her.page.keyboard.press("ArrowLeft");
@@ -79,13 +80,21 @@ test("a mistake is named and blocks saving and testing; leaving and resetting as
     await her.find("button", /^Lembrete Oi, Conceição/).waitFor();
 });
 
-test("pasted fields are read, and one that isn't is mended in a tap", async (t) => {
+test("she is asked about each pasted field, once, and the box shows the whole text", async (t) => {
     const { her } = await editing(t, /^Lembrete/);
-    await her.fill({ Mensagem: "Oi, [clinte]! Te espero às (horário)." });
-    await her.tap("Trocar por {cliente}");
-    assert.equal(await preview(her).textContent(), "Oi, Conceição! Te espero às 14h.");
+    await eventually(async () =>
+        assert.ok(await her.field("Mensagem").evaluate((box) => box.scrollHeight <= box.clientHeight)),
+    );
+    await her.fill({ Mensagem: "Oi, [clinte]! Responda com (horário) desejado. Cupom $MAE10" });
     await her.tap("Salvar");
-    await her.find("button", /^Lembrete Oi, Conceição! Te espero às 14h/).waitFor();
+    await auditWidths(her, "template-pasted");
+    await her.tap("Trocar por {cliente}");
+    await her.tap("Manter (horário) como texto");
+    await her.tap("Manter $MAE como texto");
+    await her.tap("Salvar");
+    await her.tap(/^Lembrete Oi, Conceição! Responda com \(horário\) desejado\. Cupom \$MAE10/);
+    await her.find("button", "Inserir Quando").waitFor();
+    assert.equal(await her.find("button", /^Manter/).count(), 0);
 });
 
 test("a one-line template with a link is mended in a tap", async (t) => {
@@ -138,7 +147,7 @@ test("the rejection sheet promises to send the reason only when the template has
 
 test("she creates, renames and deletes a template of her own; a blank or repeated name loses nothing typed", async (t) => {
     const { her } = await editing(t, "Novo modelo");
-    await her.fill({ Mensagem: "{saudação}, [nome]! Mão: R$ 35." });
+    await her.fill({ Mensagem: "{saudação}, {nome}! Mão: R$ 35." });
     await her.tap("Salvar");
     await her.sees("Dê um nome ao modelo.");
     await her.fill({ Nome: " ENDERECO " });

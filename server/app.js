@@ -9,6 +9,7 @@ import { answerRoutes } from "./answers/routes.js";
 import { bookingRoutes } from "./booking/routes.js";
 import { answerError } from "./errors.js";
 import { fileRoutes } from "./files.js";
+import { pixRoutes } from "./pix/routes.js";
 import { SECURITY_HEADERS } from "./securityHeaders.js";
 import { syncRoutes } from "./sync/routes.js";
 
@@ -72,6 +73,7 @@ export async function buildApp(db, settings) {
     await app.register(syncRoutes, { db });
     await app.register(bookingRoutes, { db });
     await app.register(answerRoutes, { db });
+    await app.register(pixRoutes, { db });
     await app.register(fileRoutes);
     return app;
 }

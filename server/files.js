@@ -1,4 +1,4 @@
-// The static files: the web build of the app, and what the two public pages load.
+// The static files: the web build of the app, and what the public pages load.
 import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
@@ -6,20 +6,17 @@ import fastifyStatic from "@fastify/static";
 const own = (path) => new URL(path, import.meta.url);
 const ofPackage = (name) => new URL(import.meta.resolve(name));
 const SCRIPT = "text/javascript; charset=utf-8";
-const CORE_FOR_PIX = ["pixCode", "money", "decimal", "text", "limits"];
 
 const PAGE_FILES = [
-    ["/pix", own("public/pix.html"), "text/html; charset=utf-8"],
     ["/paginas/style.css", own("public/style.css"), "text/css; charset=utf-8"],
     ["/paginas/booking.js", own("public/booking.js"), SCRIPT],
     ["/paginas/pix.js", own("public/pix.js"), SCRIPT],
-    ["/paginas/qr.js", ofPackage("uqr"), SCRIPT],
+
     [
         "/paginas/montserrat.woff2",
         ofPackage("@fontsource/montserrat/files/montserrat-latin-600-normal.woff2"),
         "font/woff2",
     ],
-    ...CORE_FOR_PIX.map((name) => [`/core/${name}.js`, own(`../core/${name}.js`), SCRIPT]),
 ];
 
 export async function fileRoutes(app) {

@@ -116,12 +116,19 @@ export const MIGRATIONS = {
                 client_id: "text",
                 visit_id: "text",
                 cents: "integer",
+                reference: "text",
             }))
                 await schema.alterTable("records").addColumn(name, type).execute();
             await schema
                 .createIndex("records_by_client")
                 .on("records")
                 .columns(["owner_id", "client_id", "visit_id", "cents"])
+                .execute();
+            await schema
+                .createIndex("records_by_reference")
+                .on("records")
+                .columns(["owner_id", "reference"])
+                .where("reference", "is not", null)
                 .execute();
         },
     },

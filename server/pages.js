@@ -9,3 +9,6 @@ export function pageFrom(file) {
 
 export const sendPage = (reply, { status, html }) =>
     reply.code(status).header("cache-control", "no-store").type("text/html; charset=utf-8").send(html);
+
+/** A class for an element of a page. */
+export const hiddenUnless = (isShown) => (isShown ? "" : "absent");

@@ -15,6 +15,9 @@ function derive(password, salt, cost) {
 
 export const digest = (text) => createHash("sha256").update(text).digest("base64url");
 
+/** Digests are compared, so that the time taken tells nothing of how much of a guess was right. */
+export const isSameSecret = (a, b) => digest(a) === digest(b);
+
 export const newToken = () => randomBytes(32).toString("base64url");
 
 export async function hashPassword(password) {

@@ -15,8 +15,8 @@ export const ConfirmButton = ({ visits, ...props }) => (
     />
 );
 
-/** For one client's visits of a day. */
-export function AnswerButtons({ visits }) {
+/** For one client's visits of a day. "Confirmou" covers all that she was `reminded` of with them. */
+export function AnswerButtons({ visits, reminded = visits }) {
     if (visits.every((visit) => answerOf(visit) === true)) {
         return (
             <Button title="Desfazer confirmação" kind="plain" small onPress={() => setAnswer(visits, null)} />
@@ -24,7 +24,7 @@ export function AnswerButtons({ visits }) {
     }
     return (
         <Row wrap>
-            <ConfirmButton visits={visits} style={inRow.grow} />
+            <ConfirmButton visits={reminded} style={inRow.grow} />
             <Button
                 title="Desmarcou"
                 label={`Desmarcou: ${visits[0].client.name}`}

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { isLeftOpen } from "../../core/agenda";
-import { answerOf } from "../../core/answers";
+import { answerOf, isExpected } from "../../core/answers";
 import { hourWords } from "../../core/dateWords";
-import { dayReminderDraft, reminderDraft } from "../../core/messaging/drafts";
+import { dayReminderDraft, remindedWith, reminderDraft } from "../../core/messaging/drafts";
 import { openedStamp } from "../../core/messaging/stamps";
 import { formatMoney } from "../../core/money";
 import { isUpcoming, serviceWords } from "../../core/visits";
@@ -24,7 +24,7 @@ function AppointmentCard({ visit, clash, isBlocked, sameDay }) {
     const clock = useSalonClock();
     const [from, to] = [visit.start, visit.end].map((instant) => hourWords(clock.zone, instant));
     const isAhead = isUpcoming(visit, clock.now);
-    const isRemindable = isAhead && !visit.client.deletedAt;
+    const isRemindable = isExpected(visit, clock.now) && !visit.client.deletedAt;
     const isReminded = isRemindable && Boolean(openedStamp(reminderDraft([visit], clock)));
 
     function nextStep() {
@@ -34,7 +34,12 @@ function AppointmentCard({ visit, clash, isBlocked, sameDay }) {
             return (
                 <Button {...named("Concluir")} icon="checkmark-done" onPress={() => completeVisit(visit)} />
             );
-        if (isReminded) return answerOf(visit) === null && <ConfirmButton visits={[visit]} {...look} />;
+        if (isReminded)
+            return (
+                answerOf(visit) === null && (
+                    <ConfirmButton visits={remindedWith(visit, sameDay, clock)} {...look} />
+                )
+            );
         return (
             isRemindable && (
                 <SendButton {...named("Lembrar")} draft={dayReminderDraft(visit, sameDay, clock)} />

@@ -1,9 +1,14 @@
 import { confirmationDraft } from "../../core/messaging/drafts";
 import { isUpcoming } from "../../core/visits";
+import { useVisit } from "../../store/agenda/appointments";
 import { useSalonClock } from "../../store/runtime/clock";
 import MessageOffer from "../messages/MessageOffer";
 
+/** For a visit that was just booked: its Confirmação or, when it replaces one that was cancelled, the Remarcação. */
 export default function ConfirmationOffer({ visit, ...offer }) {
     const { now } = useSalonClock();
-    return isUpcoming(visit, now) && <MessageOffer draft={confirmationDraft(visit)} {...offer} />;
+    const { notices = [] } = useVisit(visit.id);
+    return (
+        isUpcoming(visit, now) && <MessageOffer draft={notices[0] ?? confirmationDraft(visit)} {...offer} />
+    );
 }

@@ -1,5 +1,7 @@
-import { followUpDraft, viewsOf } from "../../core/messaging/notices";
+import { missedDraft } from "../../core/messaging/drafts";
+import { isNotice } from "../../core/messaging/heard";
 import { settlingStamp } from "../../core/messaging/stamps";
+import { isMissed } from "../../core/visits";
 import { askCancelReason, markCancelledByClient } from "../../store/agenda/appointments";
 import { skipMessages } from "../../store/messages/send";
 import { useSalonClock } from "../../store/runtime/clock";
@@ -18,8 +20,10 @@ const TITLES = {
 function FollowUp({ visit, draft }) {
     if (settlingStamp(draft)) return <StampCard draft={draft} />;
     const isOwnCancellation = draft.kind === "cancellation" && visit.clientId === draft.client.id;
+    const skip = () => skipMessages([draft]);
     return (
-        <MessageOffer title={TITLES[draft.kind]} draft={draft} onDismiss={() => skipMessages([draft])}>
+        <MessageOffer title={TITLES[draft.kind]} draft={draft} onDismiss={isNotice(draft) ? undefined : skip}>
+            {isNotice(draft) && <Button title="Já sabe" small onPress={skip} />}
             {isOwnCancellation && (
                 <Row wrap>
                     <Button
@@ -41,13 +45,12 @@ function FollowUp({ visit, draft }) {
 }
 
 /** After a move, a cancellation, a no-show or a change of client: what to tell each person, one tap away. */
-export default function VisitFollowUps({ visit }) {
+export default function VisitFollowUps({ visit, notices }) {
     const { now } = useSalonClock();
     return (
-        viewsOf(visit)
-            .map((view) => followUpDraft(view, now))
+        [...notices, ...(isMissed(visit, now) ? [missedDraft(visit)] : [])]
             // The visit's own Confirmação shows the stamp of one that is back on.
-            .filter((draft) => draft && !(draft.kind === "booking_accept" && settlingStamp(draft)))
-            .map((draft) => <FollowUp key={draft.client.id} visit={visit} draft={draft} />)
+            .filter((draft) => !(draft.kind === "booking_accept" && settlingStamp(draft)))
+            .map((draft) => <FollowUp key={`${draft.kind} ${draft.client.id}`} visit={visit} draft={draft} />)
     );
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { nearDateWords, spanWords } from "../../core/dateWords";
+import { remindedWith } from "../../core/messaging/drafts";
 import { formatMoney } from "../../core/money";
 import { isOwing, paymentWords } from "../../core/payments";
 import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
 import { dateIn } from "../../core/time";
-import { isUpcoming, serviceWords } from "../../core/visits";
+import { findClash, isUpcoming, serviceWords } from "../../core/visits";
 import { useSalonClock } from "../../store/runtime/clock";
 import { statusTones, tones } from "../../theme";
 import AppText from "../AppText";
@@ -18,7 +19,8 @@ import Tag from "../Tag";
 import { AnswerButtons } from "./Answer";
 import VisitTags from "./VisitTags";
 
-export default function VisitSummary({ visit, clash }) {
+export default function VisitSummary({ visit, sameDay }) {
+    const clash = findClash(visit, sameDay);
     const navigation = useNavigation();
     const { zone, today, now } = useSalonClock();
     const { id, name, phone, notes, deletedAt } = visit.client;
@@ -51,7 +53,9 @@ export default function VisitSummary({ visit, clash }) {
             </Row>
             <Notice text={notes && `Observações do cadastro: ${notes}`} />
             {Boolean(visit.notes) && <Note>{visit.notes}</Note>}
-            {isUpcoming(visit, now) && !deletedAt && <AnswerButtons visits={[visit]} />}
+            {isUpcoming(visit, now) && !deletedAt && (
+                <AnswerButtons visits={[visit]} reminded={remindedWith(visit, sameDay, { zone, now })} />
+            )}
         </ItemCard>
     );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { isExpected } from "../../core/answers";
 import { standingCharge } from "../../core/messaging/charges";
 import { dayReminderDraft, thanksDraft } from "../../core/messaging/drafts";
 import { kindOf, labelOf } from "../../core/messaging/kinds";
-import { followUpDraft } from "../../core/messaging/notices";
-import { openedStamp, settlingStamp } from "../../core/messaging/stamps";
+import { waitsForNotice } from "../../core/messaging/notices";
+import { openedStamp } from "../../core/messaging/stamps";
 import { isChargeable } from "../../core/payments";
 import { overlaps } from "../../core/slots";
 import { dateIn, toIso } from "../../core/time";
@@ -26,7 +27,7 @@ import { useBookNext } from "./useBookNext";
  * Each is `{ title, icon, onPress }`, or has a `draft` to send. Any other message is under "Mensagem".
  * `charge` is the one that she has sent and that still stands.
  */
-export function useVisitActions({ visit, sameDay, namedWith }) {
+export function useVisitActions({ visit, sameDay, namedWith, notices }) {
     const navigation = useNavigation();
     const clock = useSalonClock();
     const bookNext = useBookNext();
@@ -36,7 +37,7 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
         status === "completed",
         !visit.client.deletedAt,
     ];
-    const isAhead = isUpcoming(visit, clock.now);
+
     const isForLater = dateIn(clock.zone, visit.start) > clock.today;
     const message = (draft) =>
         hasClient && {
@@ -47,9 +48,9 @@ export function useVisitActions({ visit, sameDay, namedWith }) {
         };
     const unsent = (action) => action && !openedStamp(action.draft) && action;
 
-    const followUp = followUpDraft(visit, clock.now);
-    const hasNewsToTell = followUp && !settlingStamp(followUp);
-    const remind = isAhead && !hasNewsToTell && message(dayReminderDraft(visit, sameDay, clock));
+    const hasNewsToTell = waitsForNotice(notices)(visit) && isUpcoming(visit, clock.now);
+    const remind =
+        isExpected(visit, clock.now) && !hasNewsToTell && message(dayReminderDraft(visit, sameDay, clock));
     const thank = isCompleted && message(thanksDraft([visit]));
     const complete = isScheduled && {
         title: "Concluir",

@@ -2,12 +2,13 @@ import { StyleSheet } from "react-native";
 import { colors, radius, space } from "../../theme";
 import AppText from "../AppText";
 import Icon from "../Icon";
+import Note from "../Note";
 import Tappable from "../Tappable";
 
 const ICON_SIZE = 16;
 
 /** A small button or, with the role "radio" or "checkbox", one option among several. */
-export default function Chip({ title, icon, isOn, style, ...props }) {
+export default function Chip({ title, detail, icon, isOn, style, ...props }) {
     const shownIcon = isOn ? "checkmark" : icon;
     const isBareOption = !icon && ["radio", "checkbox"].includes(props.role);
     return (
@@ -28,10 +29,11 @@ export default function Chip({ title, icon, isOn, style, ...props }) {
             <AppText
                 variant="label"
                 color={isOn ? colors.text : colors.accent}
-                numberOfLines={2}
+                numberOfLines={detail ? 3 : 2}
                 style={styles.title}
             >
                 {title}
+                {detail && <Note>{`\n${detail}`}</Note>}
             </AppText>
         </Tappable>
     );

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, memo } from "react";
 import { StyleSheet } from "react-native";
 import { isCharge } from "../../core/messaging/charges";
+import { isNotice } from "../../core/messaging/heard";
 import { kindOf } from "../../core/messaging/kinds";
 import { capitalize } from "../../core/text";
 import { stopCallingBack } from "../../store/clients/clients";
@@ -16,17 +17,18 @@ import Card from "../Card";
 import Row, { inRow } from "../layout/Row";
 import Note from "../Note";
 import Tappable from "../Tappable";
-import ChatBubble, { DraftBubble } from "./ChatBubble";
+import { DraftBubble } from "./ChatBubble";
 import GreetingPrompt from "./GreetingPrompt";
 import SendButton from "./SendButton";
 import Stamp from "./Stamp";
 
 function Actions({ draft }) {
+    const [skip, spoken] = isNotice(draft) ? ["Já sabe", "Já sabe:"] : ["Pular", "Pular"];
     return (
         <>
             <Button
-                title="Pular"
-                label={`Pular ${draft.client.name}`}
+                title={skip}
+                label={`${spoken} ${draft.client.name}`}
                 kind="plain"
                 small
                 onPress={() => skipMessages([draft])}
@@ -61,14 +63,14 @@ function Source({ draft: { visits, client } }) {
 
 /**
  * One row of Para enviar. "Enviar" is at its top, so the next row's lands where her thumb already is.
- * The row that `isNext` shows its words; the others open on a tap.
+ * The row that `isNext` shows its words; the others open on a tap. `toAnswer` are the visits whose answer she can note here.
  */
-function DueCard({ draft, stamp, isNext, asksAnswer }) {
+function DueCard({ draft, stamp, isNext, toAnswer }) {
     const clock = useSalonClock();
     const [isTappedOpen, setOpen] = useState(false);
     const { name, phone } = draft.client;
     const isOpen = isNext || isTappedOpen;
-    const isDue = !stamp && !asksAnswer;
+    const isDue = !stamp && !toAnswer;
     return (
         <Card role="group" aria-label={name} style={styles.card}>
             <Row style={styles.top}>
@@ -83,10 +85,9 @@ function DueCard({ draft, stamp, isNext, asksAnswer }) {
                 </Tappable>
                 {isDue && <SendButton draft={draft} title="Enviar" label={`Enviar para ${name}`} small />}
             </Row>
-            {isOpen && isDue && <DraftBubble draft={draft} />}
-            {isOpen && Boolean(stamp?.text) && <ChatBubble text={stamp.text} />}
-            {asksAnswer && <AnswerButtons visits={draft.visits} />}
-            {stamp && (isOpen || !asksAnswer) && <Stamp stamp={stamp} draft={draft} />}
+            {isOpen && (isDue || stamp?.skipped === false) && <DraftBubble draft={draft} />}
+            {toAnswer && <AnswerButtons visits={toAnswer} />}
+            {stamp && (isOpen || !toAnswer) && <Stamp stamp={stamp} draft={draft} />}
             {isOpen && (
                 <Row wrap>
                     {isDue && <Actions draft={draft} />}

@@ -11,7 +11,7 @@ export default function MessageOffer({ title, draft, onDismiss, children }) {
             title={title}
             detail={draft.client.name}
             tone={tones.good}
-            action={<IconButton icon="close" label="Dispensar" onPress={onDismiss} />}
+            action={onDismiss && <IconButton icon="close" label="Dispensar" onPress={onDismiss} />}
         >
             <DraftBubble draft={draft} />
             <SendOrStamp draft={draft} />

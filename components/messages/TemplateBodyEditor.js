@@ -1,11 +1,10 @@
 import { useRef, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { LIMITS } from "../../core/limits";
 import { linksLeftOut } from "../../core/messaging/compose";
 import { kindOf } from "../../core/messaging/kinds";
 import { PLACEHOLDERS } from "../../core/messaging/placeholders";
-import { templateFix, templateProblem } from "../../core/messaging/templateCheck";
+import { pastedDoubt, templateFix, templateProblem } from "../../core/messaging/templateCheck";
 import { useSalon } from "../../store/messages/send";
 import { colors } from "../../theme";
 import Button from "../Button";
@@ -16,12 +15,16 @@ import Row, { inRow } from "../layout/Row";
 import Note from "../Note";
 import Notice from "../Notice";
 
+const LEAST_HEIGHT = 140;
+
 /** The body of a template of this `kind`, with a chip for each field that fits it. */
 export default function TemplateBodyEditor({ kind }) {
     const { setValue } = useFormContext();
-    const body = useWatch({ name: "body" });
+    const [body, ownWords] = useWatch({ name: ["body", "ownWords"] });
+    const doubt = pastedDoubt(kind, body, ownWords);
+    const [height, setHeight] = useState(LEAST_HEIGHT);
     const salon = useSalon();
-    const fix = templateFix(kind, body);
+    const fix = templateFix(kind, body, ownWords);
     const input = useRef(null);
     const cursor = useRef(null);
     // Set only to move the cursor after a chip: a selection that is always controlled fights Android's keyboard.
@@ -32,6 +35,11 @@ export default function TemplateBodyEditor({ kind }) {
     function applyFix() {
         write(fix.body);
         cursor.current = null;
+    }
+
+    function keepWords() {
+        const kept = ownWords.split("\n").filter((words) => words && body.includes(words));
+        setValue("ownWords", [...kept, doubt.written].join("\n"), { shouldDirty: true });
     }
 
     function insert(tag) {
@@ -56,13 +64,17 @@ export default function TemplateBodyEditor({ kind }) {
                 name="body"
                 label="Mensagem"
                 multiline
-                style={styles.input}
+                style={{ minHeight: height }}
+                onContentSizeChange={({ nativeEvent }) =>
+                    setHeight(Math.max(LEAST_HEIGHT, nativeEvent.contentSize.height))
+                }
                 inputRef={input}
                 selection={movedTo}
                 onSelectionChange={followCursor}
-                hint={fix && templateProblem(kind, body)}
+                hint={(fix || doubt) && templateProblem(kind, body, ownWords)}
             />
             {fix && <Button title={fix.title} small onPress={applyFix} />}
+            {doubt && <Button title={`Manter ${doubt.written} como texto`} small onPress={keepWords} />}
             <Row spread>
                 <Note style={inRow.fill}>Toque para inserir:</Note>
                 <Note color={body.length > LIMITS.template ? colors.danger : colors.quiet}>
@@ -72,10 +84,11 @@ export default function TemplateBodyEditor({ kind }) {
             <Row wrap>
                 {kindOf({ kind })
                     .fields.map((name) => PLACEHOLDERS[name])
-                    .map(({ label: title, tag }) => (
+                    .map(({ label: title, tag, gives }) => (
                         <Chip
                             key={tag}
                             title={title}
+                            detail={gives}
                             label={`Inserir ${title}`}
                             onPress={() => insert(tag)}
                         />
@@ -88,7 +101,3 @@ export default function TemplateBodyEditor({ kind }) {
         </Column>
     );
 }
-
-const styles = StyleSheet.create({
-    input: { minHeight: 140 },
-});

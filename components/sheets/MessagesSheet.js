@@ -1,61 +1,91 @@
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { composeMessage, holeIn } from "../../core/messaging/compose";
 import { shortNameOf } from "../../core/messaging/greeting";
 import { kindOf, labelOf } from "../../core/messaging/kinds";
 import { useOffers } from "../../store/messages/offers";
 import { sendMessage, useSalon } from "../../store/messages/send";
-import { colors, radius, space, tones } from "../../theme";
+import { colors, radius, space } from "../../theme";
 import AppText from "../AppText";
 import Icon from "../Icon";
+import IconButton from "../IconButton";
 import Row, { inRow } from "../layout/Row";
-import { ChatText } from "../messages/ChatBubble";
-import Note from "../Note";
+import { ChatText, DraftBubble } from "../messages/ChatBubble";
 import Tappable from "../Tappable";
 import SheetFrame from "./SheetFrame";
 
-function Offer({ draft, onSent }) {
+const nameOf = (draft) => labelOf(draft.template ?? draft);
+
+const keyOf = (draft) => draft.template?.id ?? draft.kind;
+
+const Heading = ({ draft }) => (
+    <Row>
+        <Icon name={kindOf(draft).icon} size={20} color={colors.chatInk} />
+        <AppText variant="strong" color={colors.chatInk} style={inRow.fill}>
+            {nameOf(draft)}
+        </AppText>
+    </Row>
+);
+
+function LikelyOffer({ draft, onSend }) {
     const salon = useSalon();
-    const hole = holeIn(draft, salon);
-    const words = hole ?? composeMessage(draft, salon, { isFolded: true });
-    const name = labelOf(draft.template ?? draft);
     return (
-        <Tappable
-            style={[styles.offer, hole && styles.unusable]}
-            onPress={async () => (await sendMessage(draft)) && onSent()}
-        >
-            <Row>
-                <Icon name={kindOf(draft).icon} size={20} color={hole ? colors.quiet : colors.chatInk} />
-                <AppText variant="strong" color={hole ? colors.quiet : colors.chatInk} style={inRow.fill}>
-                    {name}
-                </AppText>
-            </Row>
-            {hole ? <Note>{hole}</Note> : words !== "" && <ChatText text={words} small />}
+        <Tappable style={styles.likely} onPress={() => onSend(draft)}>
+            <Heading draft={draft} />
+            <ChatText text={holeIn(draft, salon) ?? composeMessage(draft, salon, { isFolded: true })} small />
         </Tappable>
+    );
+}
+
+/** One line, which sends. Its words are made only when she asks to see them. */
+function OtherOffer({ draft, onSend }) {
+    const [isOpen, setOpen] = useState(false);
+    return (
+        <View style={styles.other}>
+            <Row>
+                <Tappable style={inRow.fill} onPress={() => onSend(draft)}>
+                    <Heading draft={draft} />
+                </Tappable>
+                {draft.kind !== "chat" && (
+                    <IconButton
+                        icon={isOpen ? "eye-off-outline" : "eye-outline"}
+                        label={`Ver o texto de ${nameOf(draft)}`}
+                        aria-expanded={isOpen}
+                        onPress={() => setOpen(!isOpen)}
+                    />
+                )}
+            </Row>
+            {isOpen && <DraftBubble draft={draft} />}
+        </View>
     );
 }
 
 /** "Mensagem": one tap on any of these opens the client's chat with it. */
 export default function MessagesSheet({ answer, ...place }) {
-    const drafts = useOffers(place);
-    if (!drafts) return null;
-    const title =
-        drafts.length > 0 ? `Mensagem para ${shortNameOf(drafts[0].client)}` : "Este registro foi excluído";
+    const offers = useOffers(place);
+    if (!offers) return offers === null && <SheetFrame title="Este registro foi excluído" answer={answer} />;
+    const send = async (draft) => (await sendMessage(draft)) && answer(true);
     return (
-        <SheetFrame title={title} answer={answer}>
-            {drafts.map((draft) => (
-                <Offer key={draft.template?.id ?? draft.kind} draft={draft} onSent={() => answer(true)} />
+        <SheetFrame title={`Mensagem para ${shortNameOf(offers.client)}`} answer={answer}>
+            {offers.likely.map((draft) => (
+                <LikelyOffer key={keyOf(draft)} draft={draft} onSend={send} />
             ))}
+            <View>
+                {offers.others.map((draft) => (
+                    <OtherOffer key={keyOf(draft)} draft={draft} onSend={send} />
+                ))}
+            </View>
         </SheetFrame>
     );
 }
 
 const styles = StyleSheet.create({
-    offer: {
+    likely: {
         gap: space.xs,
         paddingHorizontal: space.md,
         paddingVertical: space.sm,
         borderRadius: radius.card,
         backgroundColor: colors.chat,
     },
-    unusable: { backgroundColor: tones.neutral.ground },
+    other: { borderTopWidth: 1, borderTopColor: colors.line },
 });

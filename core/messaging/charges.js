@@ -2,17 +2,14 @@
 import { addDays, firstOf } from "../calendar.js";
 import { ascending, groupsOf } from "../lists.js";
 import { balanceOf, isChargeable, isOwing, totalBalance } from "../payments.js";
-import { DAY, instantAt, toMs } from "../time.js";
+import { instantAt } from "../time.js";
 import { holdsTime, isUpcoming, totalPrice } from "../visits.js";
 import { aboutVisits } from "./drafts.js";
 import { inOrder, messagesOf } from "./heard.js";
 
 const DAYS_BETWEEN_CHARGES = 3;
 
-/** A charge opened again before it could be due again is the same message. */
-const REPEAT_MS = (DAYS_BETWEEN_CHARGES - 1) * DAY;
-
-const CHARGE_KINDS = ["pix", "deposit", "part", "fee"];
+export const CHARGE_KINDS = ["pix", "deposit", "part", "fee"];
 
 export const isCharge = ({ kind }) => CHARGE_KINDS.includes(kind);
 
@@ -65,7 +62,7 @@ export function standingCharge(visit, others, now, counts = (message) => !messag
     if (!last || !named.every(Boolean) || !stillHolds(last, named)) return null;
     return {
         ...chargeDraft(named, now, last.amountCents ?? undefined),
-        dealtWith: [charges.filter(({ sentAt }) => toMs(last.sentAt) - toMs(sentAt) < REPEAT_MS)],
+        dealtWith: [charges],
     };
 }
 
@@ -91,9 +88,13 @@ function earlyCharge(visit, others, now) {
     );
 }
 
+/** A charge opened since this instant isn't due again yet. */
+export const chargesRestSince = ({ zone, today }) =>
+    instantAt(zone, addDays(today, 1 - DAYS_BETWEEN_CHARGES));
+
 /** For one client's unpaid visits: a single charge for all that is due or, while those sent still hold, each of them. */
 function chargesOfClient(visits, { zone, today, now }) {
-    const restingSince = instantAt(zone, addDays(today, 1 - DAYS_BETWEEN_CHARGES));
+    const restingSince = chargesRestSince({ zone, today });
     // Someone who pays by the month is charged for a month's visits from its last day on.
     const isDue = (visit) =>
         isOwing(visit) &&

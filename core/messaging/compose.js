@@ -2,11 +2,10 @@
 import { addDays } from "../calendar.js";
 import { whyNoBookingLink, whyNoPaymentLink, whyUnreachable } from "../links.js";
 import { instantAt } from "../time.js";
-import { nextStartOf } from "../visits.js";
 import { aboutVisits } from "./drafts.js";
 import { kindOf } from "./kinds.js";
 import { PLACEHOLDERS, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
-import { fillTemplate } from "./template.js";
+import { fillTemplate, saysSomething } from "./template.js";
 import { templateOf } from "./templates.js";
 import { valuesFor } from "./values.js";
 
@@ -40,11 +39,11 @@ export function holeIn(draft, salon) {
     if (unknown) {
         return `O modelo usa ${unknown.written}, que esta versão não sabe preencher. Atualize o aplicativo ou edite o modelo.`;
     }
-    return (
-        Object.keys(values)
-            .map((name) => values[name] === "" && PLACEHOLDERS[name].lack)
-            .find(Boolean) ?? null
-    );
+    const isHole = (name) =>
+        values[name] === "" &&
+        PLACEHOLDERS[name].lack &&
+        !(PLACEHOLDERS[name].takesLine && saysSomething(fillTemplate(body, values)));
+    return PLACEHOLDERS[Object.keys(values).find(isHole)]?.lack ?? null;
 }
 
 /** The sheet that must first ask her for a detail of the business, if any. */
@@ -80,7 +79,7 @@ export function previewDraft(template, { visit: realVisit, sameDay = [] }, clock
             ...visit.client,
             // So that the link in a test can't answer for a real client.
             id: made.id,
-            booked: nextStartOf(visit.client, clock.now) ? visit.client.booked : [start],
+            next: visit.client.next ?? { start },
         },
         template,
     };

@@ -1,14 +1,18 @@
 // A draft is a message before it has words: its kind, who gets it and the visits that it names. `about` is what
 // the log will keep it under, with the start that it tells as `when`. `dealtWith` has a list of the log's rows for
 // each thing that it must say: the draft is done once none of those lists is empty.
+import { isExpected } from "../answers.js";
 import { addDays } from "../calendar.js";
 import { ascending } from "../lists.js";
 import { dateIn, instantAt, spanOfDays, toIso } from "../time.js";
-import { isUpcoming } from "../visits.js";
-import { isOnNumberOf, messagesOf, stillTrue, subjectIn, wentTo } from "./heard.js";
+import { isNotice, isOnNumberOf, messagesOf, stillTrue, subjectIn, wentTo } from "./heard.js";
+import { openedStamp } from "./stamps.js";
 
 export const REMINDER_DAYS = 4;
 const WISH_DAYS = 7;
+
+/** The end of the furthest day that she can remind for. */
+export const remindersEnd = ({ zone, today }) => spanOfDays(zone, addDays(today, REMINDER_DAYS)).to;
 
 export const ofKind = (kind) => (message) => message.kind === kind;
 
@@ -71,23 +75,36 @@ export function reminderDraft(visits, { zone, now }) {
 
 export const clientDayOf = (visit, zone) => `${visit.clientId} ${dateIn(zone, visit.start)}`;
 
-/** A client gets one reminder a day, so it also names her other upcoming visits among `nearby`. */
+/** A client gets one reminder a day, so it also names her other visits among `nearby`, unless she has declined them. */
 export function dayReminderDraft(visit, nearby, clock) {
     const others = nearby.filter(
         (other) =>
             other.id !== visit.id &&
             other.clientId === visit.clientId &&
-            isUpcoming(other, clock.now) &&
+            isExpected(other, clock.now) &&
             clientDayOf(other, clock.zone) === clientDayOf(visit, clock.zone),
     );
     return reminderDraft([visit, ...others].sort(ascending((each) => each.start)), clock);
 }
 
-export const confirmationDraft = (visit) => tellingTime("booking_accept", [visit], ofKind("booking_accept"));
+/** The visits that one "Confirmou" covers: this one, and those of its day that its reminder also named. */
+export function remindedWith(visit, nearby, clock) {
+    const stamp = openedStamp(reminderDraft([visit], clock));
+    return dayReminderDraft(visit, nearby, clock).visits.filter(
+        (each) => each === visit || (stamp && subjectIn(stamp, each)),
+    );
+}
+
+/** A Remarcação has confirmed the new time too. */
+export const confirmationDraft = (visit) => tellingTime("booking_accept", [visit], isNotice);
 
 export const thanksDraft = (visits) => onceFor("thanks", visits);
 
-export const callBackDraft = (lastVisit) => onceFor("call_back", [lastVisit]);
+/** A Retorno that was sent before she was due back doesn't count. */
+export function callBackDraft(lastVisit) {
+    const { dealtWith, ...draft } = onceFor("call_back", [lastVisit]);
+    return { ...draft, dealtWith: [dealtWith[0].filter(({ sentAt }) => sentAt >= lastVisit.dueBackAt)] };
+}
 
 /** Only wishes within a week of `date` count. `client.messages` are her recent rows. */
 export function birthdayDraft(client, date, zone) {

@@ -1,17 +1,18 @@
 // Para enviar: which messages are due, worked out from the book and the log.
 import { answerOf } from "../answers.js";
-import { ascending, groupsOf } from "../lists.js";
-import { dateIn, instantAt, toIso } from "../time.js";
+import { addDays } from "../calendar.js";
+import { ascending, groupsOf, sum, uniqueBy } from "../lists.js";
+import { dateIn, spanOfDays, toIso } from "../time.js";
 import { isUpcoming } from "../visits.js";
 import { isCharge } from "./charges.js";
-import { clientDayOf, reminderDraft, replyDraft } from "./drafts.js";
+import { clientDayOf, reminderDraft, remindersEnd, replyDraft } from "./drafts.js";
 import { lastUntrue } from "./heard.js";
 import { MESSAGE_KINDS } from "./kinds.js";
-import { noticesFor } from "./notices.js";
-import { SECTIONS } from "./sections.js";
+import { noticesFor, waitsForNotice } from "./notices.js";
+import { arrange, SECTIONS } from "./sections.js";
 import { isStampOf, openedStamp, settlingStamp } from "./stamps.js";
 
-const isReachable = ({ client }) => !client.deletedAt;
+const isReachable = ({ client }) => Boolean(client) && !client.deletedAt;
 
 /** `stamp` is what takes the item off the list; without one the item is due. */
 const itemOf = (draft) => ({
@@ -20,111 +21,108 @@ const itemOf = (draft) => ({
     stamp: settlingStamp(draft),
 });
 
-const uniqueBy = (items, keyOf) => groupsOf(items, keyOf).map(([first]) => first);
-
 /** Every item of one section, due or not, earliest first. */
-export function sectionItems(id, book, clock) {
+function sectionItems(id, book, clock) {
     const drafts = Object.values(MESSAGE_KINDS).flatMap(({ due }) => due?.[id]?.(book, clock) ?? []);
     const items = drafts
         .filter(isReachable)
         .sort(ascending(({ visits }) => visits[0]?.start))
         .map(itemOf);
-    return uniqueBy(items, ({ key }) => key);
+    return uniqueBy(items, ({ key }) => key)
+        .filter(({ stamp }) => stamp || !book.sectionsOff.includes(id))
+        .map((item) => ({ ...item, sectionId: id }));
 }
 
 /** Nobody is listed twice for one change: a visit that waits for a notice is in no other section meanwhile. */
-function bookFrom({ visits, changed, requests, ...rest }, now, sectionsOff) {
-    const notices = sectionsOff.includes("notices") ? [] : noticesFor(changed, now);
-    const waiting = notices.filter((draft) => !settlingStamp(draft)).flatMap((draft) => draft.visits);
-    const isClear = (visit) =>
-        !waiting.some(({ id, client }) => id === visit.id && client.id === visit.client.id);
+function bookFrom({ visits, requests = [], sectionsOff = [], ...rest }, now) {
+    const notices = sectionsOff.includes("notices") ? [] : noticesFor(visits, now);
+    const isWaiting = waitsForNotice(notices);
     // A client who has since been told of a change needs no first answer.
-    const isUnanswered = ({ visits: [visit] }) => visit.start > toIso(now) && !lastUntrue(visit);
+    const isUnanswered = ({ visits: [visit] }) =>
+        visit.start > toIso(now) && !lastUntrue(visit) && !isWaiting(visit);
     return {
         ...rest,
+        sectionsOff,
         notices,
-        visits: visits.filter(isClear),
-        changed: changed.filter(isClear),
+        visits: visits.filter((visit) => isReachable(visit) && !isWaiting(visit)),
         replies: requests.map(replyDraft).filter(Boolean).filter(isUnanswered),
     };
 }
 
-/** Of the reminders for these visits, those that were opened and that the client hasn't answered. */
-const awaitingAnswer = (visits, clock) =>
-    sectionItems("reminders", { visits }, clock)
+/** The reminders that Para enviar would list, given the same `visits`, `remindUntil` and `sectionsOff`. */
+export const dueReminders = (read, clock) =>
+    sectionItems("reminders", bookFrom(read, clock.now), clock).filter(({ stamp }) => !stamp);
+
+/** Who has been reminded and hasn't answered. Where a Remarcação served as the reminder, the row has that message. */
+const awaitingAnswer = (book, clock) =>
+    sectionItems("reminders", { ...book, remindUntil: remindersEnd(clock) }, clock)
+        .map(({ key, draft }) => ({
+            key: `awaiting ${key}`,
+            draft,
+            stamp: openedStamp(draft),
+            toAnswer: draft.visits,
+        }))
+        .filter(({ stamp, toAnswer }) => stamp && toAnswer.some((visit) => answerOf(visit) === null))
         .map((item) => ({
             ...item,
-            key: `awaiting ${item.key}`,
-            stamp: openedStamp(item.draft),
-            asksAnswer: true,
-        }))
-        .filter(({ draft, stamp }) => stamp && draft.visits.some((visit) => answerOf(visit) === null));
+            draft:
+                book.notices.find(
+                    (draft) => isStampOf(draft, item.stamp) && openedStamp(draft)?.id === item.stamp.id,
+                ) ?? item.draft,
+        }));
 
-const declined = (visits, clock) =>
+const declined = ({ visits }, clock) =>
     groupsOf(
-        visits.filter(
-            (visit) => isUpcoming(visit, clock.now) && answerOf(visit) === false && isReachable(visit),
-        ),
+        visits.filter((visit) => isUpcoming(visit, clock.now) && answerOf(visit) === false),
         (visit) => clientDayOf(visit, clock.zone),
     ).map((group) => ({
-        ...itemOf(reminderDraft(group, clock)),
         key: `declined ${group[0].id}`,
-        stamp: undefined,
-        asksAnswer: true,
+        draft: reminderDraft(group, clock),
+        toAnswer: group,
     }));
 
 /**
- * `visits` run from yesterday to the last day that she reminds for, and `changed` are those that may need a notice or an answer.
- * `unpaid` are the debts and the visits charged in advance, `celebrating` the last days' birthday clients and
- * `requests` the ones still ahead. `lapsed` and `called` are the last visits of the clients to call back and of those
- * just called. Nothing is due in the sections in `sectionsOff`.
+ * `visits` are those from yesterday to `remindUntil`, with any other that may need a notice or an answer. `unpaid` are
+ * debts and the visits charged in advance, `celebrating` the last days' birthday clients and `requests` the ones still
+ * ahead. `lapsed` and `called` are the last visits of the clients to call back and of those just called, and
+ * `thankedIds` the clients who were thanked lately. `unread` counts, by section, the due rows that weren't read.
+ * Nothing is due in the sections in `sectionsOff`.
  */
-export function dueList({ zone, now, sectionsOff = [], ...read }) {
+export function dueList({ zone, now, unread = {}, ...read }) {
     const clock = { zone, now, today: dateIn(zone, now) };
-    const book = bookFrom(read, now, sectionsOff);
-    const itemsOf = (id) =>
-        sectionItems(id, book, clock).filter(({ stamp }) => stamp || !sectionsOff.includes(id));
-    const bySection = Object.fromEntries(Object.keys(SECTIONS).map((id) => [id, itemsOf(id)]));
-    const { callBacks, ...counted } = bySection;
-    const items = Object.values(counted).flat();
-    const [awaiting, notComing] = [awaitingAnswer(book.changed, clock), declined(book.changed, clock)];
-
+    const { from: todayStarts, to: tomorrowEnds } = spanOfDays(zone, clock.today, addDays(clock.today, 1));
+    const book = bookFrom(read, now);
+    const items = Object.keys(SECTIONS).flatMap((id) => sectionItems(id, book, clock));
     const handled = uniqueBy(
-        [...items, ...callBacks].filter(({ draft, stamp }) => isStampOf(draft, stamp)),
+        items.filter(({ draft, stamp }) => isStampOf(draft, stamp)),
         ({ key }) => key,
     );
-    const startOfToday = instantAt(zone, clock.today);
-    const isToday = ({ stamp }) => stamp.sentAt >= startOfToday;
-    const opened = handled.filter(
-        ({ stamp }) => !stamp.skipped && !awaiting.some((each) => each.stamp.id === stamp.id),
-    );
-    const past = {
-        declined: notComing,
+    const awaiting = awaitingAnswer(book, clock);
+    const opened = handled.filter(({ stamp }) => !stamp.skipped);
+    const openedToday = opened.filter(({ stamp }) => stamp.sentAt >= todayStarts);
+    const notDue = {
+        declined: declined(book, clock),
         awaitingAnswer: awaiting,
         awaitingPayment: opened.filter(({ draft }) => isCharge(draft)),
         skipped: handled.filter(({ stamp }) => stamp.skipped),
-        done: opened.filter((item) => isToday(item) && !isCharge(item.draft)),
+        done: openedToday.filter(
+            ({ draft, stamp }) => !isCharge(draft) && !awaiting.some((each) => each.stamp.id === stamp.id),
+        ),
     };
-    const sections = Object.entries(SECTIONS).map(([id, section]) => ({
-        ...section,
-        id,
-        data: past[id] ?? bySection[id].filter(({ stamp }) => !stamp),
-    }));
+    const sections = arrange(
+        (id) => notDue[id] ?? items.filter(({ sectionId, stamp }) => sectionId === id && !stamp),
+        ({ draft: { visits, before = [] } }) =>
+            [...before, ...visits.map(({ start }) => start)].some(
+                (start) => start < tomorrowEnds && start > toIso(now),
+            ),
+    ).map((section) => ({ ...section, unread: unread[section.key] ?? 0 }));
     return {
-        sections: sections.filter(({ data }) => data.length > 0),
-        dueCount: items.filter(({ stamp }) => !stamp).length,
-        doneCount: handled.filter((item) => isToday(item) && !callBacks.includes(item)).length,
-        declinedCount: notComing.length,
+        sections,
+        dueCount: sum(
+            sections.filter(({ isDue, isCounted }) => isDue && isCounted),
+            (section) => section.data.length + section.unread,
+        ),
+        doneCount: openedToday.filter(({ sectionId }) => SECTIONS[sectionId].isCounted).length,
+        declinedCount: notDue.declined.length,
     };
-}
-
-/**
- * The sections with the row that she was about to send still first or, once it is done, the next of its section.
- * `head` is `{ section, key }`. Whatever an undo or a sync brings in goes after it.
- */
-export function withHeadKept(sections, head) {
-    const section = sections.find(({ id, isDue }) => isDue && id === head?.section);
-    if (!section) return sections;
-    const data = [...section.data].sort(ascending(({ key }) => key !== head.key));
-    return [{ ...section, data }, ...sections.filter((each) => each !== section)];
 }

@@ -5,16 +5,16 @@
 // - `offer(situation)`: its draft for "Mensagem", where it fits; `isLikely(situation)` puts it first while unsent.
 // - `due`: by section of Para enviar, its drafts for `(book, clock)`. `why(draft, clock)` is the row's second line.
 // - `example(situation)`: what its preview needs beyond a client and a visit.
-import { answerOf } from "../answers.js";
+import { isExpected } from "../answers.js";
 import { birthdayIn, wishDates } from "../birthday.js";
-import { addDays, partsOf } from "../calendar.js";
-import { hoursWords, nearDateWords } from "../dateWords.js";
-import { groupsOf } from "../lists.js";
+import { addDays, daysFrom, partsOf } from "../calendar.js";
+import { daysWords, hoursWords, nearDateWords } from "../dateWords.js";
+import { groupsOf, sortedBy } from "../lists.js";
 import { formatMoney } from "../money.js";
 import { balanceOf, isOwing, totalBalance } from "../payments.js";
-import { countOf, joinList } from "../text.js";
-import { addMinutes, dateIn, DAY, instantAt, spanOfDays, toMs } from "../time.js";
-import { isUpcoming, nextStartOf, serviceWords } from "../visits.js";
+import { countOf } from "../text.js";
+import { addMinutes, dateIn, DAY, instantAt, spanOfDays, toIso, toMs } from "../time.js";
+import { isMissed, serviceWords } from "../visits.js";
 import { chargeDraft, chargesFor } from "./charges.js";
 import {
     birthdayDraft,
@@ -22,29 +22,24 @@ import {
     clientDayOf,
     confirmationDraft,
     dayReminderDraft,
+    missedDraft,
     ofKind,
     REMINDER_DAYS,
     reminderDraft,
     thanksDraft,
 } from "./drafts.js";
 import { freeTimesDraft } from "./freeTimes.js";
-import { stillTrue } from "./heard.js";
-import { cancellationDraft, followUpDraft } from "./notices.js";
+import { heardOf, stillTrue } from "./heard.js";
+import { cancellationDraft, waitsForNotice } from "./notices.js";
 import { settlingStamp } from "./stamps.js";
 
-const OF_A_VISIT = ["when", "date", "time", "service", "price"];
+const OF_A_VISIT = ["when", "date", "time", "service", "price", "remaining", "pixkey"];
 const OF_THE_SALON = ["salutation", "business", "address", "link"];
 const ABOUT_A_VISIT = ["client", ...OF_A_VISIT, ...OF_THE_SALON];
-const OF_A_CHARGE = [
-    "client",
-    ...OF_A_VISIT,
-    "pixlink",
-    "pixcode",
-    "pixkey",
-    "total",
-    "salutation",
-    "business",
-];
+const OF_A_CHARGE = ["client", ...OF_A_VISIT, "pixlink", "pixcode", "total", "salutation", "business"];
+
+const NEXT_OR_INVITE = "Seu próximo horário é {next}.\n{invite}";
+const HOW_TO_PAY = "Chave Pix: {pixkey}\nQR Code: {pixlink}\nPix Copia e Cola:\n{pixcode}";
 
 const A_WAY_TO_PAY = {
     oneOf: ["pixcode", "pixlink", "pixkey"],
@@ -60,7 +55,7 @@ export const MOMENTS = {
 };
 
 function timesWords({ visits }, { zone, today }) {
-    const days = joinList(visits.map(({ start }) => nearDateWords(dateIn(zone, start), today)));
+    const days = daysWords(zone, visits, (start) => nearDateWords(dateIn(zone, start), today));
     return `${days}, às ${hoursWords(zone, visits)}`;
 }
 
@@ -75,12 +70,13 @@ const repliesOf =
     ({ replies }) =>
         replies.filter(ofKind(kind));
 
-const followUpOf =
+const noticeOffer =
     (kind) =>
-    ({ visit, clock }) => {
-        const draft = visit && followUpDraft(visit, clock.now);
-        return draft?.kind === kind && draft;
-    };
+    ({ notices }) =>
+        sortedBy(notices.filter(ofKind(kind)), (draft) => Boolean(settlingStamp(draft)))[0];
+
+const hasBirthdayOn = (dates, client) =>
+    dates.some((date) => birthdayIn(partsOf(date).year, client) === date);
 
 function chargeWords({ amountCents, visits }) {
     const part = amountCents < totalBalance(visits) ? ` de ${formatMoney(totalBalance(visits))}` : "";
@@ -101,13 +97,13 @@ export const MESSAGE_KINDS = {
         fields: [...ABOUT_A_VISIT, "answer"],
         body: "Oi, {client}! Tudo bem? Passando para lembrar do seu horário: {when}, às {time} ({service}).\nPosso confirmar? Se precisar remarcar, é só me avisar 😊\nSe preferir, responda por aqui: {answer}",
         offer: ({ visit, sameDay, clock }) =>
-            visit?.status === "scheduled" && dayReminderDraft(visit, sameDay, clock),
-        isLikely: ({ visit, clock }) =>
-            isUpcoming(visit, clock.now) && toMs(visit.start) - clock.now < REMINDER_DAYS * DAY,
+            visit && isExpected(visit, clock.now) && dayReminderDraft(visit, sameDay, clock),
+        isLikely: ({ visit, notices, clock }) =>
+            !waitsForNotice(notices)(visit) && toMs(visit.start) - clock.now < REMINDER_DAYS * DAY,
         due: {
-            reminders: ({ visits }, clock) =>
+            reminders: ({ visits, remindUntil }, clock) =>
                 perClientDay(
-                    visits.filter((visit) => isUpcoming(visit, clock.now) && answerOf(visit) !== false),
+                    visits.filter((visit) => !(visit.start >= remindUntil) && isExpected(visit, clock.now)),
                     clock.zone,
                 ).map((group) => reminderDraft(group, clock)),
         },
@@ -119,18 +115,23 @@ export const MESSAGE_KINDS = {
         icon: "heart-outline",
         moment: "daily",
         isStored: true,
-        fields: [...ABOUT_A_VISIT, "next"],
-        body: "Oi, {client}! Adorei te atender 💛 Agradeço a confiança! Quando quiser marcar o próximo horário, é só me chamar.",
-        offer: ({ served }) => served && thanksDraft([served]),
+        fields: [...ABOUT_A_VISIT, "next", "invite"],
+        body: `Oi, {client}! Foi um prazer te atender. Agradeço a confiança! 😊\n${NEXT_OR_INVITE}`,
+        offer: ({ served, visit, clock }) =>
+            served &&
+            (served.id === visit?.id || clock.now - toMs(served.start) < 7 * DAY) &&
+            thanksDraft([served]),
         isLikely: ({ served, clock }) =>
             served.status === "completed" && clock.now - toMs(served.start) < 2 * DAY,
         due: {
-            thanks({ visits }, { zone, today }) {
+            thanks({ visits, thankedIds }, { zone, today }) {
                 const { from, to } = spanOfDays(zone, addDays(today, -1), today);
                 const done = visits.filter(
                     ({ status, start }) => status === "completed" && start >= from && start < to,
                 );
-                return perClientDay(done, zone).map(thanksDraft);
+                return groupsOf(done, ({ clientId }) => clientId)
+                    .map(thanksDraft)
+                    .filter((draft) => settlingStamp(draft) || !thankedIds.includes(draft.client.id));
             },
         },
         why: leading("Veio"),
@@ -141,10 +142,11 @@ export const MESSAGE_KINDS = {
         moment: "daily",
         isStored: true,
         fields: ["client", ...OF_THE_SALON],
-        body: "Feliz aniversário, {client}! 🎉 Muita saúde, alegria e um ano lindo para você!\nCom carinho, {business}",
-        offer: ({ client, clock }) => birthdayDraft(client, clock.today, clock.zone),
-        isLikely: ({ client, clock }) =>
-            wishDates(clock.today).some((date) => birthdayIn(partsOf(date).year, client) === date),
+        body: "Feliz aniversário, {client}! 🎉 Muita saúde, alegria e um ótimo ano para você!\nUm abraço, {business}",
+        offer: ({ client, clock }) =>
+            hasBirthdayOn(daysFrom(addDays(clock.today, -7), 9), client) &&
+            birthdayDraft(client, clock.today, clock.zone),
+        isLikely: ({ client, clock }) => hasBirthdayOn(wishDates(clock.today), client),
         due: {
             birthdays: ({ celebrating }, { zone }) =>
                 celebrating.map((client) => birthdayDraft(client, client.birthdayOn, zone)),
@@ -159,7 +161,7 @@ export const MESSAGE_KINDS = {
         isStored: true,
         fields: OF_A_CHARGE,
         needs: A_WAY_TO_PAY,
-        body: "Oi, {client}! Tudo bem? Ficou {price} ({service} – {date}). Se já pagou, pode desconsiderar 😊\nSegue o Pix:\n{pixlink}\n{pixcode}",
+        body: `Oi, {client}! Tudo bem? Ficou {price} ({service} – {date}). Se já pagou, pode desconsiderar 😊\n${HOW_TO_PAY}`,
         offer: ({ unpaid, clock }) => unpaid.length > 0 && chargeDraft(unpaid, clock.now),
         isLikely: ({ unpaid }) => unpaid.some(isOwing),
         due: {
@@ -175,8 +177,9 @@ export const MESSAGE_KINDS = {
         isStored: true,
         fields: [...ABOUT_A_VISIT, "answer"],
         body: "Oi, {client}! Seu horário está confirmado: {date}, às {time} ({service}).\nQualquer imprevisto, é só me avisar. Até lá! 😊",
-        offer: ({ visit }) => visit?.status === "scheduled" && confirmationDraft(visit),
-        isLikely: ({ visit, clock }) => isUpcoming(visit, clock.now) && stillTrue(visit).length === 0,
+        offer: ({ visit, clock }) => visit && isExpected(visit, clock.now) && confirmationDraft(visit),
+        isLikely: ({ visit, notices }) =>
+            stillTrue(visit).length === 0 && !notices.some(ofKind("reschedule")),
         due: { notices: noticesOf("booking_accept"), replies: repliesOf("booking_accept") },
         why: leading("Marcado:"),
     },
@@ -186,7 +189,7 @@ export const MESSAGE_KINDS = {
         moment: "request",
         isStored: true,
         fields: [...ABOUT_A_VISIT, "reason"],
-        body: "Oi, {client}! Poxa, não vou conseguir te atender {date}, às {time}.\n{reason}\nVamos tentar outro horário? Me conta quando fica bom para você 💛",
+        body: "Oi, {client}! Poxa, não vou conseguir te atender {date}, às {time}.\n{reason}\nVamos tentar outro horário? Me conta quando fica bom para você.",
         due: { replies: repliesOf("booking_reject") },
         why: leading("Recusado:"),
         example: () => ({ reason: "Esse horário acabou de ser ocupado." }),
@@ -196,41 +199,46 @@ export const MESSAGE_KINDS = {
         icon: "swap-horizontal",
         moment: "change",
         fields: [...ABOUT_A_VISIT, "before", "answer"],
-        body: "Oi, {client}! Seu horário mudou: era {before}, e agora é {when}, às {time} ({service}).\nSe não der para você, é só me avisar 😊",
-        offer: followUpOf("reschedule"),
+        body: "Oi, {client}! Seu horário foi remarcado: era {before}, e agora é {when}, às {time} ({service}).\nQualquer coisa, é só me avisar 😊",
+        offer: noticeOffer("reschedule"),
         isLikely: () => true,
         due: { notices: noticesOf("reschedule") },
         why: leading("Mudou para"),
-        example: ({ visit }) => ({ before: addMinutes(visit.start, -120) }),
+        example: ({ visit }) => ({ before: [addMinutes(visit.start, -120)] }),
     },
     cancellation: {
         label: "Cancelamento",
         icon: "calendar-clear-outline",
         moment: "change",
-        fields: [...ABOUT_A_VISIT, "reason"],
-        body: "Oi, {client}! Precisei cancelar o seu horário de {when}, às {time}. Me desculpa!\n{reason}\nVamos remarcar? Me conta quando fica bom para você 💛",
-        offer: ({ cancelled, clock }) => cancelled && cancellationDraft([cancelled], clock.now),
-        isLikely: ({ cancelled, clock }) => Boolean(followUpDraft(cancelled, clock.now)),
+        fields: [...ABOUT_A_VISIT, "reason", "next", "invite"],
+        body: `Oi, {client}! Vou precisar cancelar o seu horário ({when}, às {time}). Desculpe o transtorno!\n{reason}\n${NEXT_OR_INVITE}`,
+        offer: ({ visit, notices, clock }) =>
+            noticeOffer("cancellation")({ notices }) ??
+            (visit?.status === "cancelled" &&
+                visit.start > toIso(clock.now) &&
+                heardOf(visit).length === 0 &&
+                cancellationDraft(visit)),
+        isLikely: () => true,
         due: { notices: noticesOf("cancellation") },
         why: leading("Cancelado:"),
-        example: () => ({ reason: "Tive um imprevisto." }),
+        example: () => ({ reason: "Não vou abrir nesse dia." }),
     },
     missed: {
         label: "Falta",
         icon: "help-circle-outline",
         moment: "change",
-        fields: ABOUT_A_VISIT,
-        body: "Oi, {client}! Senti sua falta no horário de {when}, às {time}. Está tudo bem?\nQuando quiser remarcar, é só me chamar 💛",
-        offer: followUpOf("missed"),
+        fields: [...ABOUT_A_VISIT, "next", "invite"],
+        body: `Oi, {client}! Não te vi no horário de {when}, às {time}. Está tudo bem?\n${NEXT_OR_INVITE}`,
+        offer: ({ visit, clock }) => visit && isMissed(visit, clock.now) && missedDraft(visit),
         isLikely: () => true,
     },
     deposit: {
         label: "Sinal",
         icon: "wallet-outline",
         moment: "filling",
-        fields: [...OF_A_CHARGE, "remaining"],
+        fields: OF_A_CHARGE,
         needs: A_WAY_TO_PAY,
-        body: "Oi, {client}! O sinal do seu horário de {when}, às {time}, fica em {price}. O total é {total}, e depois deste Pix ficam faltando {remaining}.\nSegue o Pix:\n{pixlink}\n{pixcode}",
+        body: `Oi, {client}! O sinal do seu horário de {when}, às {time}, fica em {price}. O total é {total}, e depois deste Pix ficam faltando {remaining}.\n${HOW_TO_PAY}`,
         why: (draft) => `Sinal de ${chargeWords(draft)}`,
         example: halfThePrice,
     },
@@ -238,9 +246,9 @@ export const MESSAGE_KINDS = {
         label: "Cobrança de uma parte",
         icon: "cash-outline",
         moment: "daily",
-        fields: [...OF_A_CHARGE, "remaining"],
+        fields: OF_A_CHARGE,
         needs: A_WAY_TO_PAY,
-        body: "Oi, {client}! Tudo bem? Esta parte fica em {price} ({service} – {date}), e depois dela ficam faltando {remaining}.\nSegue o Pix:\n{pixlink}\n{pixcode}",
+        body: `Oi, {client}! Tudo bem? Segue o Pix de uma parte: {price} ({service} – {date}). Depois dela ficam faltando {remaining}.\n${HOW_TO_PAY}`,
         why: chargeWords,
         example: halfThePrice,
     },
@@ -250,7 +258,7 @@ export const MESSAGE_KINDS = {
         moment: "change",
         fields: OF_A_CHARGE,
         needs: A_WAY_TO_PAY,
-        body: "Oi, {client}! Tudo bem? Como o horário de {date}, às {time}, ficou reservado para você, há uma taxa de {price}.\nSegue o Pix:\n{pixlink}\n{pixcode}",
+        body: `Oi, {client}! Tudo bem? Como o horário de {date}, às {time}, ficou reservado para você, há uma taxa de {price}.\n${HOW_TO_PAY}`,
         why: ({ amountCents }) => `Taxa de ${formatMoney(amountCents)}`,
         example: halfThePrice,
     },
@@ -276,9 +284,9 @@ export const MESSAGE_KINDS = {
         icon: "refresh-outline",
         moment: "filling",
         fields: ["client", "service", "date", ...OF_THE_SALON],
-        body: "Oi, {client}! Tudo bem? Já faz um tempinho desde a última vez. Vamos marcar o seu próximo horário? 💛\nSe preferir, escolha pelo link: {link}",
+        body: "Oi, {client}! Tudo bem? Já faz um tempinho desde a última vez. Vamos marcar o seu próximo horário? 😊\nSe preferir, escolha pelo link: {link}",
         offer: ({ client, served, clock }) =>
-            served && !nextStartOf(client, clock.now) && callBackDraft(served),
+            !client.next && served?.dueBackAt <= toIso(clock.now) && callBackDraft(served),
         due: {
             callBacks: ({ lapsed, called }) => [
                 ...lapsed.map(callBackDraft),
@@ -292,7 +300,7 @@ export const MESSAGE_KINDS = {
         label: "Mensagem",
         icon: "chatbubble-ellipses-outline",
         moment: "own",
-        fields: [...ABOUT_A_VISIT, "next", "pixkey", "answer"],
+        fields: [...ABOUT_A_VISIT, "next", "invite", "answer"],
     },
     chat: { label: "Só abrir a conversa", icon: "logo-whatsapp", fields: [] },
 };

@@ -1,40 +1,48 @@
 import { LIMITS } from "../limits.js";
+import { uniqueBy } from "../lists.js";
 import { totalBalance } from "../payments.js";
 import { cut } from "../text.js";
-import { toIso, toMs } from "../time.js";
-import { isUpcoming, nextStartOf, totalPrice } from "../visits.js";
+import { toIso } from "../time.js";
+import { isUpcoming, totalPrice } from "../visits.js";
 import { isCharge } from "./charges.js";
 import { usesPlaceholder } from "./placeholders.js";
 
-/** Any template that gives an upcoming visit's hour has told the client its time. */
-const subjectsOf = ({ about, visits }, body, now) =>
-    about.map((subject, index) =>
-        isUpcoming(visits[index], now) && usesPlaceholder(body, "time")
-            ? { when: visits[index].start, ...subject }
-            : subject,
+/** Any template that gives an upcoming visit's hour, or names her next visit, has told the client that time. */
+function subjectsOf({ about, visits, client }, body, now) {
+    const told = [
+        ...(usesPlaceholder(body, "time") ? visits.filter((visit) => isUpcoming(visit, now)) : []),
+        ...(usesPlaceholder(body, "next") && client.next ? [client.next] : []),
+    ];
+    return uniqueBy([...about, ...told.map(({ id }) => ({ id, isMention: true }))], ({ id }) => id).map(
+        (subject) => {
+            const when = told.find(({ id }) => id === subject.id)?.start;
+            return when ? { when, ...subject } : subject;
+        },
     );
+}
 
 /**
- * The log's row for a draft: opened with `text`, which `template` gave, or skipped when there is none.
- * `nextStart` is that of her next visit, if the text names it.
+ * The log's row for a draft: opened with `text`, which `template` gave, or skipped when there is none. It is to be
+ * dated `after` all that she has seen, so that another phone's fast clock can't change what was heard last.
  */
 export function logEntry(draft, text, now, template = { body: "" }) {
     const { kind, client, visits, amountCents } = draft;
     const body = draft.isBareCode ? "" : template.body;
-    // Dated after the rows that she has seen, so that another phone's fast clock can't change what was heard last.
-    const latest = Math.max(
-        0,
-        ...visits.flatMap((visit) => visit.messages).map(({ sentAt }) => toMs(sentAt)),
-    );
+    const seen = visits.flatMap(({ messages, answers = [], bookedAt }) => [
+        ...messages.map(({ sentAt }) => sentAt),
+        ...answers.map(({ answeredAt }) => answeredAt),
+        bookedAt ?? "",
+    ]);
     return {
         kind,
         ...(template.name && { name: template.name }),
         clientId: client.id ?? null,
         phone: client.phone ?? null,
         about: subjectsOf(draft, body, now),
-        ...(usesPlaceholder(body, "next") && { nextStart: nextStartOf(client, now) }),
+
         text: cut(text ?? "", LIMITS.loggedText),
-        sentAt: toIso(Math.max(now, latest + 1)),
+        sentAt: toIso(now),
+        after: seen.sort().at(-1),
         skipped: text === null,
         ...(draft.isCopied && { isCopied: true }),
         ...(isCharge(draft) && {

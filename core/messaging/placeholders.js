@@ -1,5 +1,4 @@
 import { fold } from "../text.js";
-import { fillsBlank, pastedFieldReader, PASTED } from "./pastedFields.js";
 
 const NEEDS_VISIT = "Esta mensagem precisa de um horário marcado.";
 
@@ -8,6 +7,8 @@ const NEEDS_VISIT = "Esta mensagem precisa de um horário marcado.";
  * - `mayBeEmpty`: a message must still say something without it.
  * - `isLink`: stands clear of the text around it; when empty, it takes its line along.
  * - `isPayment`: stands clear too, and its line is never left out.
+ * - `takesLine`: when empty it takes its line along, unless nothing else would be said.
+ * - `gives`: an example of its value, for its chip.
  * - `lack`: what she is told when it has no value, in place of a message with a hole.
  * - `asks`: the sheet that asks her for it on first use; until then a preview shows `standIn`.
  * - `isEverydayWord`: in round brackets, even its bare name may be her own aside: "Pagamento adiantado (Pix)".
@@ -16,22 +17,43 @@ export const PLACEHOLDERS = {
     client: {
         label: "Cliente",
         tag: "{cliente}",
+        gives: "Ana",
         also: ["nome", "name", "fulana", "fulano"],
         mayBeEmpty: true,
     },
-    date: { label: "Data", tag: "{data}", also: ["dia", "ddmm", "ddmmaa", "ddmmaaaa"], lack: NEEDS_VISIT },
-    time: { label: "Hora", tag: "{hora}", also: ["horario", "horas", "hhmm"], lack: NEEDS_VISIT },
-    service: { label: "Serviço", tag: "{serviço}", also: ["servicos", "procedimento"], lack: NEEDS_VISIT },
-    price: { label: "Valor", tag: "{valor}", also: ["preco"], lack: NEEDS_VISIT },
+    date: {
+        label: "Data",
+        tag: "{data}",
+        gives: "quinta, 07/01",
+        also: ["dia", "ddmm", "ddmmaa", "ddmmaaaa"],
+        lack: NEEDS_VISIT,
+    },
+    time: {
+        label: "Hora",
+        tag: "{hora}",
+        gives: "9h30",
+        also: ["horario", "horas", "hhmm"],
+        lack: NEEDS_VISIT,
+    },
+    service: {
+        label: "Serviço",
+        tag: "{serviço}",
+        gives: "Corte",
+        also: ["servicos", "procedimento"],
+        lack: NEEDS_VISIT,
+    },
+    price: { label: "Valor", tag: "{valor}", gives: "R$ 80,00", also: ["preco"], lack: NEEDS_VISIT },
     business: {
         label: "Salão",
         tag: "{salão}",
+        gives: "o nome do negócio",
         also: ["negocio", "empresa", "estabelecimento", "studio", "estudio", "espaco"],
         isEverydayWord: true,
     },
     pixcode: {
         label: "Código Pix",
         tag: "{pix}",
+        gives: "Copia e Cola",
         also: ["codigopix", "pixcopiaecola"],
         isPayment: true,
         isEverydayWord: true,
@@ -41,6 +63,7 @@ export const PLACEHOLDERS = {
     pixlink: {
         label: "Link do Pix",
         tag: "{pixlink}",
+        gives: "página com o QR",
         also: ["linkpix", "linkdopix", "linkpagamento"],
         isLink: true,
         isPayment: true,
@@ -50,49 +73,85 @@ export const PLACEHOLDERS = {
     pixkey: {
         label: "Chave Pix",
         tag: "{chave pix}",
+        gives: "só a chave",
         also: ["chave"],
         isPayment: true,
         asks: "pixKey",
         standIn: "(sua chave Pix)",
     },
-    total: { label: "Total", tag: "{total}", also: [], isEverydayWord: true, lack: NEEDS_VISIT },
+    total: {
+        label: "Total",
+        tag: "{total}",
+        gives: "o preço inteiro",
+        also: [],
+        isEverydayWord: true,
+        lack: NEEDS_VISIT,
+    },
     remaining: {
         label: "Restante",
         tag: "{restante}",
+        gives: "o que falta pagar",
         also: ["saldo", "valorrestante"],
         isEverydayWord: true,
+        lack: NEEDS_VISIT,
     },
-    reason: { label: "Motivo", tag: "{motivo}", also: [], mayBeEmpty: true },
-    when: { label: "Quando", tag: "{quando}", also: [], isEverydayWord: true, lack: NEEDS_VISIT },
+    reason: { label: "Motivo", tag: "{motivo}", gives: "se você disser um", also: [], mayBeEmpty: true },
+    when: {
+        label: "Quando",
+        tag: "{quando}",
+        gives: "amanhã, 07/01",
+        also: [],
+        isEverydayWord: true,
+        lack: NEEDS_VISIT,
+    },
     before: {
         label: "Horário antigo",
         tag: "{antes}",
+        gives: "terça, 05/01, às 16h",
         also: ["horarioantigo", "horarioanterior"],
         isEverydayWord: true,
     },
     next: {
         label: "Próximo horário",
         tag: "{próximo horário}",
+        gives: "sexta, 22/01, às 10h",
         also: ["proximoatendimento", "proximoagendamento"],
+        takesLine: true,
         lack: "Esta mensagem cita o próximo horário, e não há nenhum marcado.",
+    },
+    invite: {
+        label: "Convite",
+        tag: "{convite}",
+        gives: "se não há horário marcado",
+        also: [],
+        mayBeEmpty: true,
+        isEverydayWord: true,
     },
     times: {
         label: "Horários livres",
         tag: "{horários}",
+        gives: "9h, 10h30 e 15h",
         also: ["horarioslivres"],
         lack: "Não há horário livre nesse período.",
     },
     answer: {
         label: "Link para confirmar",
         tag: "{confirmar}",
+        gives: "para responder se vem",
         also: ["confirm", "linkconfirmacao"],
         isLink: true,
         isEverydayWord: true,
     },
-    salutation: { label: "Bom dia", tag: "{saudação}", also: ["cumprimento"] },
+    salutation: {
+        label: "Bom dia",
+        tag: "{saudação}",
+        gives: "ou boa tarde, boa noite",
+        also: ["cumprimento"],
+    },
     address: {
         label: "Endereço",
         tag: "{endereço}",
+        gives: "o do seu negócio",
         also: ["localizacao"],
         asks: "address",
         standIn: "(seu endereço)",
@@ -100,6 +159,7 @@ export const PLACEHOLDERS = {
     link: {
         label: "Link de agendamento",
         tag: "{link}",
+        gives: "para pedir horário",
         also: ["linkagendamento", "linkdeagendamento"],
         isLink: true,
     },
@@ -114,56 +174,21 @@ export const SPELLINGS = new Map(
     ),
 );
 
-const readPasted = pastedFieldReader(SPELLINGS);
-const FIELD = new RegExp(String.raw`(?:(?<![Rr])\$)?\{+[^{}\n]*\}+|${PASTED}`, "gu");
+/** The source of a pattern for a field. The "$" of "R${valor}" is hers. */
+export const BRACED = String.raw`(?:(?<![Rr])\$)?\{+[^{}\n]*\}+`;
 
-/** One word that is no everyday one, a mask, or somebody's name: "(data)", "(dd/mm)", "(nome da cliente)". */
-const isPlainlyField = (written, name) =>
-    /^\(\(|^\(nome [^,]*$/i.test(written) || (!/\S \S/.test(written) && !PLACEHOLDERS[name]?.isEverydayWord);
+const FIELDS = new RegExp(`(${BRACED})`, "u");
 
 /**
- * Round brackets that explain rather than ask: "R$ 50 (valor)", "{valor} (valor)", "(Pix)" and, unless her text
- * `hasRoundFields`, "Aceito cartão (valor total)".
+ * Cuts text into `{ text }` for her words and `{ written, name }` for each field in braces, in turns and with her
+ * words at both ends. `name` may be unknown.
  */
-function isAside(written, name, { isBlank, textBefore, fieldBefore, hasRoundFields }) {
-    if (!written.startsWith("(")) return false;
-    const followsItsValue =
-        textBefore.trim() === "" ? name && fieldBefore?.name === name : /\dh? ?$/.test(textBefore);
-    const isField =
-        isBlank || isPlainlyField(written, name) || (hasRoundFields && !PLACEHOLDERS[name]?.isEverydayWord);
-    return followsItsValue || spellingOf(written) === "pix" || !isField;
-}
-
-function split(text, hasRoundFields) {
-    const parts = [];
-    let from = 0;
-    for (const { 0: written, index } of text.matchAll(FIELD)) {
-        const isBraced = written.endsWith("}");
-        const isBlank = !isBraced && fillsBlank(text.slice(0, index), text.slice(index + written.length));
-        const names = isBraced ? [SPELLINGS.get(spellingOf(written))] : readPasted(written, isBlank);
-        const before = text.slice(from, index);
-        const place = { isBlank, textBefore: before, fieldBefore: parts.at(-1), hasRoundFields };
-        if (names.length === 0 || isAside(written, names[0], place)) continue;
-        // "[data e hora]" is several fields, so each is written under its own tag.
-        for (const [at, name] of names.entries()) {
-            parts.push(
-                { text: at ? ", " : before },
-                { written: names.length > 1 ? PLACEHOLDERS[name].tag : written, name },
-            );
-        }
-        from = index + written.length;
-    }
-    return [...parts, { text: text.slice(from) }];
-}
-
-/**
- * Cuts text into `{ text }` for her words and `{ written, name }` for each placeholder, in turns and with her words
- * at both ends. `name` may be unknown.
- */
-export function splitPlaceholders(text) {
-    const parts = split(text, false);
-    return parts.some(({ written }) => written?.startsWith("(")) ? split(text, true) : parts;
-}
+export const splitPlaceholders = (body) =>
+    body
+        .split(FIELDS)
+        .map((piece, index) =>
+            index % 2 ? { written: piece, name: SPELLINGS.get(spellingOf(piece)) } : { text: piece },
+        );
 
 export const usesPlaceholder = (body, name) => splitPlaceholders(body).some((part) => part.name === name);
 

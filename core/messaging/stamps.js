@@ -1,7 +1,9 @@
-// A stamp is a row of the log with the `ids` of every time that she opened, or skipped, that same message.
+// A stamp is a row of the log with the `ids` of its attempt: each opening of that same message within ten minutes.
 import { minutesBetween } from "../time.js";
 import { isCharge } from "./charges.js";
 import { inOrder } from "./heard.js";
+
+const ATTEMPT_MINUTES = 10;
 
 const subjectsOf = (message) =>
     message.about
@@ -13,21 +15,15 @@ const subjectsOf = (message) =>
 const isSameKind = (a, b) => a.kind === b.kind || (isCharge(a) && isCharge(b));
 
 const isRepeat = (a, b) =>
+    Math.abs(minutesBetween(a.sentAt, b.sentAt)) <= ATTEMPT_MINUTES &&
     isSameKind(a, b) &&
     Boolean(a.skipped) === Boolean(b.skipped) &&
     (a.amountCents ?? null) === (b.amountCents ?? null) &&
     (a.kind === "birthday" || subjectsOf(a) === subjectsOf(b));
 
-/** The ids of each time that she opened one message of a client's history. */
+/** The ids of the attempt that one message of a client's history belongs to. */
 export const repeatsOf = (message, history) =>
-    history
-        .filter(
-            (other) =>
-                isRepeat(other, message) &&
-                other.text === message.text &&
-                Math.abs(minutesBetween(other.sentAt, message.sentAt)) < 24 * 60,
-        )
-        .map(({ id }) => id);
+    history.filter((other) => isRepeat(other, message) && other.text === message.text).map(({ id }) => id);
 
 function stampFrom(answers) {
     if (answers.length === 0 || answers.some((rows) => rows.length === 0)) return undefined;

@@ -30,7 +30,8 @@ function fillLine(line, values) {
     const { texts, fields } = readLine(line, values);
     if (fields.length === 0) return line;
     const holdsPayment = fields.some((field) => field.isPayment && !field.isEmpty);
-    if (!holdsPayment && fields.some((field) => field.isLink && field.isEmpty)) return null;
+    if (!holdsPayment && fields.some((field) => (field.isLink || field.takesLine) && field.isEmpty))
+        return null;
 
     for (let at; (at = fields.findIndex((field) => field.isEmpty)) >= 0; fields.splice(at, 1)) {
         texts.splice(at, 2, closeGap(texts[at], texts[at + 1], placeOf(at, fields)));

@@ -4,13 +4,14 @@ import { HALF_EMOJI_PROBLEM, hasHalfEmoji, withoutInvisibles } from "../text.js"
 import { kindOf } from "./kinds.js";
 import { PLACEHOLDERS, spellingOf, SPELLINGS, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
 import { clearAround, closeGap } from "./seams.js";
+import { suspectedFields, withFields } from "./suspectedFields.js";
 import { fillTemplate, saysSomething } from "./template.js";
 
 /** The allowed placeholder that `written` most resembles, if it resembles any. */
 function likelyPlaceholder(written, allowed) {
     const typed = spellingOf(written);
-    const asPasted = splitPlaceholders(`[${written.replace(/[{}]/g, "")}]`);
-    if (asPasted.length === 3 && allowed.includes(asPasted[1].name)) return asPasted[1].name;
+    const [pasted] = suspectedFields(`[${written.replace(/[{}]/g, "")}]`)[0]?.names ?? [];
+    if (allowed.includes(pasted)) return pasted;
     const gapTo = (spelling) =>
         typed.length > 2 && spelling.startsWith(typed) ? 1 : distance(typed, spelling);
     const [best] = [...SPELLINGS]
@@ -85,8 +86,31 @@ function crowdedLink(body) {
     return { tag: PLACEHOLDERS[parts.find(isUnsureLink).name].tag, body: apart };
 }
 
-/** Why this body can't be saved, in her words, or null. */
-export function templateProblem(kind, body) {
+/**
+ * The first suspected field that she hasn't answered about: what is `written`, the `question`, and the `fix` that makes
+ * it a field, where this kind of message has one like it.
+ */
+export function pastedDoubt(kind, body, ownWords) {
+    const [suspect] = body.length > LIMITS.template ? [] : suspectedFields(body, ownWords);
+    if (!suspect) return null;
+    const { written } = suspect;
+    const { fields } = kindOf({ kind });
+    const names = suspect.names.map((name) => name ?? likelyPlaceholder(written, fields));
+    if (!names.every((name) => fields.includes(name)))
+        return {
+            written,
+            question: `${written} parece um campo, mas esta mensagem não tem nenhum assim. Apague-o, ou mantenha como texto.`,
+        };
+    const tags = names.map((name) => PLACEHOLDERS[name].tag).join(", ");
+    return {
+        written,
+        question: `${written} é o campo ${tags}, ou é texto seu?`,
+        fix: { title: `Trocar por ${tags}`, body: withFields(body, [{ ...suspect, names }]) },
+    };
+}
+
+/** Why this body can't be saved, in her words, or null. `ownWords` are as for `suspectedFields`. */
+export function templateProblem(kind, body, ownWords) {
     if (withoutInvisibles(body).trim() === "") return "Escreva a mensagem.";
     if (body.length > LIMITS.template) {
         return `A mensagem tem ${body.length} caracteres; o limite é ${LIMITS.template}.`;
@@ -94,6 +118,8 @@ export function templateProblem(kind, body) {
     if (hasHalfEmoji(body)) return HALF_EMOJI_PROBLEM;
     const mistake = firstMistake(kind, body);
     if (mistake) return mistake.problem;
+    const doubt = pastedDoubt(kind, body, ownWords);
+    if (doubt) return doubt.question;
     const { needs } = kindOf({ kind });
     if (needs && !needs.oneOf.some((name) => usesPlaceholder(body, name))) return needs.problem;
     const link = crowdedLink(body);
@@ -106,10 +132,12 @@ export function templateProblem(kind, body) {
 }
 
 /** One tap that mends the field which `templateProblem` names, as `{ title, body }`, or null. */
-export function templateFix(kind, body) {
+export function templateFix(kind, body, ownWords) {
     if (body.length > LIMITS.template) return null;
     const mistake = firstMistake(kind, body);
     if (!mistake) {
+        const doubt = pastedDoubt(kind, body, ownWords);
+        if (doubt) return doubt.fix ?? null;
         const link = crowdedLink(body);
         return link && { title: `Pôr ${link.tag} em outra linha`, body: link.body };
     }

@@ -10,7 +10,7 @@ const starter = (id, name, body) => ({ id: `template-own-${id}`, kind: "own", na
 export const LINK_TEMPLATE = starter(
     "link",
     "Link de agendamento",
-    "Oi, {client}! Quer marcar um horário? É só me chamar por aqui 💛\nSe preferir, escolha o seu pelo link: {link}",
+    "Oi, {client}! Quer marcar um horário? É só me chamar por aqui 😊\nSe preferir, escolha o seu pelo link: {link}",
 );
 
 export const DEFAULT_TEMPLATES = [
@@ -26,7 +26,7 @@ export const DEFAULT_TEMPLATES = [
     starter(
         "care",
         "Cuidados",
-        "Oi, {client}! Para o resultado durar mais, evite água muito quente e produtos fortes nas primeiras 24 horas. Qualquer dúvida, me chama 💛",
+        "Oi, {client}! Para o resultado durar mais, evite água muito quente e produtos fortes nas primeiras 24 horas. Qualquer dúvida, me chama 😊",
     ),
     LINK_TEMPLATE,
 ];

@@ -1,13 +1,12 @@
-import { answerOf } from "../../core/answers.js";
 import { spanWords } from "../../core/dateWords.js";
 import { Refusal } from "../../core/refusal.js";
 import { toIso } from "../../core/time.js";
 import { endOf, findClash, holdsTime } from "../../core/visits.js";
-import { visitById, visitsDuring } from "../queries/visits.js";
-import { mustFind, patch, put, remove } from "../writes.js";
+import { visitsDuring } from "../queries/visits.js";
+import { byServerClock, mustFind, patch, put, remove } from "../writes.js";
 import { clearAnswer } from "./answers.js";
 import { saveClient } from "./clients.js";
-import { forgetCancellation, logCalledOff } from "./messages.js";
+import { keepExpectedTime, logCalledOff } from "./messages.js";
 import { decideMoney, receivePayment, reprice } from "./payments.js";
 
 const BOOKED = { status: "scheduled", cancelledBy: null, cancelReason: null };
@@ -26,12 +25,6 @@ export async function refuseClash(tx, appointment, lead = "Conflito de horário"
     if (!clash) return;
     const { timezone } = await tx.find("business", tx.ownerId);
     throw new Refusal(`${lead}: ${clash.client.name} já tem horário ${spanWords(timezone, clash)}.`);
-}
-
-/** Before a visit leaves its client: if she has said that she can't come, it is she who called it off. */
-async function takeAtHerWord(tx, id) {
-    const visit = await visitById(tx, id);
-    if (visit && answerOf(visit) === false) await logCalledOff(tx, id);
 }
 
 /** A new time or client books a visit again if it is still to happen: a completed one, only if it has yet to start. */
@@ -59,23 +52,21 @@ export async function saveAppointment(tx, { id, client, money, ...fields }) {
     const isNewTime = saved?.start !== appointment.start;
     const isNewClient = saved?.clientId !== appointment.clientId;
     if (saved && (isNewTime || isNewClient)) {
-        appointment.movedFrom = isNewClient ? null : saved.start;
-        if (isNewClient) await takeAtHerWord(tx, id);
+        await keepExpectedTime(tx, id);
         if (isNewClient && money !== "kept") await decideMoney(tx, id, money, appointment.clientId);
         await clearAnswer(tx, id);
-        if (isBookedAgain(appointment, tx.now)) {
-            Object.assign(appointment, BOOKED);
-            await forgetCancellation(tx, appointment);
-        }
+        if (isBookedAgain(appointment, tx.now)) Object.assign(appointment, BOOKED);
     }
+    if (isNewClient || (isNewTime && saved.status !== "scheduled"))
+        appointment.bookedAt = toIso(await byServerClock(tx, tx.now));
     // An overlap made offline on two phones mustn't stop her from editing a note.
     if (isNewTime || saved.end !== appointment.end || !holdsTime(saved)) await refuseClash(tx, appointment);
     return put(tx, "appointment", appointment);
 }
 
 /**
- * `money` is the fate of what was paid for it, as for `decideMoney`. A cancellation that `isByClient` needs no notice,
- * and with `cancelledBy` "dayOff" everyone gets one.
+ * `money` is the fate of what was paid for it, as for `decideMoney`. A cancellation that `isByClient`
+ * needs no notice.
  */
 export async function setStatus(
     tx,
@@ -87,10 +78,9 @@ export async function setStatus(
     if (!holdsTime(current)) {
         await refuseClash(tx, { ...current, status });
         await clearAnswer(tx, id);
-        await forgetCancellation(tx, current);
     }
+    if (status === "cancelled") await keepExpectedTime(tx, id);
     if (isByClient) await logCalledOff(tx, id);
-    else if (status === "cancelled" && !cancelledBy) await takeAtHerWord(tx, id);
     await decideMoney(tx, id, money);
     await patch(tx, "appointment", id, { status, cancelledBy, cancelReason });
 }
@@ -108,6 +98,6 @@ export const explainCancellation = (tx, id, cancelReason) => patch(tx, "appointm
 export async function deleteAppointment(tx, id, money) {
     if (money === "kept") return keepMoney(tx, await mustFind(tx, "appointment", id));
     await decideMoney(tx, id, money);
-    await takeAtHerWord(tx, id);
+    await keepExpectedTime(tx, id);
     await remove(tx, "appointment", [id]);
 }

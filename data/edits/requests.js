@@ -3,7 +3,8 @@ import { REQUEST_LABELS, requestStatus } from "../../core/requests.js";
 import { toIso } from "../../core/time.js";
 import { inTheWayOf, pendingRequests, requestById } from "../queries/requests.js";
 import { byServerClock, mustFind, patch, putBorn } from "../writes.js";
-import { NEW_APPOINTMENT, refuseClash } from "./appointments.js";
+import { clearAnswer } from "./answers.js";
+import { NEW_APPOINTMENT, refuseClash, saveAppointment } from "./appointments.js";
 import { newClient } from "./clients.js";
 
 async function mustBePending(tx, id) {
@@ -34,6 +35,7 @@ export async function acceptRequest(tx, id, clientId) {
         serviceIds: [service.id],
         priceCents: request.priceCents,
         bookingRequestId: id,
+        bookedAt: toIso(await byServerClock(tx, tx.now)),
     };
     await refuseClash(tx, appointment, "Horário não está mais livre");
     if (!clientId) {
@@ -53,6 +55,16 @@ export async function acceptAsBooked(tx, id) {
     await patch(tx, "client", booked.clientId, { phone: request.clientPhone });
     await patch(tx, "appointment", booked.id, { bookingRequestId: id });
     await markAccepted(tx, id, booked.id);
+}
+
+/** "Remarcar": the visit that she declined moves to the time that she has asked for, with its money. */
+export async function acceptAsMove(tx, id) {
+    const request = await mustBePending(tx, id);
+    const { declined } = await inTheWayOf(tx, request);
+    if (!declined) throw new Refusal("Esse agendamento já foi alterado.");
+    await saveAppointment(tx, { id: declined.id, start: request.start, bookingRequestId: id });
+    await clearAnswer(tx, declined.id);
+    await markAccepted(tx, id, declined.id);
 }
 
 const markRejected = (tx, id, how) =>

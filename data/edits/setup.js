@@ -63,9 +63,11 @@ async function recordIdOf(tx, template) {
 }
 
 /** Changes the template `id`, which may still be a default, or adds one of her own. */
-export async function saveTemplate(tx, { id, ...fields }) {
+export async function saveTemplate(tx, { id, ...changes }) {
     const { templates } = await readSetup(tx);
     const shown = templates.find((template) => template.id === id);
+    // `ownWords` also shows that a body is no earlier release's default (templateUpgrade.js).
+    const fields = { ...(changes.body && { ownWords: shown?.ownWords ?? "" }), ...changes };
     if (id) return patch(tx, "messageTemplate", shown ? await recordIdOf(tx, shown) : id, fields);
     if (templates.filter(isOwn).length >= LIMITS.ownTemplates) {
         throw new Refusal(

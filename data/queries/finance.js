@@ -20,7 +20,7 @@ export async function expenseCategories(sql) {
 }
 
 /** A deleted client's debts are no longer charged, so they aren't counted either. */
-const DEBTS = `holding h INDEXED BY holdingOwed CROSS JOIN client c ON c.id = h.clientId
+export const DEBTS = `holding h INDEXED BY holdingOwed CROSS JOIN client c ON c.id = h.clientId
     WHERE h.owedCents > 0 AND c.deletedAt IS NULL`;
 
 /** Who owes, how much, for how many visits and `since` when: the oldest debt first. */

@@ -9,7 +9,7 @@ export const RECENT_MESSAGES = `json((
 
 export const clientMessages = (sql, clientId, limit) =>
     sql.records(
-        "SELECT data FROM messageLog WHERE clientId = ? AND data ->> 'skipped' IS NOT 1 ORDER BY sentAt DESC LIMIT ?",
+        "SELECT data FROM messageLog WHERE clientId = ? AND data ->> 'text' != '' ORDER BY sentAt DESC LIMIT ?",
         clientId,
         limit,
     );

@@ -1,3 +1,4 @@
+import { answerOf } from "../../core/answers.js";
 import { isForRequester, requestStatus } from "../../core/requests.js";
 import { overlaps } from "../../core/slots.js";
 import { dateIn, spanOfDays, toIso } from "../../core/time.js";
@@ -5,7 +6,7 @@ import { holdsTime } from "../../core/visits.js";
 import { byServerClock } from "../writes.js";
 import { blocksDuring } from "./blocks.js";
 import { messagesAbout } from "./messages.js";
-import { VISIT, visitsDuring } from "./visits.js";
+import { declinedVisits, VISIT, visitsDuring } from "./visits.js";
 
 /** A request that doesn't carry its own price or end takes the service's. */
 const REQUESTS = `SELECT json_set(r.data,
@@ -36,17 +37,32 @@ export const requestHistory = (sql, now, limit) =>
 
 export const requestById = (sql, id) => sql.record(`${REQUESTS} WHERE r.id = ?`, id);
 
-/** What stands in a request's way: a visit `booked` by hand for the same person on that day, any `clash`, any `block`. */
+export const requestsUnder = async (sql, span, now) =>
+    (await pendingRequests(sql, now)).filter((request) => overlaps(request, span));
+
+/**
+ * What stands in a request's way: a visit for its service that the same person has `declined`, one that was `booked`
+ * for her by hand on that day, any `clash`, any `block`.
+ */
 export async function inTheWayOf(sql, request) {
     const { timezone } = await sql.record("SELECT data FROM business");
     const { from, to } = spanOfDays(timezone, dateIn(timezone, request.start));
     const visits = (await visitsDuring(sql, { from, to: [to, request.end].sort()[1] })).filter(holdsTime);
     const clashes = visits.filter((visit) => overlaps(visit, request));
     const [block] = await blocksDuring(sql, { from: request.start, to: request.end });
-    const booked = [...clashes, ...visits.filter(({ status }) => status === "scheduled")].find(
-        (visit) => !visit.bookingRequestId && isForRequester(visit, request),
+    const hasService = ({ serviceIds }) => serviceIds.includes(request.serviceId);
+    const hers = [...clashes, ...visits.filter(({ status }) => status === "scheduled")].filter(
+        (visit) => !visit.bookingRequestId && isForRequester(visit, request) && answerOf(visit) !== false,
     );
-    return { booked, clash: clashes[0], block };
+    const declined = (await declinedVisits(sql, request.createdAt)).find(
+        (visit) => isForRequester(visit, request) && hasService(visit),
+    );
+    return {
+        declined,
+        booked: hers.find(hasService) ?? hers[0],
+        clash: clashes.find(({ id }) => id !== declined?.id),
+        block,
+    };
 }
 
 export async function requestsToDecide(sql, now) {

@@ -13,8 +13,8 @@ import StackScreen from "../../components/layout/StackScreen";
 import SendButton from "../../components/messages/SendButton";
 import { StampCard } from "../../components/messages/Stamp";
 import Shortcut from "../../components/Shortcut";
+import { answerOf } from "../../core/answers";
 import { confirmationDraft, dayReminderDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts";
-import { findClash } from "../../core/visits";
 import { useVisit } from "../../store/agenda/appointments";
 import { useSalonClock } from "../../store/runtime/clock";
 import { choose } from "../../store/runtime/sheets";
@@ -38,7 +38,7 @@ function Stamps({ visit, sameDay }) {
     const clock = useSalonClock();
     return (
         <>
-            {visit.status === "scheduled" && (
+            {visit.status === "scheduled" && answerOf(visit) !== false && (
                 <>
                     <StampCard
                         draft={reminderDraft([visit], clock)}
@@ -54,8 +54,8 @@ function Stamps({ visit, sameDay }) {
 
 /** For the cancelled visit whose time this one has just taken. */
 function FormerFollowUps({ id }) {
-    const { visit } = useVisit(id);
-    return visit && <VisitFollowUps visit={visit} />;
+    const context = useVisit(id);
+    return context.visit && <VisitFollowUps {...context} />;
 }
 
 function Visit({ formerId, ...context }) {
@@ -84,8 +84,8 @@ function Visit({ formerId, ...context }) {
             {/* A new status starts again at the top, where its message is offered. */}
             <Scroll key={visit.status}>
                 {formerId && <FormerFollowUps id={formerId} />}
-                <VisitFollowUps visit={visit} />
-                <VisitSummary visit={visit} clash={findClash(visit, sameDay)} />
+                <VisitFollowUps {...context} />
+                <VisitSummary visit={visit} sameDay={sameDay} />
                 <Row wrap style={styles.shortcuts}>
                     {shortcuts.map((action) =>
                         action.draft ? (

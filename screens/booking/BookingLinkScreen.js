@@ -17,7 +17,6 @@ import { useSalon } from "../../store/messages/send";
 import { useLinkDraft } from "../../store/messages/templates";
 import { useSetup } from "../../store/runtime/book";
 import { copy, share } from "../../store/runtime/clipboard";
-import { useIsLinkBehind } from "../../store/salon/link";
 import { saveService, updateBusiness, useActiveServices, useBookingLink } from "../../store/salon/setup";
 
 const COPIED = "Link copiado.";
@@ -40,7 +39,7 @@ export default function BookingLinkScreen({ navigation }) {
     const services = useActiveServices();
     const linkDraft = useLinkDraft();
     const salon = useSalon();
-    const isBehind = useIsLinkBehind();
+
     return (
         <StackScreen title="Link de agendamento">
             <OfflineBanner words={DELAYS} />
@@ -48,7 +47,7 @@ export default function BookingLinkScreen({ navigation }) {
                 <Card>
                     <SwitchRow
                         title="Receber pedidos"
-                        detail={switchWords(business.bookingEnabled, isBehind)}
+                        detail={switchWords(business.bookingEnabled, business.isUnsent)}
                         value={business.bookingEnabled}
                         onChange={(bookingEnabled) => updateBusiness({ bookingEnabled })}
                     />

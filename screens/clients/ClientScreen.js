@@ -44,7 +44,7 @@ const ROWS_IN_VIEW = 3;
 const SentMessage = ({ message, history }) => (
     <Card>
         <AppText variant="strong">{labelOf(message)}</AppText>
-        {message.text !== "" && <ChatBubble text={message.text} />}
+        <ChatBubble text={message.text} />
         <Row spread wrap>
             <StampText message={message} />
             <TakeBackButton stamp={{ ids: repeatsOf(message, history) }} />

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
@@ -16,9 +16,15 @@ import DueCard from "../../components/messages/DueCard";
 import Note from "../../components/Note";
 import ProgressBar from "../../components/ProgressBar";
 import { dateWords } from "../../core/dateWords";
-import { withHeadKept } from "../../core/messaging/due";
-import { SECTIONS } from "../../core/messaging/sections";
-import { offerSectionOptions, remindThrough, turnSectionOn, useDueList } from "../../store/messages/due";
+import { SECTIONS, withHeadKept } from "../../core/messaging/sections";
+import {
+    offerSectionOptions,
+    readFewRows,
+    readMoreRows,
+    remindThrough,
+    turnSectionOn,
+    useDueList,
+} from "../../store/messages/due";
 import { usePreferences } from "../../store/runtime/preferences";
 import { size, space } from "../../theme";
 
@@ -28,12 +34,14 @@ function useSteadySections(sections = []) {
     const isFocused = useIsFocused();
     const steady = withHeadKept(sections, head);
     const first =
-        isFocused && steady[0]?.isDue ? { section: steady[0].id, key: steady[0].data[0].key } : null;
-    if (first?.key !== head?.key) setHead(first);
+        isFocused && steady[0]?.isDue ? { section: steady[0].key, row: steady[0].data[0].key } : null;
+    if (first?.row !== head?.row) setHead(first);
     return steady;
 }
 
-function renderRow({ item: { key: _key, section, ...due } }) {
+function renderRow({ item: { key: _key, section, unread, ...due } }) {
+    if (unread)
+        return <Button title={`Mostrar mais (${unread})`} kind="plain" small onPress={readMoreRows} />;
     if (!section) return <DueCard {...due} />;
     return (
         <Row spread style={styles.section}>
@@ -59,9 +67,14 @@ function Desk({ navigation }) {
     const steady = useSteadySections(sections);
     const next = steady.find(({ isDue }) => isDue)?.data[0];
     const rows = steady.flatMap((section) => [
-        { key: section.title, section },
+        { key: section.key, section },
         ...section.data.map((item) => ({ ...item, isNext: item === next })),
+        ...(section.unread > 0 ? [{ key: `${section.key} unread`, unread: section.unread }] : []),
     ]);
+
+    const isUpToDate =
+        declinedCount === 0 && !steady.some(({ isDue, isForSpareTime }) => isDue && !isForSpareTime);
+    useEffect(() => navigation.addListener("blur", readFewRows), [navigation]);
 
     const more = (
         <Column gap="sm">
@@ -118,7 +131,7 @@ function Desk({ navigation }) {
                 initialNumToRender={8}
                 contentContainerStyle={[page.list, styles.list]}
                 ListHeaderComponent={
-                    dueCount + declinedCount === 0 && (
+                    isUpToDate && (
                         <EmptyState
                             icon="checkmark-done-circle-outline"
                             title="Tudo em dia"
@@ -132,7 +145,7 @@ function Desk({ navigation }) {
                         </EmptyState>
                     )
                 }
-                ListFooterComponent={dueCount + declinedCount > 0 && more}
+                ListFooterComponent={sections && !isUpToDate && more}
                 {...pull}
             />
         </TabScreen>

@@ -17,7 +17,8 @@
         <main>
             <h2>{{heading}}</h2>
             <p class="centered lines">{{details}}</p>
-            <form method="post" class="stack {{hideForm}}">
+            <form method="post" class="stack">
+                <input type="hidden" name="shown" value="{{shown}}" />
                 <button class="{{hideYes}}" name="answer" value="yes">Confirmo</button>
                 <button class="second {{hideNo}}" name="answer" value="no">Não vou poder</button>
             </form>

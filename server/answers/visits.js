@@ -1,33 +1,41 @@
 // What the answer page shows of a link's visits, and the storing of an answer.
 import { randomUUID } from "node:crypto";
-import { answerOf, nextAnswer, standingAnswer } from "../../core/answers.js";
+import { answerOf, nextAnswer } from "../../core/answers.js";
 import { keyOf } from "../../core/merge.js";
 import { withAccountLock } from "../accounts/accounts.js";
-import { fieldOf, readFields } from "../sync/fields.js";
+import { readFields } from "../sync/fields.js";
 import { findRecords, ownRecords, storeRecords } from "../sync/records.js";
 
 const ANSWER_FIELDS = ["appointmentId", "clientId", "start", "isComing", "answeredAt"];
 const MOST_ANSWERS = 1000;
 
-/** The visits with their `answer`. */
+/** The visits with their `answers`. */
 async function withAnswers(db, ownerId, visits) {
     const answers = await readFields(
         db,
         ownRecords(db, ownerId)
-            .where("type", "=", "visitAnswer")
             .where(
-                fieldOf(db, "appointmentId"),
+                "client_id",
+                "in",
+                visits.map(({ clientId }) => clientId),
+            )
+            .where(
+                "visit_id",
                 "in",
                 visits.map(({ id }) => id),
             )
+            .where("cents", "is", null)
             .orderBy("updated_at", "desc")
             .limit(MOST_ANSWERS),
         ANSWER_FIELDS,
     );
-    return visits.map((visit) => ({ ...visit, answer: standingAnswer(visit, answers) }));
+    return visits.map((visit) => ({
+        ...visit,
+        answers: answers.filter(({ appointmentId }) => appointmentId === visit.id),
+    }));
 }
 
-/** The visits with their `answer` and `serviceNames`, as the phone has them. */
+/** The visits with their `answers` and `serviceNames`, as the phone has them. */
 export async function withDetails(db, ownerId, visits) {
     const serviceKeys = (visit) => visit.serviceIds.map((id) => ({ type: "service", id }));
     const services = await findRecords(db, ownerId, visits.flatMap(serviceKeys));

@@ -1,3 +1,4 @@
+// Keeps each appointment's totals true to what it holds, for programs and for phones before 1.2.
 import { settle } from "../../core/holdings.js";
 import { chunksOf, groupBy, isSameValue } from "../../core/lists.js";
 import { keyOf } from "../../core/merge.js";
@@ -5,8 +6,6 @@ import { TOTAL_FIELDS, totalsFor } from "../../core/totals.js";
 import { columnsOf } from "../sync/columns.js";
 import { readFields } from "../sync/fields.js";
 import { findRecords, ownRecords, storeRecords } from "../sync/records.js";
-
-// Keeps each appointment's totals true to what it holds, for programs and for phones before 1.2.
 
 const VISIT_FIELDS = ["start", "status", "priceCents", ...TOTAL_FIELDS];
 const PAYMENT_FIELDS = ["appointmentId", "cents", "method", "paidAt", "isKept", "isFromUpload"];

@@ -1,3 +1,5 @@
+// Turns the totals on uploaded appointments into payments, so that nothing behind the server's door reads them.
+// An upload with `changes` comes from release 1.1, and one without is plain: a program's, or release 1.0's.
 import { randomUUID } from "node:crypto";
 import { totalCents } from "../../core/holdings.js";
 import { isSameValue, pick, sortedBy, without } from "../../core/lists.js";
@@ -5,9 +7,6 @@ import { keyOf } from "../../core/merge.js";
 import { paymentsInTotals, receivedOf, TOTAL_FIELDS } from "../../core/totals.js";
 import { findRecords, serverVersion } from "../sync/records.js";
 import { readMoney } from "./totals.js";
-
-// Turns the totals on uploaded appointments into payments, so that nothing behind the server's door reads them.
-// An upload with `changes` comes from release 1.1, and one without is plain: a program's, or release 1.0's.
 
 const NOTHING = { paymentStatus: "unpaid", priceCents: 0 };
 

@@ -1,7 +1,7 @@
+// The parts of a record that are also columns of its row, so that an index can find it.
+import { referenceOf } from "../../core/linkTokens.js";
 import { toMs } from "../../core/time.js";
 import { holdsTime } from "../../core/visits.js";
-
-// The parts of a record that are also columns of its row, so that an index can find it.
 
 const EMPTY = {
     busy_from: null,
@@ -10,6 +10,7 @@ const EMPTY = {
     client_id: null,
     visit_id: null,
     cents: null,
+    reference: null,
 };
 
 export const INDEXED_COLUMNS = Object.keys(EMPTY);
@@ -36,6 +37,8 @@ const COLUMNS = {
         released_by: request.status === "accepted" ? (request.appointmentId ?? null) : null,
     }),
     timeBlock: busy,
+    client: ({ id }) => ({ reference: referenceOf(id) }),
+    visitAnswer: ({ clientId, appointmentId }) => ({ client_id: clientId, visit_id: appointmentId }),
 };
 
 export const columnsOf = ({ type, id, deleted, data }) => ({

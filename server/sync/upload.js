@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 import { LIMITS } from "../../core/limits.js";
 import { ascending, pick, range } from "../../core/lists.js";
 import { keyOf, merge } from "../../core/merge.js";
+import { upgradedTemplate } from "../../core/messaging/templateUpgrade.js";
 import { DECISION } from "../../core/parts.js";
 import { checkRecord } from "../../core/records.js";
 import { fold } from "../../core/text.js";
@@ -48,8 +49,9 @@ function sortOut(uploads, ownerId) {
     return { valid, refused };
 }
 
-/** The server owns a request's content, and the phone its decision. */
+/** The server owns a request's content, and the phone its decision. A template may have pasted fields. */
 function dataMeant({ type, data }, stored) {
+    if (type === "messageTemplate") return upgradedTemplate(data);
     if (type !== "bookingRequest" || !stored) return data;
     const { isReplySkipped: _earlier, ...asked } = stored;
     return { ...asked, rejectReason: null, decidedAt: null, appointmentId: null, ...pick(data, DECISION) };

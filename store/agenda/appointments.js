@@ -6,20 +6,21 @@ import { endOf, holdsTime } from "../../core/visits";
 import * as edits from "../../data/edits/appointments";
 import { logCalledOff } from "../../data/edits/messages";
 import { recentClients, searchClients, usualServiceIds } from "../../data/queries/clients";
-import { visitInContext, visitsByIds } from "../../data/queries/visits";
+import { visitInContext } from "../../data/queries/situation";
+import { visitsByIds } from "../../data/queries/visits";
 import { askSamePerson } from "../clients/clients";
 import { askAboutMoney } from "../money/payments";
-import { currentSetup, useZone, writeBook, writeUndoably } from "../runtime/book";
-import { useSalonClock } from "../runtime/clock";
+import { currentSetup, writeBook, writeUndoably } from "../runtime/book";
+import { shownClock, useSalonClock } from "../runtime/clock";
 import { ask, confirm } from "../runtime/sheets";
 import { showToast } from "../runtime/toast";
 import { readThen, useQuery } from "../runtime/useQuery";
 import { confirmIfBlocked } from "./blocks";
 
-/** `{ visit, sameDay, namedWith }`; `visit` is null once it is deleted. */
-export const useVisit = (id) => useQuery(visitInContext, id, useZone()) ?? {};
+/** As `visitInContext`; `visit` is null once it is deleted. */
+export const useVisit = (id) => useQuery(visitInContext, id, useSalonClock()) ?? {};
 
-export const withVisit = (id, show) => readThen(show, visitInContext, id, currentSetup().business.timezone);
+export const withVisit = (id, show) => readThen(show, visitInContext, id, shownClock());
 
 export const useVisits = (ids) => useQuery(visitsByIds, ids);
 

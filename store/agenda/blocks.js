@@ -1,6 +1,7 @@
 import { blockTitle, blockWords } from "../../core/blocks";
 import * as edits from "../../data/edits/blocks";
 import { blocksDuring, visitsUnder } from "../../data/queries/blocks";
+import { requestsUnder } from "../../data/queries/requests";
 import { currentSetup, readBook, writeBook } from "../runtime/book";
 import { useSalonClock } from "../runtime/clock";
 import { ask, choose, confirmThen } from "../runtime/sheets";
@@ -9,14 +10,16 @@ import { useQuery } from "../runtime/useQuery";
 export const useVisitsUnder = ({ start, end }) =>
     useQuery(visitsUnder, { start, end }, useSalonClock().now) ?? [];
 
-/** Asks first about the visits under its `span`, if that is given. Resolves to `{ isDayOff }`, or to undefined when she backs out. */
+/** Asks first about the visits and requests under its `span`, if that is given. Resolves to `{ isDayOff }`, or to undefined when she backs out. */
 export async function saveBlock(block) {
-    const visits = block.span ? await readBook(visitsUnder, block.span, Date.now()) : [];
-    if (visits.length > 0) {
-        const visitIds = visits.map(({ id }) => id);
+    const under = (query) => (block.span ? readBook(query, block.span, Date.now()) : []);
+    const [visits, requests] = [await under(visitsUnder), await under(requestsUnder)];
+    if (visits.length + requests.length > 0) {
+        const [visitIds, requestIds] = [visits, requests].map((records) => records.map(({ id }) => id));
         const isDayOff = await ask("dayOff", {
             visits,
-            onSave: ({ reason }) => writeBook(edits.callOffDay, block, { visitIds, reason }),
+            requests,
+            onSave: ({ reason }) => writeBook(edits.callOffDay, block, { visitIds, requestIds, reason }),
         });
         if (isDayOff === undefined) return undefined;
         if (isDayOff) return { isDayOff };

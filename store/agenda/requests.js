@@ -19,10 +19,21 @@ export const useRequestHistory = () => usePagedQuery(requestHistory, useSalonClo
 
 export const useRequest = (id) => useQuery(requestById, id);
 
-/** Syncs first, in case another phone took the time. Each of these resolves to whether she decided. */
-export async function acceptRequest({ id, start, end, clientName: name, clientPhone: phone }) {
+/** Syncs first, in case another phone took the time. */
+async function mayTakeTimeOf({ start, end }) {
     if (!useSync.getState().isOffline) await syncNow(SYNC_PATIENCE_MS);
-    if (!(await confirmIfBlocked({ start, end }))) return false;
+    return confirmIfBlocked({ start, end });
+}
+
+export async function acceptAsMove(request) {
+    if (!(await mayTakeTimeOf(request))) return false;
+    await writeBook(edits.acceptAsMove, request.id);
+    return true;
+}
+
+/** Each of these answers resolves to whether she decided. */
+export async function acceptRequest({ id, clientName: name, clientPhone: phone, ...request }) {
+    if (!(await mayTakeTimeOf(request))) return false;
     const client = await askSamePerson(
         { name, phone },
         { isObvious: (known) => firstNamesMatch(known.name, name) },

@@ -1,16 +1,25 @@
-import { readDueList } from "../../data/queries/due";
-import { useSalonClock } from "../runtime/clock";
+import { create } from "zustand";
+import { readDueList, ROWS_READ } from "../../data/queries/due";
+import { readBook } from "../runtime/book";
+import { shownClock, useSalonClock } from "../runtime/clock";
 import { forgetLastAction } from "../runtime/lastAction";
-import { preferences, setPreferences, usePreferences } from "../runtime/preferences";
+import { preferences, usePreferences } from "../runtime/preferences";
 import { choose } from "../runtime/sheets";
 import { useLateQuery, useQuery } from "../runtime/useQuery";
+import { setAlertPreferences } from "./alerts";
 import { skipMessages } from "./send";
+
+const useRowsRead = create(() => ROWS_READ);
+
+export const readMoreRows = () => useRowsRead.setState((rows) => rows * 3, true);
+
+export const readFewRows = () => useRowsRead.setState(ROWS_READ, true);
 
 function useDueChoices() {
     const { zone, now } = useSalonClock();
     const remindThrough = usePreferences((state) => state.remindThrough);
     const sectionsOff = usePreferences((state) => state.sectionsOff);
-    return { zone, now, remindThrough, sectionsOff };
+    return { zone, now, remindThrough, sectionsOff, rowsRead: useRowsRead() };
 }
 
 export const useDueList = () => useQuery(readDueList, useDueChoices());
@@ -23,7 +32,7 @@ export function useDueCount() {
 
 function changeDesk(changes) {
     forgetLastAction();
-    setPreferences(changes);
+    setAlertPreferences(changes);
 }
 
 export const remindThrough = (date) => changeDesk({ remindThrough: date });
@@ -31,9 +40,19 @@ export const remindThrough = (date) => changeDesk({ remindThrough: date });
 export const turnSectionOn = (id) =>
     changeDesk({ sectionsOff: preferences().sectionsOff.filter((each) => each !== id) });
 
-export async function offerSectionOptions({ id, title, data }) {
+async function skipSection({ key, data, unread }) {
+    const choices = { ...preferences(), ...shownClock(), rowsRead: data.length + unread };
+    const rows =
+        unread > 0
+            ? (await readBook(readDueList, choices)).sections.find((each) => each.key === key).data
+            : data;
+    await skipMessages(rows.map(({ draft }) => draft));
+}
+
+export async function offerSectionOptions(section) {
+    const { id, title, data, unread } = section;
     const action = await choose(title, "Uma seção desligada some desta lista até você ligá-la de novo.", [
-        { label: `Pular todas (${data.length})`, value: () => skipMessages(data.map(({ draft }) => draft)) },
+        { label: `Pular todas (${data.length + unread})`, value: () => skipSection(section) },
         {
             label: "Desligar esta seção",
             value: () => changeDesk({ sectionsOff: [...preferences().sectionsOff, id] }),

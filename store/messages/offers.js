@@ -33,12 +33,12 @@ export function useFreeDays(dates, durationMin, exceptId) {
     return busy && freeDays({ ...setup, busy, dates, now, durationMin: durationMin || shortestVisit(setup) });
 }
 
-/** The drafts for "Mensagem": undefined while they are read, and none once the client or the visit is gone. */
+/** The drafts for "Mensagem": undefined while they are read, and null once the client or the visit is gone. */
 export function useOffers(place) {
     const clock = useSalonClock();
     const { templates } = useSetup();
     const situation = useQuery(readSituation, place, clock);
     const days = useFreeDays(daysFrom(clock.today, DAYS_OFFERED));
     if (situation === undefined || !days) return undefined;
-    return situation ? offersFor({ ...situation, freeDays: days, clock }, templates) : [];
+    return situation && offersFor({ ...situation, freeDays: days, clock }, templates);
 }

@@ -1,10 +1,11 @@
 // The one send path: every WhatsApp message, from any screen, goes through sendMessage.
 import { composeMessage, detailToAsk, holeIn } from "../../core/messaging/compose";
+import { isNotice } from "../../core/messaging/heard";
 import { logEntry } from "../../core/messaging/logEntry";
 import { templateOf } from "../../core/messaging/templates";
 import { Refusal } from "../../core/refusal";
 import { saveClient } from "../../data/edits/clients";
-import { logSkips, removeMessages } from "../../data/edits/messages";
+import { logMessages, removeMessages } from "../../data/edits/messages";
 import { updateBusiness } from "../../data/edits/setup";
 import { serverUrl } from "../../device/serverAddress";
 import { copyText } from "../../device/system";
@@ -53,7 +54,8 @@ export async function sendMessage(draft, business = currentSetup().business) {
 
     const text = composeMessage(draft, salon);
     const words = client.name ? `Você abriu a conversa de ${client.name}` : "Você abriu o WhatsApp";
-    const recorded = recordMessage(words, draft, text, templateOf(draft, salon.templates));
+    // Only opening the chat is no message.
+    const recorded = text !== "" && recordMessage(words, draft, text, templateOf(draft, salon.templates));
     const isOpened = await openOrCopy(client.phone, text, recorded);
     const id = await recorded;
     if (id && !isOpened) await writeBook(removeMessages, [id]);
@@ -63,10 +65,15 @@ export async function sendMessage(draft, business = currentSetup().business) {
 /** "Testar comigo": her own chat, and no stamp. */
 export const sendToMyself = (text) => openOrCopy(currentSetup().business.whatsappPhone, text);
 
+function skipWords([first, ...others]) {
+    if (others.length > 0) return `Você pulou ${others.length + 1} mensagens`;
+    return isNotice(first) ? `${first.client.name} já sabe` : `Você pulou ${first.client.name}`;
+}
+
 export const skipMessages = (drafts) =>
     writeUndoably(
-        `Você pulou ${drafts.length > 1 ? `${drafts.length} mensagens` : drafts[0].client.name}`,
-        logSkips,
+        skipWords(drafts),
+        logMessages,
         drafts.map((draft) => logEntry(draft, null, Date.now())),
     );
 

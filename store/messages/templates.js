@@ -3,9 +3,8 @@ import { ANYONE } from "../../core/messaging/drafts";
 import { kindOf, labelOf } from "../../core/messaging/kinds";
 import { usesPlaceholder } from "../../core/messaging/placeholders";
 import { LINK_TEMPLATE, ownDraft, templateOf } from "../../core/messaging/templates";
-import { toIso } from "../../core/time";
 import * as edits from "../../data/edits/setup";
-import { exampleVisit } from "../../data/queries/visits";
+import { exampleVisit } from "../../data/queries/situation";
 import { actionOf, useSetup, writeBook } from "../runtime/book";
 import { useSalonClock } from "../runtime/clock";
 import { confirmThen } from "../runtime/sheets";
@@ -33,7 +32,7 @@ export const deleteTemplate = (template) =>
 export function usePreview() {
     const clock = useSalonClock();
     const salon = useSalon();
-    const example = useQuery(exampleVisit, toIso(clock.now), clock.zone);
+    const example = useQuery(exampleVisit, clock);
     return (
         example &&
         ((template, options) => composeMessage(previewDraft(template, example, clock), salon, options))

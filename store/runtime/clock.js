@@ -35,6 +35,9 @@ function sharedClock(zone, now) {
     return shared;
 }
 
+/** The clock as the screens have it, to read ahead what one of them will ask for. */
+export const shownClock = () => sharedClock(currentSetup().business.timezone, useClock.getState().now);
+
 export function useSalonClock() {
     const now = useClock((state) => state.now);
     return sharedClock(useZone(), now);

@@ -10,7 +10,7 @@ const listAt = (wallClock, book) =>
     dueList({
         visits: [],
         unpaid: [],
-        changed: [],
+        thankedIds: [],
         lapsed: [],
         called: [],
         celebrating: [],

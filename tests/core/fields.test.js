@@ -10,15 +10,15 @@ import {
     previewDraft,
 } from "../../core/messaging/compose.js";
 import { ANYONE } from "../../core/messaging/drafts.js";
-import { withHeadKept } from "../../core/messaging/due.js";
 import { freeTimesDraft, freeTimesWords } from "../../core/messaging/freeTimes.js";
 import { kindOf } from "../../core/messaging/kinds.js";
 import { PLACEHOLDERS } from "../../core/messaging/placeholders.js";
+import { withHeadKept } from "../../core/messaging/sections.js";
 import { DEFAULT_TEMPLATES, ownDraft } from "../../core/messaging/templates.js";
 import { aBusiness, aSalon, at, aVisit, clockAt, ZONE } from "../support/samples.js";
 
 const visit = aVisit("v", "2027-05-14 14:00", {
-    client: { id: "ana", name: "Ana", booked: [at("2027-05-01 09:00"), at("2027-05-14 14:00")] },
+    client: { id: "ana", name: "Ana", next: { start: at("2027-05-14 14:00") } },
 });
 const own = (body, client = visit.client, named = visit) => ownDraft({ kind: "own", body }, client, named);
 const PUBLIC = {
@@ -31,6 +31,7 @@ test("every default fills every field of its kind, with nothing missing", () => 
     for (const template of DEFAULT_TEMPLATES) {
         for (const field of kindOf(template).fields) {
             const draft = previewDraft({ ...template, body: PLACEHOLDERS[field].tag }, {}, clock);
+            if (field === "invite") draft.client.next = null;
             assert.notEqual(composeMessage(draft, aSalon(PUBLIC)), "", `${template.kind} ${field}`);
         }
     }
@@ -54,7 +55,7 @@ test("the next visit, the key and a deposit's parts read as a person would write
         composeMessage(chargeDraft([visit], salon.now, 3000), salon, {
             isFolded: true,
         }),
-        /fica em R\$ 30,00\. O total é R\$ 80,00, e depois deste Pix ficam faltando R\$ 50,00\.\nSegue o Pix:\n\[código Pix\]$/,
+        /fica em R\$ 30,00\. O total é R\$ 80,00, e depois deste Pix ficam faltando R\$ 50,00\.\nChave Pix: 246.813.579-28\nPix Copia e Cola:\n\[código Pix\]$/,
     );
 });
 
@@ -103,9 +104,9 @@ test("free times are a line a day, from its first to its last, and not too many"
 });
 
 test("the row under her thumb stays first when another arrives", () => {
-    const section = (title, ...keys) => ({ title, isDue: true, data: keys.map((key) => ({ key })) });
+    const section = (title, ...keys) => ({ key: title, isDue: true, data: keys.map((key) => ({ key })) });
     const sections = [section("Avisos", "new"), section("Lembretes", "undone", "next")];
-    assert.deepEqual(withHeadKept(sections, { title: "Lembretes", key: "next" }), [
+    assert.deepEqual(withHeadKept(sections, { section: "Lembretes", row: "next" }), [
         section("Lembretes", "next", "undone"),
         sections[0],
     ]);

@@ -58,7 +58,7 @@ const filled = Object.entries({
     "R$ {valor},00 ou *{total}* reais.": "R$ 80,00 ou *R$ 160,00*.",
     "{valor},00 Reais, realmente": "R$ 80,00, realmente",
     "{valor} R$ {total}": "R$ 80,00 R$ 160,00",
-    "às [HORÁRIO]h, {hora}hs, {hora} HRS ou {hora}:00h": "às 14h, 14h, 14h ou 14h",
+    "às {HORÁRIO}h, {hora}hs, {hora} HRS ou {hora}:00h": "às 14h, 14h, 14h ou 14h",
     "*{hora} horas* ou {próximo horário}h!": "*14h* ou sexta, 08/01, às 9h30!",
     "{hora} hoje, {hora} há vaga, {hora} hora de Brasília": "14h hoje, 14h há vaga, 14h hora de Brasília",
     "{serviço} horas depois": "Manicure horas depois",

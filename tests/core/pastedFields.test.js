@@ -1,14 +1,35 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { MESSAGE_KINDS } from "../../core/messaging/kinds.js";
 import { inPortuguese, PLACEHOLDERS } from "../../core/messaging/placeholders.js";
 import { fillTemplate } from "../../core/messaging/template.js";
-import { templateFix, templateProblem } from "../../core/messaging/templateCheck.js";
+import { pastedDoubt, templateFix, templateProblem } from "../../core/messaging/templateCheck.js";
+import { upgradedTemplate } from "../../core/messaging/templateUpgrade.js";
 import { readCases } from "../support/cases.js";
+
+/** A stored body after the upgrade, as the editor shows it. */
+const converted = (body) => inPortuguese(upgradedTemplate({ kind: "reminder", body }).body);
+
+test("only braces are filled, and a suspect is asked about until she keeps it as her words", () => {
+    const body = "Responda com (nome) e (horário) desejado. Cupom $MAE10";
+    assert.equal(fillTemplate(body, { client: "Ana", time: "10h" }), body);
+    assert.match(templateProblem("own", body), /^\(nome\) é o campo \{cliente\}/);
+    assert.match(templateProblem("own", body, "(nome)\n(horário)"), /^\$MAE parece um campo/);
+    const kept = { kind: "own", body, ownWords: "(nome)\n(horário)\n$MAE" };
+    assert.deepEqual([templateProblem("own", body, kept.ownWords), upgradedTemplate(kept)], [null, kept]);
+});
+
+test("an earlier default becomes today's, unless she has saved it since", () => {
+    const body =
+        "Feliz aniversário, {cliente}! 🎉 Muita saúde, alegria e um ano lindo para você!\nCom carinho, {salão}";
+    assert.equal(upgradedTemplate({ kind: "birthday", body }).body, MESSAGE_KINDS.birthday.body);
+    assert.equal(upgradedTemplate({ kind: "birthday", body, ownWords: "" }).body, body);
+});
 
 for (const { body, isField } of readCases("saved-and-pasted").pasted) {
     test(`${JSON.stringify(body)} ${isField ? "has" : "has no"} pasted field`, () => {
-        assert.equal(templateProblem("reminder", body), null);
-        assert.equal(inPortuguese(body) !== body, isField);
+        assert.equal(Boolean(templateProblem("reminder", body) && templateFix("reminder", body)), isField);
+        assert.equal(converted(body) !== body, isField);
     });
 }
 
@@ -28,7 +49,7 @@ test("every placeholder is read in every kind of marks", () => {
             "*|x|*",
         ]) {
             const body = `Veja ${marks.replace("x", tag.slice(1, -1).toUpperCase())} aqui`;
-            assert.equal(fillTemplate(body, { [name]: "isto" }), "Veja isto aqui", body);
+            assert.equal(fillTemplate(converted(body), { [name]: "isto" }), "Veja isto aqui", body);
         }
     }
 });
@@ -66,7 +87,7 @@ test("a field is read under the names that other apps give it", () => {
         "{serviço}, {data}, {hora}": ["[serviço, data e hora]"],
     };
     for (const [tag, all] of Object.entries(names))
-        for (const written of all) assert.equal(inPortuguese(`Oi, ${written}!`), `Oi, ${tag}!`);
+        for (const written of all) assert.equal(converted(`Oi, ${written}!`), `Oi, ${tag}!`);
 });
 
 test("ordinary brackets, handles and tags stay her words", () => {
@@ -88,7 +109,7 @@ test("ordinary brackets, handles and tags stay her words", () => {
         "Chegue no HORÁRIO! Hoje é DIA de unha. Mudança de DATA. Atenção: VALOR novo",
         "Bom dia, CLIENTE querida! Me mande NOME, CPF e ENDEREÇO. Estou em DIA.",
     ]) {
-        assert.equal(inPortuguese(body), body);
+        assert.equal(converted(body), body);
         assert.equal(templateProblem("reminder", body), null, body);
     }
 });
@@ -110,7 +131,7 @@ test("a field that doesn't exist here is named, and a stored template never show
         "(xx,xx)",
     ]) {
         assert.ok(templateProblem("reminder", `Oi, ${written}!`).includes(written));
-        assert.equal(fillTemplate(`Oi, ${written}!`, { client: "Ana" }), "Oi!");
+        assert.equal(fillTemplate(converted(`Oi, ${written}!`), { client: "Ana" }), "Oi!");
     }
 });
 
@@ -121,10 +142,10 @@ test("one tap mends the field that is named", () => {
             "Trocar por {cliente}",
             "Oi, {cliente}, tudo bem?",
         ]);
-    assert.deepEqual(fixed("Oi!\nBeijo, [Seu nome]!"), ["Apagar [Seu nome]", "Oi!\nBeijo!"]);
-    assert.deepEqual(fixed("Oi!\n[hora]\nBeijo"), ["Apagar [hora]", "Oi!\nBeijo"]);
-    assert.deepEqual(fixed("Oi!\nHorário: [hora]"), ["Apagar [hora]", "Oi!"]);
-    assert.equal(templateFix("birthday", "Oi, [nome]!"), null);
+    assert.deepEqual(fixed("Oi!\nBeijo, {profissional}!"), ["Apagar {profissional}", "Oi!\nBeijo!"]);
+    assert.deepEqual(fixed("Oi!\n{hora}\nBeijo"), ["Apagar {hora}", "Oi!\nBeijo"]);
+    assert.deepEqual(fixed("Oi!\nHorário: {hora}"), ["Apagar {hora}", "Oi!"]);
+    assert.equal(templateFix("birthday", "Oi, {nome}!"), null);
 });
 
 test("round brackets after a finished phrase are her aside", () => {
@@ -139,7 +160,7 @@ test("round brackets after a finished phrase are her aside", () => {
         "(Pix) Pode pagar na hora",
         "Pagamento: (Pix) ou dinheiro",
     ]) {
-        assert.equal(inPortuguese(body), body);
+        assert.equal(converted(body), body);
         assert.equal(templateProblem("reminder", body), null, body);
     }
 });
@@ -155,7 +176,7 @@ test("round brackets where the sentence lacks a word are a field", () => {
         "Oi!\n📅 (data do agendamento)\nBeijo": "Oi!\n📅 {data}\nBeijo",
         "Parabéns (nome da cliente)! Até amanhã (data)": "Parabéns {cliente}! Até amanhã {data}",
     }))
-        assert.equal(inPortuguese(body), read);
+        assert.equal(converted(body), read);
 });
 
 test("a word in capitals is a field where it can't be her own", () => {
@@ -171,10 +192,10 @@ test("a word in capitals is a field where it can't be her own", () => {
         "Serviço: SERVIÇO\n*Data:* DATA\nOnde: ENDEREÇO":
             "Serviço: {serviço}\n*Data:* {data}\nOnde: {endereço}",
     }))
-        assert.equal(inPortuguese(body), read);
+        assert.equal(converted(body), read);
 });
 
 test("a field of other apps is named wherever it stands", () => {
     for (const written of ["[valor do sinal]", "[forma de pagamento]"])
-        assert.equal(templateFix("own", `Oi! Confira ${written} hoje`).title, `Apagar ${written}`);
+        assert.equal(pastedDoubt("own", `Oi! Confira ${written} hoje`).written, written);
 });

@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { daysFrom } from "../../core/calendar.js";
+import { callBackDraft } from "../../core/messaging/drafts.js";
 import { completeVisit, setStatus } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { saveService } from "../../data/edits/setup.js";
+import { lastVisitOf } from "../../data/queries/callBacks.js";
 import { openDesk } from "../support/desk.js";
 
 async function came(desk, clientId, wallClock, money = { payment: { method: "pix" } }) {
@@ -27,7 +29,7 @@ test("a client is called back once, not once she has booked, and again after her
     const booked = await desk.add(ana, "2027-03-01 10:00");
     assert.deepEqual(await calledOn(desk, "2027-02-16"), []);
     await desk.book.write(setStatus, booked, "no_show");
-    assert.deepEqual(await calledOn(desk, "2027-03-02"), ["Ana"]);
+    assert.deepEqual([await calledOn(desk, "2027-03-15"), await calledOn(desk, "2027-03-16")], [[], ["Ana"]]);
     await desk.sendFirst("Hora de voltar");
     assert.deepEqual(
         [await desk.outline(), await calledOn(desk, "2027-04-20")],
@@ -80,4 +82,19 @@ test("her page has Retorno whenever Hora de voltar lists her, even if her last v
     await desk.add(clientId, "2027-03-01 10:00");
     assert.deepEqual(await calledOn(desk, "2027-05-13"), ["Ana"]);
     assert.ok((await desk.offeredTo(clientId)).includes("call_back"));
+});
+
+test("a Retorno sent early doesn't count, and a cancellation or a pending request holds the call back", async () => {
+    const desk = await openDesk("2027-01-01 09:00");
+    const ana = await desk.addClient("Ana", "+5521987654321");
+    await came(desk, ana, "2027-01-01 10:00");
+    desk.setClock("2027-01-10 10:00");
+    await desk.send(callBackDraft(await desk.book.read(lastVisitOf, ana, desk.clock())));
+    assert.deepEqual(await calledOn(desk, "2027-02-20"), ["Ana"]);
+    const id = await desk.add(ana, "2027-05-01 10:00");
+    desk.wait(60);
+    await desk.book.write(setStatus, id, "cancelled");
+    assert.deepEqual([await calledOn(desk, "2027-02-21"), await calledOn(desk, "2027-03-08")], [[], ["Ana"]]);
+    await desk.request("2027-03-20 10:00");
+    assert.deepEqual(await calledOn(desk, "2027-03-08"), []);
 });

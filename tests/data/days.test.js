@@ -1,177 +1,150 @@
-// Random days of changes of mind, on the real book and on a model that shares no rule with it.
+// Random days with clients who simply remember the last time that they were given for each visit.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addDays } from "../../core/calendar.js";
-import { ascending, range } from "../../core/lists.js";
-import { chargeDraft } from "../../core/messaging/charges.js";
+import { range } from "../../core/lists.js";
 import { confirmationDraft } from "../../core/messaging/drafts.js";
-import { dateIn, DAY } from "../../core/time.js";
-import { setStatus } from "../../data/edits/appointments.js";
-import { saveClient } from "../../data/edits/clients.js";
-import { mergeClient } from "../../data/edits/joins.js";
+import { addMinutes, MINUTE } from "../../core/time.js";
+import { setAnswer } from "../../data/edits/answers.js";
+import { deleteAppointment, setStatus } from "../../data/edits/appointments.js";
 import { seededRandom } from "../../scripts/random.js";
-import { dayModel, dayOf } from "../support/dayModel.js";
 import { openDesk } from "../support/desk.js";
-import { ZONE } from "../support/samples.js";
+import { seeds } from "../support/property.js";
+import { at } from "../support/samples.js";
 
-const FIRST_SEED = Number(process.env.SEED ?? 1);
-const RUNS = Number(process.env.RUNS ?? 12);
-const STEPS = 140;
-const FIRST_DAY = "2027-05-10";
-const PHONES = ["+5521987650001", "+5521987650002", "+5521987650003"];
+const OFF = null;
 
-const wallClockOf = (slot) => `${addDays(FIRST_DAY, dayOf(slot))} ${slot % 100}:00`;
-const dayOfInstant = (instant) => (Date.parse(dateIn(ZONE, instant)) - Date.parse(FIRST_DAY)) / DAY;
+function salonOf(desk, random, clientIds) {
+    /** What each client expects of each visit, by "client visit": a start, or OFF. */
+    const expects = new Map();
+    /** Bookings that haven't stood ten minutes yet, as `{ since, start }`. */
+    const fresh = new Map();
+    const visits = [];
+    const now = () => desk.clock().now;
+    // No two visits ever share a time, so a time in a message says which visit it is about.
+    let hours = 0;
+    const newStart = () => addMinutes(at("2027-07-01"), 60 * (hours += random.between(1, 30)));
 
-const LINES = {
-    Avisos: ({ kind, visits }) => visits.map(({ id }) => `${kind} ${id}`),
-    Lembretes: ({ visits }) => [`day ${dayOfInstant(visits[0].start)}`],
-};
+    function wait(minutes) {
+        desk.wait(minutes);
+        for (const [key, { since, start }] of fresh) {
+            if (now() - since < 10 * MINUTE) continue;
+            fresh.delete(key);
+            expects.set(key, start);
+        }
+    }
 
-function movesOf(desk, model, random) {
-    const { book } = desk;
-    const anyClient = () => random.pick(Object.keys(model.phones));
-    const isFree = (slot) => !model.visits.some((visit) => visit.slot === slot);
-    const anySlot = () => (model.today + random.between(0, 2)) * 100 + random.between(10, 17);
-    const onVisit = (status, move) => async () => {
-        const fitting = model.visits.filter((visit) => status.includes(visit.status));
-        if (fitting.length > 0) await move(random.pick(fitting.slice(-5)));
+    const keyOf = (visit) => `${visit.clientId} ${visit.id}`;
+    const bookedNow = (visit) => fresh.set(keyOf(visit), { since: now(), start: visit.start });
+    function learns(key, start) {
+        fresh.delete(key);
+        expects.set(key, start);
+    }
+
+    async function tell(draft, how = "send") {
+        const hers = () => [...expects].filter(([key]) => key.startsWith(draft.client.id));
+        const isCancellation = draft.kind === "cancellation";
+        for (const old of isCancellation ? draft.visits.map(({ start }) => start) : (draft.before ?? [])) {
+            const [key] = hers().find(([, start]) => start === old) ?? assert.fail(`she never had ${old}`);
+            learns(key, OFF);
+        }
+        const named = isCancellation ? [how === "send" && draft.client.next].filter(Boolean) : draft.visits;
+        for (const { id, start } of named) learns(`${draft.client.id} ${id}`, start);
+        await desk[how](draft);
+    }
+
+    const notices = async () =>
+        (await desk.list()).sections.filter(({ id }) => id === "notices").flatMap(({ data }) => data);
+
+    const onVisit = (isOn, act) => () => {
+        const fitting = visits.filter((visit) => visit.isOn === isOn);
+        return fitting.length > 0 && act(random.pick(fitting.slice(-4)));
     };
-    const setTo = (status) => (visit) => book.write(setStatus, visit.id, (visit.status = status));
 
-    async function tell(draft, skipped) {
-        const visits = model.visits.filter(({ id }) => draft.visits.some((visit) => visit.id === id));
-        const byId = (some, valueOf) => Object.fromEntries(some.map((visit) => [visit.id, valueOf(visit)]));
-        // Of the charges, only Sinal gives the hour, and that tells nothing once the visit is past.
-        const isTold = ({ status, slot }) =>
-            !draft.amountCents ||
-            (draft.kind === "deposit" && !skipped && status === "scheduled" && dayOf(slot) >= model.today);
-        model.log.push({
-            id: await (skipped ? desk.skip : desk.send)(draft),
-            kind: draft.kind,
-            client: draft.client.id,
-            phone: model.phones[draft.client.id],
-            day: model.today,
-            ids: visits.map(({ id }) => id),
-            told: byId(visits.filter(isTold), ({ slot }) => (draft.kind === "cancellation" ? "off" : slot)),
-            skipped,
+    const leaving = (edit) =>
+        onVisit(true, (visit) => {
+            fresh.delete(keyOf(visit));
+            visit.isOn = false;
+            return edit(visit);
         });
-    }
-    const onRow = (isWanted, move) => async () => {
-        const rows = (await desk.list()).sections.flatMap(({ data }) => data);
-        const fitting = rows.filter((row) => row.draft.kind !== "thanks" && isWanted(row));
-        if (fitting.length > 0)
-            await move(random.pick(fitting.sort(ascending(({ draft }) => draft.visits[0].start))));
-    };
 
-    async function addClient() {
-        const phone = random.pick(PHONES);
-        model.phones[await desk.addClient("Ana", phone)] = phone;
+    async function book() {
+        const visit = { clientId: random.pick(clientIds), start: newStart(), isOn: true };
+        visit.id = await desk.add(visit.clientId, "2027-07-01", { start: visit.start });
+        visits.push(visit);
+        bookedNow(visit);
     }
-    async function bookOne() {
-        const [client, slot] = [anyClient(), anySlot()];
-        if (!isFree(slot)) return;
-        model.visits.push({
-            id: await desk.add(client, wallClockOf(slot)),
-            client,
-            slot,
-            status: "scheduled",
-        });
-    }
-    const moveOne = onVisit(["scheduled"], async (visit) => {
-        const slot = visit.before && random.chance(60) ? visit.before : anySlot();
-        if (!isFree(slot)) return;
-        Object.assign(visit, { slot, before: visit.slot });
-        model.reopen(visit);
-        await desk.move(visit.id, wallClockOf(slot));
+
+    const move = onVisit(true, (visit) => {
+        [visit.start, visit.before] = [(random.chance(50) && visit.before) || newStart(), visit.start];
+        if (fresh.has(keyOf(visit))) fresh.get(keyOf(visit)).start = visit.start;
+        return desk.edit(visit.id, { start: visit.start });
     });
-    const sendOne = onRow(
-        ({ stamp }) => !stamp?.skipped,
-        ({ draft }) => tell(draft, false),
-    );
 
-    return [
-        addClient,
-        ...[bookOne, bookOne, moveOne, moveOne, sendOne, sendOne, sendOne, sendOne],
-        onVisit(["scheduled", "cancelled"], async (visit) => {
-            const client = anyClient();
-            if (client === visit.client || dayOf(visit.slot) < model.today) return;
-            model.reopen(Object.assign(visit, { client, status: "scheduled" }));
-            await desk.edit(visit.id, { client: { id: client } });
+    const actions = [
+        book,
+        book,
+        move,
+        move,
+        () => wait(random.pick([4, 4, 60, 30 * 60])),
+        () => wait(4),
+        leaving(({ id }) => desk.book.write(setStatus, id, "cancelled")),
+        leaving((visit) => {
+            visit.isOn = undefined;
+            return desk.book.write(deleteAppointment, visit.id);
         }),
-        onVisit(["scheduled"], async (visit) => tell(confirmationDraft(await desk.visit(visit.id)), false)),
-        onVisit(["scheduled"], setTo("cancelled")),
-        onVisit(["scheduled"], (visit) => {
-            const { id, client } = visit;
-            model.log.push({
-                kind: "her own",
-                client,
-                phone: model.phones[client],
-                ids: [id],
-                told: {},
-                skipped: true,
-            });
-            return book.write(setStatus, id, (visit.status = "cancelled"), { isByClient: true });
+        leaving((visit) => {
+            learns(keyOf(visit), OFF);
+            return desk.book.write(setStatus, visit.id, "cancelled", { isByClient: true });
         }),
-        onVisit(["cancelled"], (visit) => {
-            model.reopen(visit);
-            return setTo("scheduled")(visit);
+        leaving(async (visit) => {
+            clientIds.push(await desk.addClient("Bia", "+5521987650000"));
+            Object.assign(visit, { clientId: clientIds.at(-1), isOn: true });
+            bookedNow(visit);
+            await desk.edit(visit.id, { client: { id: visit.clientId } });
         }),
-        onVisit(["scheduled"], setTo("completed")),
-        onVisit(["scheduled", "completed"], async (visit) =>
-            tell(chargeDraft([await desk.visit(visit.id)], desk.clock().now, 1000), false),
-        ),
-        onRow(
-            ({ stamp }) => !stamp,
-            ({ draft }) => tell(draft, true),
-        ),
-        onRow(
-            ({ stamp }) => stamp,
-            async ({ stamp, draft }) => {
-                assert.ok(
-                    model.log.every(
-                        ({ id, client }) => !stamp.ids.includes(id) || client === draft.client.id,
-                    ),
-                );
-                model.takeBack(stamp.ids);
-                await desk.takeBack(stamp);
-            },
-        ),
+        onVisit(false, (visit) => {
+            if (!expects.has(keyOf(visit))) return undefined;
+            visit.isOn = true;
+            return desk.book.write(setStatus, visit.id, "scheduled");
+        }),
+        onVisit(true, async ({ id }) => tell(confirmationDraft(await desk.visit(id)))),
+        onVisit(true, (visit) => {
+            learns(keyOf(visit), visit.start);
+            return desk.book.write(setAnswer, [visit.id], true);
+        }),
         async () => {
-            const id = anyClient();
-            await book.write(saveClient, { id, phone: (model.phones[id] = random.pick(PHONES)) });
+            const rows = await notices();
+            if (rows.length > 0) await tell(random.pick(rows).draft, random.pick(["send", "skip"]));
         },
-        async () => {
-            const [kept, twin] = [anyClient(), anyClient()];
-            if (kept === twin) return;
-            await book.write(mergeClient, kept, { id: twin });
-            for (const row of model.log.filter(
-                ({ client, phone }) => client === twin && phone === model.phones[twin],
-            ))
-                row.isOnAnyNumber ||= model.phones[twin] !== model.phones[kept];
-            for (const each of [...model.visits, ...model.log]) if (each.client === twin) each.client = kept;
-            delete model.phones[twin];
-        },
-        () => random.chance(50) && desk.setClock(`${addDays(FIRST_DAY, ++model.today)} 08:00`),
     ];
+    return {
+        actions,
+        wait,
+        tell,
+        notices,
+        expects,
+        booked: () => visits.filter(({ isOn }) => isOn).map((visit) => [keyOf(visit), visit.start]),
+    };
 }
 
-for (const seed of range(RUNS).map((index) => FIRST_SEED + index)) {
-    test(`Avisos and Lembretes agree with the model (seed ${seed})`, async () => {
-        const [desk, model, random] = [await openDesk(`${FIRST_DAY} 08:00`), dayModel(), seededRandom(seed)];
-        const moves = movesOf(desk, model, random);
-        await moves[0]();
-        for (const step of range(STEPS)) {
-            await random.pick(moves)();
-            const lines = (await desk.list()).sections
-                .filter(({ title }) => LINES[title])
-                .flatMap(({ title, data }) =>
-                    data.flatMap(({ draft }) =>
-                        LINES[title](draft).map((line) => `${title} ${draft.client.id} ${line}`),
-                    ),
-                );
-            assert.deepEqual([...new Set(lines)].sort(), model.expected(), `step ${step}`);
+for (const seed of seeds(15)) {
+    test(`once Avisos is empty each client expects what the book says, and was told no old time that she didn't have (seed ${seed})`, async () => {
+        const [desk, random] = [await openDesk(), seededRandom(seed)];
+        const salon = salonOf(desk, random, [
+            await desk.addClient("Ana", "+5521987654321"),
+            await desk.addClient("Lia"),
+        ]);
+        for (const _round of range(4)) {
+            for (const _step of range(25)) {
+                await random.pick(salon.actions)();
+                salon.wait(1 / 60);
+            }
+            for (let rows; (rows = await salon.notices()).length > 0;) await salon.tell(rows[0].draft);
+            salon.wait(10);
+            assert.deepEqual(
+                [...salon.expects].filter(([, start]) => start !== OFF).sort(),
+                salon.booked().sort(),
+            );
         }
-        assert.ok(model.log.length > 0);
     });
 }

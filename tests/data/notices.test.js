@@ -2,8 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "../../core/lists.js";
-import { confirmationDraft, thanksDraft } from "../../core/messaging/drafts.js";
-import { followUpDraft } from "../../core/messaging/notices.js";
+import { confirmationDraft, missedDraft, thanksDraft } from "../../core/messaging/drafts.js";
 import { settlingStamp } from "../../core/messaging/stamps.js";
 import { ownDraft } from "../../core/messaging/templates.js";
 import { setAnswer } from "../../data/edits/answers.js";
@@ -23,7 +22,8 @@ async function reminded(...times) {
 
 const notices = async (desk) =>
     (await desk.rows("Avisos")).map(({ draft }) => desk.words(draft).split("\n")[0]);
-const CANCELLED = "Oi, Ana! Precisei cancelar o seu horário de amanhã, 14/05, às 8h. Me desculpa!";
+const CANCELLED =
+    "Oi, Ana! Vou precisar cancelar o seu horário (amanhã, 14/05, às 8h). Desculpe o transtorno!";
 
 test("a move is one Remarcação from the time that she heard, which also serves as the reminder", async () => {
     const {
@@ -34,23 +34,12 @@ test("a move is one Remarcação from the time that she heard, which also serves
     await desk.move(id, "2027-05-14 09:30");
     assert.deepEqual(await desk.outline(), { Avisos: ["Ana"] });
     assert.deepEqual(await notices(desk), [
-        "Oi, Ana! Seu horário mudou: era amanhã, 14/05, às 8h, e agora é amanhã, 14/05, às 9h30 (Manicure).",
+        "Oi, Ana! Seu horário foi remarcado: era amanhã, 14/05, às 8h, e agora é amanhã, 14/05, às 9h30 (Manicure).",
     ]);
     await desk.sendFirst("Avisos");
     assert.deepEqual(
         [await desk.outline(), (await desk.list()).doneCount],
         [{ "Aguardando resposta": ["Ana"] }, 1],
-    );
-});
-
-test("a move that she never heard of is offered with the time before it, and isn't due", async () => {
-    const desk = await openDesk();
-    const id = await desk.add(await desk.addClient("Ana", "+5521987654321"), "2027-05-20 08:00");
-    await desk.move(id, "2027-05-21 10:00");
-    assert.deepEqual(await desk.outline(), {});
-    assert.match(
-        desk.words(followUpDraft(await desk.visit(id), desk.clock().now)),
-        /era quinta, 20\/05, às 8h, e agora é sexta, 21\/05, às 10h/,
     );
 });
 
@@ -141,7 +130,8 @@ for (const [what, callOff] of Object.entries({
         const { desk, ids } = await reminded("08:00");
         await callOff(desk, ids[0]);
         await desk.book.write(setStatus, ids[0], "scheduled");
-        assert.deepEqual(await desk.outline(), { "Aguardando resposta": ["Ana"] });
+        assert.match((await notices(desk))[0], /está confirmado/);
+        await desk.sendFirst("Avisos");
         await desk.book.write(setStatus, ids[0], "cancelled");
         assert.deepEqual(await notices(desk), [CANCELLED]);
     });
@@ -153,22 +143,14 @@ test("booked again at the very time that she heard, she is told of no cancellati
     await desk.book.write(deleteAppointment, ids[1]);
     for (const time of ["08:00", "15:00"]) await desk.add(ana, `2027-05-14 ${time}`);
     assert.deepEqual(await desk.outline(), { Lembretes: ["Ana"] });
-    assert.equal(followUpDraft(await desk.visit(ids[0]), desk.clock().now), null);
-});
-
-test("a day off tells a client whose last message named a time that has passed", async () => {
-    const { desk, ids } = await reminded("08:00");
-    await desk.move(ids[0], "2027-05-21 10:00");
-    desk.setClock("2027-05-19 10:00");
-    await desk.book.write(setStatus, ids[0], "cancelled", { cancelledBy: "dayOff" });
-    assert.match((await notices(desk))[0], /horário de sexta, 21\/05, às 10h/);
 });
 
 test("one Cancelamento for several days says which hour is on which", async () => {
     const { desk, ana, ids } = await reminded("08:00");
-    for (const id of [...ids, await desk.add(ana, "2027-05-21 09:00")])
-        await desk.book.write(setStatus, id, "cancelled", { cancelledBy: "dayOff" });
-    assert.match((await notices(desk))[0], /14\/05 e sexta, 21\/05, às 8h \(14\/05\) e 9h \(21\/05\)\./);
+    ids.push(await desk.add(ana, "2027-05-21 09:00"));
+    desk.wait(10);
+    for (const id of ids) await desk.book.write(setStatus, id, "cancelled", { cancelledBy: "dayOff" });
+    assert.match((await notices(desk))[0], /2 vezes: 14 e 21\/05, às 8h \(14\/05\) e 9h \(21\/05\)/);
 });
 
 test("a thank-you that names her next visit has told its time, and doesn't thank for it", async () => {
@@ -184,7 +166,7 @@ test("a thank-you that names her next visit has told its time, and doesn't thank
 
 test("a visit that is missed again after a new time offers Falta again", async () => {
     const { desk, ids } = await reminded("08:00");
-    const missed = async () => followUpDraft(await desk.visit(ids[0]), desk.clock().now);
+    const missed = async () => missedDraft(await desk.visit(ids[0]));
     await desk.book.write(setStatus, ids[0], "no_show");
     await desk.send(await missed());
     assert.ok(settlingStamp(await missed()));

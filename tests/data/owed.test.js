@@ -1,15 +1,15 @@
 // What she is owed, after every change of mind.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { parsePix } from "pix-utils";
 import { bareCodeDraft, standingCharge } from "../../core/messaging/charges.js";
-import { readPixCode } from "../../core/pixCode.js";
 import { setStatus } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { logMessage } from "../../data/edits/messages.js";
 import { receivePayment, reprice } from "../../data/edits/payments.js";
-import { visitInContext } from "../../data/queries/visits.js";
+import { visitInContext } from "../../data/queries/situation.js";
 import { amounts, bookedAhead, chargeOf, figures, owing, pay, statesOf, undoable } from "../support/money.js";
-import { at, ZONE } from "../support/samples.js";
+import { at } from "../support/samples.js";
 
 /** Ana has been asked for R$ 50 of a R$ 180 visit. */
 async function askedForDeposit() {
@@ -46,7 +46,7 @@ test("a mistyped amount that she copied, sent or took back leaves the price alon
     const slip = await desk.send({ ...(await chargeOf(desk, id, 50000)), isCopied: true });
     const deposit = await chargeOf(desk, id, 5000);
     assert.match(desk.words(deposit), /sinal .* R\$ 50,00\. O total é R\$ 180,00/);
-    assert.equal(readPixCode(desk.words(bareCodeDraft(deposit))).amountCents, 5000);
+    assert.equal(parsePix(desk.words(bareCodeDraft(deposit))).transactionAmount, 50);
     const sent = await desk.send(deposit);
     assert.deepEqual(await amounts(desk, "Aguardando pagamento"), [5000]);
     await desk.takeBack({ ids: [slip, sent] });
@@ -56,7 +56,7 @@ test("a mistyped amount that she copied, sent or took back leaves the price alon
 test("a part of a finished visit is no sinal, and is stamped until it is paid", async () => {
     const { desk, id } = await owing(8000);
     const part = await chargeOf(desk, id, 3000);
-    assert.match(desk.words(part), /Esta parte fica em R\$ 30,00 .* faltando R\$ 50,00/);
+    assert.match(desk.words(part), /de uma parte: R\$ 30,00 .* faltando R\$ 50,00/);
     await desk.send(part);
     assert.deepEqual(await desk.outline(), { "Aguardando pagamento": ["Ana"] });
     await pay(desk, [id], 3000);
@@ -116,9 +116,9 @@ test("raising a paid visit's price leaves the difference owed, and lowering it l
 test("under a joint charge, each visit's bare code is that charge's, and the list settles all of it", async () => {
     const { desk, ids } = await owing(8000, 8000);
     await desk.sendFirst("Cobranças");
-    const { visit, namedWith } = await desk.book.read(visitInContext, ids[1], ZONE);
+    const { visit, namedWith } = await desk.book.read(visitInContext, ids[1], desk.clock());
     const bare = bareCodeDraft(standingCharge(visit, namedWith, desk.clock().now));
-    assert.equal(readPixCode(desk.words(bare)).amountCents, 16000);
+    assert.equal(parsePix(desk.words(bare)).transactionAmount, 160);
     await desk.send(bare);
     assert.deepEqual(await amounts(desk, "Aguardando pagamento"), [16000]);
     await desk.takeBack((await desk.rows("Aguardando pagamento"))[0].stamp);

@@ -12,9 +12,9 @@ import { mergeClient } from "../../data/edits/joins.js";
 import { logMessage } from "../../data/edits/messages.js";
 import { clientById } from "../../data/queries/clients.js";
 import { plannedAlerts } from "../../data/queries/due.js";
-import { exampleVisit } from "../../data/queries/visits.js";
+import { exampleVisit } from "../../data/queries/situation.js";
 import { openDesk } from "../support/desk.js";
-import { aSalon, at, ZONE } from "../support/samples.js";
+import { aSalon, ZONE } from "../support/samples.js";
 
 const [PHONE, OTHER_PHONE] = ["+5521987654321", "+5511987650000"];
 
@@ -165,7 +165,7 @@ test("the preview of a reminder names the client's whole day, as the real one do
     const desk = await openDesk();
     const ana = await desk.addClient("Ana", PHONE);
     for (const time of ["09:00", "15:00"]) await desk.add(ana, `2027-05-14 ${time}`);
-    const example = await desk.book.read(exampleVisit, at("2027-05-13 18:00"), ZONE);
+    const example = await desk.book.read(exampleVisit, desk.clock());
     assert.equal(
         desk.words(previewDraft(DEFAULT_TEMPLATES[0], example, desk.clock())),
         desk.words((await desk.rows("Lembretes"))[0].draft),

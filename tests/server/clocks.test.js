@@ -1,13 +1,18 @@
 // A change dated in the server's future would beat every later one, so the app's are brought back.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { chargeDraft } from "../../core/messaging/charges.js";
+import { logEntry } from "../../core/messaging/logEntry.js";
 import { DAY, MINUTE } from "../../core/time.js";
 import { saveClient } from "../../data/edits/clients.js";
+import { logMessage } from "../../data/edits/messages.js";
+import { readDueList } from "../../data/queries/due.js";
+import { visitById } from "../../data/queries/visits.js";
 import { queueStatus } from "../../data/queue.js";
 import { syncBook } from "../../data/syncClient.js";
 import { contentsOf, openPhone } from "../support/phone.js";
-import { client, openSalon } from "../support/salon.js";
-import { wire } from "../support/samples.js";
+import { appointment, booked, client, dayFromNow, openSalon } from "../support/salon.js";
+import { at, wire, ZONE } from "../support/samples.js";
 import { startTestServer, withDatabase } from "../support/server.js";
 import { postTo } from "../support/twoPhones.js";
 
@@ -108,3 +113,24 @@ test("a record that was stored in the future comes back with its next edit", asy
     assert.equal((await contentsOf(b)).client[0].name, "Ana Souza");
     assert.ok((await salon.stored("client"))[0].updatedAt < Date.now() + MINUTE);
 });
+
+for (const hasSynced of [true, false]) {
+    test(`a charge sent with the clock a month ahead is due again on the third day, ${hasSynced ? "with" : "without"} a sync before it`, async () => {
+        const debt = appointment("visit", "conceicao", at(`${dayFromNow(-5)} 10:00`), {
+            status: "completed",
+        });
+        const salon = await openSalon(server, { records: [booked()[0], debt] });
+        let ahead = hasSynced ? 30 * DAY : 0;
+        const book = await openPhone({ ...salon, now: () => Date.now() + ahead });
+        await syncBook(book, postTo(server, salon));
+        ahead = 30 * DAY;
+        await book.write(
+            logMessage,
+            logEntry(chargeDraft([await book.read(visitById, "visit")], book.now()), "Pix", book.now()),
+        );
+        await syncBook(book, postTo(server, salon));
+        const dueIn = async (days) =>
+            (await book.read(readDueList, { zone: ZONE, now: Date.now() + days * DAY })).dueCount;
+        assert.deepEqual([await dueIn(2), await dueIn(3)], [0, 1]);
+    });
+}

@@ -9,7 +9,9 @@ import pg from "pg";
 import { pick, without } from "../../core/lists.js";
 import { keyOf } from "../../core/merge.js";
 import { reminderDraft } from "../../core/messaging/drafts.js";
+import { kindOf } from "../../core/messaging/kinds.js";
 import { openedStamp } from "../../core/messaging/stamps.js";
+import { isOwn } from "../../core/messaging/templates.js";
 import { toIso } from "../../core/time.js";
 import { TOTAL_FIELDS } from "../../core/totals.js";
 import { removePayment } from "../../data/edits/payments.js";
@@ -126,6 +128,10 @@ const byKey = (records) =>
 
 for (const fixture of readdirSync(FIXTURES)) {
     const expected = JSON.parse(readFileSync(join(FIXTURES, fixture, "expected.json")));
+
+    // Each fixture's templates, but for her own, are the defaults of its release.
+    for (const template of [...expected.phone.messageTemplate, ...expected.server.map(({ data }) => data)])
+        if (template.body && !isOwn(template)) template.body = kindOf(template).body;
 
     test(`the phone's database of ${fixture} opens whole, with its queue`, async () => {
         const book = await openPhone({ path: copyOf(fixture, "phone.db"), ownerId: expected.ownerId });

@@ -1,7 +1,7 @@
 // Public calls against a book whose records are as large as they may be, on a heap that can't hold them.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { answerToken } from "../../core/answers.js";
+import { answerToken } from "../../core/linkTokens.js";
 import { range } from "../../core/lists.js";
 import { appointment, booked, dayFromNow, openSalon, tomorrowAt } from "../support/salon.js";
 import { wire } from "../support/samples.js";
@@ -31,11 +31,7 @@ test("answer links, wrong and right, are served on a day of padded visits", asyn
         appointment(id, id, tomorrowAt("16:00"), PADDING),
     );
     async function statusFor(clientId) {
-        const token = answerToken(linkSecret, {
-            clientId,
-            date: dayFromNow(1),
-            starts: [tomorrowAt("14:00")],
-        });
+        const token = answerToken(linkSecret, { id: clientId, phone: "+5521987654321" }, dayFromNow(1));
         return (await server.call(`GET /c/${salon.slug}/${token}`)).status;
     }
     assert.deepEqual(await Promise.all(["nobody", "conceicao"].map(statusFor)), [404, 200]);

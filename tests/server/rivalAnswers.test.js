@@ -2,7 +2,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { answerOf, answerToken } from "../../core/answers.js";
+import { answerOf } from "../../core/answers.js";
+import { answerToken } from "../../core/linkTokens.js";
 import { toIso } from "../../core/time.js";
 import { setAnswer } from "../../data/edits/answers.js";
 import { saveAppointment } from "../../data/edits/appointments.js";
@@ -24,23 +25,25 @@ async function rivals(records = []) {
     const salon = await openSalon(server, { records: [...booked(), ...records] });
     const [a, b, sync] = await twoPhones(server, salon);
     const { linkSecret } = await salon.sync();
-    const link = (time) =>
-        `/c/${salon.slug}/${answerToken(linkSecret, { clientId: "conceicao", date: dayFromNow(1), starts: [tomorrowAt(time)] })}`;
+    async function link() {
+        const [{ id, data }] = await salon.stored("client");
+        return `/c/${salon.slug}/${answerToken(linkSecret, { ...data, id }, dayFromNow(1))}`;
+    }
     return {
         salon,
         a,
         b,
         move: (time) => a.write(saveAppointment, { id: "visit", start: tomorrowAt(time) }),
         upload: () => syncBook(a, postTo(server, salon)),
-        async declines(time) {
+        async declines() {
             await sleep(A_MOMENT);
-            assert.equal((await server.call(`POST ${link(time)}`, { answer: "no" })).status, 200);
+            assert.equal((await server.call(`POST ${await link()}`, { answer: "no" })).status, 200);
             await sleep(A_MOMENT);
         },
         /** Both phones and the page come to show this answer. */
-        async agreeOn(expected, time = "14:00") {
+        async agreeOn(expected) {
             await sync();
-            const { body } = await server.call(`GET ${link(time)}`);
+            const { body } = await server.call(`GET ${await link()}`);
             const shown = body.includes("Posso confirmar") ? null : body.includes("Horário confirmado");
             const visits = await Promise.all([a, b].map((phone) => phone.read(visitById, "visit")));
             assert.deepEqual([...visits.map(answerOf), shown], [expected, expected, expected]);
@@ -50,17 +53,17 @@ async function rivals(records = []) {
 
 test("a move and a move back clear an answer that the phone hadn't pulled", async () => {
     const { move, declines, agreeOn } = await rivals();
-    await declines("14:00");
+    await declines();
     await move("16:00");
     await move("14:00");
     await agreeOn(null);
-    await declines("14:00");
+    await declines();
     await agreeOn(false);
 });
 
 test("a program's move and move back clear the answer", async () => {
     const { salon, declines, agreeOn } = await rivals();
-    await declines("14:00");
+    await declines();
     await salon.edit("appointment", "visit", { start: tomorrowAt("16:00"), end: tomorrowAt("17:00") });
     await salon.edit("appointment", "visit", { start: tomorrowAt("14:00"), end: tomorrowAt("15:00") });
     await agreeOn(null);
@@ -70,15 +73,15 @@ test("a late Confirmou for the old time leaves the no for the new one", async ()
     const { b, move, upload, declines, agreeOn } = await rivals();
     await move("16:00");
     await upload();
-    await declines("16:00");
+    await declines();
     await b.write(setAnswer, ["visit"], true);
-    await agreeOn(false, "16:00");
+    await agreeOn(false);
 });
 
 test("of two answers given apart, the later stands", async () => {
     const { a, b, declines, agreeOn } = await rivals();
     await a.write(setAnswer, ["visit"], true);
-    await declines("14:00");
+    await declines();
     await agreeOn(false);
     await b.write(setAnswer, ["visit"], true);
     await agreeOn(true);
@@ -86,11 +89,11 @@ test("of two answers given apart, the later stands", async () => {
 
 test("correcting her number clears an answer that the phone hadn't pulled, and not one given after it", async () => {
     const { a, declines, agreeOn } = await rivals();
-    await declines("14:00");
+    await declines();
     await a.write(saveClient, { id: "conceicao", phone: "+5521999990000" });
     await agreeOn(null);
     await a.write(saveClient, { id: "conceicao", phone: "+5521999991111" });
-    await declines("14:00");
+    await declines();
     await agreeOn(false);
 });
 
@@ -109,13 +112,13 @@ test("a program's answer counts, outlasts its other edits, and is changed by han
     await agreeOn(false);
     await a.write(setAnswer, ["visit"], true);
     await agreeOn(true);
-    await declines("14:00");
+    await declines();
     await agreeOn(false);
 });
 
 test("a visit whose answer a program deleted can be answered again", async () => {
     const { salon, a, declines, agreeOn } = await rivals();
-    await declines("14:00");
+    await declines();
     const [answer] = await salon.stored("visitAnswer");
     await salon.sync([{ ...answer, deleted: true }]);
     await agreeOn(null);

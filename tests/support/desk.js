@@ -3,14 +3,14 @@ import { composeMessage } from "../../core/messaging/compose.js";
 import { logEntry } from "../../core/messaging/logEntry.js";
 import { offersFor } from "../../core/messaging/offers.js";
 import { DEFAULT_TEMPLATES, templateOf } from "../../core/messaging/templates.js";
-import { dateIn } from "../../core/time.js";
+import { dateIn, MINUTE, toIso } from "../../core/time.js";
 import { saveAppointment } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { logMessage, removeMessages } from "../../data/edits/messages.js";
 import { readDueList } from "../../data/queries/due.js";
 import { clientMessages } from "../../data/queries/messages.js";
-import { readSituation } from "../../data/queries/situation.js";
-import { visitById } from "../../data/queries/visits.js";
+import { readSituation, visitInContext } from "../../data/queries/situation.js";
+import { put } from "../../data/writes.js";
 import { bookAt, onboard, openPhone } from "./phone.js";
 import { aSalon, at, clockAt, ZONE } from "./samples.js";
 
@@ -34,7 +34,19 @@ export async function openDesk(wallClock = "2027-05-13 18:00") {
         setClock: (later) => (now = clockAt(later)),
         addClient: (name, phone, more) => book.write(saveClient, { name, phone, ...more }),
         add: (clientId, start, changes) => bookAt(book, start, { client: { id: clientId }, ...changes }),
-        visit: (id) => book.read(visitById, id),
+        /** A pending request, from Ana's number unless `changes` say otherwise. */
+        request: (start, changes) =>
+            book.write(put, "bookingRequest", {
+                serviceId,
+                start: at(start),
+                clientName: "Ana",
+                clientPhone: "+5521987654321",
+                status: "pending",
+                createdAt: toIso(now),
+                ...changes,
+            }),
+        wait: (minutes) => (now += minutes * MINUTE),
+        visit: async (id) => (await book.read(visitInContext, id, desk.clock())).visit,
         async edit(id, changes) {
             const { client, serviceIds, start } = await desk.visit(id);
             return book.write(saveAppointment, { id, client, serviceIds, start, ...changes });
@@ -54,7 +66,8 @@ export async function openDesk(wallClock = "2027-05-13 18:00") {
         /** The kinds that "Mensagem" lists on a client's page. */
         async offeredTo(clientId) {
             const situation = await book.read(readSituation, { clientId }, desk.clock());
-            return offersFor({ ...situation, freeDays: [], clock: desk.clock() }, []).map(({ kind }) => kind);
+            const { likely, others } = offersFor({ ...situation, freeDays: [], clock: desk.clock() }, []);
+            return [...likely, ...others].map(({ kind }) => kind);
         },
         words: (draft) => composeMessage(draft, aSalon({ now })),
         send: (draft) => log(draft, desk.words(draft)),

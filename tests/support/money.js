@@ -5,7 +5,7 @@ import { setStatus } from "../../data/edits/appointments.js";
 import { receivePayment } from "../../data/edits/payments.js";
 import { clientById } from "../../data/queries/clients.js";
 import { readReport } from "../../data/queries/finance.js";
-import { visitInContext } from "../../data/queries/visits.js";
+import { visitInContext } from "../../data/queries/situation.js";
 import { journalled, undo } from "../../data/undo.js";
 import { openDesk } from "./desk.js";
 import { ZONE } from "./samples.js";
@@ -41,7 +41,8 @@ export const amounts = async (desk, title) => (await desk.rows(title)).map(({ dr
 export const statesOf = (desk, ids) =>
     Promise.all(ids.map(async (id) => paymentWords(await desk.visit(id), desk.clock().now)));
 
-export const paymentsOn = async ({ book }, id) => (await book.read(visitInContext, id, ZONE)).payments;
+export const paymentsOn = async ({ book, clock }, id) =>
+    (await book.read(visitInContext, id, clock())).payments;
 
 /** What a client owes, her credit, and the salon's revenue in May. */
 export async function figures({ book }, clientId) {
