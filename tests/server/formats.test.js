@@ -129,9 +129,10 @@ const byKey = (records) =>
 for (const fixture of readdirSync(FIXTURES)) {
     const expected = JSON.parse(readFileSync(join(FIXTURES, fixture, "expected.json")));
 
-    // Each fixture's templates, but for her own, are the defaults of its release.
+    // She has rewritten the thank-you. The other templates are her own, or the defaults of their release.
     for (const template of [...expected.phone.messageTemplate, ...expected.server.map(({ data }) => data)])
-        if (template.body && !isOwn(template)) template.body = kindOf(template).body;
+        if (template.body && !isOwn(template) && template.kind !== "thanks")
+            template.body = kindOf(template).body;
 
     test(`the phone's database of ${fixture} opens whole, with its queue`, async () => {
         const book = await openPhone({ path: copyOf(fixture, "phone.db"), ownerId: expected.ownerId });
