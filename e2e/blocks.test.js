@@ -114,7 +114,7 @@ test("a visit under another phone's block is marked, and is called off from the 
     await her.tap("Desmarcar quem está no bloqueio");
     await her.sees("Desmarcar 1 horário?");
     await her.tap("Desmarcar e avisar");
-    assert.match((await her.send(/^Enviar para Conceição/)).text, /Precisei cancelar.*às 14h/);
+    assert.match((await her.send(/^Enviar para Conceição/)).text, /Vou precisar cancelar.*às 14h/);
 
     await her.tab("Agenda");
     await her.seesNo(/No bloqueio/);

@@ -90,7 +90,7 @@ test("a visit given away with its deposit kept offers the first client's Cancela
     await her.tap("Salvar");
     await her.tap("Fiquei com o valor");
     await her.sees("Não pago");
-    assert.match((await her.send("Avisar pelo WhatsApp")).text, /^Oi, Conceição! Precisei cancelar/);
+    assert.match((await her.send("Avisar pelo WhatsApp")).text, /^Oi, Conceição! Vou precisar cancelar/);
 });
 
 test("a message in her history is taken back however many times she opened it", async (t) => {

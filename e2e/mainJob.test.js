@@ -103,7 +103,7 @@ test("acceptance check 4: without a phone she is asked for one, and WhatsApp sta
     await her.sees("Será salvo como (11) 98765-4321");
     const chat = await her.send("Salvar e abrir o WhatsApp");
     assert.equal(chat.phone, "5511987654321");
-    assert.match(chat.text, /^Oi, Ana! Foi um prazer te atender 💛/);
+    assert.match(chat.text, /^Oi, Ana! Foi um prazer te atender/);
     await her.sees("(11) 98765-4321");
 });
 

@@ -49,7 +49,8 @@ test("any template reaches a client in two taps from her page or her visit, and 
     await her.tap("Mensagem");
     assert.deepEqual(await her.send(offer(her, "Só abrir a conversa")), { phone: HER });
     await her.tap("Mensagens", "tab");
-    for (const name of ["Só abrir a conversa", "Lembrete", "Atraso"]) await her.sees(name);
+    for (const name of ["Lembrete", "Atraso"]) await her.sees(name);
+    assert.equal(await her.find("button", "Não enviei").count(), 2);
 });
 
 test("the address is asked for once, and a template that needs a visit says so", async (t) => {
@@ -62,7 +63,8 @@ test("the address is asked for once, and a template that needs a visit says so",
     await her.tab("Clientes");
     await her.tap(/^Bia/);
     await her.tap("Mensagem");
-    await her.tap(offer(her, "Até lá Esta mensagem precisa de um horário marcado."));
+    await her.tap(offer(her, /^Até lá/));
+    await her.sees("Esta mensagem precisa de um horário marcado.");
     await her.tap(offer(her, /^Endereço/));
     await her.tap("Salvar e continuar");
     await her.sees("Digite o endereço.");
@@ -73,7 +75,9 @@ test("the address is asked for once, and a template that needs a visit says so",
     };
     assert.deepEqual(await her.send("Salvar e continuar"), chat);
     await her.tap("Mensagem");
-    assert.deepEqual(await her.send(offer(her, /^Endereço.*Flores/)), chat);
+    await her.tap("Ver o texto de Endereço");
+    await her.sees(/Rua das Flores/);
+    assert.deepEqual(await her.send(offer(her, /^Endereço/)), chat);
     assert.equal(her.chats.length, 2);
 });
 
@@ -92,14 +96,14 @@ test("a move, a cancellation and a no-show are each told in one tap", async (t) 
     await her.sees("Horário alterado");
     assert.deepEqual(await audit(her.page, "moved"), []);
     await tells(
-        `Oi, Conceição! Seu horário foi remarcado: era ${tomorrowAsSaid}, às 14h, e agora é ${tomorrowAsSaid}, às 15h30 (Manicure).\nSe não der para você, é só me avisar 😊`,
+        `Oi, Conceição! Seu horário foi remarcado: era ${tomorrowAsSaid}, às 14h, e agora é ${tomorrowAsSaid}, às 15h30 (Manicure).\nQualquer coisa, é só me avisar 😊`,
     );
 
     await fromMore(her, "Cancelar horário");
     await her.tap("Dizer o motivo");
     await her.fill({ "Motivo (opcional)": "Fiquei gripada." });
     await her.tap("Salvar");
-    await her.sees(/Me desculpa!\s+Fiquei gripada/);
+    await her.sees(/transtorno!\s+Fiquei gripada/);
     assert.deepEqual(await audit(her.page, "cancelled"), []);
     await tells(
         `Oi, Conceição! Vou precisar cancelar o seu horário (${tomorrowAsSaid}, às 15h30). Desculpe o transtorno!\nFiquei gripada.\nQuando quiser marcar um novo horário, é só me chamar.`,
@@ -108,9 +112,12 @@ test("a move, a cancellation and a no-show are each told in one tap", async (t) 
     await fromMore(her, "Voltar para agendado");
     await her.sees("Horário de volta");
     await fromMore(her, "Faltou");
-    await her.sees(/Senti sua falta/);
+    await her.seesNo("Horário de volta");
+    assert.equal(await her.find("button", "Avisar pelo WhatsApp").count(), 0);
+    await her.page.clock.setFixedTime(tomorrowAt("16:00"));
+    await her.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
     await tells(
-        `Oi, Conceição! Senti sua falta no horário de ${tomorrowAsSaid}, às 15h30. Está tudo bem?\nQuando quiser remarcar, é só me chamar 💛`,
+        `Oi, Conceição! Não te vi no horário de hoje, ${tomorrowWords.slice(-5)}, às 15h30. Está tudo bem?\nQuando quiser marcar um novo horário, é só me chamar.`,
     );
 });
 

@@ -99,7 +99,7 @@ test("a deposit waits for its payment, and the rest is owed once the visit is co
     assertCharges(code, 30.5);
     assert.equal(
         (await her.send("Enviar pelo WhatsApp")).text,
-        `Oi, Conceição! O sinal do seu horário de ${tomorrowAsSaid}, às 14h, fica em R$ 30,50. O total é R$ 80,00, e depois deste Pix ficam faltando R$ 49,50.\nSegue o Pix:\n${code}`,
+        `Oi, Conceição! O sinal do seu horário de ${tomorrowAsSaid}, às 14h, fica em R$ 30,50. O total é R$ 80,00, e depois deste Pix ficam faltando R$ 49,50.\nChave Pix: studio.bela@example.com\nPix Copia e Cola:\n${code}`,
     );
 
     await her.page.reload();

@@ -45,9 +45,9 @@ test("chips insert at the cursor, marks are drawn, and the counter follows", asy
     ]);
     await her.fill({ Mensagem: "*Oi* !" });
     await her.page.keyboard.press("ArrowLeft");
-    await her.tap("Inserir Cliente");
+    await her.tap(/^Inserir Cliente/);
     await her.page.keyboard.type(", do ");
-    await her.tap("Inserir Salão");
+    await her.tap(/^Inserir Salão/);
     assert.equal(await her.field("Mensagem").inputValue(), "*Oi* {cliente}, do {salão}!");
     await her.sees("27/1000");
     assert.equal(await preview(her).textContent(), "Oi Conceição, do Studio Bela!");
@@ -93,7 +93,7 @@ test("she is asked about each pasted field, once, and the box shows the whole te
     await her.tap("Manter $MAE como texto");
     await her.tap("Salvar");
     await her.tap(/^Lembrete Oi, Conceição! Responda com \(horário\) desejado\. Cupom \$MAE10/);
-    await her.find("button", "Inserir Quando").waitFor();
+    await her.find("button", /^Inserir Quando/).waitFor();
     assert.equal(await her.find("button", /^Manter/).count(), 0);
 });
 

@@ -89,7 +89,7 @@ export default function TemplateBodyEditor({ kind }) {
                             key={tag}
                             title={title}
                             detail={gives}
-                            label={`Inserir ${title}`}
+                            label={`Inserir ${title} ${gives}`}
                             onPress={() => insert(tag)}
                         />
                     ))}
