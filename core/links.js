@@ -1,13 +1,16 @@
 import { withoutHalfEmoji } from "./text.js";
 
+/** The schemes that open one WhatsApp where both are installed. They are undocumented, so neither is the default. */
+export const WHATSAPP_APPS = { "whatsapp-consumer": "WhatsApp", "whatsapp-smb": "WhatsApp Business" };
+
 /** The three addresses of a WhatsApp chat with `text` already written. Without a `phone`, WhatsApp asks which chat. */
-export function chatLinks(phone, text) {
+export function chatLinks(phone, text, scheme = "whatsapp") {
     const digits = phone?.replace(/\D/g, "") ?? "";
     const words = text && `text=${encodeURIComponent(withoutHalfEmoji(text))}`;
     const query = [digits && `phone=${digits}`, words].filter(Boolean).join("&");
     return {
         universal: `https://wa.me/${digits}${words && `?${words}`}`,
-        app: `whatsapp://send?${query}`,
+        app: `${scheme}://send?${query}`,
         // Where wa.me redirects to. That redirect is reported to damage emoji, so browsers go there directly.
         browser: `https://api.whatsapp.com/send?${query}`,
     };

@@ -8,3 +8,5 @@ export async function openChat(phone, text) {
 }
 
 export const CHAT_FAILURE = "O navegador bloqueou a abertura do WhatsApp.";
+
+export const CAN_CHOOSE_WHATSAPP = false;

@@ -1,9 +1,9 @@
 const { withAndroidManifest } = require("expo/config-plugins");
 
-const VIEW_WHATSAPP = {
+const viewing = (scheme) => ({
     action: [{ $: { "android:name": "android.intent.action.VIEW" } }],
-    data: [{ $: { "android:scheme": "whatsapp" } }],
-};
+    data: [{ $: { "android:scheme": scheme } }],
+});
 
 /** Lets Android 11 and later answer `canOpenURL`. By scheme, not by package, so WhatsApp Business counts too. */
 module.exports = (config) =>
@@ -11,6 +11,6 @@ module.exports = (config) =>
         const { manifest } = android.modResults;
         manifest.queries ??= [];
         if (!JSON.stringify(manifest.queries).includes('"whatsapp"'))
-            manifest.queries.push({ intent: [VIEW_WHATSAPP] });
+            manifest.queries.push({ intent: config.ios.infoPlist.LSApplicationQueriesSchemes.map(viewing) });
         return android;
     });

@@ -1,6 +1,5 @@
 import { useController } from "react-hook-form";
-import Row from "../layout/Row";
-import Chip from "./Chip";
+import Choices from "./Choices";
 import FieldFrame from "./FieldFrame";
 
 /** One of a few. `options` are `[value, title]` pairs. */
@@ -14,17 +13,7 @@ export default function ChoiceField({ name, label, hint, options, onChosen }) {
 
     return (
         <FieldFrame label={label} hint={hint} error={fieldState.error}>
-            <Row wrap role="radiogroup" aria-label={label}>
-                {options.map(([value, title]) => (
-                    <Chip
-                        key={value}
-                        role="radio"
-                        title={title}
-                        isOn={value === field.value}
-                        onPress={() => choose(value)}
-                    />
-                ))}
-            </Row>
+            <Choices label={label} options={options} value={field.value} onChange={choose} />
         </FieldFrame>
     );
 }

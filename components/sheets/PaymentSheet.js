@@ -7,7 +7,7 @@ import { holdsTime, isUpcoming, serviceWords, totalPrice } from "../../core/visi
 import { useVisits } from "../../store/agenda/appointments";
 import { useSalonClock } from "../../store/runtime/clock";
 import Button from "../Button";
-import Chip from "../inputs/Chip";
+import Choices from "../inputs/Choices";
 import Row from "../layout/Row";
 import Notice from "../Notice";
 import AmountField, { useAmount } from "./AmountField";
@@ -80,17 +80,12 @@ export default function PaymentSheet({ ids, amountCents: askedCents, onPaid, onF
                 {...field}
             >
                 {meanings.length > 0 && (
-                    <Row wrap role="radiogroup" aria-label="Este valor é">
-                        {meanings.map(({ title }) => (
-                            <Chip
-                                key={title}
-                                role="radio"
-                                title={title}
-                                isOn={title === meaning?.title}
-                                onPress={() => setPicked(title)}
-                            />
-                        ))}
-                    </Row>
+                    <Choices
+                        label="Este valor é"
+                        options={meanings.map(({ title }) => [title, title])}
+                        value={meaning?.title}
+                        onChange={setPicked}
+                    />
                 )}
             </AmountField>
             <Row wrap>

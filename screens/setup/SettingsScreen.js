@@ -1,5 +1,6 @@
 import AlertSettings from "../../components/business/AlertSettings";
 import SyncStatus from "../../components/business/SyncStatus";
+import WhatsAppSettings from "../../components/business/WhatsAppSettings";
 import Button from "../../components/Button";
 import ItemCard from "../../components/ItemCard";
 import Scroll from "../../components/layout/Scroll";
@@ -39,6 +40,7 @@ export default function SettingsScreen({ navigation }) {
                 {entries.map(({ screen, ...entry }) => (
                     <ItemCard key={screen} {...entry} onPress={() => navigation.navigate(screen)} />
                 ))}
+                <WhatsAppSettings />
                 <AlertSettings />
                 <SyncStatus />
                 <Note centered>{email}</Note>

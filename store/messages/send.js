@@ -13,12 +13,15 @@ import { CHAT_FAILURE, openChat } from "../../device/whatsapp";
 import { actionOf, currentSetup, useSetup, writeBook, writeUndoably } from "../runtime/book";
 import { useSalonClock } from "../runtime/clock";
 import { attempt } from "../runtime/errors";
+import { preferences } from "../runtime/preferences";
 import { ask } from "../runtime/sheets";
 import { showToast } from "../runtime/toast";
 import { recordMessage } from "./messageLog";
 
+export { CAN_CHOOSE_WHATSAPP } from "../../device/whatsapp";
+
 async function openOrCopy(phone, text, recorded) {
-    if (await openChat(phone, text, recorded)) return true;
+    if (await openChat(phone, text, recorded, preferences().whatsappScheme)) return true;
     const isCopied = await copyText(text);
     showToast(isCopied ? `${CHAT_FAILURE} A mensagem foi copiada.` : CHAT_FAILURE);
     return false;

@@ -10,6 +10,8 @@ const DEFAULTS = {
     birthdaysOn: true,
     lowStockOn: true,
     hasAskedToNotify: false,
+    /** Which WhatsApp opens: a key of WHATSAPP_APPS, or null to let the phone pick. */
+    whatsappScheme: null,
     /** The furthest day that she has reached for in Para enviar. */
     remindThrough: null,
     /** The ids of the sections of Para enviar that she has turned off. */

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { test } from "node:test";
+import { WHATSAPP_APPS } from "../../core/links.js";
 import { EXPO, ROOT } from "../../scripts/checkout.js";
 
 const introspected = execFileSync(process.execPath, [EXPO, "config", "--type", "introspect", "--json"], {
@@ -11,12 +12,13 @@ const { ios, android } = JSON.parse(introspected)._internal.modResults;
 const { manifest } = android.manifest;
 
 test("both platforms declare WhatsApp's scheme, and Android names no package", () => {
-    assert.deepEqual(ios.infoPlist.LSApplicationQueriesSchemes, ["whatsapp"]);
+    const schemes = ["whatsapp", ...Object.keys(WHATSAPP_APPS)];
+    assert.deepEqual(ios.infoPlist.LSApplicationQueriesSchemes, schemes);
     const intents = manifest.queries.flatMap((query) => query.intent);
-    const whatsapp = intents.filter(({ data }) => data[0].$["android:scheme"] === "whatsapp");
+    const whatsapp = intents.filter(({ data }) => schemes.includes(data[0].$["android:scheme"]));
     assert.deepEqual(
         whatsapp.map(({ action }) => action[0].$["android:name"]),
-        ["android.intent.action.VIEW"],
+        schemes.map(() => "android.intent.action.VIEW"),
     );
     assert.ok(manifest.queries.every((query) => !query.package));
 });

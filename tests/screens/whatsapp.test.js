@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
 import { appointment, booked, client, tomorrowAt } from "../support/salon.js";
-import { find, openApp, sees, tap } from "./support/app";
+import { find, menu, openApp, sees, tap } from "./support/app";
 import { disk, secrets } from "./support/fakeFiles";
 
 const REMINDER = /^Oi, Conceição! Tudo bem\? .* às 14h \(Manicure\)\.\nPosso confirmar\? .* 😊$/;
@@ -71,4 +71,26 @@ test.each([
     await tap("Escolher a conversa no WhatsApp");
     await sees(OPENED);
     expect(openedLinks()).toEqual([start + encodeURIComponent((await loggedRows())[0].text)]);
+});
+
+test("the WhatsApp that she chose opens, and the usual link when that one refuses", async () => {
+    await readyToRemind();
+    await menu("Ajustes");
+    await tap("WhatsApp Business", "radio");
+    await tap("Testar comigo");
+    await waitFor(() =>
+        expect(openedLinks()).toEqual([
+            expect.stringMatching(/^whatsapp-smb:\/\/send\?phone=5511912345678&text=/),
+        ]),
+    );
+
+    Linking.openURL.mockClear().mockRejectedValueOnce(new Error("No Activity found to handle Intent"));
+    await tap("WhatsApp", "radio");
+    await tap("Voltar");
+    await tap(/^Enviar para/);
+    await sees(OPENED);
+    expect(openedLinks().map((link) => link.split("?")[0])).toEqual([
+        "whatsapp-consumer://send",
+        "https://wa.me/5521987654321",
+    ]);
 });
