@@ -18,11 +18,12 @@
         </header>
         <main data-offer="{{offer}}">
             <h2 id="notice" tabindex="-1">{{notice}}</h2>
+            <a class="first {{hideChat}}" href="{{chat}}">Falar no WhatsApp</a>
             <div id="receipt" class="stack" hidden>
                 <p id="asked" class="summary lines"></p>
                 <p id="address" class="summary"></p>
                 <p id="reply" class="centered"></p>
-                <a id="chat" class="second">Falar no WhatsApp</a>
+                <a id="chat" class="first">Avisar no WhatsApp</a>
                 <button id="again" type="button" class="second">Pedir outro horário</button>
             </div>
             <noscript>Ative o JavaScript para ver os horários.</noscript>
@@ -40,6 +41,7 @@
                     <legend>Horário</legend>
                     <div id="slots" class="grid"></div>
                     <p id="slots-hint" class="hint" role="status"></p>
+                    <a id="wait" class="second" hidden>Me avise se vagar</a>
                     <button id="retry" type="button" class="second" hidden>Tentar de novo</button>
                     <p id="start-error" class="error" role="alert"></p>
                 </fieldset>

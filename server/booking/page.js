@@ -1,5 +1,8 @@
+import { chatLinks } from "../../core/links.js";
+import { range } from "../../core/lists.js";
 import { Refusal } from "../../core/refusal.js";
 import { termsWords } from "../../core/requests.js";
+import { workingPeriods } from "../../core/slots.js";
 import { pageFrom } from "../pages.js";
 import { accountBySlug, CLOSED, freeDays, readSalon } from "./offer.js";
 
@@ -11,20 +14,29 @@ export async function bookingPage(db, slug) {
         const { id } = await accountBySlug(db, slug);
         const salon = await readSalon(db, id);
         const { services } = salon;
-        const { name, timezone } = salon.business;
-        if (services.length === 0) return { status: 200, html: render({ name, notice: CLOSED }) };
+        const { name, timezone, whatsappPhone } = salon.business;
+        const chat = chatLinks(whatsappPhone, "").universal;
+        if (services.length === 0) return { status: 200, html: render({ name, notice: CLOSED, chat }) };
         const days = services.length === 1 ? await freeDays(db, salon, services[0]) : undefined;
         const choices = services.map((service) => ({
             id: service.id,
             name: service.name,
             details: termsWords(service),
         }));
+        const weekdays = range(7).filter((weekday) => workingPeriods(salon.hours, weekday).length > 0);
         return {
             status: 200,
-            html: render({ name, offer: JSON.stringify({ slug, timezone, services: choices, days }) }),
+            html: render({
+                name,
+                hideChat: "absent",
+                offer: JSON.stringify({ slug, timezone, chat, weekdays, services: choices, days }),
+            }),
         };
     } catch (error) {
         if (!(error instanceof Refusal)) throw error;
-        return { status: error.status, html: render({ name: "Hora Marcada", notice: error.message }) };
+        return {
+            status: error.status,
+            html: render({ name: "Hora Marcada", notice: error.message, hideChat: "absent" }),
+        };
     }
 }

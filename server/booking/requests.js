@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { dateWords, hourWords } from "../../core/dateWords.js";
 import { bookingRequestForm } from "../../core/forms/booking.js";
 import { chatLinks } from "../../core/links.js";
 import { areaCodeOf, formatPhone } from "../../core/phone.js";
@@ -44,8 +45,18 @@ async function earlierRequest(trx, ownerId, formId) {
     return row && fromRow(row).data;
 }
 
-/** The address and the chat are told only here, to someone who has asked for a time. */
-const receiptOf = (business, request, stored = request) => ({
+/** There is no push, so the visitor's own message is what makes the owner's phone ring. */
+function chatAbout({ clientName, serviceId, start }, { whatsappPhone, timezone }, services) {
+    const service = services.find(({ id }) => id === serviceId)?.name ?? "um horário";
+    const when = `${dateWords(dateIn(timezone, start))}, às ${hourWords(timezone, start)}`;
+    return chatLinks(
+        whatsappPhone,
+        `Oi! Aqui é ${clientName}. Pedi ${service} pelo seu link, para ${when}. Pode confirmar?`,
+    ).universal;
+}
+
+/** The address is told only here, to someone who has asked for a time. */
+const receiptOf = ({ business, services }, request, stored = request) => ({
     id: request.id,
     status: request.status,
     start: request.start,
@@ -54,7 +65,7 @@ const receiptOf = (business, request, stored = request) => ({
     phone: formatPhone(request.clientPhone),
     terms: stored.end && Number.isInteger(stored.priceCents) ? termsWords(stored) : null,
     address: business.address || null,
-    chat: chatLinks(business.whatsappPhone, "").universal,
+    chat: chatAbout(request, business, services),
 });
 
 /**
@@ -69,9 +80,9 @@ export const requestBooking = (db, ownerId, body, address) =>
         const { id = randomUUID(), formId, name, phone, serviceId, start } = form;
         const asked = { id, status: "pending", serviceId, start, clientName: name, clientPhone: phone };
         const [repeated] = (await findRecords(trx, ownerId, [{ type: "bookingRequest", id }])).values();
-        if (repeated) return receiptOf(business, asked, repeated.data);
+        if (repeated) return receiptOf(salon, asked, repeated.data);
         const earlier = formId && (await earlierRequest(trx, ownerId, formId));
-        if (earlier?.status === "accepted") return receiptOf(business, earlier);
+        if (earlier?.status === "accepted") return receiptOf(salon, earlier);
 
         if (!business.bookingEnabled) throw new Refusal(`${CLOSED}.`, { status: 409 });
         const service = serviceOf(salon, serviceId);
@@ -96,5 +107,5 @@ export const requestBooking = (db, ownerId, body, address) =>
             appointmentId: null,
         };
         await storeRecords(trx, account, [serverVersion("bookingRequest", id, data)]);
-        return receiptOf(business, data);
+        return receiptOf(salon, data);
     });

@@ -39,18 +39,37 @@ function showError(field, message) {
     byId(field)?.focus();
 }
 
+/** With no time to pick, she can ask in the chat to be told of one. */
+function offerToWait(day) {
+    const service = offer.services.find(({ id }) => id === chosen("serviceId"));
+    const when = day
+        ? `para ${words(day.date, "UTC", { weekday: "long", ...DAY_AND_MONTH })}`
+        : "nos próximos dias";
+    byId("wait").href =
+        `${offer.chat}?text=${encodeURIComponent(`Oi! Me avise se vagar um horário de ${service.name} ${when}?`)}`;
+    byId("wait").hidden = false;
+}
+
+/** A full day is listed, but not one on which the salon is closed, nor what is left of today. */
+const isListed = ({ date, slots }, index) =>
+    slots.length > 0 ||
+    date === wantedDate ||
+    (index > 0 && offer.weekdays.includes(new Date(date).getUTCDay()));
+
 function showSlots() {
     const day = days.find(({ date }) => date === chosen("date"));
     byId("slots").replaceChildren(
         ...(day?.slots ?? []).map((start) => choice("start", start, words(start, offer.timezone, CLOCK))),
     );
     byId("slots-hint").textContent = day?.slots.length === 0 ? DAY_IS_FULL : "";
+    byId("wait").hidden = true;
+    if (day?.slots.length === 0) offerToWait(day);
 }
 
 function showDays(offered, hint) {
     const hasTimes = offered.some((day) => day.slots.length > 0);
-    days = offered.filter((day) => day.slots.length > 0 || (hasTimes && day.date === wantedDate));
-    const selected = days.find((day) => day.date === wantedDate) ?? days[0];
+    days = hasTimes ? offered.filter(isListed) : [];
+    const selected = days.find((day) => day.date === wantedDate) ?? days.find((day) => day.slots.length > 0);
     const dayChoice = ({ date }) =>
         choice(
             "date",
@@ -60,9 +79,13 @@ function showDays(offered, hint) {
             date === selected.date,
         );
     byId("days").replaceChildren(...days.map(dayChoice));
+    days.forEach(({ slots }, index) =>
+        byId("days").children[index].classList.toggle("full", slots.length === 0),
+    );
     byId("when").hidden = days.length === 0;
     byId("days").querySelector(":checked")?.scrollIntoView({ block: "nearest", inline: "center" });
     showSlots();
+    if (!hasTimes && offered.length > 0) offerToWait();
     if (!hasTimes) byId("slots-hint").textContent = hint ?? "Não há horários livres nos próximos dias.";
 }
 

@@ -206,6 +206,7 @@ button:disabled {
 .lines {
     white-space: pre-line;
 }
+.first,
 .second {
     display: grid;
     place-items: center;
@@ -216,4 +217,18 @@ button:disabled {
     box-shadow: none;
     color: var(--brown);
     text-decoration: none;
+}
+
+.first {
+    border-color: #2e7d4f;
+    background: #dcf8c6;
+    color: #14532d;
+}
+
+.full span {
+    border-style: dashed;
+    background: #fff;
+}
+.full small {
+    text-decoration: line-through;
 }
