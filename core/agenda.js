@@ -8,7 +8,7 @@ import { findClash, holdsTime, totalPrice } from "./visits.js";
  * One day of the agenda, in order: `{ block }`, `{ visit, clash, isBlocked }`, `{ request }` and, between them, `{ slots }`.
  * `blocks`, `visits` and the pending `requests` may reach outside the day. The slot under way still counts as free.
  */
-export function agendaDay({ business, hours, visits, blocks, requests, date, now }) {
+export function agendaDay({ business, hours, visits, blocks, requests, wishes = [], date, now }) {
     const { from, to } = spanOfDays(business.timezone, date);
     const startsToday = ({ start }) => start >= from && start < to;
     const ownVisits = visits.filter(startsToday);
@@ -51,6 +51,7 @@ export function agendaDay({ business, hours, visits, blocks, requests, date, now
         slots,
         visits: ownVisits,
         blocks: ownBlocks,
+        wishes: wishes.filter((wish) => wish.date === date && to > toIso(now)),
         periods,
         isClosed: periods.length === 0,
     };

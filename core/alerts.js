@@ -48,7 +48,8 @@ export function birthdayAlerts(clients, { zone, now }) {
     const nextBirthday = (client) =>
         [year, year + 1].map((each) => birthdayIn(each, client)).find((date) => date >= firstDay);
     const isWaiting = (client) =>
-        client.messages.length === 0 || !settlingStamp(birthdayDraft(client, nextBirthday(client), zone));
+        !client.phoneOwner &&
+        (client.messages.length === 0 || !settlingStamp(birthdayDraft(client, nextBirthday(client), zone)));
     return [...groupBy(clients.filter(isWaiting), nextBirthday)]
         .sort(ascending(([date]) => date))
         .slice(0, BIRTHDAY_ALERTS)

@@ -30,11 +30,17 @@ function joinedBirthday(kept, twin) {
     return { ...NO_BIRTHDAY, ...pick(knowsMore ? twin : kept, BIRTHDAY) };
 }
 
+/** On for the joined client if it was on for either record. */
+const KEPT_SWITCHES = ["paysMonthly", "wantsNoNews"];
+
 export const joinedParts = (kept, twin) => ({
     phone: kept.phone ?? twin.phone,
     greeting: kept.greeting ?? twin.greeting,
     ...joinedBirthday(kept, twin),
-    ...(twin.paysMonthly && { paysMonthly: true }),
+    ...pick(
+        twin,
+        KEPT_SWITCHES.filter((field) => twin[field]),
+    ),
 });
 
 /** The kept client's details once she has gained what only her twin had. */
@@ -83,7 +89,13 @@ export function likelyTwins(client, others) {
 }
 
 /** The parts that a twin can pass on whole. One whose first field is empty has nothing to give. */
-const PASSED_PARTS = [["phone"], ["greeting"], BIRTHDAY, ["isNotCalledBack"], ["paysMonthly"]];
+const PASSED_PARTS = [
+    ["phone"],
+    ["greeting"],
+    BIRTHDAY,
+    ["isNotCalledBack"],
+    ...KEPT_SWITCHES.map((field) => [field]),
+];
 
 const filledParts = (twin) => PASSED_PARTS.filter(([field]) => twin[field]);
 

@@ -12,6 +12,7 @@ export const LIMITS = {
     notes: 2000,
     template: 1000,
     ownTemplates: 50,
+    listRecipients: 1000,
     address: 200,
     loggedText: 8000,
     servicesPerVisit: 20,

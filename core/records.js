@@ -27,6 +27,7 @@ const between = ([min, max]) => z.int().min(min).max(max);
 const cents = between([0, MAX_CENTS]);
 const phone = z.string().regex(/^\+[1-9]\d{6,14}$/, "must be an E.164 number");
 const time = z.string().refine(isTime, "must be HH:mm");
+const date = z.string().refine(isDate, "must be YYYY-MM-DD");
 const paymentMethod = z.enum(["pix", "cash", "card", "other"]);
 const quantity = z.number().min(0).max(LIMITS.quantity);
 
@@ -34,13 +35,16 @@ const quantity = z.number().min(0).max(LIMITS.quantity);
 const shape = (fields) =>
     z.object(fields).catchall(z.union([text(LIMITS.notes), z.number(), z.boolean(), z.null()]));
 
-/** What a row of the log keeps about one visit. */
+/** What a row of the log keeps about one visit, list or wish. */
 const subject = shape({
     id: recordId,
     when: text(LIMITS.id).nullish(),
     isMention: z.boolean().nullish(),
     missed: instant.nullish(),
     replacedBy: recordId.nullish(),
+    isList: z.boolean().nullish(),
+    offered: instant.nullish(),
+    free: text(LIMITS.notes).nullish(),
     bookedAt: instant.nullish(),
     services: text(LIMITS.notes).nullish(),
 });
@@ -85,6 +89,8 @@ export const RECORD_SHAPES = {
         deletedAt: instant.nullish(),
         isNotCalledBack: z.boolean().nullish(),
         paysMonthly: z.boolean().nullish(),
+        wantsNoNews: z.boolean().nullish(),
+        messagesTo: recordId.nullish(),
         joinedTo: recordId.nullish(),
         passedOn: text(LIMITS.notes).nullish(),
         removedNotes: text(LIMITS.notes).nullish(),
@@ -176,8 +182,29 @@ export const RECORD_SHAPES = {
         isCopied: z.boolean().nullish(),
         isInAdvance: z.boolean().nullish(),
     }),
+    messageList: shape({
+        kind: filled(LIMITS.label),
+        name: filled(LIMITS.label),
+        body: filled(LIMITS.template),
+        clientIds: z.array(recordId).max(LIMITS.listRecipients),
+        needsVisit: z.boolean().nullish(),
+        from: instant.nullish(),
+        to: instant.nullish(),
+        durationMin: between(LIMITS.durationMin).nullish(),
+        createdAt: instant,
+        resumedOn: date.nullish(),
+        endedAt: instant.nullish(),
+    }),
+    timeWish: shape({
+        clientId: recordId,
+        date,
+        serviceId: recordId,
+        period: z.enum(["any", "morning", "afternoon"]),
+        createdAt: instant,
+        removedAt: instant.nullish(),
+    }),
     expense: shape({
-        date: z.string().refine(isDate, "must be YYYY-MM-DD"),
+        date,
         category: filled(LIMITS.label),
         description: text(LIMITS.description).nullish(),
         amountCents: cents.min(1),

@@ -62,6 +62,9 @@ export function bookableDays({ now, onlyDate, ...salon }) {
 /** Her own free times on `dates`, as `[{ date, slots }]`: the link's notice, horizon and switch don't apply. */
 export const freeDays = ({ dates, now, ...salon }) => slotsByDay(dates, { ...salon, notBefore: now });
 
+/** Those of her free times that a client who is offered one now could still reach. */
+export const offerableDays = ({ now, ...salon }) => freeDays({ ...salon, now: now + 30 * MINUTE });
+
 /** The minutes that a free time must have while no service is chosen. */
 export function shortestVisit({ business, services }) {
     const lengths = services.filter(({ active }) => active).map(({ durationMin }) => durationMin);

@@ -158,6 +158,11 @@ const STEPS = [
     ${markingMoneyStale("appointment")}
     ${markingMoneyStale("payment")}
 
+    ${recordTable("messageList", { endedAt: "TEXT", resumedOn: "TEXT" })}
+    CREATE INDEX listByEnd ON messageList (endedAt, resumedOn);
+    ${recordTable("timeWish", { clientId: "TEXT", date: "TEXT" })}
+    CREATE INDEX wishByDate ON timeWish (date);
+
     ALTER TABLE messageLog ADD COLUMN kind TEXT GENERATED ALWAYS AS (data ->> 'kind');
     DROP INDEX messageCallBack;
     CREATE INDEX messageByKind ON messageLog (kind, sentAt);

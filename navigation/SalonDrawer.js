@@ -1,6 +1,6 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
-import { useNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { salonNavigation } from "../components/salonNavigation";
 import { onAlertOpened } from "../store/messages/alerts";
 import { dismissSheets } from "../store/runtime/sheets";
 import { colors } from "../theme";
@@ -28,19 +28,18 @@ const ALERT_ROUTES = {
 };
 
 export default function SalonDrawer() {
-    const navigation = useNavigationContainerRef();
     const [isReady, setReady] = useState(false);
 
     useEffect(() => {
         if (!isReady) return undefined;
         return onAlertOpened((screen) => {
             dismissSheets();
-            navigation.navigate("Salon", ALERT_ROUTES[screen]);
+            salonNavigation.navigate("Salon", ALERT_ROUTES[screen]);
         });
-    }, [isReady, navigation]);
+    }, [isReady]);
 
     return (
-        <Container ref={navigation} onReady={() => setReady(true)}>
+        <Container ref={salonNavigation} onReady={() => setReady(true)}>
             <Drawer.Navigator
                 screenOptions={OPTIONS}
                 drawerContent={(drawer) => <DrawerMenu navigation={drawer.navigation} />}

@@ -14,6 +14,7 @@ import ImportContactsScreen from "../screens/clients/ImportContactsScreen";
 import JoinClientScreen from "../screens/clients/JoinClientScreen";
 import DebtorsScreen from "../screens/finance/DebtorsScreen";
 import ExpenseFormScreen from "../screens/finance/ExpenseFormScreen";
+import NewListScreen from "../screens/messages/NewListScreen";
 import TemplateScreen from "../screens/messages/TemplateScreen";
 import TemplatesScreen from "../screens/messages/TemplatesScreen";
 import BusinessScreen from "../screens/setup/BusinessScreen";
@@ -50,6 +51,7 @@ const SCREENS = {
     ServiceForm: () => ServiceFormScreen,
     Templates: () => TemplatesScreen,
     Template: () => TemplateScreen,
+    NewList: () => NewListScreen,
     Stock: () => StockScreen,
     ProductForm: () => ProductFormScreen,
     Settings: () => SettingsScreen,

@@ -9,7 +9,7 @@ import SectionTitle from "../layout/SectionTitle";
 import Note from "../Note";
 
 /** Names a day or a week, with its count and total. Without `onToday`, today is already in view. */
-export default function AgendaHeading({ title, visits, onToday }) {
+export default function AgendaHeading({ title, visits, waiting, onToday }) {
     const { count, totalCents } = bookedTotals(visits);
     return (
         <Row spread wrap style={styles.heading}>
@@ -18,6 +18,7 @@ export default function AgendaHeading({ title, visits, onToday }) {
                 {count > 0 && (
                     <Note>
                         {countOf(count, "horário")} · {formatMoney(totalCents)}
+                        {waiting > 0 && ` · ${waiting} na espera`}
                     </Note>
                 )}
             </View>

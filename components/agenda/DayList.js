@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from "react-native";
 import { hourWords, nearDateWords } from "../../core/dateWords";
 import { capitalize } from "../../core/text";
 import { useIsNewBook } from "../../store/agenda/agenda";
+import { askForWish } from "../../store/agenda/wishes";
 import { useSalonClock } from "../../store/runtime/clock";
 import { space } from "../../theme";
 import Button from "../Button";
@@ -15,6 +16,7 @@ import AppointmentCard from "./AppointmentCard";
 import BlockCard from "./BlockCard";
 import FreeSlots from "./FreeSlots";
 import { agenda } from "./measures";
+import WishCard from "./WishCard";
 
 function EmptyDay({ day, isToday, onAdd }) {
     const isNewBook = useIsNewBook();
@@ -76,6 +78,7 @@ export default function DayList({ day, offer, offerId, notice, onAdd, onToday, .
             <AgendaHeading
                 title={capitalize(nearDateWords(day.date, today))}
                 visits={day.visits}
+                waiting={day.wishes.length}
                 onToday={isToday ? undefined : onToday}
             />
             {notice}
@@ -97,6 +100,18 @@ export default function DayList({ day, offer, offerId, notice, onAdd, onToday, .
             {day.rows.map((row) => (
                 <View key={row.key}>{renderRow(row)}</View>
             ))}
+            {day.wishes.map((wish) => (
+                <WishCard key={wish.id} wish={wish} />
+            ))}
+            {day.date >= today && (
+                <Button
+                    title="Avisar se vagar"
+                    icon="hourglass-outline"
+                    kind="plain"
+                    small
+                    onPress={() => askForWish({ date: day.date })}
+                />
+            )}
         </Scroll>
     );
 }

@@ -16,6 +16,7 @@ const TYPE_LABELS = {
     business: "Negócio",
     client: "Cliente",
     expense: "Despesa",
+    messageList: "Lista de envio",
     messageLog: "Mensagem",
     messageTemplate: "Modelo de mensagem",
     payment: "Pagamento",
@@ -23,6 +24,7 @@ const TYPE_LABELS = {
     service: "Serviço",
     stockMovement: "Ajuste de estoque",
     timeBlock: "Bloqueio",
+    timeWish: "Espera por vaga",
     visitAnswer: "Resposta de cliente",
     workingHours: "Horário de trabalho",
 };

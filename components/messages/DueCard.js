@@ -16,6 +16,7 @@ import Button from "../Button";
 import Card from "../Card";
 import Row, { inRow } from "../layout/Row";
 import Note from "../Note";
+import { openScreen } from "../salonNavigation";
 import Tappable from "../Tappable";
 import { DraftBubble } from "./ChatBubble";
 import GreetingPrompt from "./GreetingPrompt";
@@ -91,6 +92,14 @@ function DueCard({ draft, stamp, isNext, toAnswer }) {
             {isOpen && (
                 <Row wrap>
                     {isDue && <Actions draft={draft} />}
+                    {draft.kind === "vacancy" && (
+                        <Button
+                            title="Agendar"
+                            kind="plain"
+                            small
+                            onPress={() => openScreen("AppointmentForm", draft.visits[0])}
+                        />
+                    )}
                     <Source draft={draft} />
                 </Row>
             )}

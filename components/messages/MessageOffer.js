@@ -5,7 +5,7 @@ import { DraftBubble } from "./ChatBubble";
 import { SendOrStamp } from "./Stamp";
 
 /** Right after she books, moves, accepts or rejects: the message that follows from it, one tap away. */
-export default function MessageOffer({ title, draft, onDismiss, children }) {
+export default function MessageOffer({ title, sendTitle, draft, onDismiss, children }) {
     return (
         <ItemCard
             title={title}
@@ -14,7 +14,7 @@ export default function MessageOffer({ title, draft, onDismiss, children }) {
             action={onDismiss && <IconButton icon="close" label="Dispensar" onPress={onDismiss} />}
         >
             <DraftBubble draft={draft} />
-            <SendOrStamp draft={draft} />
+            <SendOrStamp draft={draft} title={sendTitle} />
             {children}
         </ItemCard>
     );

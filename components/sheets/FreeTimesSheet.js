@@ -1,52 +1,56 @@
 import { useState } from "react";
 import { ascending } from "../../core/lists";
 import { ANYONE } from "../../core/messaging/drafts";
-import { freeTimesDraft } from "../../core/messaging/freeTimes";
+import { freeTimesDraft, hasFreeTimes } from "../../core/messaging/freeTimes";
+import { templateOf } from "../../core/messaging/templates";
+import { shortestVisit } from "../../core/slots";
 import { useClientMatches } from "../../store/clients/clients";
-import { useFreeDays } from "../../store/messages/offers";
+import { useLikelyTakers, useOfferableDays } from "../../store/messages/offers";
 import { sendMessage } from "../../store/messages/send";
+import { useSetup } from "../../store/runtime/book";
 import { useActiveServices } from "../../store/salon/setup";
 import Button from "../Button";
-import Chip from "../inputs/Chip";
+import Choices from "../inputs/Choices";
 import SearchBox from "../inputs/SearchBox";
-import Row from "../layout/Row";
 import { DraftBubble } from "../messages/ChatBubble";
+import { openScreen } from "../salonNavigation";
 import SheetFrame from "./SheetFrame";
 
-const MATCHES_SHOWN = 4;
+const CLIENTS_SHOWN = 4;
 
-/** Horários livres on `dates`, to a chat that she picks in WhatsApp or to a client from the book. With `within`, only those that start in these spans. */
-export default function FreeTimesSheet({ dates, within, answer }) {
+/** Horários livres in the `span`: to a client, to many, or to a chat that she picks in WhatsApp. */
+export default function FreeTimesSheet({ span, answer }) {
+    const setup = useSetup();
     const services = useActiveServices().sort(ascending((service) => service.durationMin));
     const [chosenId, setChosenId] = useState(null);
     const service = services.find(({ id }) => id === chosenId) ?? services[0];
     const [typed, setTyped] = useState("");
-    const isWithin = (slot) => !within || within.some(({ start, end }) => start <= slot && slot < end);
-    const days = useFreeDays(dates, service?.durationMin)?.map(({ date, slots }) => ({
-        date,
-        slots: slots.filter(isWithin),
-    }));
-    const matches = useClientMatches(typed, MATCHES_SHOWN) ?? [];
-    if (!days) return null;
+    const times = { ...span, durationMin: service?.durationMin ?? shortestVisit(setup) };
+    const days = useOfferableDays(times);
+    const takers = useLikelyTakers(span, CLIENTS_SHOWN);
+    const matches = useClientMatches(typed, CLIENTS_SHOWN) ?? [];
+    if (!days || !takers) return null;
 
-    const sendTo = async (client) => (await sendMessage(freeTimesDraft(client, days))) && answer(true);
+    const sendTo = async (client, about = []) =>
+        (await sendMessage({ ...freeTimesDraft(client, days), about })) && answer(true);
+
+    function sendToMany() {
+        answer(true);
+        openScreen("NewList", { template: templateOf({ kind: "free_times" }, setup.templates), times, days });
+    }
+
     return (
         <SheetFrame title="Horários livres" answer={answer}>
             {services.length > 1 && (
-                <Row wrap role="radiogroup" aria-label="Para o serviço">
-                    {services.map((each) => (
-                        <Chip
-                            key={each.id}
-                            role="radio"
-                            title={each.name}
-                            isOn={each.id === service?.id}
-                            onPress={() => setChosenId(each.id)}
-                        />
-                    ))}
-                </Row>
+                <Choices
+                    label="Para o serviço"
+                    options={services.map(({ id, name }) => [id, name])}
+                    value={service.id}
+                    onChange={setChosenId}
+                />
             )}
             <DraftBubble draft={freeTimesDraft(ANYONE, days)} />
-            {days.some(({ slots }) => slots.length > 0) && (
+            {hasFreeTimes(days) && (
                 <>
                     <Button
                         title="Escolher a conversa no WhatsApp"
@@ -54,24 +58,26 @@ export default function FreeTimesSheet({ dates, within, answer }) {
                         icon="logo-whatsapp"
                         onPress={() => sendTo(ANYONE)}
                     />
+                    <Button title="Enviar para várias" icon="people-outline" small onPress={sendToMany} />
                     <SearchBox
                         label="Enviar para cliente"
                         placeholder="Ou busque na sua lista"
                         value={typed}
                         onChangeText={setTyped}
                     />
-                    {typed !== "" &&
-                        matches.map((client) => (
+                    {(typed ? matches.map((client) => ({ client })) : takers).map(
+                        ({ client, why, about }) => (
                             <Button
                                 key={client.id}
-                                title={client.name}
+                                title={why ? `${client.name} · ${why}` : client.name}
                                 label={`Enviar para ${client.name}`}
                                 kind="chat"
                                 icon="logo-whatsapp"
                                 small
-                                onPress={() => sendTo(client)}
+                                onPress={() => sendTo(client, about)}
                             />
-                        ))}
+                        ),
+                    )}
                 </>
             )}
         </SheetFrame>

@@ -20,6 +20,7 @@ import PixKeySheet from "./PixKeySheet";
 import ReasonSheet from "./ReasonSheet";
 import Scrim from "./Scrim";
 import StockSheet from "./StockSheet";
+import WishSheet from "./WishSheet";
 
 const SHEETS = {
     address: AddressSheet,
@@ -37,6 +38,7 @@ const SHEETS = {
     pixKey: PixKeySheet,
     reason: ReasonSheet,
     stock: StockSheet,
+    wish: WishSheet,
 };
 
 const RISE_MS = 160;

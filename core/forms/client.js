@@ -21,6 +21,8 @@ export const clientForm = ({ areaCode, today }) =>
             ),
             notes: words(LIMITS.notes, { multiline: true }),
             paysMonthly: z.boolean(),
+            wantsNoNews: z.boolean(),
+            messagesTo: z.string().nullable(),
             isNotCalledBack: z.boolean(),
         })
         .transform(({ birthday, greeting, ...client }) => ({
@@ -36,6 +38,8 @@ export const clientValues = (client = { name: "" }) => ({
     birthday: formatBirthday(client),
     notes: client.notes ?? "",
     paysMonthly: Boolean(client.paysMonthly),
+    wantsNoNews: Boolean(client.wantsNoNews),
+    messagesTo: client.phoneOwner?.id ?? null,
     isNotCalledBack: Boolean(client.isNotCalledBack),
 });
 

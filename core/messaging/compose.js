@@ -3,6 +3,7 @@ import { addDays } from "../calendar.js";
 import { whyNoBookingLink, whyNoPaymentLink, whyUnreachable } from "../links.js";
 import { instantAt } from "../time.js";
 import { aboutVisits } from "./drafts.js";
+import { shortNameOf } from "./greeting.js";
 import { kindOf } from "./kinds.js";
 import { PLACEHOLDERS, splitPlaceholders, usesPlaceholder } from "./placeholders.js";
 import { fillTemplate, saysSomething } from "./template.js";
@@ -21,6 +22,19 @@ const isUnasked = (name, business) => PLACEHOLDERS[name].asks && !HAS[PLACEHOLDE
 
 const bodyOf = (draft, { templates }) => (draft.isBareCode ? "{pixcode}" : templateOf(draft, templates).body);
 
+/** On someone else's phone, a message about a visit says whose it is. A charge's code stays last. */
+function sayingWhose(text, { client, visits, isBareCode }, body) {
+    if (!client.phoneOwner || visits.length === 0 || isBareCode || usesPlaceholder(body, "service"))
+        return text;
+    const lines = text.split("\n");
+    lines.splice(
+        usesPlaceholder(body, "pixcode") ? Math.min(1, lines.length - 1) : lines.length,
+        0,
+        `(Horário de ${shortNameOf(client)})`,
+    );
+    return lines.join("\n");
+}
+
 /** The words of a draft, for the chat and for every preview alike. `isFolded` shortens a charge's code and link. */
 export function composeMessage(draft, salon, { isFolded } = {}) {
     const body = bodyOf(draft, salon);
@@ -28,7 +42,8 @@ export function composeMessage(draft, salon, { isFolded } = {}) {
         if (isUnasked(name, salon.business)) return [name, PLACEHOLDERS[name].standIn];
         return [name, (isFolded && value && FOLDED[name]) || value];
     };
-    return fillTemplate(body, Object.fromEntries(Object.entries(valuesFor(draft, salon, body)).map(shown)));
+    const values = Object.fromEntries(Object.entries(valuesFor(draft, salon, body)).map(shown));
+    return sayingWhose(fillTemplate(body, values), draft, body);
 }
 
 /** Why a draft would go out with a hole in it, or null. */

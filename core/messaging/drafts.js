@@ -115,13 +115,18 @@ export function birthdayDraft(client, date, zone) {
     return { ...toClient("birthday", client), date, dealtWith: [wishes] };
 }
 
-/** The answer to a decided request; null if she chose none or its visit is gone. A rejected visitor is no client. */
+/** The answer to a decided or lapsed request; null if she chose none or its visit is gone. A rejected visitor is no client. */
 export function replyDraft(request) {
     if (request.status === "accepted") {
         const { visit } = request;
         return visit?.status === "scheduled" && !visit.client.deletedAt ? confirmationDraft(visit) : null;
     }
-    if (request.status !== "rejected" || request.isReplySkipped) return null;
-    const asked = { ...request, client: { name: request.clientName, phone: request.clientPhone } };
-    return { ...onceFor("booking_reject", [asked]), reason: request.rejectReason };
+    const kind = request.isReplyOwed ? "lapsed_request" : request.status === "rejected" && "booking_reject";
+    if (!kind || request.isReplySkipped) return null;
+    const asked = {
+        ...request,
+        heldCents: 0,
+        client: { name: request.clientName, phone: request.clientPhone },
+    };
+    return { ...onceFor(kind, [asked]), reason: request.rejectReason };
 }

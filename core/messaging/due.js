@@ -9,7 +9,7 @@ import { clientDayOf, reminderDraft, remindersEnd, replyDraft } from "./drafts.j
 import { lastUntrue } from "./heard.js";
 import { MESSAGE_KINDS } from "./kinds.js";
 import { noticesFor, waitsForNotice } from "./notices.js";
-import { arrange, SECTIONS } from "./sections.js";
+import { partsOfSection, SECTIONS } from "./sections.js";
 import { isStampOf, openedStamp, settlingStamp } from "./stamps.js";
 
 const isReachable = ({ client }) => Boolean(client) && !client.deletedAt;
@@ -38,8 +38,8 @@ function bookFrom({ visits, requests = [], sectionsOff = [], ...rest }, now) {
     const notices = sectionsOff.includes("notices") ? [] : noticesFor(visits, now);
     const isWaiting = waitsForNotice(notices);
     // A client who has since been told of a change needs no first answer.
-    const isUnanswered = ({ visits: [visit] }) =>
-        visit.start > toIso(now) && !lastUntrue(visit) && !isWaiting(visit);
+    const isUnanswered = ({ kind, visits: [visit] }) =>
+        kind === "lapsed_request" || (visit.start > toIso(now) && !lastUntrue(visit) && !isWaiting(visit));
     return {
         ...rest,
         sectionsOff,
@@ -81,12 +81,26 @@ const declined = ({ visits }, clock) =>
         toAnswer: group,
     }));
 
+/** Each list is a section. One that has stopped has a single row, which says why. */
+const listSections = (lists, dueItems) =>
+    lists.map(({ entries: _entries, ...list }) => ({
+        ...SECTIONS.lists,
+        id: "lists",
+        key: list.id,
+        title: list.name,
+        list,
+        unread: list.unread,
+        data: list.stop
+            ? [{ key: `stop ${list.id}`, stopped: list }]
+            : dueItems.filter(({ draft }) => draft.listId === list.id),
+    }));
+
 /**
  * `visits` are those from yesterday to `remindUntil`, with any other that may need a notice or an answer. `unpaid` are
  * debts and the visits charged in advance, `celebrating` the last days' birthday clients and `requests` the ones still
  * ahead. `lapsed` and `called` are the last visits of the clients to call back and of those just called, and
  * `thankedIds` the clients who were thanked lately. `unread` counts, by section, the due rows that weren't read.
- * Nothing is due in the sections in `sectionsOff`.
+ * `lists` are her open lists, and `vacancies` the drafts of Vagou. Nothing is due in the sections in `sectionsOff`.
  */
 export function dueList({ zone, now, unread = {}, ...read }) {
     const clock = { zone, now, today: dateIn(zone, now) };
@@ -109,13 +123,19 @@ export function dueList({ zone, now, unread = {}, ...read }) {
             ({ draft, stamp }) => !isCharge(draft) && !awaiting.some((each) => each.stamp.id === stamp.id),
         ),
     };
-    const sections = arrange(
-        (id) => notDue[id] ?? items.filter(({ sectionId, stamp }) => sectionId === id && !stamp),
-        ({ draft: { visits, before = [] } }) =>
-            [...before, ...visits.map(({ start }) => start)].some(
-                (start) => start < tomorrowEnds && start > toIso(now),
-            ),
-    ).map((section) => ({ ...section, unread: unread[section.key] ?? 0 }));
+    const rowsOf = (id) => notDue[id] ?? items.filter(({ sectionId, stamp }) => sectionId === id && !stamp);
+    const isSoon = ({ draft: { visits, before = [] } }) =>
+        [...before, ...visits.map(({ start }) => start)].some(
+            (start) => start < tomorrowEnds && start > toIso(now),
+        );
+    const sections = Object.keys(SECTIONS)
+        .flatMap((id) =>
+            id === "lists"
+                ? listSections(book.lists, rowsOf(id))
+                : partsOfSection(id, rowsOf(id), isSoon, unread[id]),
+        )
+        .filter(({ data }) => data.length > 0)
+        .sort(ascending((section) => !section.isSoon));
     return {
         sections,
         dueCount: sum(

@@ -13,14 +13,18 @@ const spread = (slots) =>
               (index) => slots[Math.round((index * (slots.length - 1)) / (TIMES_A_DAY - 1))],
           );
 
+function dayLine({ date, slots }, zone) {
+    const hours = spread(slots).map((start) => hourWords(zone, start));
+    return `${dateWords(date)}: ${joinList(hours)}${slots.length > hours.length ? ", entre outros" : ""}`;
+}
+
 /** `days` are `[{ date, slots }]`. Gives "sexta, 08/01: 9h, 10h30 e 15h", a line for each day that has any. */
 export const freeTimesWords = (days, zone) =>
     days
         .filter(({ slots }) => slots.length > 0)
-        .map(
-            ({ date, slots }) =>
-                `${dateWords(date)}: ${joinList(spread(slots).map((start) => hourWords(zone, start)))}`,
-        )
+        .map((day) => dayLine(day, zone))
         .join("\n");
+
+export const hasFreeTimes = (days) => days.some(({ slots }) => slots.length > 0);
 
 export const freeTimesDraft = (client, days) => ({ ...toClient("free_times", client), days });

@@ -12,6 +12,7 @@ import { daysWords, hoursWords, nearDateWords } from "../dateWords.js";
 import { groupsOf, sortedBy } from "../lists.js";
 import { formatMoney } from "../money.js";
 import { balanceOf, isOwing, totalBalance } from "../payments.js";
+import { formatPhone } from "../phone.js";
 import { countOf } from "../text.js";
 import { addMinutes, dateIn, DAY, instantAt, spanOfDays, toIso, toMs } from "../time.js";
 import { isMissed, serviceWords } from "../visits.js";
@@ -30,6 +31,7 @@ import {
 } from "./drafts.js";
 import { freeTimesDraft } from "./freeTimes.js";
 import { heardOf, stillTrue } from "./heard.js";
+import { listDraft } from "./messageLists.js";
 import { cancellationDraft, waitsForNotice } from "./notices.js";
 import { settlingStamp } from "./stamps.js";
 
@@ -60,6 +62,8 @@ function timesWords({ visits }, { zone, today }) {
 }
 
 const leading = (words) => (draft, clock) => `${words} ${timesWords(draft, clock)}`;
+const numberWords = ({ client }) => formatPhone(client.phone ?? "");
+
 const perClientDay = (visits, zone) => groupsOf(visits, (visit) => clientDayOf(visit, zone));
 const noticesOf =
     (kind) =>
@@ -144,12 +148,15 @@ export const MESSAGE_KINDS = {
         fields: ["client", ...OF_THE_SALON],
         body: "Feliz aniversário, {client}! 🎉 Muita saúde, alegria e um ótimo ano para você!\nUm abraço, {business}",
         offer: ({ client, clock }) =>
+            !client.phoneOwner &&
             hasBirthdayOn(daysFrom(addDays(clock.today, -7), 9), client) &&
             birthdayDraft(client, clock.today, clock.zone),
         isLikely: ({ client, clock }) => hasBirthdayOn(wishDates(clock.today), client),
         due: {
             birthdays: ({ celebrating }, { zone }) =>
-                celebrating.map((client) => birthdayDraft(client, client.birthdayOn, zone)),
+                celebrating
+                    .filter(({ phoneOwner }) => !phoneOwner)
+                    .map((client) => birthdayDraft(client, client.birthdayOn, zone)),
         },
         why: ({ date }, { today }) =>
             date === today ? "Faz aniversário hoje" : `Fez aniversário ${nearDateWords(date, today)}`,
@@ -193,6 +200,15 @@ export const MESSAGE_KINDS = {
         due: { replies: repliesOf("booking_reject") },
         why: leading("Recusado:"),
         example: () => ({ reason: "Esse horário acabou de ser ocupado." }),
+    },
+    lapsed_request: {
+        label: "Pedido que passou",
+        icon: "hourglass-outline",
+        moment: "request",
+        fields: ABOUT_A_VISIT,
+        body: "Oi, {client}! Só vi agora o seu pedido para {date}, às {time} ({service}). Desculpe a demora!\nAinda quer marcar? Me conta quando fica bom para você.",
+        due: { replies: repliesOf("lapsed_request") },
+        why: leading("Pedido sem resposta:"),
     },
     reschedule: {
         label: "Remarcação",
@@ -262,13 +278,23 @@ export const MESSAGE_KINDS = {
         why: ({ amountCents }) => `Taxa de ${formatMoney(amountCents)}`,
         example: halfThePrice,
     },
+    vacancy: {
+        label: "Vagou",
+        icon: "hourglass-outline",
+        moment: "filling",
+        fields: ABOUT_A_VISIT,
+        body: "Oi, {client}! Vagou um horário: {when}, às {time} ({service}).\nQuer ficar com ele? É só me responder 😊",
+        due: { vacancies: ({ vacancies }) => vacancies },
+        why: leading("Vagou"),
+    },
     free_times: {
         label: "Horários livres",
         icon: "time-outline",
         moment: "filling",
         fields: ["client", "times", ...OF_THE_SALON],
         needs: { oneOf: ["times"], problem: "Esta mensagem precisa do campo {horários}." },
-        body: "Oi, {client}! Tenho estes horários livres:\n{times}\nQual fica melhor para você? 😊",
+        body: "Oi, {client}! Tenho estes horários livres:\n{times}\nQual fica melhor para você? 😊\nSe preferir, escolha pelo link: {link}",
+        why: numberWords,
         offer: ({ client, freeDays }) => freeTimesDraft(client, freeDays),
         example({ clock: { zone, today } }) {
             const date = addDays(today, 1);
@@ -301,6 +327,11 @@ export const MESSAGE_KINDS = {
         icon: "chatbubble-ellipses-outline",
         moment: "own",
         fields: [...ABOUT_A_VISIT, "next", "invite", "answer"],
+        due: {
+            lists: ({ lists }) =>
+                lists.flatMap((list) => list.entries.map((entry) => listDraft(list, entry))),
+        },
+        why: numberWords,
     },
     chat: { label: "Só abrir a conversa", icon: "logo-whatsapp", fields: [] },
 };

@@ -8,10 +8,12 @@ import { ascending } from "../lists.js";
 export const SECTIONS = {
     notices: { title: "Avisos", isDue: true, isCounted: true },
     replies: { title: "Respostas", isDue: true, isCounted: true },
+    vacancies: { title: "Vagou", isDue: true, isCounted: true },
     reminders: { title: "Lembretes", isDue: true, isCounted: true, isSoon: true },
     birthdays: { title: "Aniversários", isDue: true, isCounted: true, isSoon: true },
     charges: { title: "Cobranças", isDue: true, isCounted: true },
     declined: { title: "Não vão poder", isCounted: true },
+    lists: { title: "Listas", isDue: true },
     thanks: { title: "Agradecimentos", isDue: true },
     awaitingAnswer: { title: "Aguardando resposta" },
     awaitingPayment: { title: "Aguardando pagamento" },
@@ -20,23 +22,15 @@ export const SECTIONS = {
     done: { title: "Feitas hoje" },
 };
 
-/**
- * The sections that have rows, as `{ key, id, title, data }`. What concerns today or tomorrow comes first, so a
- * counted section may be in two parts. `isSoon(row)` tells which part a row is in.
- */
-export function arrange(rowsOf, isSoon) {
-    const parts = Object.entries(SECTIONS).map(([id, section]) => {
-        const rows = rowsOf(id);
-        const soon = new Set(section.isSoon ? rows : rows.filter((row) => section.isCounted && isSoon(row)));
-        const title = soon.size > 0 ? `${section.title} de outros dias` : section.title;
-        return [
-            { ...section, id, key: `${id} soon`, data: [...soon] },
-            { ...section, id, key: id, title, data: rows.filter((row) => !soon.has(row)) },
-        ];
-    });
-    return [...parts.map(([soon]) => soon), ...parts.map(([, later]) => later)].filter(
-        ({ data }) => data.length > 0,
-    );
+/** A section as its two parts: what `isSoon`, which concerns today or tomorrow and so comes first, and the rest. */
+export function partsOfSection(id, rows, isSoon, unread = 0) {
+    const section = { ...SECTIONS[id], id };
+    const soon = new Set(section.isSoon ? rows : rows.filter((row) => section.isCounted && isSoon(row)));
+    const title = soon.size > 0 ? `${section.title} (outros dias)` : section.title;
+    return [
+        { ...section, key: `${id} soon`, isSoon: true, unread: 0, data: [...soon] },
+        { ...section, key: id, title, unread, data: rows.filter((row) => !soon.has(row)) },
+    ];
 }
 
 /**

@@ -8,6 +8,7 @@ import { DEFAULT_TEMPLATES } from "./templates.js";
 
 /** For each default, the digests of the bodies that it had in releases 1.0 and 1.1. */
 const EARLIER_BODIES = {
+    "template-free_times": ["d5cee26fde03406f"],
     "template-birthday": ["3ce9dd10414e9d29"],
     "template-thanks": ["eddd72836272b4c0"],
     "template-deposit": ["88fe7b63dc6d7feb", "e5c6aac9414f8806"],

@@ -40,8 +40,8 @@ export function templatesFrom(stored, deletedIds) {
     const usual = DEFAULT_TEMPLATES.filter((each) => !(isOwn(each) && deletedIds.includes(each.id)));
     const added = stored.filter((each) => isOwn(each) && !usual.some(({ id }) => id === each.id));
     return [
-        ...usual.map((each) => storedFor(each) ?? each),
         ...added.sort(ascending((each) => fold(labelOf(each)))),
+        ...usual.map((each) => storedFor(each) ?? each),
     ];
 }
 

@@ -16,7 +16,7 @@ import { pixKeyWords } from "../pixKey.js";
 import { dateIn } from "../time.js";
 import { isUpcoming, serviceWords, totalPrice } from "../visits.js";
 import { freeTimesWords } from "./freeTimes.js";
-import { greetingOf } from "./greeting.js";
+import { greetingOf, shortNameOf } from "./greeting.js";
 import { kindOf } from "./kinds.js";
 import { splitPlaceholders, usesPlaceholder } from "./placeholders.js";
 
@@ -50,12 +50,15 @@ function linkToAnswer({ client, visits: [visit] }, { business, serverUrl, now })
 
 const VALUES = {
     answer: linkToAnswer,
-    client: ({ client }) => greetingOf(client),
+    // A birthday wish is for her even on someone else's phone.
+    client: ({ client, kind }) => greetingOf((kind !== "birthday" && client.phoneOwner) || client),
     when: ({ visits }, salon) => whenOf(visits, salon),
     date: ({ visits }, { business: { timezone } }) =>
         daysWords(timezone, visits, (start) => dateWords(dateIn(timezone, start))),
     time: ({ visits }, { business }) => hoursWords(business.timezone, visits),
-    service: ({ visits }) => visits.length > 0 && (serviceWords(...visits) || "atendimento"),
+    service: ({ visits, client }) =>
+        visits.length > 0 &&
+        (serviceWords(...visits) || "atendimento") + (client.phoneOwner ? ` de ${shortNameOf(client)}` : ""),
     price: (draft) => moneyOf(draft, draft.amountCents ?? totalPrice(draft.visits)),
     total: (draft) => moneyOf(draft, totalPrice(draft.visits)),
     remaining: (draft) => moneyOf(draft, Math.max(0, totalBalance(draft.visits) - (draft.amountCents ?? 0))),

@@ -1,6 +1,6 @@
 import { NO_BIRTHDAY } from "../../core/birthday.js";
 import { toIso } from "../../core/time.js";
-import { knownPhones } from "../queries/clients.js";
+import { clientsWithPhone, knownPhones } from "../queries/clients.js";
 import { mustFind, patch, put, putAll, remove } from "../writes.js";
 import { clearAnswersOf } from "./answers.js";
 import { editClient, twinsOf } from "./joins.js";
@@ -18,8 +18,13 @@ export const newClient = (tx, source, fields) => ({
 export async function saveClient(tx, { id, ...fields }) {
     if (!id) return put(tx, "client", newClient(tx, "manual", fields));
     const before = await mustFind(tx, "client", id);
-    if (before.phone && fields.phone && fields.phone !== before.phone) await clearAnswersOf(tx, id);
-    return editClient(tx, id, fields);
+    await editClient(tx, id, fields);
+    if (!before.phone || !fields.phone || fields.phone === before.phone) return id;
+    await clearAnswersOf(tx, id);
+    // Whoever gets her messages on this client's number follows it.
+    for (const other of await clientsWithPhone(tx, before.phone))
+        if (other.messagesTo === id) await saveClient(tx, { id: other.id, phone: fields.phone });
+    return id;
 }
 
 /**

@@ -23,7 +23,7 @@ const markAccepted = (tx, id, appointmentId) =>
  * Books the request for the client `clientId`, or for a new one. The appointment and the new client take the
  * request's id, so two phones that both accept make one of each.
  */
-export async function acceptRequest(tx, id, clientId) {
+export async function acceptRequest(tx, id, clientId, messagesTo) {
     const request = await mustBePending(tx, id);
     const service = await mustFind(tx, "service", request.serviceId);
     const appointment = {
@@ -40,7 +40,12 @@ export async function acceptRequest(tx, id, clientId) {
     await refuseClash(tx, appointment, "Horário não está mais livre");
     if (!clientId) {
         await putBorn(tx, "client", [
-            newClient(tx, "booking", { id, name: request.clientName, phone: request.clientPhone }),
+            newClient(tx, "booking", {
+                id,
+                name: request.clientName,
+                phone: request.clientPhone,
+                ...(messagesTo && { messagesTo }),
+            }),
         ]);
     }
     await putBorn(tx, "appointment", [appointment]);

@@ -3,7 +3,7 @@ import { USUAL_RETURN_DAYS } from "../../core/limits.js";
 import { CHANGED } from "../../core/messaging/heard.js";
 import { instantAt, toIso } from "../../core/time.js";
 import { IN_LIST } from "../sql.js";
-import { VISIT } from "./visits.js";
+import { PHONE_OWNER, VISIT } from "./visits.js";
 
 const CALLS_A_DAY = 10;
 const MONTHS_GONE = 6;
@@ -52,7 +52,7 @@ const LAST_CALL = lastRowOfHers(`kind = 'call_back' AND (data ->> 'isFromTwin' O
 const MAY_BE_CALLED = `coalesce(${LAST_CALL}, '') < ${DUE_BACK_AT} AND ${LAST_CALLED_OFF} < lately
     AND NOT EXISTS (SELECT 1 FROM holding WHERE clientId = a.clientId AND owedCents > 0)
     AND EXISTS (SELECT 1 FROM client c WHERE id = a.clientId AND deletedAt IS NULL AND data ->> 'isNotCalledBack' IS NOT 1
-        AND NOT EXISTS (SELECT 1 FROM bookingRequest r
+        AND ${PHONE_OWNER} IS NULL AND NOT EXISTS (SELECT 1 FROM bookingRequest r
             WHERE r.start > now AND r.data ->> 'status' = 'pending' AND r.data ->> 'clientPhone' = c.phone))`;
 
 /** The last visit that a client came to, with its `dueBackAt`. */
@@ -62,6 +62,16 @@ export const lastVisitOf = (sql, clientId, clock) =>
             WHERE clientId = ? AND (status = 'completed' OR status = 'scheduled' AND start <= now) ORDER BY start DESC LIMIT 1)`,
         limitsAt(clock),
         clientId,
+    );
+
+/** The last visits of the clients to call back, the most recently lapsed first. */
+export const lapsedVisits = (sql, clock, limit) =>
+    sql.records(
+        `${WITH_DUE_DATE} WHERE a.id IN (
+            SELECT a.id FROM appointment a WHERE ${IS_DUE_BACK} AND ${MAY_BE_CALLED} ORDER BY a.start DESC LIMIT ?)
+         ORDER BY a.start DESC`,
+        limitsAt(clock),
+        limit,
     );
 
 /**
@@ -77,19 +87,13 @@ export async function visitsToCallBack(sql, clock) {
     const calledToday = new Set(
         calls.filter(({ sentAt }) => sentAt >= limits[0].today).map(({ clientId }) => clientId),
     );
-    const rows = await sql.rows(
-        `${LIMITS_ROW} SELECT value AS id FROM limits, json_each((SELECT json_group_array(id) FROM (
-            SELECT a.id FROM appointment a WHERE ${IS_DUE_BACK} AND ${MAY_BE_CALLED} ORDER BY a.start DESC LIMIT ?)))`,
-        limits,
-        Math.max(0, CALLS_A_DAY - calledToday.size),
-    );
-    const [lapsedIds, calledIds] = [rows, calls.flatMap(({ about }) => about)].map((list) =>
-        list.map(({ id }) => id),
-    );
-    const visits = await sql.records(`${WITH_DUE_DATE} WHERE a.id ${IN_LIST} ORDER BY a.start`, limits, [
-        ...lapsedIds,
-        ...calledIds,
+    const [lapsed, called] = await Promise.all([
+        lapsedVisits(sql, clock, Math.max(0, CALLS_A_DAY - calledToday.size)),
+        sql.records(
+            `${WITH_DUE_DATE} WHERE a.id ${IN_LIST}`,
+            limits,
+            calls.flatMap(({ about }) => about.map(({ id }) => id)),
+        ),
     ]);
-    const among = (ids) => visits.filter(({ id }) => ids.includes(id));
-    return { lapsed: among(lapsedIds), called: among(calledIds) };
+    return { lapsed, called };
 }

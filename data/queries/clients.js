@@ -70,8 +70,12 @@ export async function clientById(sql, id, today) {
     return client ? { ...client, ...totals } : null;
 }
 
+/** The number's owner comes first. */
 export const clientsWithPhone = (sql, phone) =>
-    sql.records("SELECT data FROM client WHERE phone = ? AND deletedAt IS NULL", phone);
+    sql.records(
+        "SELECT data FROM client WHERE phone = ? AND deletedAt IS NULL ORDER BY data ->> 'messagesTo', data ->> 'createdAt'",
+        phone,
+    );
 
 export async function knownPhones(sql) {
     const rows = await sql.rows("SELECT phone FROM client WHERE phone IS NOT NULL AND deletedAt IS NULL");

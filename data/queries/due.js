@@ -7,9 +7,11 @@ import { dateIn, DAY, spanOfDays, toIso } from "../../core/time.js";
 import { visitsToCallBack } from "./callBacks.js";
 import { readUnpaid } from "./charges.js";
 import { celebratingOn, clientsWithBirthday } from "./clients.js";
+import { openLists } from "./messageLists.js";
 import { visitsToTell } from "./notices.js";
-import { requestsAhead } from "./requests.js";
+import { requestsToReply } from "./requests.js";
 import { DECLINED_AFTER, nextScheduledVisit } from "./visits.js";
+import { readVacancies } from "./wishes.js";
 
 const THANKS_EVERY_DAYS = 60;
 
@@ -51,16 +53,27 @@ export async function readDueList(sql, { zone, now, remindThrough, sectionsOff, 
     const [tomorrow, furthest] = [addDays(today, 1), addDays(today, REMINDER_DAYS)];
     const lastDay = remindThrough > tomorrow && remindThrough <= furthest ? remindThrough : tomorrow;
     const span = spanOfDays(zone, addDays(today, -1), lastDay);
-    const [further, visits, { unpaid, unread }, thankedIds, callBacks, celebrating, requests] =
-        await Promise.all([
-            nextScheduledVisit(sql, span.to),
-            visitsInPlay(sql, span, clock),
-            readUnpaid(sql, clock, span.from, rowsRead),
-            thankedLately(sql, span, now),
-            visitsToCallBack(sql, clock),
-            celebratingOn(sql, wishDates(today)),
-            requestsAhead(sql, now),
-        ]);
+    const [
+        further,
+        visits,
+        { unpaid, unread },
+        thankedIds,
+        callBacks,
+        celebrating,
+        requests,
+        lists,
+        vacancies,
+    ] = await Promise.all([
+        nextScheduledVisit(sql, span.to),
+        visitsInPlay(sql, span, clock),
+        readUnpaid(sql, clock, span.from, rowsRead),
+        thankedLately(sql, span, now),
+        visitsToCallBack(sql, clock),
+        celebratingOn(sql, wishDates(today)),
+        requestsToReply(sql, now),
+        openLists(sql, clock, rowsRead),
+        readVacancies(sql, clock),
+    ]);
     const furtherDate = further && dateIn(zone, further.start);
     return {
         ...dueList({
@@ -74,6 +87,8 @@ export async function readDueList(sql, { zone, now, remindThrough, sectionsOff, 
             ...callBacks,
             celebrating,
             requests,
+            lists,
+            vacancies,
             unread: { charges: unread },
         }),
         furtherDate: furtherDate <= furthest ? furtherDate : null,

@@ -1,7 +1,7 @@
 import { answerOf } from "../../core/answers.js";
 import { isForRequester, requestStatus } from "../../core/requests.js";
 import { overlaps } from "../../core/slots.js";
-import { dateIn, spanOfDays, toIso } from "../../core/time.js";
+import { dateIn, DAY, spanOfDays, toIso } from "../../core/time.js";
 import { holdsTime } from "../../core/visits.js";
 import { byServerClock } from "../writes.js";
 import { blocksDuring } from "./blocks.js";
@@ -29,7 +29,23 @@ async function readRequests(sql, now, clauses, ...params) {
 
 export const pendingRequests = (sql, now) => readRequests(sql, now, `WHERE ${IS_WAITING} ORDER BY r.start`);
 
-export const requestsAhead = (sql, now) => readRequests(sql, now, "WHERE r.start > ? ORDER BY r.start");
+const DAYS_TO_REPLY = 2;
+
+/** SQL for "whoever has the number of `r` has been booked since, or for about then, so her request didn't go unseen". */
+const WAS_SERVED = `EXISTS (SELECT 1 FROM client c CROSS JOIN appointment a ON a.clientId = c.id
+    WHERE c.phone = r.data ->> 'clientPhone' AND c.deletedAt IS NULL AND a.status != 'cancelled' AND a.start > r.createdAt
+        AND (a.data ->> 'bookedAt' > r.createdAt OR abs(julianday(a.start) - julianday(r.start)) < 0.5))`;
+
+/** The requests that may need a reply: those ahead, and those that have just lapsed unanswered (`isReplyOwed`). */
+export async function requestsToReply(sql, now) {
+    const requests = await readRequests(
+        sql,
+        now,
+        `WHERE (r.start > ? OR r.data ->> 'status' = 'pending' AND NOT ${WAS_SERVED}) AND r.start > ? ORDER BY r.start`,
+        toIso(now - DAYS_TO_REPLY * DAY),
+    );
+    return requests.map((request) => ({ ...request, isReplyOwed: request.status === "expired" }));
+}
 
 /** Accepted, rejected and expired requests, newest first. */
 export const requestHistory = (sql, now, limit) =>

@@ -7,8 +7,14 @@ import { CREDIT, MONEY_OF_VISIT } from "./payments.js";
 
 const LONGEST_VISIT_MIN = LIMITS.servicesPerVisit * LIMITS.durationMin[1];
 
-/** SQL for the client `c`, with her `creditCents`. */
-export const CLIENT = `json_set(c.data, '$.creditCents', ${CREDIT})`;
+/** SQL for the client who gets the messages of `c`, while the two share a number. She may have been joined since. */
+export const PHONE_OWNER = `iif(c.data ->> 'messagesTo' IS NULL, NULL, (
+    SELECT json_object('id', o.id, 'name', o.data ->> 'name', 'greeting', o.data ->> 'greeting')
+    FROM client named CROSS JOIN client o ON o.id = coalesce(named.data ->> 'joinedTo', named.id)
+    WHERE named.id = c.data ->> 'messagesTo' AND o.phone = c.phone AND o.id != c.id))`;
+
+/** SQL for the client `c`, with her `creditCents` and any `phoneOwner`. */
+export const CLIENT = `json_set(c.data, '$.creditCents', ${CREDIT}, '$.phoneOwner', json(${PHONE_OWNER}))`;
 
 /** SQL for the clients, other than `exceptId`, who got messages about one id. */
 export const clientsTold = (idColumn, exceptId) => `json((
@@ -38,14 +44,21 @@ export const VISIT = `json_set(a.data,
 
 export const VISITS = `SELECT ${VISIT} AS data FROM appointment a`;
 
+const during =
+    (select) =>
+    (sql, { from, to }) =>
+        sql.records(
+            `${select} WHERE a.start >= ? AND a.start < ? AND a."end" > ? ORDER BY a.start, a.id`,
+            addMinutes(from, -LONGEST_VISIT_MIN),
+            to,
+            from,
+        );
+
 /** Every visit that touches the span, in order. */
-export const visitsDuring = (sql, { from, to }) =>
-    sql.records(
-        `${VISITS} WHERE a.start >= ? AND a.start < ? AND a."end" > ? ORDER BY a.start, a.id`,
-        addMinutes(from, -LONGEST_VISIT_MIN),
-        to,
-        from,
-    );
+export const visitsDuring = during(VISITS);
+
+/** The same, as bare records, which are much quicker to read. */
+export const appointmentsDuring = during("SELECT data FROM appointment a");
 
 export const visitById = async (sql, id) => (await sql.record(`${VISITS} WHERE a.id = ?`, id)) ?? null;
 

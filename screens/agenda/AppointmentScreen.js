@@ -10,12 +10,18 @@ import Gone from "../../components/layout/Gone";
 import Row from "../../components/layout/Row";
 import Scroll from "../../components/layout/Scroll";
 import StackScreen from "../../components/layout/StackScreen";
+import MessageOffer from "../../components/messages/MessageOffer";
 import SendButton from "../../components/messages/SendButton";
 import { StampCard } from "../../components/messages/Stamp";
 import Shortcut from "../../components/Shortcut";
 import { answerOf } from "../../core/answers";
 import { confirmationDraft, dayReminderDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts";
+import { settlingStamp } from "../../core/messaging/stamps";
+import { dateIn } from "../../core/time";
 import { useVisit } from "../../store/agenda/appointments";
+import { useVacancies } from "../../store/agenda/wishes";
+import { skipMessages } from "../../store/messages/send";
+import { useZone } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
 import { choose } from "../../store/runtime/sheets";
 
@@ -58,6 +64,21 @@ function FormerFollowUps({ id }) {
     return context.visit && <VisitFollowUps {...context} />;
 }
 
+/** Whoever waits for the day on which this visit was cancelled. */
+function Vacancies({ visit }) {
+    return useVacancies(dateIn(useZone(), visit.start))
+        .filter((draft) => !settlingStamp(draft))
+        .map((draft) => (
+            <MessageOffer
+                key={draft.client.id}
+                title="Esperando uma vaga"
+                sendTitle="Oferecer pelo WhatsApp"
+                draft={draft}
+                onDismiss={() => skipMessages([draft])}
+            />
+        ));
+}
+
 function Visit({ formerId, ...context }) {
     const { visit, sameDay } = context;
     const navigation = useNavigation();
@@ -85,6 +106,7 @@ function Visit({ formerId, ...context }) {
             <Scroll key={visit.status}>
                 {formerId && <FormerFollowUps id={formerId} />}
                 <VisitFollowUps {...context} />
+                {visit.status === "cancelled" && <Vacancies visit={visit} />}
                 <VisitSummary visit={visit} sameDay={sameDay} />
                 <Row wrap style={styles.shortcuts}>
                     {shortcuts.map((action) =>

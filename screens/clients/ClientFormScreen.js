@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 import Icon from "../../components/Icon";
+import ChoiceField from "../../components/inputs/ChoiceField";
 import ClockPicker from "../../components/inputs/ClockPicker";
 import PhoneField from "../../components/inputs/PhoneField";
 import SwitchField from "../../components/inputs/SwitchField";
@@ -9,11 +10,27 @@ import FormScreen from "../../components/layout/FormScreen";
 import { birthdayIn, parseBirthday } from "../../core/birthday";
 import { clientForm, clientValues, newClientValues } from "../../core/forms/client";
 import { greetingName } from "../../core/messaging/greeting";
-import { saveClient } from "../../store/clients/clients";
+import { saveClient, usePhoneOwners } from "../../store/clients/clients";
 import { useAreaCode } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
 
 const PICKER_YEAR = 1992;
+
+/** For a client whose number someone else has too. */
+function RecipientField({ client }) {
+    const others = usePhoneOwners(client.phone ?? null).filter(
+        ({ id, messagesTo }) => id !== client.id && !messagesTo,
+    );
+    return (
+        others.length > 0 && (
+            <ChoiceField
+                name="messagesTo"
+                label="Quem lê as mensagens deste número"
+                options={[[null, client.name], ...others.map(({ id, name }) => [id, name])]}
+            />
+        )
+    );
+}
 
 /** Edits `client`, or adds one, starting from the name or number that she `searched` for. */
 export default function ClientFormScreen({ navigation, route }) {
@@ -65,6 +82,7 @@ export default function ClientFormScreen({ navigation, route }) {
                 onTyped={followName}
             />
             <PhoneField name="phone" areaCode={areaCode} />
+            {client && <RecipientField client={client} />}
             <TextField
                 name="greeting"
                 label="Chamar de"
@@ -85,6 +103,11 @@ export default function ClientFormScreen({ navigation, route }) {
                 name="paysMonthly"
                 title="Paga no fim do mês"
                 detail="Só entra em Cobranças no último dia do mês."
+            />
+            <SwitchField
+                name="wantsNoNews"
+                title="Não quer novidades"
+                detail="Fica fora de Enviar para várias."
             />
             {client && (
                 <SwitchField

@@ -33,6 +33,7 @@ import { phoneWords } from "../../core/phone";
 import { capitalize } from "../../core/text";
 import { serviceWords } from "../../core/visits";
 import { suggestStart } from "../../store/agenda/agenda";
+import { askForWish } from "../../store/agenda/wishes";
 import { deleteClient, useClientPage } from "../../store/clients/clients";
 import { offerMessages } from "../../store/messages/offers";
 import { useSalonClock } from "../../store/runtime/clock";
@@ -79,6 +80,7 @@ function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
                 <AppText variant="heading">{client.name}</AppText>
                 <AppText>{phoneWords(client.phone)}</AppText>
                 {greetingOf(client) !== "" && <Note>Chamar de: {greetingOf(client)}</Note>}
+                {client.phoneOwner && <Note>As mensagens vão para {client.phoneOwner.name}</Note>}
                 <GreetingPrompt client={client} />
                 {formatBirthday(client) !== "" && <Note>Aniversário: {formatBirthday(client)}</Note>}
                 {Boolean(client.notes) && <Note>{client.notes}</Note>}
@@ -90,6 +92,11 @@ function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
                     icon="chatbubbles-outline"
                     title="Mensagem"
                     onPress={() => offerMessages(client.id)}
+                />
+                <Shortcut
+                    icon="hourglass-outline"
+                    title="Avisar se vagar"
+                    onPress={() => askForWish({ client, date: addDays(today, 1) })}
                 />
                 <SendButton
                     round

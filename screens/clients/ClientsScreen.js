@@ -5,6 +5,7 @@ import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import SearchBox from "../../components/inputs/SearchBox";
 import ItemCard from "../../components/ItemCard";
+import Column from "../../components/layout/Column";
 import { page } from "../../components/layout/page";
 import Row from "../../components/layout/Row";
 import TabScreen from "../../components/layout/TabScreen";
@@ -14,6 +15,7 @@ import { shortNameOf } from "../../core/messaging/greeting";
 import { phoneWords } from "../../core/phone";
 import { joinList } from "../../core/text";
 import { deleteClient, useClientList, useWeekBirthdays, withClientPage } from "../../store/clients/clients";
+import { chooseOwnTemplate } from "../../store/messages/templates";
 
 const renderClient = (client, open) => (
     <ItemCard icon="person-outline" title={client.name} detail={phoneWords(client.phone)} onPress={open} />
@@ -27,6 +29,12 @@ export default function ClientsScreen({ navigation }) {
 
     const add = () => navigation.navigate("ClientForm", { searched: clients?.length === 0 ? typed : "" });
     const importContacts = () => navigation.navigate("ImportContacts");
+
+    async function sendToMany() {
+        const template = await chooseOwnTemplate();
+        if (template) navigation.navigate("NewList", { template });
+        if (template === null) navigation.navigate("Template", { isForList: true });
+    }
 
     const empty = typed ? (
         <EmptyState icon="search" title="Ninguém com esse nome ou telefone" />
@@ -67,12 +75,20 @@ export default function ClientsScreen({ navigation }) {
                 ListHeaderComponent={
                     !typed &&
                     clients?.length > 0 && (
-                        <ItemCard
-                            icon="gift-outline"
-                            title="Aniversariantes da semana"
-                            detail={joinList(celebrating.map(shortNameOf)) || "Ninguém por enquanto"}
-                            onPress={() => navigation.navigate("Birthdays")}
-                        />
+                        <Column>
+                            <Button
+                                title="Enviar para várias"
+                                icon="people-outline"
+                                small
+                                onPress={sendToMany}
+                            />
+                            <ItemCard
+                                icon="gift-outline"
+                                title="Aniversariantes da semana"
+                                detail={joinList(celebrating.map(shortNameOf)) || "Ninguém por enquanto"}
+                                onPress={() => navigation.navigate("Birthdays")}
+                            />
+                        </Column>
                     )
                 }
                 ListEmptyComponent={clients && empty}

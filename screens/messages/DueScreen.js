@@ -13,6 +13,7 @@ import SectionTitle from "../../components/layout/SectionTitle";
 import TabScreen from "../../components/layout/TabScreen";
 import { usePullToSync } from "../../components/layout/usePullToSync";
 import DueCard from "../../components/messages/DueCard";
+import StoppedList from "../../components/messages/StoppedList";
 import Note from "../../components/Note";
 import ProgressBar from "../../components/ProgressBar";
 import { dateWords } from "../../core/dateWords";
@@ -29,17 +30,21 @@ import { usePreferences } from "../../store/runtime/preferences";
 import { size, space } from "../../theme";
 
 /** The sections, with the row under her thumb kept first for as long as she stays on this tab. */
-function useSteadySections(sections = []) {
+function useSteadySections(sections = [], firstKey) {
     const [head, setHead] = useState(null);
+    // The section that she was sent here for may not have been read yet.
+    const [awaited, setAwaited] = useState(firstKey);
     const isFocused = useIsFocused();
-    const steady = withHeadKept(sections, head);
+    const steady = withHeadKept(sections, awaited ? { section: awaited } : head);
     const first =
         isFocused && steady[0]?.isDue ? { section: steady[0].key, row: steady[0].data[0].key } : null;
     if (first?.row !== head?.row) setHead(first);
+    if (awaited && first?.section === awaited) setAwaited(null);
     return steady;
 }
 
-function renderRow({ item: { key: _key, section, unread, ...due } }) {
+function renderRow({ item: { key: _key, section, unread, stopped, ...due } }) {
+    if (stopped) return <StoppedList list={stopped} />;
     if (unread)
         return <Button title={`Mostrar mais (${unread})`} kind="plain" small onPress={readMoreRows} />;
     if (!section) return <DueCard {...due} />;
@@ -48,6 +53,11 @@ function renderRow({ item: { key: _key, section, unread, ...due } }) {
             <SectionTitle numberOfLines={1} style={inRow.fill}>
                 {section.title}
             </SectionTitle>
+            {section.list && (
+                <Note variant="label" aria-live="polite">
+                    {section.list.sent} de {section.list.total}
+                </Note>
+            )}
             {section.isDue && (
                 <IconButton
                     icon="ellipsis-horizontal"
@@ -59,12 +69,12 @@ function renderRow({ item: { key: _key, section, unread, ...due } }) {
     );
 }
 
-function Desk({ navigation }) {
+function Desk({ navigation, first }) {
     const { sections, dueCount, doneCount, declinedCount, furtherDate } = useDueList() ?? {};
     const sectionsOff = usePreferences((state) => state.sectionsOff);
     const pull = usePullToSync();
     const total = dueCount + doneCount;
-    const steady = useSteadySections(sections);
+    const steady = useSteadySections(sections, first);
     const next = steady.find(({ isDue }) => isDue)?.data[0];
     const rows = steady.flatMap((section) => [
         { key: section.key, section },
@@ -152,9 +162,9 @@ function Desk({ navigation }) {
     );
 }
 
-/** A new `sentHereAt` starts the list afresh, at its top: something has sent her here to see what is first. */
+/** A new `sentHereAt` starts the list afresh, at its top: something has sent her here to see what is first, or the section `first`. */
 export default function DueScreen({ navigation, route }) {
-    return <Desk key={route.params?.sentHereAt} navigation={navigation} />;
+    return <Desk key={route.params?.sentHereAt} navigation={navigation} first={route.params?.first} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,16 +18,20 @@ import { useSetup } from "../../store/runtime/book";
 
 const PREVIEWED_LENGTH = 2 * LIMITS.template;
 
-/** Edits `template`, or without one adds one of her own. */
+/** Edits `template`, or without one adds one of her own. One that `isForList` goes on to its recipients. */
 export default function TemplateScreen({ navigation, route }) {
-    const { template = { kind: "own", body: "" } } = route.params;
+    const { template = { kind: "own", body: "" }, isForList } = route.params;
     const { id, kind } = template;
     const form = useTypedForm({
         schema: templateForm(template, useSetup().templates),
         values: templateValues(template),
         isEdit: Boolean(id),
         mode: "onChange",
-        onSubmit: (fields) => saveTemplate({ ...fields, id }).then(navigation.goBack),
+        async onSubmit(fields, all) {
+            await saveTemplate({ ...fields, id });
+            if (isForList) navigation.replace("NewList", { template: { ...template, ...all } });
+            else navigation.goBack();
+        },
     });
     useKeptUnsaved(id ?? "new-template", form);
     const body = useWatch({ control: form.control, name: "body" });

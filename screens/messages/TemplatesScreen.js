@@ -4,6 +4,7 @@ import List from "../../components/layout/List";
 import SectionTitle from "../../components/layout/SectionTitle";
 import StackScreen from "../../components/layout/StackScreen";
 import { kindOf, labelOf, MOMENTS } from "../../core/messaging/kinds";
+import { isOwn } from "../../core/messaging/templates";
 import { oneLine } from "../../core/text";
 import { usePreview } from "../../store/messages/templates";
 import { useSetup } from "../../store/runtime/book";
@@ -26,7 +27,17 @@ export default function TemplatesScreen({ navigation }) {
                 title={labelOf(template)}
                 detail={oneLine(preview(template, { isFolded: true }))}
                 onPress={() => edit(template)}
-            />
+            >
+                {isOwn(template) && (
+                    <Button
+                        title="Enviar para várias"
+                        label={`Enviar para várias: ${labelOf(template)}`}
+                        icon="people-outline"
+                        small
+                        onPress={() => navigation.navigate("NewList", { template })}
+                    />
+                )}
+            </ItemCard>
         ) : (
             <SectionTitle>{title}</SectionTitle>
         );

@@ -1,12 +1,14 @@
 import { useMemo } from "react";
 import { agendaDay } from "../../core/agenda";
 import { addDays, daysFrom, weekOf } from "../../core/calendar";
+import { isWished } from "../../core/messaging/vacancies";
 import { freeDays, shortestVisit } from "../../core/slots";
 import { instantAt, spanOfDays, toIso } from "../../core/time";
 import { blocksDuring } from "../../data/queries/blocks";
 import { busyOn } from "../../data/queries/freeTimes";
 import { openTotals, openVisits } from "../../data/queries/openVisits";
 import { hasAnyVisit, visitsDuring } from "../../data/queries/visits";
+import { wishesOn } from "../../data/queries/wishes";
 import { currentSetup, readBook, useSetup } from "../runtime/book";
 import { salonClock, useSalonClock } from "../runtime/clock";
 import { usePagedQuery, useQuery, useReadAhead } from "../runtime/useQuery";
@@ -14,8 +16,12 @@ import { usePendingRequests } from "./requests";
 
 async function readWeek(sql, zone, dates) {
     const span = spanOfDays(zone, dates[0], dates[6]);
-    const [visits, blocks] = await Promise.all([visitsDuring(sql, span), blocksDuring(sql, span)]);
-    return { dates, visits, blocks };
+    const [visits, blocks, wishes] = await Promise.all([
+        visitsDuring(sql, span),
+        blocksDuring(sql, span),
+        wishesOn(sql, zone, dates[0], dates[6]),
+    ]);
+    return { dates, visits, blocks, wishes };
 }
 
 /** The seven agenda days around `date`. The week is read at once, and its neighbours ahead, so that a step reads nothing. */
@@ -33,8 +39,7 @@ export function useAgendaWeek(date) {
                 agendaDay({
                     business,
                     hours,
-                    visits: week.visits,
-                    blocks: week.blocks,
+                    ...week,
                     requests,
                     date: each,
                     now,
@@ -53,11 +58,20 @@ export const useIsNewBook = () => useQuery(hasAnyVisit) === false;
 
 const DAYS_SEARCHED = 14;
 
-/** Where the booking form opens: on the first free time of `date` or, with `orLater`, of the days after it. */
-export async function suggestStart(date, { orLater }) {
+/** Where the booking form opens: on the first free time of `date` or, with `orLater`, of the days after it. For a `wish`, one that suits it. */
+export async function suggestStart(date, { orLater, wish }) {
     const [setup, clock] = [currentSetup(), salonClock()];
     const dates = daysFrom(date, orLater ? DAYS_SEARCHED : 1);
     const busy = await readBook(busyOn, dates, clock);
-    const free = freeDays({ ...setup, busy, dates, now: clock.now, durationMin: shortestVisit(setup) });
-    return free.flatMap(({ slots }) => slots)[0] ?? instantAt(clock.zone, date, "09:00");
+    const free = freeDays({
+        ...setup,
+        busy,
+        dates,
+        now: clock.now,
+        durationMin: wish?.service.durationMin ?? shortestVisit(setup),
+    });
+    return (
+        free.flatMap(({ slots }) => slots).find((start) => !wish || isWished(wish, start, clock.zone)) ??
+        instantAt(clock.zone, date, "09:00")
+    );
 }

@@ -8,7 +8,7 @@ import { logCalledOff } from "../../data/edits/messages";
 import { recentClients, searchClients, usualServiceIds } from "../../data/queries/clients";
 import { visitInContext } from "../../data/queries/situation";
 import { visitsByIds } from "../../data/queries/visits";
-import { askSamePerson } from "../clients/clients";
+import { settleNewClient } from "../clients/clients";
 import { askAboutMoney } from "../money/payments";
 import { currentSetup, writeBook, writeUndoably } from "../runtime/book";
 import { shownClock, useSalonClock } from "../runtime/clock";
@@ -30,9 +30,8 @@ export async function saveAppointment(fields, saved) {
     const end = endOf({ start, serviceIds }, currentSetup().services, saved);
     const takesNewTime = start !== saved?.start || end > saved.end;
     if (takesNewTime && !(await confirmIfBlocked({ start, end }))) return undefined;
-    const sameAs = fields.client?.phone ? await askSamePerson(fields.client) : null;
-    if (sameAs === undefined) return undefined;
-    const client = sameAs ?? fields.client;
+    const client = fields.client && (await settleNewClient(fields.client));
+    if (fields.client && !client) return undefined;
     const isGivenAway = saved && client && saved.clientId !== client.id;
     const money = isGivenAway
         ? await askAboutMoney(saved, "Passar o horário para outra pessoa?", true)

@@ -1,4 +1,5 @@
 import { firstNamesMatch } from "../../core/messaging/greeting";
+import { formatPhone } from "../../core/phone";
 import * as edits from "../../data/edits/requests";
 import { pendingRequests, requestById, requestHistory, requestsToDecide } from "../../data/queries/requests";
 import { syncNow, useSync } from "../account/sync";
@@ -39,13 +40,21 @@ export async function acceptRequest({ id, clientName: name, clientPhone: phone, 
         { isObvious: (known) => firstNamesMatch(known.name, name) },
     );
     if (client === undefined) return false;
-    await writeBook(edits.acceptRequest, id, client?.id);
+    await writeBook(edits.acceptRequest, id, client.id, client.messagesTo);
     return true;
 }
 
 export async function acceptAsBooked({ id, clientName: name, clientPhone: phone, inTheWay }) {
     const { client } = inTheWay.booked;
-    if (!firstNamesMatch(client.name, name) && !(await askWhichOf([client], { name, phone }))) return false;
+    if (
+        !firstNamesMatch(client.name, name) &&
+        !(await askWhichOf(
+            [client],
+            `O pedido é de ${name}, e o telefone ${formatPhone(phone)} é de ${client.name}.`,
+            null,
+        ))
+    )
+        return false;
     await writeBook(edits.acceptAsBooked, id);
     return true;
 }

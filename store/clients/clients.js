@@ -54,21 +54,41 @@ export function useWeekBirthdays() {
     );
 }
 
-/** Resolves to one of the `clients` who have her phone, to null for someone else, or to undefined when she backs out. */
-export const askWhichOf = (clients, { name, phone }) =>
-    choose("É a mesma pessoa?", `O telefone ${formatPhone(phone)}, de ${name}, já está na sua lista.`, [
+/** "É a mesma pessoa?" Resolves to one of the `clients`, to `someoneElse`, to the value of one of `more`, or to undefined. */
+export const askWhichOf = (clients, message, someoneElse, more = []) =>
+    choose("É a mesma pessoa?", message, [
         ...clients.map((client) => ({ label: `Sim, é ${client.name}`, value: client })),
-        { label: "Não, é outra pessoa", value: null },
+        { label: "Não, é outra pessoa", value: someoneElse },
+        ...more,
     ]);
 
-/** The same question about whichever other clients have this phone, if any. */
-export async function askSamePerson({ id, name, phone }, { isObvious = () => false } = {}) {
-    const others = phone
-        ? (await readBook(clientsWithPhone, phone)).filter((client) => client.id !== id)
-        : [];
-    if (others.length === 0) return null;
-    return others.find(isObvious) ?? askWhichOf(others, { name, phone });
+/**
+ * For a client who is being saved with a new phone: asks about whoever has it already. Resolves to that other client,
+ * or to `typed` as it is to be saved, or to undefined when she backs out.
+ */
+export async function askSamePerson(typed, { name = typed.name, isObvious = () => false } = {}) {
+    const sharing = typed.phone ? await readBook(clientsWithPhone, typed.phone) : [];
+    const others = sharing.filter(({ id }) => id !== typed.id);
+    if (others.length === 0) return typed;
+    const [owner] = others;
+    return (
+        others.find(isObvious) ??
+        askWhichOf(
+            others,
+            `O telefone ${formatPhone(typed.phone)} já é de ${owner.name}, e você está salvando ${name} com ele.`,
+            typed,
+            [
+                {
+                    label: `Não, mas as mensagens vão para ${owner.name}`,
+                    value: { ...typed, messagesTo: owner.id },
+                },
+            ],
+        )
+    );
 }
+
+/** For a form's client. One who is already in the book is never asked about. */
+export const settleNewClient = async (client) => (client.id ? client : askSamePerson(client));
 
 async function readToJoin(id) {
     const client = await readBook(clientToJoin, id);
@@ -101,9 +121,9 @@ async function joinTyped(keptId, typed) {
 /** Resolves to the id of the client that stands, or to undefined when she backs out. */
 export async function saveClient(fields, saved) {
     const client = { ...fields, id: saved?.id };
-    const sameAs = await askSamePerson({ name: saved?.name, ...client });
-    if (sameAs === undefined) return undefined;
-    return sameAs ? joinTyped(sameAs.id, client) : writeBook(edits.saveClient, client);
+    const settled = await askSamePerson(client, { name: fields.name ?? saved.name });
+    if (!settled) return undefined;
+    return settled.id === client.id ? writeBook(edits.saveClient, settled) : joinTyped(settled.id, client);
 }
 
 export const askGreeting = (client) =>

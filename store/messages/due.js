@@ -7,6 +7,7 @@ import { preferences, usePreferences } from "../runtime/preferences";
 import { choose } from "../runtime/sheets";
 import { useLateQuery, useQuery } from "../runtime/useQuery";
 import { setAlertPreferences } from "./alerts";
+import { endList } from "./messageLists";
 import { skipMessages } from "./send";
 
 const useRowsRead = create(() => ROWS_READ);
@@ -50,13 +51,15 @@ async function skipSection({ key, data, unread }) {
 }
 
 export async function offerSectionOptions(section) {
-    const { id, title, data, unread } = section;
-    const action = await choose(title, "Uma seção desligada some desta lista até você ligá-la de novo.", [
-        { label: `Pular todas (${data.length + unread})`, value: () => skipSection(section) },
-        {
-            label: "Desligar esta seção",
-            value: () => changeDesk({ sectionsOff: [...preferences().sectionsOff, id] }),
-        },
-    ]);
+    const { id, title, data, unread, list } = section;
+    const turnOff = () => changeDesk({ sectionsOff: [...preferences().sectionsOff, id] });
+    const action = await (list
+        ? choose(title, list.leftOut ? `Ficaram de fora: ${list.leftOut}.` : null, [
+              { label: "Encerrar a lista", value: () => endList(list) },
+          ])
+        : choose(title, "Uma seção desligada some desta lista até você ligá-la de novo.", [
+              { label: `Pular todas (${data.length + unread})`, value: () => skipSection(section) },
+              { label: "Desligar esta seção", value: turnOff },
+          ]));
     await action?.();
 }

@@ -1,10 +1,12 @@
 // The messages that she can choose from: for a client, and of her free times.
-import { daysFrom } from "../../core/calendar";
+import { addDays } from "../../core/calendar";
 import { offersFor } from "../../core/messaging/offers";
 import { freeDays, shortestVisit } from "../../core/slots";
-import { dateIn } from "../../core/time";
-import { busyOn } from "../../data/queries/freeTimes";
+import { spanOfDays } from "../../core/time";
+import { busyOn, readOfferableDays } from "../../data/queries/freeTimes";
 import { readSituation } from "../../data/queries/situation";
+import { likelyTakers } from "../../data/queries/wishes";
+import { syncNow } from "../account/sync";
 import { useSetup } from "../runtime/book";
 import { salonClock, useSalonClock } from "../runtime/clock";
 import { ask } from "../runtime/sheets";
@@ -14,14 +16,21 @@ const DAYS_OFFERED = 7;
 
 export const offerMessages = (clientId, visitId) => ask("messages", { clientId, visitId });
 
-export const offerFreeTimes = (dates) => ask("freeTimes", { dates });
+function offerTimesIn(span) {
+    // A request may have just taken one of them. The sheet doesn't wait, and follows whatever arrives.
+    syncNow();
+    return ask("freeTimes", { span });
+}
+
+export const offerFreeTimes = (dates) => offerTimesIn(spanOfDays(salonClock().zone, dates[0], dates.at(-1)));
 
 /** The same, for only the time that these cancelled visits of one day held. */
-export const offerFreedTime = (visits) =>
-    ask("freeTimes", {
-        dates: [dateIn(salonClock().zone, visits[0].start)],
-        within: visits.map(({ start, end }) => ({ start, end })),
-    });
+export const offerFreedTime = (visits) => offerTimesIn({ from: visits[0].start, to: visits.at(-1).end });
+
+/** `times` is `{ from, to, durationMin }`. */
+export const useOfferableDays = (times) => useQuery(readOfferableDays, times, useSalonClock());
+
+export const useLikelyTakers = (span, limit) => useQuery(likelyTakers, span, useSalonClock(), limit);
 
 export const useBusy = (dates) => useQuery(busyOn, dates, useSalonClock());
 
@@ -36,9 +45,12 @@ export function useFreeDays(dates, durationMin, exceptId) {
 /** The drafts for "Mensagem": undefined while they are read, and null once the client or the visit is gone. */
 export function useOffers(place) {
     const clock = useSalonClock();
-    const { templates } = useSetup();
+    const { templates, ...setup } = useSetup();
     const situation = useQuery(readSituation, place, clock);
-    const days = useFreeDays(daysFrom(clock.today, DAYS_OFFERED));
+    const days = useOfferableDays({
+        ...spanOfDays(clock.zone, clock.today, addDays(clock.today, DAYS_OFFERED - 1)),
+        durationMin: shortestVisit(setup),
+    });
     if (situation === undefined || !days) return undefined;
     return situation && offersFor({ ...situation, freeDays: days, clock }, templates);
 }

@@ -2,12 +2,12 @@ import { composeMessage, previewDraft } from "../../core/messaging/compose";
 import { ANYONE } from "../../core/messaging/drafts";
 import { kindOf, labelOf } from "../../core/messaging/kinds";
 import { usesPlaceholder } from "../../core/messaging/placeholders";
-import { LINK_TEMPLATE, ownDraft, templateOf } from "../../core/messaging/templates";
+import { isOwn, LINK_TEMPLATE, ownDraft, templateOf } from "../../core/messaging/templates";
 import * as edits from "../../data/edits/setup";
 import { exampleVisit } from "../../data/queries/situation";
-import { actionOf, useSetup, writeBook } from "../runtime/book";
+import { actionOf, currentSetup, useSetup, writeBook } from "../runtime/book";
 import { useSalonClock } from "../runtime/clock";
-import { confirmThen } from "../runtime/sheets";
+import { choose, confirmThen } from "../runtime/sheets";
 import { useQuery } from "../runtime/useQuery";
 import { useSalon } from "./send";
 
@@ -46,3 +46,12 @@ export const useSendsReason = (kind) =>
 /** Her booking link with words around it, even if she has deleted that template. */
 export const useLinkDraft = () =>
     ownDraft(useSetup().templates.find(({ id }) => id === LINK_TEMPLATE.id) ?? LINK_TEMPLATE, ANYONE);
+
+/** Resolves to one of her own templates, to null for a new one, or to undefined when she backs out. */
+export const chooseOwnTemplate = () =>
+    choose("Qual mensagem?", null, [
+        ...currentSetup()
+            .templates.filter(isOwn)
+            .map((template) => ({ label: labelOf(template), value: template })),
+        { label: "Escrever uma nova", value: null, kind: "primary" },
+    ]);

@@ -11,6 +11,8 @@ const listAt = (wallClock, book) =>
         visits: [],
         unpaid: [],
         thankedIds: [],
+        lists: [],
+        vacancies: [],
         lapsed: [],
         called: [],
         celebrating: [],

@@ -99,7 +99,7 @@ test("free times are a line a day, from its first to its last, and not too many"
     ];
     assert.equal(
         freeTimesWords(days, ZONE),
-        "sexta, 14/05: 9h, 10h30 e 15h\nsegunda, 17/05: 10h, 12h, 14h, 16h e 18h",
+        "sexta, 14/05: 9h, 10h30 e 15h\nsegunda, 17/05: 10h, 12h, 14h, 16h e 18h, entre outros",
     );
 });
 

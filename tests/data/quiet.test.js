@@ -20,7 +20,7 @@ test("tomorrow's reminders come before notices for later dates", async () => {
     assert.deepEqual(Object.entries(await desk.outline()), [
         ["Avisos", ["Bia"]],
         ["Lembretes", ["Cris"]],
-        ["Avisos de outros dias", ["Ana"]],
+        ["Avisos (outros dias)", ["Ana"]],
     ]);
 });
 
