@@ -11,8 +11,14 @@ export const STATUS_LABELS = {
     cancelled: "Cancelado",
 };
 
-/** Cancelled and missed appointments free their time. */
-export const holdsTime = ({ status }) => status === "scheduled" || status === "completed";
+/** It has happened, or is to: it wasn't cancelled or missed. */
+export const isOn = ({ status }) => status === "scheduled" || status === "completed";
+
+/** Cancelled and missed appointments free their time, and a walk-in never had any. */
+export const holdsTime = (visit) => isOn(visit) && !visit.holdsNoTime;
+
+/** The hidden client of the walk-ins who gave no name. */
+export const NAMELESS = { id: "walk-in", name: "Sem cadastro" };
 
 export const isUpcoming = (visit, now) => visit.status === "scheduled" && visit.start > toIso(now);
 

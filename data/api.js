@@ -97,6 +97,7 @@ export function createApi(baseURL, token) {
         reset: post("/auth/reset", sessionReply),
         signOut: post("/auth/signout", emptyReply),
         changePassword: post("/account/password", passwordReply),
+        exportLink: post("/export", replyOf({ path: z.string().startsWith("/export/") })),
         sync,
         deleteAccount,
     };

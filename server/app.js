@@ -8,6 +8,7 @@ import { accountRoutes } from "./accounts/routes.js";
 import { answerRoutes } from "./answers/routes.js";
 import { bookingRoutes } from "./booking/routes.js";
 import { answerError } from "./errors.js";
+import { exportRoutes } from "./export/routes.js";
 import { fileRoutes } from "./files.js";
 import { pixRoutes } from "./pix/routes.js";
 import { SECURITY_HEADERS } from "./securityHeaders.js";
@@ -74,6 +75,7 @@ export async function buildApp(db, settings) {
     await app.register(bookingRoutes, { db });
     await app.register(answerRoutes, { db });
     await app.register(pixRoutes, { db });
+    await app.register(exportRoutes, { db });
     await app.register(fileRoutes);
     return app;
 }

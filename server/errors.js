@@ -1,6 +1,8 @@
 import { ERROR_SOURCE } from "../core/errorSource.js";
 import { issueWords } from "../core/records.js";
 import { Refusal } from "../core/refusal.js";
+import { noticePage } from "./links/neutral.js";
+import { sendPage } from "./pages.js";
 
 /** The parsed input, or a 400 that names the first fault and its field. */
 export function parseInput(schema, input) {
@@ -17,8 +19,14 @@ export const loggable = (error) => ({
     frames: error.stack?.split("\n").filter((line) => /^ {4}at /.test(line)),
 });
 
+/** The options of a route that a person opens in a browser, and whose errors are therefore pages. */
+export const AS_PAGE = { config: { isPage: true } };
+
 export function answerError(error, request, reply) {
-    const answer = (status, body) => reply.code(status).send({ ...body, source: ERROR_SOURCE });
+    const answer = (status, body) =>
+        request.routeOptions.config?.isPage
+            ? sendPage(reply, { status, html: noticePage(body.error) })
+            : reply.code(status).send({ ...body, source: ERROR_SOURCE });
     if (error instanceof Refusal) return answer(error.status, { error: error.message, field: error.field });
     if (error.statusCode >= 400 && error.statusCode < 500)
         return answer(error.statusCode, { error: error.message });

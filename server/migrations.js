@@ -132,4 +132,13 @@ export const MIGRATIONS = {
                 .execute();
         },
     },
+    "007-export-links": {
+        up: ({ schema }) =>
+            schema
+                .createTable("export_links")
+                .addColumn("token_hash", "text", key)
+                .addColumn("owner_id", "text", owned)
+                .addColumn("expires_at", "bigint", required)
+                .execute(),
+    },
 };

@@ -1,5 +1,4 @@
 // Converts the books that an earlier release stored. Each account is converted once, in a transaction of its own.
-import { SYNC_LIMITS } from "../core/limits.js";
 import { upgradedTemplate } from "../core/messaging/templateUpgrade.js";
 import { FORMAT } from "../core/records.js";
 import { paymentsInTotals } from "../core/totals.js";
@@ -7,17 +6,7 @@ import { withAccountLock } from "./accounts/accounts.js";
 import { refreshTotals } from "./money/totals.js";
 import { paymentRecord, withStoredTotals } from "./money/uploadedTotals.js";
 import { columnsOf } from "./sync/columns.js";
-import { fromRow, ownRecords, storeRecords } from "./sync/records.js";
-
-async function* pagesOf(trx, ownerId, type) {
-    const live = ownRecords(trx, ownerId).selectAll().where("type", "=", type).where("deleted", "=", 0);
-    for (let after = ""; ;) {
-        const rows = await live.where("id", ">", after).orderBy("id").limit(SYNC_LIMITS.recordsUp).execute();
-        if (rows.length === 0) return;
-        yield rows.map(fromRow);
-        after = rows.at(-1).id;
-    }
-}
+import { pagesOf, storeRecords } from "./sync/records.js";
 
 async function convertVisits(trx, account, visits) {
     const payments = visits.flatMap(({ id, data }) =>

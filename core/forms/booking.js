@@ -10,6 +10,7 @@ export const bookingRequestForm = (areaCode) =>
         phone: phone(areaCode, { missing: "Digite o seu WhatsApp, com DDD." }),
         serviceId: recordId,
         start: instant,
+        priceCents: z.int().optional(),
         id: recordId.optional(),
         formId: recordId.min(16).optional(),
     });

@@ -8,7 +8,7 @@ import StackScreen from "../../components/layout/StackScreen";
 import Note from "../../components/Note";
 import { durationWords } from "../../core/duration";
 import { formatPhone } from "../../core/phone";
-import { deleteAccount, signOut, useSession } from "../../store/account/session";
+import { deleteAccount, downloadBook, signOut, useSession } from "../../store/account/session";
 import { useSetup } from "../../store/runtime/book";
 
 export default function SettingsScreen({ navigation }) {
@@ -44,6 +44,7 @@ export default function SettingsScreen({ navigation }) {
                 <AlertSettings />
                 <SyncStatus />
                 <Note centered>{email}</Note>
+                <Button title="Baixar meus dados" icon="download-outline" isSlow onPress={downloadBook} />
                 <Button
                     title="Trocar senha"
                     icon="lock-closed-outline"

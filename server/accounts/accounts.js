@@ -81,14 +81,15 @@ export async function signIn(db, credentials, address) {
     return startSession(db, account.id);
 }
 
-/** Whatever was got with the old password goes with it: any reset code, and every session but `keptSession`. */
+/** Whatever was got with the old password goes with it: any reset code or download link, and every session but `keptSession`. */
 export async function replacePassword(trx, ownerId, passwordHash, keptSession) {
     await trx
         .updateTable("accounts")
         .set({ password_hash: passwordHash })
         .where("id", "=", ownerId)
         .execute();
-    await trx.deleteFrom("reset_codes").where("owner_id", "=", ownerId).execute();
+    for (const table of ["reset_codes", "export_links"])
+        await trx.deleteFrom(table).where("owner_id", "=", ownerId).execute();
     await endOtherSessions(trx, ownerId, keptSession);
 }
 

@@ -1,7 +1,7 @@
+import { durationWords } from "../../core/duration.js";
 import { chatLinks } from "../../core/links.js";
 import { range } from "../../core/lists.js";
 import { Refusal } from "../../core/refusal.js";
-import { termsWords } from "../../core/requests.js";
 import { workingPeriods } from "../../core/slots.js";
 import { pageFrom } from "../pages.js";
 import { accountBySlug, CLOSED, freeDays, readSalon } from "./offer.js";
@@ -9,7 +9,9 @@ import { accountBySlug, CLOSED, freeDays, readSalon } from "./offer.js";
 const render = pageFrom(new URL("page.html", import.meta.url));
 
 /** The page comes with its offer, and with the free times when there is only one service to choose. */
-export async function bookingPage(db, slug) {
+export async function bookingPage(db, end) {
+    // A chat or a bio may have stuck a full stop or an emoji to the link.
+    const [slug] = end.match(/^[a-z0-9-]*/i);
     try {
         const { id } = await accountBySlug(db, slug);
         const salon = await readSalon(db, id);
@@ -21,7 +23,8 @@ export async function bookingPage(db, slug) {
         const choices = services.map((service) => ({
             id: service.id,
             name: service.name,
-            details: termsWords(service),
+            duration: durationWords(service.durationMin),
+            priceCents: service.priceCents,
         }));
         const weekdays = range(7).filter((weekday) => workingPeriods(salon.hours, weekday).length > 0);
         return {

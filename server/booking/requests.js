@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { dateWords, hourWords } from "../../core/dateWords.js";
 import { bookingRequestForm } from "../../core/forms/booking.js";
 import { chatLinks } from "../../core/links.js";
+import { formatMoney } from "../../core/money.js";
 import { areaCodeOf, formatPhone } from "../../core/phone.js";
 import { Refusal } from "../../core/refusal.js";
 import { termsWords } from "../../core/requests.js";
@@ -86,6 +87,11 @@ export const requestBooking = (db, ownerId, body, address) =>
 
         if (!business.bookingEnabled) throw new Refusal(`${CLOSED}.`, { status: 409 });
         const service = serviceOf(salon, serviceId);
+        if ((form.priceCents ?? service.priceCents) !== service.priceCents)
+            throw new Refusal(
+                `O preço de ${service.name} mudou para ${formatMoney(service.priceCents)}. Se estiver tudo bem, peça de novo.`,
+                { field: "priceCents", status: 409 },
+            );
         await countRequest(trx, business, phone, address);
         if (earlier) await storeRecords(trx, account, [serverVersion("bookingRequest", earlier.id)]);
         const [{ slots }] = await freeDays(trx, salon, service, dateIn(business.timezone, start));

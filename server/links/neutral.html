@@ -15,7 +15,7 @@
         </header>
         <main>
             <h2>{{heading}}</h2>
-            <p class="centered">Para confirmar, mudar ou pagar um horário, fale na conversa do WhatsApp.</p>
+            <p class="centered">{{details}}</p>
             <nav class="stack">
                 <a class="second {{hideChat}}" href="{{chat}}">Falar no WhatsApp</a>
                 <a class="second {{hideBooking}}" href="{{booking}}">Escolher outro horário</a>

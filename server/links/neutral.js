@@ -9,12 +9,17 @@ export const salonLinks = (business) => ({
     booking: bookingLink("", business.bookingSlug),
 });
 
+/** A page that only says `heading`. */
+export const noticePage = (heading, more) =>
+    render({ name: "Hora Marcada", heading, hideChat: "absent", hideBooking: "absent", ...more });
+
 /** One page for every mismatch, so that it tells nothing of the book. `business` may be unknown. */
-export const neutralPage = (business, heading = "Este link não vale mais, ou ainda não está ativo.") =>
-    render({
-        name: "Hora Marcada",
-        ...(business && salonLinks(business)),
-        heading,
-        hideChat: hiddenUnless(business),
-        hideBooking: hiddenUnless(business?.bookingEnabled),
+export const neutralPage = (business) =>
+    noticePage("Este link não vale mais, ou ainda não está ativo.", {
+        details: "Para confirmar, mudar ou pagar um horário, fale na conversa do WhatsApp.",
+        ...(business && {
+            ...salonLinks(business),
+            hideChat: "",
+            hideBooking: hiddenUnless(business.bookingEnabled),
+        }),
     });

@@ -1,6 +1,6 @@
 // What the answer link and the payment link share: `/{prefix}/{slug}/{token}`, and one page for any mismatch.
-import { Refusal } from "../../core/refusal.js";
 import { MINUTE } from "../../core/time.js";
+import { AS_PAGE } from "../errors.js";
 import { sendPage } from "../pages.js";
 import { findRecords } from "../sync/records.js";
 import { countAttempt } from "../throttle.js";
@@ -24,17 +24,12 @@ async function salonAt(db, slug) {
 
 /** Only wrong links are counted, so a flood from her network can't lock out a client who holds a right one. */
 async function mismatch(db, business, address) {
-    try {
-        await countAttempt(db, {
-            subject: address,
-            windowMs: 15 * MINUTE,
-            limits: [{ key: `answer ${address}`, ...WRONG_LINKS }],
-        });
-        return { status: 404, html: neutralPage(business) };
-    } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        return { status: error.status, html: neutralPage(null, error.message) };
-    }
+    await countAttempt(db, {
+        subject: address,
+        windowMs: 15 * MINUTE,
+        limits: [{ key: `answer ${address}`, ...WRONG_LINKS }],
+    });
+    return { status: 404, html: neutralPage(business) };
 }
 
 /**
@@ -49,5 +44,5 @@ export function addSignedRoutes(app, db, { prefix, method, read, serve }) {
         if (!found) return sendPage(reply, await mismatch(db, salon?.business, request.address));
         return serve({ business: salon.business, found, end }, request, reply);
     }
-    for (const url of [prefix, `${prefix}/*`]) app.route({ method, url, handler });
+    for (const url of [prefix, `${prefix}/*`]) app.route({ ...AS_PAGE, method, url, handler });
 }

@@ -104,6 +104,22 @@ async function call(path, options) {
     }
 }
 
+function showServices(chosenId) {
+    const reais = (cents) => (cents / 100).toLocaleString("pt-BR", { style: "currency", currency: "BRL" });
+    byId("services").replaceChildren(
+        ...offer.services.map(({ id, name, duration, priceCents }) =>
+            choice("serviceId", id, name, `${duration} · ${reais(priceCents)}`, id === chosenId),
+        ),
+    );
+}
+
+async function loadPrices() {
+    const { services = [] } = await call("");
+    for (const service of offer.services)
+        service.priceCents = (services.find(({ id }) => id === service.id) ?? service).priceCents;
+    showServices(chosen("serviceId"));
+}
+
 async function loadDays() {
     const load = ++latestLoad;
     byId("retry").hidden = true;
@@ -152,6 +168,7 @@ async function send() {
     if (days.length === 0) return loadDays();
     if (!request.start) return showError("start", "Escolha um horário.");
 
+    request.priceCents = offer.services.find(({ id }) => id === request.serviceId).priceCents;
     const content = JSON.stringify(request);
     if (attempt.content !== content) attempt = { content, id: randomId() };
     const answer = await call("/requests", {
@@ -160,15 +177,13 @@ async function send() {
         body: JSON.stringify({ ...request, id: attempt.id, formId }),
     });
     if (answer.status === 201) return showReceipt(answer);
-    if (answer.status === 409) await loadDays();
+    if (answer.status === 409) await (answer.field === "priceCents" ? loadPrices() : loadDays());
     return showError(answer.field, answer.error);
 }
 
 function start() {
     const isOnly = offer.services.length === 1;
-    byId("services").append(
-        ...offer.services.map(({ id, name, details }) => choice("serviceId", id, name, details, isOnly)),
-    );
+    showServices(isOnly && offer.services[0].id);
     form.hidden = false;
     showDays(offer.days ?? [], isOnly ? undefined : "Escolha um serviço para ver os horários.");
 

@@ -179,6 +179,7 @@ button:disabled {
 #reply {
     margin: 8px 0;
 }
+#wait,
 #retry {
     margin-top: 8px;
 }

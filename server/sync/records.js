@@ -1,5 +1,6 @@
 // The `records` table: every owner's book, one row a record, in the order of the account's cursor.
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { SYNC_LIMITS } from "../../core/limits.js";
 import { chunksOf, groupBy, sum } from "../../core/lists.js";
 import { keyOf } from "../../core/merge.js";
@@ -63,6 +64,17 @@ export async function findRecords(db, ownerId, keys) {
         for (const row of rows) found.set(keyOf(row), fromRow(row));
     }
     return found;
+}
+
+/** Every live record of a type, a page at a time. SQLite answers at once, so other calls get a turn between pages. */
+export async function* pagesOf(db, ownerId, type) {
+    const live = ownRecords(db, ownerId).selectAll().where("type", "=", type).where("deleted", "=", 0);
+    for (let after = ""; ; await setImmediate()) {
+        const rows = await live.where("id", ">", after).orderBy("id").limit(SYNC_LIMITS.recordsUp).execute();
+        if (rows.length === 0) return;
+        yield rows.map(fromRow);
+        after = rows.at(-1).id;
+    }
 }
 
 /** The rows of one reply. Sizes are read first, so that what doesn't fit is never in memory. */

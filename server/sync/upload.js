@@ -1,8 +1,9 @@
 import { randomInt } from "node:crypto";
 import { LIMITS } from "../../core/limits.js";
 import { ascending, pick, range } from "../../core/lists.js";
-import { keyOf, merge } from "../../core/merge.js";
+import { keyOf } from "../../core/merge.js";
 import { upgradedTemplate } from "../../core/messaging/templateUpgrade.js";
+import { mergeKeepingNotes } from "../../core/notes.js";
 import { DECISION } from "../../core/parts.js";
 import { checkRecord } from "../../core/records.js";
 import { fold } from "../../core/text.js";
@@ -92,7 +93,7 @@ export async function takeUploads(trx, account, { records, sentAt }, now) {
         const meant =
             upload.deleted || rival?.deleted ? upload : { ...upload, data: dataMeant(upload, rival?.data) };
         const sent = byOwnClock(meant, now, sentAt);
-        const merged = notAhead(rival ? merge(rival, sent) : sent, now, sentAt);
+        const merged = notAhead(rival ? mergeKeepingNotes(rival, sent) : sent, now, sentAt);
         // A payment marked on an older phone counts even when a later edit has beaten the rest of its record.
         const payments =
             hasTotals(upload) && (upload.changes || merged !== rival)

@@ -1,6 +1,8 @@
 // Who is signed in, and the life of her book on this phone.
 import { create } from "zustand";
+import { Refusal } from "../../core/refusal";
 import { countOf } from "../../core/text";
+import { MINUTE } from "../../core/time";
 import { createApi } from "../../data/api";
 import { markPulled, queueStatus, startOver } from "../../data/queue";
 import { deleteBookFile, openBookFile } from "../../device/bookFile";
@@ -12,12 +14,13 @@ import { emptyVault, readVault, writeVault } from "../../device/sessionVault";
 import { onConnection, onForeground } from "../../device/signals";
 import { hideSplash } from "../../device/splash";
 import { claimStorage } from "../../device/storageClaim";
+import { download } from "../../device/system";
 import { refillAlerts, startAlerts } from "../messages/alerts";
 import { writeWaitingRow } from "../messages/messageLog";
 import { loadBook, readBook, unloadBook, writeBook } from "../runtime/book";
 import { startClock } from "../runtime/clock";
 import { coalesce } from "../runtime/coalesce";
-import { attempt, explain } from "../runtime/errors";
+import { attempt, explain, troubleWords } from "../runtime/errors";
 import { forgetPreferencesOf, loadPreferences, preferences, setPreferences } from "../runtime/preferences";
 import { confirm, dismissSheets } from "../runtime/sheets";
 import { showToast } from "../runtime/toast";
@@ -169,6 +172,14 @@ export const requestResetCode = async (email) => (await visitorApi.requestCode({
 export async function changePassword(form) {
     await api.changePassword(form);
     showToast("Senha alterada.");
+}
+
+/** The server writes the workbook, so it must first have all that this phone has. */
+export async function downloadBook() {
+    const trouble = await syncNow(MINUTE);
+    if (trouble) throw new Refusal(troubleWords(trouble));
+    await download(serverUrl + (await api.exportLink()).path);
+    showToast("Preparando a planilha. O download começa em instantes.");
 }
 
 /** What to ask before signing out, or null when she loses nothing and can come straight back. */
