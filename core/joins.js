@@ -3,13 +3,10 @@ import { formatBirthday, NO_BIRTHDAY } from "./birthday.js";
 import { digestOf } from "./digest.js";
 import { pick } from "./lists.js";
 import { greetingName } from "./messaging/greeting.js";
+import { linesBeyond, linesOf } from "./notes.js";
 import { BIRTHDAY } from "./parts.js";
 import { formatPhone } from "./phone.js";
 import { searchWords } from "./text.js";
-
-const linesOf = (notes) => (notes ? notes.split("\n") : []);
-
-const linesBeyond = (lines, notes) => lines.filter((line) => !linesOf(notes).includes(line));
 
 /** The kept client's notes with each line of the twin's that they lack, unless she has removed it from them. */
 export const joinedNotes = (kept, twin) =>

@@ -4,7 +4,7 @@
 // after a first `{ at, rev }` that stands for every other field. Without them, it was changed whole at `updatedAt`.
 import { digestOf } from "./digest.js";
 import { groupBy, pick, sum } from "./lists.js";
-import { partsWith } from "./parts.js";
+import { asParts, fromParts, partsWith } from "./parts.js";
 
 const DECISION_RANK = { pending: 0, expired: 0, rejected: 1, accepted: 2 };
 
@@ -101,7 +101,7 @@ export function merge(a, b) {
     const whole = [a, b].find((version) => isSameVersion(version, envelope));
     if (whole) return whole;
     const parts = partsWith(type, Object.keys({ ...a.data, ...b.data })).map((part) =>
-        pick((isLater(lastChangeTo(b, part), lastChangeTo(a, part)) ? b : a).data, part),
+        pick(asParts(type, (isLater(lastChangeTo(b, part), lastChangeTo(a, part)) ? b : a).data), part),
     );
-    return { type, id, ...envelope, deleted, data: Object.assign({}, ...parts) };
+    return { type, id, ...envelope, deleted, data: fromParts(type, Object.assign({}, ...parts)) };
 }

@@ -1,6 +1,7 @@
 // Records from the server. One that this release can't read is parked, whole, until a release that can.
 import { isSameValue } from "../core/lists.js";
-import { isSameVersion, keyOf, merge } from "../core/merge.js";
+import { isSameVersion, keyOf } from "../core/merge.js";
+import { mergeKeepingNotes } from "../core/notes.js";
 import { changedFields } from "../core/parts.js";
 import { checkRecord } from "../core/records.js";
 import { markAnswered, unsentKeys } from "./queue.js";
@@ -35,7 +36,7 @@ export async function takeIncoming(tx, incoming) {
     const [echoes, news, blends] = [[], [], []];
     for (const record of records) {
         const local = stored.get(keyOf(record));
-        const merged = unsent.has(keyOf(record)) ? merge(record, local) : record;
+        const merged = unsent.has(keyOf(record)) ? mergeKeepingNotes(record, local) : record;
         if (!isSameVersion(merged, record)) {
             if (!isSameVersion(merged, local)) blends.push(merged);
             continue;

@@ -1,8 +1,8 @@
 // The one undo. The write path lists what each record was before an action, and this puts it back.
 import { digestOf } from "../core/digest.js";
-import { groupsOf, isSameValue, pick } from "../core/lists.js";
+import { groupsOf, pick } from "../core/lists.js";
 import { keyOf } from "../core/merge.js";
-import { changedFields } from "../core/parts.js";
+import { asParts, changedFields, fromParts } from "../core/parts.js";
 import { Refusal } from "../core/refusal.js";
 import { holdsTime } from "../core/visits.js";
 import { refuseClash } from "./edits/appointments.js";
@@ -17,9 +17,8 @@ export async function journalled(tx, edit, ...args) {
 
 function isAsLeft(type, current, before, after) {
     if (!current) return false;
-    return changedFields(type, before ?? {}, after).every((field) =>
-        isSameValue(current[field], after[field]),
-    );
+    const changedSince = changedFields(type, after, current);
+    return !changedFields(type, before ?? {}, after).some((field) => changedSince.includes(field));
 }
 
 async function restore(tx, { type, id, before, after }) {
@@ -31,7 +30,10 @@ async function restore(tx, { type, id, before, after }) {
     if (!before) return remove(tx, type, [id]);
     const fields = changedFields(type, before, after);
     const untouched = Object.keys(current).filter((field) => !fields.includes(field));
-    const restored = { ...pick(current, untouched), ...pick(before, fields) };
+    const restored = fromParts(type, {
+        ...pick(asParts(type, current), untouched),
+        ...pick(asParts(type, before), fields),
+    });
     if (type === "appointment" && !holdsTime(current))
         await refuseClash(tx, restored, "Não dá para desfazer");
     return put(tx, type, restored);

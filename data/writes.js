@@ -1,6 +1,7 @@
 // The one write path. Each change is checked, versioned and queued in the transaction that makes it.
 import { pick } from "../core/lists.js";
 import { edited, keyOf, lastChangeTo } from "../core/merge.js";
+import { HAS_NOTES, withNotesHistory } from "../core/notes.js";
 import { changedFields } from "../core/parts.js";
 import { checkRecord } from "../core/records.js";
 import { Refusal } from "../core/refusal.js";
@@ -47,7 +48,8 @@ async function write(tx, type, items, make) {
 }
 
 /** Only the parts that differ are written, so a write can't undo what another phone did to the rest. */
-function asEdit(previous, { type, updatedAt, rev, data }) {
+function asEdit(previous, { type, updatedAt, rev, data: written }) {
+    const data = HAS_NOTES.includes(type) ? withNotesHistory(previous.data, written) : written;
     const fields = changedFields(type, { ...previous.data, ...pick(data, OWNERSHIP) }, data);
     return fields.length > 0 && edited(previous, data, { at: updatedAt, rev, fields });
 }

@@ -58,21 +58,21 @@ test("edits made after a clock was set count from when they were made, whoever s
     for (const first of ["a", "b"]) {
         const phones = await afterClockFix();
         await phones.save("b", 4, { name: "Antes" });
-        await phones.save("a", 3, { name: "Do meio", notes: "do meio" });
-        await phones.save("b", 2, { notes: "depois" });
+        await phones.save("a", 3, { name: "Do meio", greeting: "do meio" });
+        await phones.save("b", 2, { greeting: "depois" });
         await phones.a.write(saveClient, { name: "Nova" });
-        const { name, notes } = await phones.settled(phones[first]);
-        assert.deepEqual([name, notes], ["Do meio", "depois"]);
+        const { name, greeting } = await phones.settled(phones[first]);
+        assert.deepEqual([name, greeting], ["Do meio", "depois"]);
     }
 });
 
 test("such an edit gives way on its own phone too, when it loses or its reply is lost", async () => {
     const { a, b, post, save, settled } = await afterClockFix();
-    await save("a", 3, { notes: "antes" });
+    await save("a", 3, { greeting: "antes" });
     const loseReply = (body) => post(body).then(() => Promise.reject(new Error("lost")));
     await assert.rejects(syncBook(a, loseReply), /lost/);
-    await save("b", 2, { notes: "depois" });
-    assert.equal((await settled(b)).notes, "depois");
+    await save("b", 2, { greeting: "depois" });
+    assert.equal((await settled(b)).greeting, "depois");
 });
 
 test("an edit made while such an edit is on its way is kept", async () => {
