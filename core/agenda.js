@@ -2,11 +2,12 @@ import { weekdayOf } from "./calendar.js";
 import { ascending } from "./lists.js";
 import { freeSlots, overlaps, workingPeriods } from "./slots.js";
 import { MINUTE, spanOfDays, toIso } from "./time.js";
-import { findClash, holdsTime, totalPrice } from "./visits.js";
+import { findClash, holdsTime, isOn, totalPrice } from "./visits.js";
 
 /**
  * One day of the agenda, in order: `{ block }`, `{ visit, clash, isBlocked }`, `{ request }` and, between them, `{ slots }`.
  * `blocks`, `visits` and the pending `requests` may reach outside the day. The slot under way still counts as free.
+ * Today, `{ isNow }` follows what is already over.
  */
 export function agendaDay({ business, hours, visits, blocks, requests, wishes = [], date, now }) {
     const { from, to } = spanOfDays(business.timezone, date);
@@ -43,6 +44,11 @@ export function agendaDay({ business, hours, visits, blocks, requests, wishes = 
     }
     // A gap is known by its end, so that booking its first time leaves it the same row.
     for (const row of rows) if (row.slots) row.key = row.slots.at(-1);
+    const firstAhead = rows.findIndex(
+        (row) => row.slots || (row.visit ?? row.block ?? row.request).end > toIso(now),
+    );
+    if (startsToday({ start: toIso(now) }) && firstAhead !== 0 && rows.length > 0)
+        rows.splice(firstAhead < 0 ? rows.length : firstAhead, 0, { key: "now", isNow: true });
     const periods = workingPeriods(hours, weekdayOf(date));
     return {
         date,
@@ -57,10 +63,10 @@ export function agendaDay({ business, hours, visits, blocks, requests, wishes = 
     };
 }
 
-/** How many of the visits hold their time, and what they are worth. */
+/** How many of the visits are on, and what they are worth. */
 export function bookedTotals(visits) {
-    const held = visits.filter(holdsTime);
-    return { count: held.length, totalCents: totalPrice(held) };
+    const on = visits.filter(isOn);
+    return { count: on.length, totalCents: totalPrice(on) };
 }
 
 /** Its time is over, and she hasn't said how it went. */

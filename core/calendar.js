@@ -31,6 +31,8 @@ export function partsOf(date) {
 
 export const addDays = (date, days) => utcDate(utcMidnight(date) + days * DAY_MS);
 
+export const daysBetween = (first, last) => (utcMidnight(last) - utcMidnight(first)) / DAY_MS;
+
 export const addMonths = (date, months) => utcDate(+moment.utc(utcMidnight(date)).add(months, "months"));
 
 export const daysFrom = (date, count) => range(count).map((offset) => addDays(date, offset));

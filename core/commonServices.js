@@ -6,6 +6,9 @@ export const COMMON_SERVICES = [
     { id: "service-gel", name: "Unha em gel", durationMin: 120, priceCents: 12000 },
     { id: "service-eyebrows", name: "Sobrancelha", durationMin: 30, priceCents: 4000 },
     { id: "service-haircut", name: "Corte", durationMin: 60, priceCents: 6000 },
+    { id: "service-beard", name: "Barba", durationMin: 30, priceCents: 3500 },
+    { id: "service-haircut-and-beard", name: "Corte + barba", durationMin: 60, priceCents: 8000 },
+    { id: "service-lashes", name: "Cílios", durationMin: 120, priceCents: 13000 },
 ];
 
 export const commonService = (id) => COMMON_SERVICES.find((service) => service.id === id);

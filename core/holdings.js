@@ -1,13 +1,13 @@
 // Where a client's money is. All that she has paid, less refunds, is either held by one of her visits or is her credit.
 // The phone and the server both work this out from the payments, so the same credit can't be spent twice.
 import { ascending, groupBy, sum } from "./lists.js";
-import { holdsTime } from "./visits.js";
+import { isOn } from "./visits.js";
 
 export const totalCents = (payments) => sum(payments, ({ cents }) => cents);
 
 /** What a visit holds of the `payments` made for it. A cancelled or missed one holds only what she chose to keep. */
 export function ownHolding(visit, payments) {
-    const keepable = holdsTime(visit) ? Infinity : totalCents(payments.filter(({ isKept }) => isKept));
+    const keepable = isOn(visit) ? Infinity : totalCents(payments.filter(({ isKept }) => isKept));
     return Math.max(0, Math.min(visit.priceCents, keepable, totalCents(payments)));
 }
 

@@ -1,8 +1,9 @@
 // "Agendar a próxima": the same hour, some days after a visit.
 import { addDays, daysFrom } from "./calendar.js";
+import { dateWords, hourWords, shortDatesWords } from "./dateWords.js";
 import { ascending } from "./lists.js";
-import { freeDays, freeSlots } from "./slots.js";
-import { dateIn, instantAt, timeIn, toIso, toMs } from "./time.js";
+import { freeDays, overlaps } from "./slots.js";
+import { addMinutes, dateIn, instantAt, timeIn, toIso, toMs } from "./time.js";
 
 const USUAL_GAPS = [7, 14, 21, 28];
 const DAYS_AROUND = 3;
@@ -27,12 +28,26 @@ export function nextVisitChoices(visit, services, { zone, now }) {
 
 export const datesAround = (date) => daysFrom(addDays(date, -DAYS_AROUND), 2 * DAYS_AROUND + 1);
 
-/** Null when `start` can be booked; otherwise the nearest free starts, in order. `salon` is as for `freeDays`. */
-export function insteadOf(start, salon) {
+/** Why the client can't be booked at `start` with one tap, in words; or null. As in the form, her hours don't matter. */
+export function whyNotAt(start, { clientId, busy, durationMin, zone }) {
+    const date = dateIn(zone, start);
+    const hers = busy.find((span) => span.clientId === clientId && dateIn(zone, span.start) === date);
+    if (hers)
+        return {
+            isHers: true,
+            words: `Já tem horário em ${shortDatesWords([date])}, às ${hourWords(zone, hers.start)}.`,
+        };
+    const taken = busy.find((span) => overlaps(span, { start, end: addMinutes(start, durationMin) }));
+    return taken
+        ? {
+              words: `Não dá ${dateWords(date)}, às ${hourWords(zone, start)}: há ${taken.what} nesse horário.`,
+          }
+        : null;
+}
+
+/** The free starts nearest to `start`, in order. `salon` is as for `freeDays`. */
+export function nearestTo(start, salon) {
     const date = dateIn(salon.business.timezone, start);
-    // A regular's hour may lie between the salon's steps.
-    const business = { ...salon.business, slotStepMin: 1 };
-    if (freeSlots({ ...salon, business, date }).includes(start)) return null;
     return freeDays({ ...salon, dates: datesAround(date) })
         .flatMap(({ slots }) => slots)
         .sort(ascending((slot) => Math.abs(toMs(slot) - toMs(start))))

@@ -3,7 +3,7 @@
 import { totalCents } from "./holdings.js";
 import { ascending, groupsOf, sum } from "./lists.js";
 import { formatMoney } from "./money.js";
-import { holdsTime, isUpcoming } from "./visits.js";
+import { isOn, isUpcoming } from "./visits.js";
 
 export const PAYMENT_METHODS = { pix: "Pix", cash: "Dinheiro", card: "Cartão", other: "Outro" };
 
@@ -63,7 +63,7 @@ export function paymentWords(visit, now) {
     const held = formatMoney(visit.heldCents);
     if (visit.priceCents === 0) return "Sem cobrança";
     if (visit.heldCents === 0) return isOwing(visit) ? "A receber" : "Não pago";
-    if (!holdsTime(visit)) return `Você ficou com ${held}`;
+    if (!isOn(visit)) return `Você ficou com ${held}`;
     if (visit.heldCents === visit.priceCents) return `Pago · ${paidWithWords(visit)}`;
     return isUpcoming(visit, now)
         ? `Sinal de ${held}`

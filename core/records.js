@@ -49,6 +49,12 @@ const subject = shape({
     services: text(LIMITS.notes).nullish(),
 });
 
+const NOTES = {
+    notes: text(LIMITS.notes).nullish(),
+    notesHistory: text(LIMITS.notes).nullish(),
+    otherNotes: text(LIMITS.notes).nullish(),
+};
+
 const ENDS_AFTER_START = [({ start, end }) => start < end, { path: ["end"], error: "must be after start" }];
 
 export const RECORD_SHAPES = {
@@ -83,7 +89,7 @@ export const RECORD_SHAPES = {
         birthDay: between([1, 31]).nullish(),
         birthMonth: between([1, 12]).nullish(),
         birthYear: between([1, 9999]).nullish(),
-        notes: text(LIMITS.notes).nullish(),
+        ...NOTES,
         source: z.enum(["manual", "contacts", "booking"]).optional(),
         createdAt: instant.optional(),
         deletedAt: instant.nullish(),
@@ -111,9 +117,12 @@ export const RECORD_SHAPES = {
         priceCents: cents,
         status: z.enum(["scheduled", "completed", "no_show", "cancelled"]),
         bookedAt: instant.nullish(),
+        seriesId: recordId.nullish(),
+        seriesStart: instant.nullish(),
+        holdsNoTime: z.boolean().nullish(),
         cancelledBy: text(LIMITS.label).nullish(),
         cancelReason: text(LIMITS.reason).nullish(),
-        notes: text(LIMITS.notes).nullish(),
+        ...NOTES,
         bookingRequestId: recordId.nullish(),
         // The server keeps these totals for programs (totals.js). The app reads the payments instead.
         paymentStatus: z.enum(["unpaid", "paid"]).optional(),
@@ -123,6 +132,7 @@ export const RECORD_SHAPES = {
         countedCents: cents.nullish(),
         timesLowered: z.int().min(0).nullish(),
     }).refine(...ENDS_AFTER_START),
+    visitSeries: shape({ everyWeeks: between([1, 4]), lastStart: instant, isEnded: z.boolean().nullish() }),
     payment: shape({
         clientId: recordId,
         appointmentId: recordId.nullable().default(null),

@@ -3,7 +3,7 @@
 import { digestOf } from "./digest.js";
 import { asEntered } from "./payments.js";
 import { instant } from "./records.js";
-import { holdsTime } from "./visits.js";
+import { isOn } from "./visits.js";
 
 /**
  * `countedCents` is the part of the total that is payments already. The server writes it with the total, so a copy
@@ -51,7 +51,7 @@ export function paymentsInTotals(visit, fromCents = visit.countedCents ?? 0) {
             cents: total - counted,
             method: method || "other",
             paidAt: paidAt ?? visit.start,
-            ...(!holdsTime(visit) && { isKept: true }),
+            ...(!isOn(visit) && { isKept: true }),
         });
         counted = total;
     }

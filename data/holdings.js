@@ -3,7 +3,7 @@
 import { settle } from "../core/holdings.js";
 import { groupBy } from "../core/lists.js";
 import { Refusal } from "../core/refusal.js";
-import { holdsTime } from "../core/visits.js";
+import { isOn } from "../core/visits.js";
 import { IN_LIST } from "./sql.js";
 
 export const MONEY_TYPES = ["appointment", "payment"];
@@ -40,7 +40,7 @@ export async function refreshHoldings(tx) {
         for (const visit of hers) {
             const { heldCents, fromCreditCents } = holdings.get(visit.id);
             const owedCents = visit.status === "completed" ? visit.priceCents - heldCents : 0;
-            const keptCents = holdsTime(visit) ? 0 : heldCents;
+            const keptCents = isOn(visit) ? 0 : heldCents;
             rows.push([visit.id, clientId, visit.start, heldCents, fromCreditCents, owedCents, keptCents]);
         }
     }

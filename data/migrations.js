@@ -158,6 +158,11 @@ const STEPS = [
     ${markingMoneyStale("appointment")}
     ${markingMoneyStale("payment")}
 
+    ALTER TABLE appointment ADD COLUMN seriesId TEXT GENERATED ALWAYS AS (data ->> 'seriesId');
+    ALTER TABLE appointment ADD COLUMN seriesStart TEXT GENERATED ALWAYS AS (data ->> 'seriesStart');
+    CREATE INDEX appointmentBySeries ON appointment (seriesId, seriesStart) WHERE seriesId IS NOT NULL;
+    ${recordTable("visitSeries", { lastStart: "TEXT", isEnded: "INTEGER" })}
+
     ${recordTable("messageList", { endedAt: "TEXT", resumedOn: "TEXT" })}
     CREATE INDEX listByEnd ON messageList (endedAt, resumedOn);
     ${recordTable("timeWish", { clientId: "TEXT", date: "TEXT" })}

@@ -92,9 +92,9 @@ test("a notice counts the visits left open and leads to them, until none is left
         ...visitsOn(dayFromNow(1)),
     ];
     const { her } = await owner(t, { records });
-    await her.sees(/^3 horários em aberto/);
+    await her.sees(/^3 horários para concluir/);
     await auditSizes(her, "agenda-notice");
-    await her.tap(/3 horários em aberto · R\$\s205,00/);
+    await her.tap(/3 horários para concluir · R\$\s205,00/);
     await auditSizes(her, "open-visits");
     for (const hour of ["11h30", "10h", "9h"]) {
         await her.tap(new RegExp(`^Concluir: .*, ${hour}$`));

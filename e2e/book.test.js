@@ -53,7 +53,7 @@ test("several services add up, and a missed visit frees its time and can't come 
     await her.tap("Manicure", "checkbox");
     await her.tap("Pedicure", "checkbox");
     await her.tap("Salvar");
-    await her.find("button", /^14h30 · .* até 16h15 Manicure e Pedicure · R\$\s115,50/).waitFor();
+    await her.find("button", /^14h30 · .* até 16h15 Manicure e Pedicure R\$\s115,50/).waitFor();
     await her.tap(/^14h · .*Faltou/);
     await fromMore(her, "Voltar para agendado");
     await her.sees(/^Conflito de horário: Conceição D'Ávila já tem horário das 14h30 às 16h15/);

@@ -71,3 +71,21 @@ test("a corrected name and number are followed on the Pix step, and what she typ
     );
     assert.deepEqual(await Promise.all(typed), ["(11) 91234-5678", "Studio Linda", "Santos"]);
 });
+
+test("the first run keeps its answers when the app closes", async (t) => {
+    const her = await visitor(t);
+    await her.fill({ "E-mail": "barbearia@example.com", Senha: PASSWORD });
+    await her.tap("Criar conta");
+    await her.fill({
+        "Nome do negócio": "Barbearia do Zé",
+        "Seu WhatsApp, com DDD": "11 91234-5678",
+        "Preço de Barba (R$)": "30",
+    });
+    await her.tap("Continuar");
+    await her.tap("15 min", "radio");
+    await her.page.reload();
+    assert.equal(await her.field("Nome do negócio").inputValue(), "Barbearia do Zé");
+    assert.equal(await her.find("checkbox", "Barba · 30 min").isChecked(), true);
+    await her.tap("Continuar");
+    assert.equal(await her.find("radio", "15 min").isChecked(), true);
+});

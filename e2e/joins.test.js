@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { appointment, client, tomorrowAt } from "../tests/support/salon.js";
+import { fromMore } from "./support/visit.js";
 import { auditWidths } from "./support/widths.js";
 import { startWorld } from "./support/world.js";
 
@@ -20,7 +21,7 @@ test("two clients are joined from one's page, after she sees what stays and choo
     await her.tab("Clientes");
     await her.tap(/Ana Souza/);
     await auditWidths(her, "join-client");
-    await her.tap("Juntar com outro cadastro");
+    await fromMore(her, "Juntar com outro cadastro");
     await her.sees("Mesmo telefone ou nome parecido");
     assert.deepEqual(await her.text(/^(Bia|Ana Unha|Mariana)$/).allTextContents(), ["Bia", "Ana Unha"]);
     await auditWidths(her, "join-list");

@@ -78,7 +78,7 @@ test("a day's free times reach the ten with nothing booked in at most 16 taps, a
     her.taps = 1;
     await her.tap("Horários livres");
     await her.tap("Enviar para várias");
-    await her.tap("Sem horário marcado", "radio");
+    await her.tap("Nada marcado", "radio");
     await her.tap("Começar (10 pessoas)");
     for (const index of range(10)) {
         await her.sees(`${index} de 10`);

@@ -9,7 +9,7 @@ import SectionTitle from "../layout/SectionTitle";
 import Note from "../Note";
 
 /** Names a day or a week, with its count and total. Without `onToday`, today is already in view. */
-export default function AgendaHeading({ title, visits, waiting, onToday }) {
+export default function AgendaHeading({ title, visits, waiting, onToday, children }) {
     const { count, totalCents } = bookedTotals(visits);
     return (
         <Row spread wrap style={styles.heading}>
@@ -23,6 +23,7 @@ export default function AgendaHeading({ title, visits, waiting, onToday }) {
                 )}
             </View>
             {onToday && <Button title="Ir para hoje" kind="plain" small onPress={onToday} />}
+            {children}
         </Row>
     );
 }

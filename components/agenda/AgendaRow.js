@@ -1,6 +1,5 @@
-import { Fragment } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { colors, fonts, inks, radius, shadow, space, tones } from "../../theme";
+import { colors, fonts, radius, shadow, space, tones } from "../../theme";
 import AppText from "../AppText";
 import Note from "../Note";
 import Tappable from "../Tappable";
@@ -9,10 +8,10 @@ import { TEXT_SCALE, TIME_WIDTH } from "./measures";
 const LINES = TEXT_SCALE > 1.2 ? 2 : 1;
 
 /**
- * Two lines of the agenda, with the times down the left. `marks` are `{ words, tone }`, and go before the detail so that
- * they are the last to be cut. `action` is a separate control, which drops below the words when large text needs the room.
+ * Two lines of the agenda, with the times down the left. `marks` are `{ words, tone }`. They and the `amount` wrap, and
+ * only the `detail` is ever cut. `action` is a separate control, which drops below the words when large text needs the room.
  */
-export default function AgendaRow({ from, until, title, marks = [], detail, tone, action, onPress }) {
+export default function AgendaRow({ from, until, title, marks = [], detail, amount, tone, action, onPress }) {
     return (
         <View style={[styles.row, { borderLeftColor: tones[tone].bar }]}>
             <Tappable style={styles.body} onPress={onPress}>
@@ -29,15 +28,17 @@ export default function AgendaRow({ from, until, title, marks = [], detail, tone
                     <AppText variant="caption" color={colors.quiet} style={[styles.time, styles.until]}>
                         {until}
                     </AppText>
-                    <Note numberOfLines={LINES} style={styles.words}>
+                    <View style={[styles.words, styles.facts]}>
                         {marks.map((mark) => (
-                            <Fragment key={mark.words}>
-                                <Text style={[styles.mark, inks[tones[mark.tone].ink]]}>{mark.words}</Text>
-                                {" · "}
-                            </Fragment>
+                            <Note key={mark.words} color={tones[mark.tone].ink} style={styles.mark}>
+                                {mark.words}
+                            </Note>
                         ))}
-                        {detail}
-                    </Note>
+                        <Note numberOfLines={LINES} style={styles.detail}>
+                            {detail}
+                        </Note>
+                        {amount && <Note>{amount}</Note>}
+                    </View>
                 </View>
             </Tappable>
             {action}
@@ -66,5 +67,7 @@ const styles = StyleSheet.create({
     // The column parts the time from the name for the eye; a screen reader needs the pause.
     spokenOnly: { color: "transparent" },
     words: { flex: 1 },
-    mark: { fontFamily: fonts.strong },
+    facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, paddingRight: 2 },
+    mark: { fontFamily: fonts.strong, maxWidth: "100%" },
+    detail: { flexGrow: 1, flexShrink: 1, flexBasis: 36 },
 });

@@ -6,9 +6,8 @@ import Row, { inRow } from "../layout/Row";
 
 export const ConfirmButton = ({ visits, ...props }) => (
     <Button
-        title="Confirmou"
+        title="Confirmou?"
         label={`Confirmou: ${visits[0].client.name}`}
-        icon="checkmark"
         small
         onPress={() => setAnswer(visits, true)}
         {...props}
@@ -26,7 +25,7 @@ export function AnswerButtons({ visits, reminded = visits }) {
         <Row wrap>
             <ConfirmButton visits={reminded} style={inRow.grow} />
             <Button
-                title="Desmarcou"
+                title="Desmarcou?"
                 label={`Desmarcou: ${visits[0].client.name}`}
                 small
                 style={inRow.grow}

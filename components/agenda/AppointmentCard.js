@@ -60,7 +60,8 @@ function AppointmentCard({ visit, clash, isBlocked, sameDay }) {
                 isReminded,
                 isOpen: isLeftOpen(visit, clock.now),
             })}
-            detail={`${serviceWords(visit)} · ${formatMoney(visit.priceCents)}`}
+            detail={serviceWords(visit)}
+            amount={formatMoney(visit.priceCents)}
             tone={clash ? "danger" : statusTones[visit.status]}
             action={nextStep()}
             onPress={() => withVisit(visit.id, () => navigation.navigate("Appointment", { id: visit.id }))}

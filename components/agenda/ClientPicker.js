@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { newClientValues } from "../../core/forms/client";
 import { formatPhone } from "../../core/phone";
 import { oneLine } from "../../core/text";
-import { useSuggestedClients } from "../../store/agenda/appointments";
+import { useSuggestedClients } from "../../store/agenda/booking";
 import { useAreaCode } from "../../store/runtime/book";
 import Button from "../Button";
 import Chip from "../inputs/Chip";
@@ -12,15 +12,16 @@ import TextField from "../inputs/TextField";
 import ItemCard from "../ItemCard";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
+import Note from "../Note";
 
 const MATCHES_SHOWN = 5;
 
 function Matches({ typed, onPick, onAdd }) {
-    const matches = useSuggestedClients(typed, MATCHES_SHOWN);
+    const matches = useSuggestedClients(typed, MATCHES_SHOWN + 1);
     const isNamesake = (client) => matches.some((other) => other !== client && other.name === client.name);
     return (
         <Row wrap>
-            {matches.map((client) => (
+            {matches.slice(0, MATCHES_SHOWN).map((client) => (
                 <Chip
                     key={client.id}
                     icon="person-outline"
@@ -32,6 +33,9 @@ function Matches({ typed, onPick, onAdd }) {
                     onPress={() => onPick(client)}
                 />
             ))}
+            {oneLine(typed) !== "" && matches.length > MATCHES_SHOWN && (
+                <Note>Há mais. Digite o resto do nome, ou o telefone.</Note>
+            )}
             {oneLine(typed) !== "" && (
                 <Chip icon="add" title={`Adicionar “${oneLine(typed)}”`} onPress={onAdd} />
             )}

@@ -4,9 +4,10 @@ import { RefreshControl, StyleSheet, View } from "react-native";
 import { hourWords, nearDateWords } from "../../core/dateWords";
 import { capitalize } from "../../core/text";
 import { useIsNewBook } from "../../store/agenda/agenda";
+import { offerWalkIn } from "../../store/agenda/booking";
 import { askForWish } from "../../store/agenda/wishes";
 import { useSalonClock } from "../../store/runtime/clock";
-import { space } from "../../theme";
+import { size } from "../../theme";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
 import Scroll from "../layout/Scroll";
@@ -16,6 +17,7 @@ import AppointmentCard from "./AppointmentCard";
 import BlockCard from "./BlockCard";
 import FreeSlots from "./FreeSlots";
 import { agenda } from "./measures";
+import NowMark from "./NowMark";
 import WishCard from "./WishCard";
 
 function EmptyDay({ day, isToday, onAdd }) {
@@ -50,12 +52,22 @@ export default function DayList({ day, offer, offerId, notice, onAdd, onToday, .
 
     const scroll = useRef(null);
     const isScrolled = useRef(false);
+    const hasShownNow = useRef(false);
+    useEffect(() => () => void (hasShownNow.current = false), [day.date]);
     useEffect(() => {
         // Scrolling makes a browser lay the page out at once, even when there is nowhere to go.
         if (isScrolled.current) scroll.current.scrollTo({ y: 0, animated: false });
     }, [day.date, offerId]);
 
-    function renderRow({ slots, block, visit, clash, isBlocked, request }) {
+    /** Today opens at the mark for now, with the last row before it in view, unless there is an offer to see. */
+    function showNow({ nativeEvent: { layout } }) {
+        if (!hasShownNow.current && !offerId)
+            scroll.current?.scrollTo({ y: layout.y - 2 * size.touch, animated: false });
+        hasShownNow.current = true;
+    }
+
+    function renderRow({ isNow, slots, block, visit, clash, isBlocked, request }) {
+        if (isNow) return <NowMark />;
         if (slots) return <FreeSlots slots={slots} />;
         if (block) return <BlockCard block={block} dayStart={day.from} />;
         if (visit)
@@ -72,50 +84,52 @@ export default function DayList({ day, offer, offerId, notice, onAdd, onToday, .
         );
     }
 
-    const heading = (
-        <>
-            {offer}
-            <AgendaHeading
-                title={capitalize(nearDateWords(day.date, today))}
-                visits={day.visits}
-                waiting={day.wishes.length}
-                onToday={isToday ? undefined : onToday}
-            />
-            {notice}
-            {day.visits.length === 0 && day.blocks.length === 0 && (
-                <EmptyDay day={day} isToday={isToday} onAdd={onAdd} />
-            )}
-        </>
-    );
-
     return (
-        <Scroll
-            ref={scroll}
-            scrollEventThrottle={100}
-            onScroll={() => (isScrolled.current = true)}
-            contentContainerStyle={[agenda.list, offer && styles.withOffer]}
-            refreshControl={<RefreshControl {...pull} />}
-        >
-            <View>{heading}</View>
-            {day.rows.map((row) => (
-                <View key={row.key}>{renderRow(row)}</View>
-            ))}
-            {day.wishes.map((wish) => (
-                <WishCard key={wish.id} wish={wish} />
-            ))}
-            {day.date >= today && (
-                <Button
-                    title="Avisar se vagar"
-                    icon="hourglass-outline"
-                    kind="plain"
-                    small
-                    onPress={() => askForWish({ date: day.date })}
-                />
-            )}
-        </Scroll>
+        <>
+            <View style={[agenda.list, styles.heading]}>
+                <AgendaHeading
+                    title={capitalize(nearDateWords(day.date, today))}
+                    visits={day.visits}
+                    waiting={day.wishes.length}
+                    onToday={isToday ? undefined : onToday}
+                >
+                    {isToday && <Button title="Atender agora" kind="plain" small onPress={offerWalkIn} />}
+                </AgendaHeading>
+                {notice}
+            </View>
+            <Scroll
+                ref={scroll}
+                scrollEventThrottle={100}
+                onScroll={() => (isScrolled.current = true)}
+                contentContainerStyle={agenda.list}
+                refreshControl={<RefreshControl {...pull} />}
+            >
+                {offer}
+                {day.visits.length === 0 && day.blocks.length === 0 && (
+                    <EmptyDay day={day} isToday={isToday} onAdd={onAdd} />
+                )}
+                {day.rows.map((row) => (
+                    <View key={row.key} onLayout={row.isNow && showNow}>
+                        {renderRow(row)}
+                    </View>
+                ))}
+                {day.wishes.map((wish) => (
+                    <WishCard key={wish.id} wish={wish} />
+                ))}
+                {day.date >= today && (
+                    <Button
+                        title="Avisar se vagar"
+                        icon="hourglass-outline"
+                        kind="plain"
+                        small
+                        onPress={() => askForWish({ date: day.date })}
+                    />
+                )}
+            </Scroll>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    withOffer: { paddingTop: space.sm },
+    heading: { gap: 0, paddingBottom: 0 },
 });

@@ -1,13 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import { useController, useWatch } from "react-hook-form";
 import { joinList } from "../../core/text";
-import { useUsualServiceIds } from "../../store/agenda/appointments";
+import { useUsualServiceIds } from "../../store/agenda/booking";
 import Chip from "../inputs/Chip";
 import FieldFrame from "../inputs/FieldFrame";
 import Row from "../layout/Row";
 
-export default function ServicePicker({ services, onChange }) {
-    const navigation = useNavigation();
+export default function ServicePicker({ services, onChange, onAdd }) {
     const { field, fieldState } = useController({ name: "serviceIds" });
     const chosen = field.value;
     const usualIds = useUsualServiceIds(useWatch({ name: "clientId" })) ?? [];
@@ -26,11 +24,7 @@ export default function ServicePicker({ services, onChange }) {
                         onPress={() => toggle(id)}
                     />
                 ))}
-                <Chip
-                    icon="add"
-                    title="Novo serviço"
-                    onPress={() => navigation.navigate("ServiceForm", { forAppointment: true })}
-                />
+                {onAdd && <Chip icon="add" title="Novo serviço" onPress={onAdd} />}
             </Row>
             {usual.length > 0 && chosen.length === 0 && (
                 <Row>

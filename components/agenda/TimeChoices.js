@@ -30,7 +30,7 @@ export default function TimeChoices({ date, durationMin, exceptId }) {
     return (
         <FieldFrame
             label="Horários livres"
-            hint={slots.length === 0 && "Nenhum neste dia, mas você pode encaixar."}
+            hint={slots.length === 0 && "Nenhum no seu expediente deste dia."}
         >
             <Row wrap role="radiogroup" aria-label="Horários livres">
                 {slots.map((start) => (

@@ -36,7 +36,7 @@ function FollowUp({ visit, draft }) {
                         title="Cliente desmarcou"
                         small
                         style={inRow.grow}
-                        onPress={() => markCancelledByClient(visit)}
+                        onPress={() => markCancelledByClient(draft)}
                     />
                 </Row>
             )}

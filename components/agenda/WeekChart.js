@@ -8,14 +8,18 @@ import { space } from "../../theme";
 import { page } from "../layout/page";
 import { inRow } from "../layout/Row";
 import AgendaHeading from "./AgendaHeading";
-import { WEEK_MARGIN } from "./measures";
-import WeekColumn from "./WeekColumn";
+import { TEXT_SCALE, WEEK_MARGIN } from "./measures";
+import WeekColumn, { LARGEST_TEXT } from "./WeekColumn";
 
-/** The whole week on one screen: a column under each day of the strip, with time running down. */
+/** Half an hour keeps room for its time and a name. A longer day scrolls. */
+const LEAST_POINTS_A_MINUTE = 0.9 * Math.min(TEXT_SCALE, LARGEST_TEXT);
+
+/** The week: a column under each day of the strip, with time running down. */
 export default function WeekChart({ week, onOpen, onToday, ...pull }) {
     const { business } = useSetup();
-    const [height, setHeight] = useState(0);
+    const [room, setRoom] = useState(0);
     const { from, to, columns } = useMemo(() => weekChart(week, business.slotStepMin), [week, business]);
+    const height = Math.max(room, (to - from) * LEAST_POINTS_A_MINUTE);
     const yOf = (minute) => Math.round(((minute - from) / (to - from)) * height);
     return (
         <View style={[page.column, styles.frame]}>
@@ -24,7 +28,7 @@ export default function WeekChart({ week, onOpen, onToday, ...pull }) {
                 contentContainerStyle={[styles.columns, { height }]}
                 refreshControl={<RefreshControl {...pull} />}
                 onLayout={({ nativeEvent }) =>
-                    nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)
+                    nativeEvent.layout.height > 0 && setRoom(nativeEvent.layout.height)
                 }
             >
                 {columns.map(({ day, pieces }, index) => (

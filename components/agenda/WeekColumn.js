@@ -8,14 +8,14 @@ import AppText from "../AppText";
 import Tappable from "../Tappable";
 import { TEXT_SCALE } from "./measures";
 
-const LARGEST_TEXT = 1.2;
+export const LARGEST_TEXT = 1.2;
 const LINE_HEIGHT = 13;
 
 /** A piece's look and its lines of words, of which a short piece shows only the first. */
 function describe({ start, isFree, block, request, visit, clash }, zone) {
     if (block) return { tone: "neutral", lines: ["Bloq.", block.label] };
     const hour = hourWords(zone, start);
-    if (isFree) return { lines: [hour, "livre"] };
+    if (isFree) return { lines: [hour] };
     const name = shortNameOf(visit?.client ?? { name: request.clientName });
     if (request) return { tone: "warning", lines: [hour, "Pedido", name] };
     if (clash) return { tone: "danger", lines: [hour, "Conflito", name] };
@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     closed: { backgroundColor: colors.tint },
     piece: { position: "absolute", left: 2, right: 1, pointerEvents: "none" },
     framed: { paddingLeft: 2, borderRadius: 4, borderLeftWidth: 2, overflow: "hidden" },
-    free: { borderWidth: 1, borderLeftWidth: 1, borderStyle: "dashed", borderColor: colors.primaryDeep },
+    free: { borderWidth: 1, borderLeftWidth: 1, borderStyle: "dashed", borderColor: colors.primarySoft },
     line: { fontSize: 10, lineHeight: LINE_HEIGHT },
 });

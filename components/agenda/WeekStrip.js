@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { partsOf, weekdayOf, weekOf } from "../../core/calendar";
 import { WEEKDAYS } from "../../core/dateWords";
-import { holdsTime } from "../../core/visits";
+import { isOn } from "../../core/visits";
 import { colors, radius } from "../../theme";
 import AppText from "../AppText";
 import Tappable from "../Tappable";
@@ -29,7 +29,7 @@ const Day = memo(function Day({ day, isToday, isPicked, isBooked, onPick }) {
 
 /** Monday to Sunday, with a dot under the days that have someone booked. Another week reuses the same seven columns. */
 export default function WeekStrip({ date, picked, today, week, onPick }) {
-    const isBooked = (day) => Boolean(week?.some((each) => each.date === day && each.visits.some(holdsTime)));
+    const isBooked = (day) => Boolean(week?.some((each) => each.date === day && each.visits.some(isOn)));
     return (
         <View style={styles.strip} role="tablist">
             {weekOf(date).map((day, column) => (

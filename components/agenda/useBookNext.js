@@ -3,7 +3,7 @@ import { addDays } from "../../core/calendar";
 import { dateIn, instantAt, timeIn } from "../../core/time";
 import { visitTotals } from "../../core/visits";
 import { showOnAgenda } from "../../store/agenda/agendaPlace";
-import { saveAppointment } from "../../store/agenda/appointments";
+import { saveAppointment } from "../../store/agenda/booking";
 import { useSetup } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
 import { ask } from "../../store/runtime/sheets";
@@ -29,12 +29,13 @@ export function useBookNext() {
     return async (visit) => {
         const chosen = await ask("nextVisit", { visit });
         if (!chosen) return undefined;
-        const { serviceIds } = chosen;
+        const { serviceIds, everyWeeks } = chosen;
         const start = chosen.start ?? instantAt(zone, addDays(today, 7), timeIn(zone, visit.start));
         const next = {
             client: visit.client,
             serviceIds,
             start,
+            everyWeeks,
             priceCents: visitTotals(serviceIds, services).priceCents,
         };
         if (!chosen.start) return navigation.navigate("AppointmentForm", next);

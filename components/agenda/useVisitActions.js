@@ -8,8 +8,9 @@ import { openedStamp } from "../../core/messaging/stamps";
 import { isChargeable } from "../../core/payments";
 import { overlaps } from "../../core/slots";
 import { dateIn, toIso } from "../../core/time";
-import { holdsTime, isUpcoming } from "../../core/visits";
+import { holdsTime, isOn, isUpcoming } from "../../core/visits";
 import {
+    addDoneService,
     cancelVisits,
     completeVisit,
     deleteVisit,
@@ -80,7 +81,12 @@ export function useVisitActions({ visit, sameDay, namedWith, notices }) {
             charge && pay,
             unsent(remind),
             unsent(thank),
-            holdsTime(visit) &&
+            !isCompleted && {
+                title: "Remarcar",
+                icon: "swap-horizontal",
+                onPress: () => navigation.navigate("AppointmentForm", { visit }),
+            },
+            isOn(visit) &&
                 isChargeable(visit) && {
                     title: "Cobrar com Pix",
                     icon: "qr-code-outline",
@@ -106,12 +112,15 @@ export function useVisitActions({ visit, sameDay, namedWith, notices }) {
         rare: others([
             isForLater && complete,
             !charge && pay,
-            !holdsTime(visit) &&
+            isCompleted &&
+                hasClient && { title: "Fez mais um serviço", onPress: () => addDoneService(visit) },
+            !isOn(visit) &&
                 isChargeable(visit) && { title: "Cobrar com Pix", onPress: () => chargeWithPix(visit) },
             visit.heldCents > 0 && { title: "Devolver valor", onPress: () => askToRefund(visit) },
             isScheduled && { title: "Faltou", onPress: () => markMissed(visit) },
             isScheduled && { title: "Cancelar horário", onPress: () => cancelVisits([visit]) },
-            !isScheduled && { title: "Voltar para agendado", onPress: () => reopenVisit(visit) },
+            !isScheduled &&
+                !visit.holdsNoTime && { title: "Voltar para agendado", onPress: () => reopenVisit(visit) },
             {
                 title: "Excluir",
                 kind: "danger",

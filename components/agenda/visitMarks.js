@@ -9,7 +9,7 @@ export function visitMarks({ visit, now, clash, isBlocked, isReminded, isOpen })
     return [
         clash && { words: `Conflito com ${clash.client.name}`, tone: "danger" },
         isBlocked && !isOpen && { words: "No bloqueio", tone: "danger" },
-        isOpen && { words: "Em aberto", tone: "warning" },
+        isOpen && { words: "Para concluir", tone: "warning" },
         visit.status !== "scheduled" && {
             words: STATUS_LABELS[visit.status],
             tone: statusTones[visit.status],

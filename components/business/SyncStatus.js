@@ -26,6 +26,7 @@ const TYPE_LABELS = {
     timeBlock: "Bloqueio",
     timeWish: "Espera por vaga",
     visitAnswer: "Resposta de cliente",
+    visitSeries: "Horário fixo",
     workingHours: "Horário de trabalho",
 };
 const REFUSALS_SHOWN = 10;

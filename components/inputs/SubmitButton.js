@@ -8,7 +8,7 @@ import { errorList } from "./errorList";
 import { useFieldsInError } from "./fieldsInError";
 import { SubmitContext } from "./Form";
 
-function Problem() {
+export function FormProblem() {
     const { errors, isSubmitted, submitCount } = useFormState();
     const fields = useFieldsInError();
     // Once for each refusal: not again as she corrects one field after another.
@@ -36,7 +36,7 @@ export default function SubmitButton(props) {
     const submit = useContext(SubmitContext);
     return (
         <>
-            <Problem />
+            <FormProblem />
             <Button kind="primary" isSlow onPress={submit} {...props} />
         </>
     );

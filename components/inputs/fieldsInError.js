@@ -17,7 +17,8 @@ export function useListedInError(name, isInError) {
     const scrollTo = useScrollToView();
     useLayoutEffect(() => {
         if (!store || !isInError) return undefined;
-        const field = { name, order, show: () => scrollTo(view.current) };
+        // A field can leave the screen between being listed and being shown.
+        const field = { name, order, show: () => view.current && scrollTo(view.current) };
         store.setState(({ fields }) => ({ fields: [...fields, field].sort((a, b) => a.order - b.order) }));
         return () => store.setState(({ fields }) => ({ fields: fields.filter((each) => each !== field) }));
     }, [store, name, order, isInError, scrollTo]);

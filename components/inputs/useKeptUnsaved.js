@@ -11,23 +11,17 @@ function keep(key, changes) {
     else if (kept) setPreferences({ unsaved: others });
 }
 
-/**
- * Keeps the unsaved changes of a screen's `useTypedForm` on this phone, under `name`. If the app is closed
- * meanwhile, the screen reopens with them, still unsaved. Leaving it, by saving or discarding, forgets them.
- */
-export function useKeptUnsaved(name, form) {
-    const key = `${useSetup().business.id}/${name}`;
-    const navigation = useNavigation();
+export const forgetUnsaved = (key) => keep(key, {});
+
+/** Keeps the changes to a `useTypedForm` on this phone, under `key`, and brings them back if the app was closed. */
+export function useKeptChanges(key, form) {
     const values = useWatch({ control: form.control });
-    // The screen also goes away when her session ends or the app crashes, and that is not her leaving.
-    const isLeaving = useRef(false);
 
     const bringBack = useEffectEvent(() => {
         for (const [field, value] of Object.entries(preferences().unsaved[key] ?? {}))
             form.setValue(field, value, { shouldDirty: true, shouldValidate: true });
     });
     const keepChanges = useEffectEvent(() => {
-        isLeaving.current = false;
         const typed = form.getValues();
         keep(
             key,
@@ -38,14 +32,26 @@ export function useKeptUnsaved(name, form) {
         );
     });
 
+    useEffect(() => bringBack(), [key]);
+    useEffect(() => keepChanges(), [values]);
+    return values;
+}
+
+/** The same for a screen's form, under `name`. Leaving the screen, by saving or discarding, forgets the changes. */
+export function useKeptUnsaved(name, form) {
+    const key = `${useSetup().business.id}/${name}`;
+    const navigation = useNavigation();
+    const values = useKeptChanges(key, form);
+    // The screen also goes away when her session ends or the app crashes, and that is not her leaving.
+    const isLeaving = useRef(false);
     useEffect(() => {
-        bringBack();
+        isLeaving.current = false;
+    }, [values]);
+    useEffect(() => {
         const stopListening = navigation.addListener("beforeRemove", () => (isLeaving.current = true));
         return () => {
             stopListening();
-            if (isLeaving.current) keep(key, {});
+            if (isLeaving.current) forgetUnsaved(key);
         };
     }, [key, navigation]);
-
-    useEffect(() => keepChanges(), [values]);
 }

@@ -5,7 +5,7 @@ import { shortNameOf } from "../../core/messaging/greeting";
 import { pixCodeFor } from "../../core/messaging/values";
 import { formatMoney } from "../../core/money";
 import { balanceOf, isChargeable } from "../../core/payments";
-import { holdsTime } from "../../core/visits";
+import { isOn } from "../../core/visits";
 import { useVisit } from "../../store/agenda/appointments";
 import { giveDiscount, markPaid, receivePayment } from "../../store/money/payments";
 import { askForPixKey, copyCharge } from "../../store/money/pix";
@@ -61,7 +61,7 @@ function ChargeActions({ draft, sent, answer }) {
 
 function differenceWords(visit, left) {
     if (left < 0) return `São ${formatMoney(-left)} a mais do que falta. O preço não muda.`;
-    return left > 0 && holdsTime(visit) && `Ainda faltam ${formatMoney(left)}.`;
+    return left > 0 && isOn(visit) && `Ainda faltam ${formatMoney(left)}.`;
 }
 
 /** The amount here is only what the code asks for. Nothing but Desconto and "Marcar como pago" changes the book. */
@@ -78,7 +78,7 @@ export default function ChargeSheet({ visitId, answer }) {
     return (
         <SheetFrame title={`Pix de ${shortNameOf(visit.client)}`} answer={answer}>
             <AmountField label="Valor da cobrança (R$)" hint={differenceWords(visit, left)} {...field}>
-                {left > 0 && holdsTime(visit) && (
+                {left > 0 && isOn(visit) && (
                     <Button
                         title={`Desconto de ${formatMoney(left)}`}
                         small

@@ -8,7 +8,7 @@ import { useClientMatches } from "../../store/clients/clients";
 import { useLikelyTakers, useOfferableDays } from "../../store/messages/offers";
 import { sendMessage } from "../../store/messages/send";
 import { useSetup } from "../../store/runtime/book";
-import { useActiveServices } from "../../store/salon/setup";
+import { useActiveServices } from "../../store/salon/services";
 import Button from "../Button";
 import Choices from "../inputs/Choices";
 import SearchBox from "../inputs/SearchBox";

@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { sum } from "../../core/lists";
 import { formatMoney } from "../../core/money";
-import { creditToUse, PAYMENT_METHODS, totalBalance } from "../../core/payments";
-import { holdsTime, isUpcoming, serviceWords, totalPrice } from "../../core/visits";
-import { useVisits } from "../../store/agenda/appointments";
+import { creditToUse, totalBalance } from "../../core/payments";
+import { isOn, isUpcoming, serviceWords, totalPrice } from "../../core/visits";
+import { addDoneService, useVisits } from "../../store/agenda/appointments";
 import { useSalonClock } from "../../store/runtime/clock";
 import Button from "../Button";
+import MethodButtons from "../finance/MethodButtons";
 import Choices from "../inputs/Choices";
-import Row from "../layout/Row";
+import Row, { inRow } from "../layout/Row";
 import Notice from "../Notice";
 import AmountField, { useAmount } from "./AmountField";
 import SheetFrame from "./SheetFrame";
@@ -26,7 +26,7 @@ function meaningsOf(over, visits, now) {
             newPrice("Valor maior"),
         ];
     // A fee is whatever she takes, so nothing is left of it.
-    if (over === 0 || !visits.every(holdsTime)) return [];
+    if (over === 0 || !visits.every(isOn)) return [];
     const title = visits.every((visit) => isUpcoming(visit, now)) ? "Sinal" : "Uma parte";
     return [{ title, hint: `Ainda faltam ${formatMoney(-over)}.`, isDefault: true }, newPrice("Desconto")];
 }
@@ -88,24 +88,30 @@ export default function PaymentSheet({ ids, amountCents: askedCents, onPaid, onF
                     />
                 )}
             </AmountField>
-            <Row wrap>
-                {Object.entries(PAYMENT_METHODS).map(([method, title]) => (
+            <MethodButtons
+                disabled={!amountCents || isUndecided}
+                onChoose={(method) =>
+                    finish(onPaid({ method, amountCents, changesPrice: meaning?.changesPrice }))
+                }
+            />
+            {onOwing && (
+                <Row wrap>
                     <Button
-                        key={method}
-                        title={title}
-                        disabled={!amountCents || isUndecided}
-                        style={styles.method}
-                        onPress={() =>
-                            finish(onPaid({ method, amountCents, changesPrice: meaning?.changesPrice }))
-                        }
+                        title="Ainda não pagou"
+                        kind="plain"
+                        small
+                        style={inRow.grow}
+                        onPress={() => finish(onOwing())}
                     />
-                ))}
-            </Row>
-            {onOwing && <Button title="Ainda não pagou" kind="plain" onPress={() => finish(onOwing())} />}
+                    <Button
+                        title="Fez mais um serviço"
+                        kind="plain"
+                        small
+                        style={inRow.grow}
+                        onPress={() => addDoneService(visits[0])}
+                    />
+                </Row>
+            )}
         </SheetFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    method: { flexGrow: 1, flexBasis: "40%" },
-});

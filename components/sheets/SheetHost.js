@@ -13,13 +13,16 @@ import GreetingSheet from "./GreetingSheet";
 import JoinSheet from "./JoinSheet";
 import MessagesSheet from "./MessagesSheet";
 import MoneySheet from "./MoneySheet";
+import NewPriceSheet from "./NewPriceSheet";
 import NextVisitSheet from "./NextVisitSheet";
 import PaymentSheet from "./PaymentSheet";
 import PhoneSheet from "./PhoneSheet";
 import PixKeySheet from "./PixKeySheet";
 import ReasonSheet from "./ReasonSheet";
+import RenewalSheet from "./RenewalSheet";
 import Scrim from "./Scrim";
 import StockSheet from "./StockSheet";
+import WalkInSheet from "./WalkInSheet";
 import WishSheet from "./WishSheet";
 
 const SHEETS = {
@@ -37,7 +40,10 @@ const SHEETS = {
     phone: PhoneSheet,
     pixKey: PixKeySheet,
     reason: ReasonSheet,
+    renewal: RenewalSheet,
+    newPrice: NewPriceSheet,
     stock: StockSheet,
+    walkIn: WalkInSheet,
     wish: WishSheet,
 };
 

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { parseDuration } from "../duration.js";
 import { LIMITS } from "../limits.js";
 import { formatAmount } from "../money.js";
-import { money, typed, wholeNumber, words } from "./fields.js";
+import { date, money, typed, wholeNumber, words } from "./fields.js";
 
 const [SHORTEST, LONGEST] = LIMITS.durationMin;
 
@@ -26,3 +26,5 @@ export const serviceValues = (service) => ({
     returnDays: String(service?.returnDays ?? ""),
     bookable: service?.bookable ?? true,
 });
+
+export const newPriceForm = z.object({ date });

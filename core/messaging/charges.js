@@ -3,7 +3,7 @@ import { addDays, firstOf } from "../calendar.js";
 import { ascending, groupsOf } from "../lists.js";
 import { balanceOf, isChargeable, isOwing, totalBalance } from "../payments.js";
 import { instantAt } from "../time.js";
-import { holdsTime, isUpcoming, totalPrice } from "../visits.js";
+import { isOn, isUpcoming, totalPrice } from "../visits.js";
 import { aboutVisits } from "./drafts.js";
 import { inOrder, messagesOf } from "./heard.js";
 
@@ -14,7 +14,7 @@ export const CHARGE_KINDS = ["pix", "deposit", "part", "fee"];
 export const isCharge = ({ kind }) => CHARGE_KINDS.includes(kind);
 
 function chargeKind(visits, amountCents, now) {
-    if (!visits.every(holdsTime)) return "fee";
+    if (!visits.every(isOn)) return "fee";
     if (amountCents >= totalBalance(visits)) return "pix";
     return visits.every((visit) => isUpcoming(visit, now)) ? "deposit" : "part";
 }
@@ -37,7 +37,7 @@ function stillHolds(message, visits) {
     const owed = totalBalance(visits);
     function isStillOn(visit) {
         if (message.kind === "deposit" && message.isInAdvance) return visit.status === "scheduled";
-        return holdsTime(visit) !== (message.kind === "fee");
+        return isOn(visit) !== (message.kind === "fee");
     }
     const isAsked = (visit) =>
         visit &&

@@ -95,8 +95,15 @@ export function remindedWith(visit, nearby, clock) {
     );
 }
 
-/** A Remarcação has confirmed the new time too. */
-export const confirmationDraft = (visit) => tellingTime("booking_accept", [visit], isNotice);
+/** It also gives the `repeats` of a series, each as `{ id, start }`. A Remarcação has confirmed the new time too. */
+export function confirmationDraft(visit) {
+    const times = [visit, ...(visit.repeats ?? [])];
+    return {
+        ...tellingTime("booking_accept", [visit], isNotice),
+        times,
+        about: times.map(({ id, start }) => ({ id, when: start })),
+    };
+}
 
 export const thanksDraft = (visits) => onceFor("thanks", visits);
 

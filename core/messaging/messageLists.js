@@ -10,8 +10,8 @@ export const PAUSE_AFTER = 30;
 
 export const GROUPS = {
     recent: { title: "Vieram em 6 meses", has: (client) => client.cameLately },
-    booked: { title: "Com horário marcado", has: (client) => client.hasVisit },
-    unbooked: { title: "Sem horário marcado", has: (client) => !client.hasVisit },
+    booked: { title: "Têm horário", has: (client) => client.hasVisit },
+    unbooked: { title: "Nada marcado", has: (client) => !client.hasVisit },
     service: { title: "Fizeram um serviço", has: (client) => client.hadService },
     everyone: { title: "Todas", has: () => true },
 };

@@ -58,7 +58,7 @@ function replaces(booked, off) {
     const told = rowsSettling(off).at(-1);
     if (told) return told.kind === "reschedule" && subjectIn(told, off).replacedBy === booked.id;
     const left = changesTo(off).at(-1);
-    if (!left || !booked.bookedAt) return false;
+    if (!left || !booked.bookedAt || booked.seriesId) return false;
     const { bookedAt, services = "" } = subjectIn(left, off);
     const gapTo = (instant) => Math.abs(toMs(booked.bookedAt) - toMs(instant ?? 0));
     // One that was booked together with the cancelled visit, or that she had already been told of, is a second visit.

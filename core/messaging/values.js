@@ -52,10 +52,10 @@ const VALUES = {
     answer: linkToAnswer,
     // A birthday wish is for her even on someone else's phone.
     client: ({ client, kind }) => greetingOf((kind !== "birthday" && client.phoneOwner) || client),
-    when: ({ visits }, salon) => whenOf(visits, salon),
-    date: ({ visits }, { business: { timezone } }) =>
-        daysWords(timezone, visits, (start) => dateWords(dateIn(timezone, start))),
-    time: ({ visits }, { business }) => hoursWords(business.timezone, visits),
+    when: ({ visits, times = visits }, salon) => whenOf(times, salon),
+    date: ({ visits, times = visits }, { business: { timezone } }) =>
+        daysWords(timezone, times, (start) => dateWords(dateIn(timezone, start))),
+    time: ({ visits, times = visits }, { business }) => hoursWords(business.timezone, times),
     service: ({ visits, client }) =>
         visits.length > 0 &&
         (serviceWords(...visits) || "atendimento") + (client.phoneOwner ? ` de ${shortNameOf(client)}` : ""),

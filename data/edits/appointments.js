@@ -1,7 +1,8 @@
 import { spanWords } from "../../core/dateWords.js";
+import { LIMITS } from "../../core/limits.js";
 import { Refusal } from "../../core/refusal.js";
 import { toIso } from "../../core/time.js";
-import { endOf, findClash, holdsTime } from "../../core/visits.js";
+import { endOf, findClash, holdsTime, isOn } from "../../core/visits.js";
 import { visitsDuring } from "../queries/visits.js";
 import { byServerClock, mustFind, patch, put, remove } from "../writes.js";
 import { clearAnswer } from "./answers.js";
@@ -9,7 +10,7 @@ import { saveClient } from "./clients.js";
 import { keepExpectedTime, logCalledOff } from "./messages.js";
 import { decideMoney, receivePayment, reprice } from "./payments.js";
 
-const BOOKED = { status: "scheduled", cancelledBy: null, cancelReason: null };
+const BOOKED = { status: "scheduled", cancelledBy: null, cancelReason: null, holdsNoTime: undefined };
 
 export const NEW_APPOINTMENT = {
     status: "scheduled",
@@ -28,11 +29,12 @@ export async function refuseClash(tx, appointment, lead = "Conflito de horário"
 }
 
 /** A new time or client books a visit again if it is still to happen: a completed one, only if it has yet to start. */
-const isBookedAgain = ({ status, start, end }, now) => (status === "completed" ? start : end) > toIso(now);
+export const isBookedAgain = ({ status, start, end }, now) =>
+    (status === "completed" ? start : end) > toIso(now);
 
 /** Money that she keeps needs a cancelled or missed visit to stay on. */
 const keepMoney = (tx, { id, status }) =>
-    holdsTime({ status }) ? setStatus(tx, id, "cancelled", { money: "kept" }) : undefined;
+    isOn({ status }) ? setStatus(tx, id, "cancelled", { money: "kept" }) : undefined;
 
 /**
  * Books, or changes what is given of the appointment `id`, and returns the id that the booking has. `client` without
@@ -53,6 +55,8 @@ export async function saveAppointment(tx, { id, client, money, ...fields }) {
     const isNewClient = saved?.clientId !== appointment.clientId;
     if (saved && (isNewTime || isNewClient)) {
         await keepExpectedTime(tx, id);
+        // A visit that is given away singly leaves its client's series.
+        if (isNewClient && saved.seriesId && !fields.seriesId) appointment.seriesId = null;
         if (isNewClient && money !== "kept") await decideMoney(tx, id, money, appointment.clientId);
         await clearAnswer(tx, id);
         if (isBookedAgain(appointment, tx.now)) Object.assign(appointment, BOOKED);
@@ -90,6 +94,18 @@ export async function completeVisit(tx, id, { payment, isForgiven } = {}) {
     await setStatus(tx, id, "completed");
     if (payment) await receivePayment(tx, [id], payment);
     if (isForgiven) await reprice(tx, [id], 0);
+}
+
+/** Adds a service that was done, with its price. The visit keeps its hours. */
+export async function addDoneService(tx, id, serviceId) {
+    const { serviceIds, priceCents } = await mustFind(tx, "appointment", id);
+    if (serviceIds.length >= LIMITS.servicesPerVisit)
+        throw new Refusal(`Um atendimento vai até ${LIMITS.servicesPerVisit} serviços.`);
+    const service = await mustFind(tx, "service", serviceId);
+    await patch(tx, "appointment", id, {
+        serviceIds: [...serviceIds, serviceId],
+        priceCents: priceCents + service.priceCents,
+    });
 }
 
 export const explainCancellation = (tx, id, cancelReason) => patch(tx, "appointment", id, { cancelReason });

@@ -3,7 +3,7 @@ import { toIso } from "../../core/time.js";
 import { clientsWithPhone, knownPhones } from "../queries/clients.js";
 import { mustFind, patch, put, putAll, remove } from "../writes.js";
 import { clearAnswersOf } from "./answers.js";
-import { editClient, twinsOf } from "./joins.js";
+import { editClient, OF_A_CLIENT, twinsOf } from "./joins.js";
 
 export const newClient = (tx, source, fields) => ({
     phone: null,
@@ -53,6 +53,18 @@ export async function deleteClient(tx, id) {
         "messageLog",
         messages.map((message) => message.id),
     );
+}
+
+/** A deletion is final, so a deleted client's visits, payments and messages move to her new record. */
+export async function passRecords(tx, formerId, clientId) {
+    for (const type of OF_A_CLIENT) {
+        const records = await tx.records(`SELECT data FROM ${type} WHERE clientId = ?`, formerId);
+        await putAll(
+            tx,
+            type,
+            records.map((record) => ({ ...record, clientId })),
+        );
+    }
 }
 
 /** Adds the candidates whose phone isn't a client's yet, and returns how many. */

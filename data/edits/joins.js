@@ -16,7 +16,7 @@ import { toIso } from "../../core/time.js";
 import { IN_LIST } from "../sql.js";
 import { changedAt, mustFind, patch, put, putCorrected } from "../writes.js";
 
-const OF_A_CLIENT = ["appointment", "payment", "messageLog", "visitAnswer", "timeWish"];
+export const OF_A_CLIENT = ["appointment", "payment", "messageLog", "visitAnswer", "timeWish"];
 
 export const JOINED_TYPES = ["client", ...OF_A_CLIENT];
 

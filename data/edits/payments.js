@@ -3,7 +3,7 @@ import { formatMoney, MAX_CENTS } from "../../core/money.js";
 import { asEntered, balanceOf, isChargeable, pourInto, totalBalance } from "../../core/payments.js";
 import { Refusal } from "../../core/refusal.js";
 import { toIso } from "../../core/time.js";
-import { holdsTime } from "../../core/visits.js";
+import { isOn, NAMELESS } from "../../core/visits.js";
 import { refreshHoldings, withinWhatWasPaid } from "../holdings.js";
 import { CREDIT, paymentsAsEntered } from "../queries/payments.js";
 import { visitById, visitsByIds } from "../queries/visits.js";
@@ -29,7 +29,7 @@ const partFor = (visit, cents) => ({
     clientId: visit.clientId,
     appointmentId: visit.id,
     cents,
-    ...(!holdsTime(visit) && { isKept: true }),
+    ...(!isOn(visit) && { isKept: true }),
 });
 
 async function mustBeUnpaid(tx, ids) {
@@ -114,6 +114,10 @@ export const removePayment = (tx, id) =>
     withinWhatWasPaid(tx, async () => {
         const [payment] = await paymentsAsEntered(tx, [id]);
         if (!payment) throw new Refusal("Este pagamento já foi removido.");
+        if (payment.clientId === NAMELESS.id)
+            throw new Refusal(
+                "Um atendimento sem cadastro fica sempre pago. Para corrigir, exclua-o na agenda e registre de novo.",
+            );
         await remove(tx, "payment", payment.ids);
     });
 

@@ -5,6 +5,8 @@ import { kindOf } from "../../core/messaging/kinds.js";
 import { DEFAULT_TEMPLATES, isOwn } from "../../core/messaging/templates.js";
 import { Refusal } from "../../core/refusal.js";
 import { guessZone } from "../../core/time.js";
+import { visitTotals } from "../../core/visits.js";
+import { visitsAtListPrice } from "../queries/servicePrices.js";
 import { readHours, readSetup } from "../queries/setup.js";
 import { patch, put, putAll, putBorn, remove, save } from "../writes.js";
 
@@ -83,3 +85,15 @@ export const saveService = (tx, service) => save(tx, "service", service);
 
 /** History and pending requests keep a removed service's name and length. */
 export const removeService = (tx, id) => patch(tx, "service", id, { active: false });
+
+/** Gives a service's new price to the visits that had its old one. Returns how many there were. */
+export async function applyNewPrice(tx, serviceId, servicesBefore, from) {
+    const services = await tx.records("SELECT data FROM service");
+    const visits = await visitsAtListPrice(tx, serviceId, servicesBefore, from);
+    await putAll(
+        tx,
+        "appointment",
+        visits.map((visit) => ({ ...visit, priceCents: visitTotals(visit.serviceIds, services).priceCents })),
+    );
+    return visits.length;
+}

@@ -1,6 +1,6 @@
 import { birthdayIn, birthdaysKeptOn } from "../../core/birthday.js";
 import { addDays, partsOf } from "../../core/calendar.js";
-import { ascending, groupsOf } from "../../core/lists.js";
+import { ascending, groupsOf, uniqueBy } from "../../core/lists.js";
 import { searchWords } from "../../core/text.js";
 import { RECENT_MESSAGES } from "./messages.js";
 import { CLIENT } from "./visits.js";
@@ -11,16 +11,19 @@ const WITH_MESSAGES = `SELECT json_set(${CLIENT}, '$.messages', ${RECENT_MESSAGE
 const weekBefore = (date) => addDays(date, -9);
 
 /**
- * Clients whose name or phone holds every typed word, ignoring accents and case. Those whose first name is the first
- * word come first, then those with a name that starts with it, each by name.
+ * Clients whose name or phone holds every typed word, ignoring accents and case. Whoever has just that name comes first,
+ * then names that start with it, then those with a word that does, each by name.
  */
 export function searchClients(sql, typed, limit) {
     const words = searchWords(typed);
     const filters = words.map(() => "AND instr(searchKey, ?)").join(" ");
-    const closeness = words.slice(0, 1).flatMap((word) => [`${word} `, word, ` ${word}`]);
+    const phrase = words.join(" ");
+    // A key is the name, a space and any phone.
+    const starts = [`${phrase} +`, `${phrase} `, `${words[0]} `, words[0]];
+    const closeness = words.length > 0 ? [...starts, ` ${words[0]}`] : [];
     const order =
         words.length > 0
-            ? "instr(searchKey, ?) != 1, instr(searchKey, ?) != 1, instr(searchKey, ?) = 0,"
+            ? `${"instr(searchKey || '+', ?) != 1, ".repeat(starts.length)} instr(searchKey, ?) = 0,`
             : "";
     return sql.records(
         `SELECT data FROM client WHERE deletedAt IS NULL ${filters} ORDER BY ${order} searchKey LIMIT ?`,
@@ -38,9 +41,7 @@ export async function recentClients(sql, now, limit) {
         now,
         3 * limit,
     );
-    return groupsOf([...recent, ...(await searchClients(sql, "", limit))], ({ id }) => id)
-        .map(([client]) => client)
-        .slice(0, limit);
+    return uniqueBy([...recent, ...(await searchClients(sql, "", limit))], ({ id }) => id).slice(0, limit);
 }
 
 /** The services that a client has had together most often in her last five visits, or null. */
@@ -75,6 +76,11 @@ export const clientsWithPhone = (sql, phone) =>
     sql.records(
         "SELECT data FROM client WHERE phone = ? AND deletedAt IS NULL ORDER BY data ->> 'messagesTo', data ->> 'createdAt'",
         phone,
+    );
+
+export const clientsNamed = async (sql, name) =>
+    (await searchClients(sql, name, 5)).filter(
+        (client) => searchWords(client.name).join() === searchWords(name).join(),
     );
 
 export async function knownPhones(sql) {

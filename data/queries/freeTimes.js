@@ -9,15 +9,21 @@ import { appointmentsDuring } from "./visits.js";
 
 const MOST_DAYS = 7;
 
-/** Everything that keeps time from being offered on `dates`, as `{ id, start, end }`. */
+/** Everything that keeps time from being offered on `dates`, as `{ id, clientId, start, end, what }`. */
 export async function busyOn(sql, dates, { zone, now }) {
     const span = spanOfDays(zone, dates[0], dates.at(-1));
-    const [visits, ...others] = await Promise.all([
+    const [visits, requests, blocks] = await Promise.all([
         appointmentsDuring(sql, span),
         pendingRequests(sql, now),
         blocksDuring(sql, span),
     ]);
-    return [...visits.filter(holdsTime), ...others.flat()].map(({ id, start, end }) => ({ id, start, end }));
+    const spans = (records, what) =>
+        records.map(({ id, clientId, start, end }) => ({ id, clientId, start, end, what }));
+    return [
+        ...spans(visits.filter(holdsTime), "outro agendamento"),
+        ...spans(requests, "um pedido"),
+        ...spans(blocks, "um bloqueio"),
+    ];
 }
 
 /** What the slot rule needs to know of `dates`. */

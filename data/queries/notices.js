@@ -1,4 +1,5 @@
 // Finds the visits that may need a notice. core/messaging/notices.js decides which do.
+import { groupBy } from "../../core/lists.js";
 import { CALLED_OFF } from "../../core/messaging/heard.js";
 import { noticesFor } from "../../core/messaging/notices.js";
 import { toIso } from "../../core/time.js";
@@ -42,11 +43,17 @@ export async function visitsToTell(sql, now, { clientIds, alsoIds = [] }) {
     const visits = [
         ...(await sql.records(
             `${VISITS} WHERE a.id IN (SELECT value FROM json_each(?) UNION
-                SELECT id FROM appointment INDEXED BY appointmentScheduled
-                WHERE status = 'scheduled' AND clientId ${IN_LIST} AND start > ?)
+                SELECT other.id FROM json_each(?) AS doubted
+                CROSS JOIN appointment other INDEXED BY appointmentScheduled ON other.clientId = doubted.key
+                WHERE other.status = 'scheduled' AND other.start > ? AND (other.seriesId IS NULL OR instr(doubted.value, other.start)))
              ORDER BY a.start, a.id`,
             [...ids, ...alsoIds],
-            doubts.map(({ clientId }) => clientId),
+            Object.fromEntries(
+                [...groupBy(doubts, ({ clientId }) => clientId)].map(([id, hers]) => [
+                    id,
+                    hers.map(({ told }) => told),
+                ]),
+            ),
             toIso(now),
         )),
         ...(ids.length > 0 ? await deletedVisits(sql, ids) : []),

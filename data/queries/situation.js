@@ -3,12 +3,14 @@ import { isCharge } from "../../core/messaging/charges.js";
 import { subjectIn } from "../../core/messaging/heard.js";
 import { settlingStamp } from "../../core/messaging/stamps.js";
 import { isChargeable } from "../../core/payments.js";
+import { followsSeries } from "../../core/series.js";
 import { dateIn, spanOfDays, toIso } from "../../core/time.js";
-import { holdsTime, isUpcoming } from "../../core/visits.js";
+import { isOn, isUpcoming } from "../../core/visits.js";
 import { lastVisitOf } from "./callBacks.js";
 import { clientById } from "./clients.js";
 import { noticesOfClients } from "./notices.js";
 import { paymentsAsEntered } from "./payments.js";
+import { laterInSeries } from "./series.js";
 import {
     addNextVisits,
     debtsOf,
@@ -28,7 +30,7 @@ export async function visitInContext(sql, id, { zone, now }) {
     const visit = await visitById(sql, id);
     if (!visit) return { visit };
     const clientIds = [visit.client, ...visit.formerClients].map((client) => client.id);
-    const [payments, sameDay, namedWith, notices] = await Promise.all([
+    const [payments, sameDay, namedWith, notices, later] = await Promise.all([
         paymentsAsEntered(
             sql,
             visit.payments.map((payment) => payment.id),
@@ -39,8 +41,10 @@ export async function visitInContext(sql, id, { zone, now }) {
             visit.messages.filter(isCharge).flatMap(({ about }) => about.map((subject) => subject.id)),
         ),
         noticesOfClients(sql, clientIds, now),
+        laterInSeries(sql, visit),
         addNextVisits(sql, [visit.client], now),
     ]);
+    visit.repeats = followsSeries(visit) ? later.filter(followsSeries) : [];
     return {
         visit,
         payments,
@@ -82,7 +86,7 @@ export async function readSituation(sql, { clientId, visitId }, clock) {
         };
     }
     if (!visit) return null;
-    const isServed = holdsTime(visit) && !isUpcoming(visit, clock.now);
+    const isServed = isOn(visit) && !isUpcoming(visit, clock.now);
     return {
         client,
         visit,

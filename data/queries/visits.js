@@ -5,7 +5,7 @@ import { IN_LIST } from "../sql.js";
 import { messagesAbout } from "./messages.js";
 import { CREDIT, MONEY_OF_VISIT } from "./payments.js";
 
-const LONGEST_VISIT_MIN = LIMITS.servicesPerVisit * LIMITS.durationMin[1];
+export const LONGEST_VISIT_MIN = LIMITS.servicesPerVisit * LIMITS.durationMin[1];
 
 /** SQL for the client who gets the messages of `c`, while the two share a number. She may have been joined since. */
 export const PHONE_OWNER = `iif(c.data ->> 'messagesTo' IS NULL, NULL, (

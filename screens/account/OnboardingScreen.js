@@ -6,13 +6,15 @@ import PixFields from "../../components/business/PixFields";
 import Button from "../../components/Button";
 import Form from "../../components/inputs/Form";
 import SubmitButton from "../../components/inputs/SubmitButton";
+import { forgetUnsaved, useKeptChanges } from "../../components/inputs/useKeptUnsaved";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import HeroScreen from "../../components/layout/HeroScreen";
 import { hoursForm, hoursValues, pixForm, pixValues } from "../../core/forms/business";
 import { firstBusinessForm, firstBusinessValues } from "../../core/forms/firstRun";
+import { range } from "../../core/lists";
 import { normalizePixKey } from "../../core/pixKey";
 import { guessZone } from "../../core/time";
-import { signOut } from "../../store/account/session";
+import { signOut, useSession } from "../../store/account/session";
 import { openBusiness } from "../../store/salon/setup";
 
 /** What the Pix step took from her first answers doesn't outlive their correction. */
@@ -24,10 +26,12 @@ function followOnPix(pix, before, after) {
     if (isOldPhone && after.whatsappPhone !== before.whatsappPhone) pix.setValue("pixKey", "");
 }
 
-/** Three forms in a row. All stay alive, so going back loses nothing. */
+/** Three forms in a row. All stay alive, so going back loses nothing, and nor does closing the app. */
 export default function OnboardingScreen() {
     const [step, setStep] = useState(0);
     const [answers, setAnswers] = useState({});
+    const email = useSession((state) => state.email);
+    const keys = range(3).map((index) => `${email}/first-run-${index}`);
 
     function goOn(values) {
         setAnswers({ ...answers, ...values });
@@ -37,7 +41,7 @@ export default function OnboardingScreen() {
     const pix = useTypedForm({
         schema: pixForm({ keyRequired: false }),
         values: pixValues({}),
-        onSubmit: (values) => openBusiness({ ...answers, ...values }),
+        onSubmit: (values) => openBusiness({ ...answers, ...values }).then(() => keys.forEach(forgetUnsaved)),
     });
     const hours = useTypedForm({ schema: hoursForm, values: hoursValues([]), onSubmit: goOn });
     const business = useTypedForm({
@@ -48,6 +52,10 @@ export default function OnboardingScreen() {
             goOn(values);
         },
     });
+
+    useKeptChanges(keys[0], business);
+    useKeptChanges(keys[1], hours);
+    useKeptChanges(keys[2], pix);
 
     const steps = [
         {

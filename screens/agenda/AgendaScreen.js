@@ -4,7 +4,7 @@ import AgendaActions from "../../components/agenda/AgendaActions";
 import AgendaToolbar from "../../components/agenda/AgendaToolbar";
 import ConfirmationOffer from "../../components/agenda/ConfirmationOffer";
 import DayList from "../../components/agenda/DayList";
-import OpenVisitsNotice from "../../components/agenda/OpenVisitsNotice";
+import TodayNotices from "../../components/agenda/TodayNotices";
 import WeekChart from "../../components/agenda/WeekChart";
 import { inRow } from "../../components/layout/Row";
 import TabScreen from "../../components/layout/TabScreen";
@@ -12,6 +12,7 @@ import { usePullToSync } from "../../components/layout/usePullToSync";
 import { weekOf } from "../../core/calendar";
 import { suggestStart, useAgendaWeek, useOpenTotals } from "../../store/agenda/agenda";
 import { resetAgendaPlace, showDay, showOnAgenda, useAgendaPlace } from "../../store/agenda/agendaPlace";
+import { useSeriesToRenew } from "../../store/agenda/series";
 import { offerFreeTimes } from "../../store/messages/offers";
 import { salonClock, useSalonClock } from "../../store/runtime/clock";
 
@@ -29,6 +30,7 @@ function Agenda({ onAdd }) {
     const day = week?.find((each) => each.date === date);
     const booked = day?.visits.find(({ id }) => id === bookedId);
     const leftOpen = useOpenTotals();
+    const ending = useSeriesToRenew();
     const pull = usePullToSync();
 
     return (
@@ -43,13 +45,13 @@ function Agenda({ onAdd }) {
                             booked && (
                                 <ConfirmationOffer
                                     key={bookedId}
-                                    visit={booked}
+                                    id={bookedId}
                                     title="Horário marcado"
                                     onDismiss={() => showOnAgenda({})}
                                 />
                             )
                         }
-                        notice={date === today && <OpenVisitsNotice {...leftOpen} />}
+                        notice={date === today && <TodayNotices leftOpen={leftOpen} ending={ending} />}
                         onAdd={onAdd}
                         onToday={showToday}
                         {...pull}

@@ -1,9 +1,11 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useWatch } from "react-hook-form";
 import ClientPicker from "../../components/agenda/ClientPicker";
+import RepeatChoice from "../../components/agenda/RepeatChoice";
 import ServicePicker from "../../components/agenda/ServicePicker";
 import TimeChoices from "../../components/agenda/TimeChoices";
 import { useShowBooked } from "../../components/agenda/useBookNext";
+import { useServiceChoice } from "../../components/agenda/useServiceChoice";
 import ClockField from "../../components/inputs/ClockField";
 import MoneyField from "../../components/inputs/MoneyField";
 import TextField from "../../components/inputs/TextField";
@@ -12,14 +14,16 @@ import Column from "../../components/layout/Column";
 import FormScreen from "../../components/layout/FormScreen";
 import Row from "../../components/layout/Row";
 import Note from "../../components/Note";
-import { isDate, isTime } from "../../core/calendar";
+import { isDate } from "../../core/calendar";
 import { hourWords } from "../../core/dateWords";
 import { durationWords } from "../../core/duration";
 import { appointmentForm, appointmentValues } from "../../core/forms/appointment";
-import { formatAmount, formatMoney, parseMoney } from "../../core/money";
+import { formatMoney, parseMoney } from "../../core/money";
+import { overlaps } from "../../core/slots";
 import { addMinutes, instantAt } from "../../core/time";
 import { visitTotals } from "../../core/visits";
-import { saveAppointment } from "../../store/agenda/appointments";
+import { saveAppointment } from "../../store/agenda/booking";
+import { usePendingRequests } from "../../store/agenda/requests";
 import { useAreaCode, useSetup } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
 
@@ -49,19 +53,20 @@ export default function AppointmentFormScreen({ navigation, route }) {
             else showBooked(id, all.start);
         },
     });
-    const [serviceIds, date, time, price] = useWatch({
+    const [serviceIds, date, time, price, everyWeeks] = useWatch({
         control: form.control,
-        name: ["serviceIds", "date", "time", "price"],
+        name: ["serviceIds", "date", "time", "price", "everyWeeks"],
     });
     const { durationMin, priceCents } = visitTotals(serviceIds, services, visit);
-    // Once she has typed a price it stands, whatever she ticks.
-    const [isPriceTyped, setPriceTyped] = useState(false);
-
-    function chooseServices(ids) {
-        form.setValue("serviceIds", ids, { shouldDirty: true });
-        const cents = visitTotals(ids, services, visit).priceCents;
-        if (!isPriceTyped) form.setValue("price", cents === null ? "" : formatAmount(cents));
-    }
+    const { chooseServices, isPriceTyped, onPriceTyped } = useServiceChoice(form, visit);
+    const start = instantAt(zone, date, time);
+    const end = start && addMinutes(start, durationMin || 1);
+    const request = usePendingRequests()?.find((each) => overlaps(each, { start, end }));
+    const notices = [
+        request &&
+            `${request.clientName} pediu este horário (${hourWords(zone, request.start)}), e espera a sua resposta.`,
+        visit && priceChangeWords(visit, price),
+    ];
 
     const chooseAdded = useEffectEvent((id) => chooseServices([...new Set([...serviceIds, id])]));
     useEffect(() => {
@@ -72,12 +77,13 @@ export default function AppointmentFormScreen({ navigation, route }) {
         <FormScreen
             title={visit ? "Editar agendamento" : "Novo agendamento"}
             form={form}
-            notice={visit && priceChangeWords(visit, price)}
+            notice={notices.filter(Boolean).join(" ")}
         >
             <ClientPicker />
             <ServicePicker
                 services={services.filter(({ id, active }) => active || visit?.serviceIds.includes(id))}
                 onChange={chooseServices}
+                onAdd={() => navigation.navigate("ServiceForm", { forAppointment: true })}
             />
             <Column gap="xs">
                 <Row wrap style={{ alignItems: "flex-start" }}>
@@ -95,21 +101,26 @@ export default function AppointmentFormScreen({ navigation, route }) {
                         style={{ flexGrow: 1, flexBasis: 106 }}
                     />
                 </Row>
-                {durationMin > 0 && isDate(date) && isTime(time) && (
+                {durationMin > 0 && start && (
                     <Note>
-                        Termina às {hourWords(zone, addMinutes(instantAt(zone, date, time), durationMin))} (
-                        {durationWords(durationMin)})
+                        Termina às {hourWords(zone, end)} ({durationWords(durationMin)})
                     </Note>
                 )}
             </Column>
             {isDate(date) && <TimeChoices date={date} durationMin={durationMin} exceptId={visit?.id} />}
+            {!visit && (
+                <RepeatChoice
+                    value={everyWeeks}
+                    onChange={(weeks) => form.setValue("everyWeeks", weeks, { shouldDirty: true })}
+                />
+            )}
             <MoneyField
                 name="price"
                 label="Valor"
                 hint={
                     isPriceTyped && priceCents > 0 && `Sem a sua mudança, seria ${formatMoney(priceCents)}.`
                 }
-                onTyped={(text) => setPriceTyped(text !== "")}
+                onTyped={onPriceTyped}
             />
             <TextField name="notes" label="Observações" multiline />
         </FormScreen>

@@ -13,28 +13,20 @@ import StackScreen from "../../components/layout/StackScreen";
 import MessageOffer from "../../components/messages/MessageOffer";
 import SendButton from "../../components/messages/SendButton";
 import { StampCard } from "../../components/messages/Stamp";
+import MoreButton from "../../components/MoreButton";
 import Shortcut from "../../components/Shortcut";
 import { answerOf } from "../../core/answers";
 import { confirmationDraft, dayReminderDraft, reminderDraft, thanksDraft } from "../../core/messaging/drafts";
 import { settlingStamp } from "../../core/messaging/stamps";
 import { dateIn } from "../../core/time";
+import { NAMELESS } from "../../core/visits";
 import { useVisit } from "../../store/agenda/appointments";
 import { useVacancies } from "../../store/agenda/wishes";
 import { skipMessages } from "../../store/messages/send";
 import { useZone } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
-import { choose } from "../../store/runtime/sheets";
 
 const TITLE = "Agendamento";
-
-async function offerRare(actions) {
-    const chosen = await choose(
-        "Mais opções",
-        null,
-        actions.map(({ title, kind, onPress }) => ({ label: title, kind, value: onPress })),
-    );
-    await chosen?.();
-}
 
 function NextStep({ draft, label, ...button }) {
     return draft ? <SendButton draft={draft} title={label} /> : <Button kind="primary" {...button} />;
@@ -88,16 +80,14 @@ function Visit({ formerId, ...context }) {
             title={TITLE}
             action={
                 <>
-                    <IconButton
-                        icon="create-outline"
-                        label="Editar"
-                        onPress={() => navigation.navigate("AppointmentForm", { visit })}
-                    />
-                    <IconButton
-                        icon="ellipsis-horizontal"
-                        label="Mais opções"
-                        onPress={() => offerRare(rare)}
-                    />
+                    {visit.clientId !== NAMELESS.id && (
+                        <IconButton
+                            icon="create-outline"
+                            label="Editar"
+                            onPress={() => navigation.navigate("AppointmentForm", { visit })}
+                        />
+                    )}
+                    <MoreButton actions={rare} />
                 </>
             }
             footer={next && <NextStep {...next} />}

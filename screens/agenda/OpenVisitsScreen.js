@@ -31,7 +31,7 @@ export default function OpenVisitsScreen() {
     }
 
     return (
-        <StackScreen title="Horários em aberto">
+        <StackScreen title="Horários para concluir">
             <List
                 data={visits}
                 renderItem={renderVisit}
@@ -50,7 +50,7 @@ export default function OpenVisitsScreen() {
                     <EmptyState
                         icon="checkmark-done"
                         title="Tudo em dia"
-                        text="Nenhum horário ficou em aberto."
+                        text="Não há nenhum horário para concluir."
                     />
                 }
             />

@@ -17,7 +17,8 @@ import { useSalon } from "../../store/messages/send";
 import { useLinkDraft } from "../../store/messages/templates";
 import { useSetup } from "../../store/runtime/book";
 import { copy, share } from "../../store/runtime/clipboard";
-import { saveService, updateBusiness, useActiveServices, useBookingLink } from "../../store/salon/setup";
+import { saveService, useActiveServices } from "../../store/salon/services";
+import { updateBusiness, useBookingLink } from "../../store/salon/setup";
 
 const COPIED = "Link copiado.";
 const DELAYS = {

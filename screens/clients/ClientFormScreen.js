@@ -7,10 +7,11 @@ import SwitchField from "../../components/inputs/SwitchField";
 import TextField from "../../components/inputs/TextField";
 import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
+import Notice from "../../components/Notice";
 import { birthdayIn, parseBirthday } from "../../core/birthday";
 import { clientForm, clientValues, newClientValues } from "../../core/forms/client";
 import { greetingName } from "../../core/messaging/greeting";
-import { saveClient, usePhoneOwners } from "../../store/clients/clients";
+import { registerAgain, saveClient, usePhoneOwners } from "../../store/clients/clients";
 import { useAreaCode } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
 
@@ -32,18 +33,18 @@ function RecipientField({ client }) {
     );
 }
 
-/** Edits `client`, or adds one, starting from the name or number that she `searched` for. */
+/** Edits `client`, or adds one, starting from the name or number that she `searched` for, or from a deleted `former` record. */
 export default function ClientFormScreen({ navigation, route }) {
-    const { client, searched = "" } = route.params;
+    const { client, former, searched = "" } = route.params;
     const areaCode = useAreaCode();
     const { today } = useSalonClock();
 
     const form = useTypedForm({
         schema: clientForm({ areaCode, today }),
-        values: client ? clientValues(client) : newClientValues(searched),
+        values: client || former ? clientValues(client ?? former) : newClientValues(searched),
         isEdit: Boolean(client),
         async onSubmit(fields) {
-            const id = await saveClient(fields, client);
+            const id = await (former ? registerAgain(fields, former) : saveClient(fields, client));
             if (id) navigation.popTo("Client", { id });
         },
     });
@@ -73,6 +74,12 @@ export default function ClientFormScreen({ navigation, route }) {
 
     return (
         <FormScreen title={client ? "Editar cliente" : "Adicionar cliente"} form={form}>
+            <Notice
+                text={
+                    former &&
+                    "Os horários e os pagamentos passam para este novo cadastro. Preencha o que foi apagado."
+                }
+            />
             <TextField
                 name="name"
                 label="Nome"

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import VisitTags from "../../components/agenda/VisitTags";
 import AppText from "../../components/AppText";
-import Button from "../../components/Button";
 import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
 import ClientMoney from "../../components/finance/ClientMoney";
@@ -17,9 +16,10 @@ import Row from "../../components/layout/Row";
 import StackScreen from "../../components/layout/StackScreen";
 import ChatBubble from "../../components/messages/ChatBubble";
 import GreetingPrompt from "../../components/messages/GreetingPrompt";
-import SendButton from "../../components/messages/SendButton";
 import { StampCard, StampText, TakeBackButton } from "../../components/messages/Stamp";
+import MoreButton from "../../components/MoreButton";
 import Note from "../../components/Note";
+import OtherNotes from "../../components/OtherNotes";
 import Shortcut from "../../components/Shortcut";
 import { formatBirthday } from "../../core/birthday";
 import { addDays } from "../../core/calendar";
@@ -36,6 +36,7 @@ import { suggestStart } from "../../store/agenda/agenda";
 import { askForWish } from "../../store/agenda/wishes";
 import { deleteClient, useClientPage } from "../../store/clients/clients";
 import { offerMessages } from "../../store/messages/offers";
+import { sendMessage } from "../../store/messages/send";
 import { useSalonClock } from "../../store/runtime/clock";
 
 const TABS = { visits: "Horários", payments: "Pagamentos", messages: "Mensagens" };
@@ -84,6 +85,7 @@ function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
                 <GreetingPrompt client={client} />
                 {formatBirthday(client) !== "" && <Note>Aniversário: {formatBirthday(client)}</Note>}
                 {Boolean(client.notes) && <Note>{client.notes}</Note>}
+                <OtherNotes record={client} />
             </Card>
             <Row wrap style={{ justifyContent: "space-around" }}>
                 <Shortcut icon="calendar-outline" title="Agendar" onPress={book} />
@@ -98,26 +100,9 @@ function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
                     title="Avisar se vagar"
                     onPress={() => askForWish({ client, date: addDays(today, 1) })}
                 />
-                <SendButton
-                    round
-                    icon="gift-outline"
-                    title="Parabéns"
-                    label="Enviar parabéns"
-                    draft={birthday}
-                />
-                <Shortcut
-                    icon="trash-outline"
-                    title="Excluir"
-                    onPress={async () => (await deleteClient(client)) && navigation.goBack()}
-                />
             </Row>
             <ClientMoney client={client} debts={debts} />
-            <Button
-                title="Juntar com outro cadastro"
-                kind="plain"
-                small
-                onPress={() => navigation.navigate("JoinClient", { client })}
-            />
+
             <StampCard draft={birthday} />
             <Segments options={TABS} value={tab} onChange={setTab} />
         </Column>
@@ -147,14 +132,34 @@ function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
     return <List ListHeaderComponent={profile} initialNumToRender={ROWS_IN_VIEW} {...history[tab]} />;
 }
 
-export default function ClientScreen({ navigation, route }) {
-    const { client, ...history } = useClientPage(route.params.id);
-    const edit = () => navigation.navigate("ClientForm", { client });
+function ClientActions({ client }) {
+    const navigation = useNavigation();
+    const { zone, today } = useSalonClock();
+    const rare = [
+        { title: "Enviar parabéns", onPress: () => sendMessage(birthdayDraft(client, today, zone)) },
+        { title: "Juntar com outro cadastro", onPress: () => navigation.navigate("JoinClient", { client }) },
+        {
+            title: "Excluir",
+            kind: "danger",
+            onPress: async () => (await deleteClient(client)) && navigation.goBack(),
+        },
+    ];
     return (
-        <StackScreen
-            title="Cliente"
-            action={client && <IconButton icon="create-outline" label="Editar" onPress={edit} />}
-        >
+        <>
+            <IconButton
+                icon="create-outline"
+                label="Editar"
+                onPress={() => navigation.navigate("ClientForm", { client })}
+            />
+            <MoreButton actions={rare} />
+        </>
+    );
+}
+
+export default function ClientScreen({ route }) {
+    const { client, ...history } = useClientPage(route.params.id);
+    return (
+        <StackScreen title="Cliente" action={client && <ClientActions client={client} />}>
             {client ? <ClientPage client={client} {...history} /> : <Gone record={client} />}
         </StackScreen>
     );

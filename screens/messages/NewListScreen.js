@@ -18,7 +18,7 @@ import { capitalize, countOf, searchWords } from "../../core/text";
 import { startList, useListCandidates, useNewList } from "../../store/messages/messageLists";
 import { usePreview } from "../../store/messages/templates";
 import { salonClock } from "../../store/runtime/clock";
-import { useActiveServices } from "../../store/salon/setup";
+import { useActiveServices } from "../../store/salon/services";
 
 function GroupChoice({ group, serviceId, onChange }) {
     const services = useActiveServices();

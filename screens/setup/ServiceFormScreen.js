@@ -5,7 +5,7 @@ import { useTypedForm } from "../../components/inputs/useTypedForm";
 import FormScreen from "../../components/layout/FormScreen";
 import { serviceForm, serviceValues } from "../../core/forms/service";
 import { USUAL_RETURN_DAYS } from "../../core/limits";
-import { removeService, saveService } from "../../store/salon/setup";
+import { removeService, saveService } from "../../store/salon/services";
 
 /** With `forAppointment`, the new service goes back to the appointment being booked, already chosen. */
 export default function ServiceFormScreen({ navigation, route }) {

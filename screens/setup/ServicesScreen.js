@@ -5,7 +5,7 @@ import List from "../../components/layout/List";
 import StackScreen from "../../components/layout/StackScreen";
 import { durationWords } from "../../core/duration";
 import { formatMoney } from "../../core/money";
-import { useActiveServices } from "../../store/salon/setup";
+import { useActiveServices } from "../../store/salon/services";
 
 export default function ServicesScreen({ navigation }) {
     const edit = (service) => navigation.navigate("ServiceForm", { service });

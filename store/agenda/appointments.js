@@ -1,21 +1,20 @@
 import { ownHolding } from "../../core/holdings";
 import { formatMoney } from "../../core/money";
 import { creditToUse, isChargeable } from "../../core/payments";
-import { toIso } from "../../core/time";
-import { endOf, holdsTime } from "../../core/visits";
+import { holdsTime, NAMELESS } from "../../core/visits";
 import * as edits from "../../data/edits/appointments";
 import { logCalledOff } from "../../data/edits/messages";
-import { recentClients, searchClients, usualServiceIds } from "../../data/queries/clients";
+import { deleteNamelessVisit } from "../../data/edits/walkIns";
 import { visitInContext } from "../../data/queries/situation";
 import { visitsByIds } from "../../data/queries/visits";
-import { settleNewClient } from "../clients/clients";
 import { askAboutMoney } from "../money/payments";
 import { currentSetup, writeBook, writeUndoably } from "../runtime/book";
 import { shownClock, useSalonClock } from "../runtime/clock";
-import { ask, confirm } from "../runtime/sheets";
+import { ask, choose, confirm, confirmThen } from "../runtime/sheets";
 import { showToast } from "../runtime/toast";
 import { readThen, useQuery } from "../runtime/useQuery";
 import { confirmIfBlocked } from "./blocks";
+import { askHowMany, cancelFollowing, deleteFollowing } from "./series";
 
 /** As `visitInContext`; `visit` is null once it is deleted. */
 export const useVisit = (id) => useQuery(visitInContext, id, useSalonClock()) ?? {};
@@ -23,21 +22,6 @@ export const useVisit = (id) => useQuery(visitInContext, id, useSalonClock()) ??
 export const withVisit = (id, show) => readThen(show, visitInContext, id, shownClock());
 
 export const useVisits = (ids) => useQuery(visitsByIds, ids);
-
-/** Books, or edits the visit `saved`. Resolves to its id, or to undefined when she backs out. */
-export async function saveAppointment(fields, saved) {
-    const { start, serviceIds } = { ...saved, ...fields };
-    const end = endOf({ start, serviceIds }, currentSetup().services, saved);
-    const takesNewTime = start !== saved?.start || end > saved.end;
-    if (takesNewTime && !(await confirmIfBlocked({ start, end }))) return undefined;
-    const client = fields.client && (await settleNewClient(fields.client));
-    if (fields.client && !client) return undefined;
-    const isGivenAway = saved && client && saved.clientId !== client.id;
-    const money = isGivenAway
-        ? await askAboutMoney(saved, "Passar o horário para outra pessoa?", true)
-        : "credit";
-    return money && writeBook(edits.saveAppointment, { ...fields, money, client, id: saved?.id });
-}
 
 /** "Voltar para agendado". A visit that had freed its time asks before it takes blocked time. */
 export const reopenVisit = async (visit) =>
@@ -81,12 +65,14 @@ async function callOff(visits, status, { question, words, isByClient }) {
 }
 
 /** For visits of one client. Resolves to whether they were cancelled. */
-export const cancelVisits = (visits, isByClient) =>
-    callOff(visits, "cancelled", {
-        question: "Cancelar este horário?",
-        words: "Você cancelou o horário de",
-        isByClient,
-    });
+export async function cancelVisits(visits, isByClient) {
+    const question = "Cancelar este horário?";
+    const howMany = visits.length === 1 ? await askHowMany(visits[0], question) : "one";
+    if (howMany === "following") return cancelFollowing(visits[0], isByClient).then(() => true);
+    return (
+        howMany && callOff(visits, "cancelled", { question, words: "Você cancelou o horário de", isByClient })
+    );
+}
 
 export const markMissed = (visit) =>
     callOff([visit], "no_show", { question: "Marcar a falta?", words: "Você marcou a falta de" });
@@ -100,12 +86,34 @@ export const askCancelReason = (visit) =>
         onSave: ({ reason }) => writeBook(edits.explainCancellation, visit.id, reason || null),
     });
 
-export const markCancelledByClient = ({ id, client }) =>
-    writeUndoably(`${client.name} desmarcou`, logCalledOff, id);
+/** For a Cancelamento that she needn't send, since the client called its visits off herself. */
+export const markCancelledByClient = ({ visits, client }) =>
+    writeUndoably(`${client.name} desmarcou`, async (tx) => {
+        for (const { id } of visits.filter(({ clientId }) => clientId === client.id))
+            await logCalledOff(tx, id);
+    });
+
+export async function addDoneService({ id, serviceIds }) {
+    const others = currentSetup().services.filter(
+        (service) => service.active && !serviceIds.includes(service.id),
+    );
+    const service = await choose(
+        "Qual serviço?",
+        others.length > 0 ? "O valor aumenta, e o horário fica igual." : "Não há outro serviço cadastrado.",
+        others.map((each) => ({ label: `${each.name} · ${formatMoney(each.priceCents)}`, value: each })),
+    );
+    if (service) await writeUndoably(`Você adicionou ${service.name}`, edits.addDoneService, id, service.id);
+}
 
 /** Resolves to whether the visit is gone: one whose money she keeps stays, as cancelled. */
 export async function deleteVisit(visit) {
     const question = "Excluir este agendamento?";
+    if (visit.clientId === NAMELESS.id)
+        return confirmThen([question, "O pagamento também sai das finanças.", "Excluir"], () =>
+            writeBook(deleteNamelessVisit, visit.id),
+        );
+    const howMany = await askHowMany(visit, question);
+    if (howMany !== "one") return howMany && deleteFollowing(visit);
     const money =
         ownHolding(visit, visit.payments) > 0
             ? await askAboutMoney(visit, question)
@@ -115,12 +123,3 @@ export async function deleteVisit(visit) {
     if (money === "kept") showToast("O horário está livre. O agendamento fica no histórico, com o valor.");
     return money !== "kept";
 }
-
-/** Whom the booking form offers: the matches for what she typed or, before that, the recent clients. */
-const suggestedClients = (sql, typed, now, limit) =>
-    typed.trim() ? searchClients(sql, typed, limit) : recentClients(sql, now, limit);
-
-export const useSuggestedClients = (typed, limit) =>
-    useQuery(suggestedClients, typed, toIso(useSalonClock().now), limit) ?? [];
-
-export const useUsualServiceIds = (clientId) => useQuery(usualServiceIds, clientId);

@@ -1,4 +1,3 @@
-import { dateWords } from "../../core/dateWords";
 import { Refusal } from "../../core/refusal";
 import * as edits from "../../data/edits/wishes";
 import { readVacancies } from "../../data/queries/wishes";
@@ -14,7 +13,7 @@ export const useVacancies = (date) => useQuery(readVacancies, useSalonClock(), d
 async function saveWish(wish) {
     const client = await settleNewClient(wish.client);
     if (!client) throw new Refusal("Escolha quem é, ou mude o nome ou o telefone.");
-    await writeUndoably(`Anotado. Se vagar ${dateWords(wish.date)}, aparece em Para enviar`, edits.saveWish, {
+    await writeUndoably("Se vagar, aparece em Para enviar", edits.saveWish, {
         ...wish,
         client,
     });

@@ -2,12 +2,18 @@ import { wishDates } from "../../core/birthday";
 import { daysFrom, weekOf } from "../../core/calendar";
 import { joinOutcome } from "../../core/joins";
 import { formatMoney } from "../../core/money";
-import { formatPhone } from "../../core/phone";
+import { formatPhone, phoneWords } from "../../core/phone";
 import { Refusal } from "../../core/refusal";
 import { countOf } from "../../core/text";
 import * as edits from "../../data/edits/clients";
 import { mergeClient } from "../../data/edits/joins";
-import { celebratingOn, clientById, clientsWithPhone, searchClients } from "../../data/queries/clients";
+import {
+    celebratingOn,
+    clientById,
+    clientsNamed,
+    clientsWithPhone,
+    searchClients,
+} from "../../data/queries/clients";
 import { clientPayments } from "../../data/queries/finance";
 import { clientToJoin, suggestedTwins } from "../../data/queries/joins";
 import { clientMessages } from "../../data/queries/messages";
@@ -17,6 +23,7 @@ import { salonClock, useSalonClock } from "../runtime/clock";
 import { ask, choose, confirmThen } from "../runtime/sheets";
 import { showToast } from "../runtime/toast";
 import { PAGE, readThen, usePagedQuery, usePaging, useQuery } from "../runtime/useQuery";
+import { withUnseenNotes } from "./notes";
 
 export const useClientList = (typed) => usePagedQuery(searchClients, typed);
 
@@ -87,8 +94,31 @@ export async function askSamePerson(typed, { name = typed.name, isObvious = () =
     );
 }
 
-/** For a form's client. One who is already in the book is never asked about. */
-export const settleNewClient = async (client) => (client.id ? client : askSamePerson(client));
+/** The same for a new name that someone has already. */
+async function askSameName(typed) {
+    const namesakes = (await readBook(clientsNamed, typed.name)).filter(({ id }) => id !== typed.id);
+    if (namesakes.length === 0) return typed;
+    return choose("É a mesma pessoa?", `Você já tem ${typed.name} na sua lista.`, [
+        ...namesakes.map((client) => ({
+            label: `Sim, é ${client.name} · ${phoneWords(client.phone)}`,
+            value: client,
+        })),
+        { label: "Não, é outra pessoa", value: typed },
+    ]);
+}
+
+/** Asks at most once: about her phone or, if nobody has it, about her name. */
+async function askIfKnown(typed, name) {
+    const isPhoneKnown = typed.phone && (await readBook(clientsWithPhone, typed.phone)).length > 0;
+    return isPhoneKnown || !typed.name ? askSamePerson(typed, { name }) : askSameName(typed);
+}
+
+/** For a form's client. One who is already in the book is never asked about, and one who turns out to be gains the phone. */
+export async function settleNewClient(client) {
+    if (client.id) return client;
+    const settled = await askIfKnown(client);
+    return settled?.id ? (await joinTyped(settled.id, client)) && settled : settled;
+}
 
 async function readToJoin(id) {
     const client = await readBook(clientToJoin, id);
@@ -120,10 +150,17 @@ async function joinTyped(keptId, typed) {
 
 /** Resolves to the id of the client that stands, or to undefined when she backs out. */
 export async function saveClient(fields, saved) {
-    const client = { ...fields, id: saved?.id };
-    const settled = await askSamePerson(client, { name: fields.name ?? saved.name });
+    const client = { ...(await withUnseenNotes("client", saved, fields)), id: saved?.id };
+    const settled = await askIfKnown(client, fields.name ?? saved.name);
     if (!settled) return undefined;
     return settled.id === client.id ? writeBook(edits.saveClient, settled) : joinTyped(settled.id, client);
+}
+
+/** "Cadastrar de novo": saves a client, and gives her what the deleted record `former` still has. */
+export async function registerAgain(fields, former) {
+    const id = await saveClient(fields);
+    if (id) await writeBook(edits.passRecords, former.id, id);
+    return id;
 }
 
 export const askGreeting = (client) =>

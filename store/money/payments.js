@@ -1,6 +1,7 @@
 import { ownHolding } from "../../core/holdings";
 import { formatMoney } from "../../core/money";
 import { totalBalance } from "../../core/payments";
+import { NAMELESS } from "../../core/visits";
 import * as edits from "../../data/edits/payments";
 import { writeUndoably } from "../runtime/book";
 import { ask, choose } from "../runtime/sheets";
@@ -79,7 +80,7 @@ export const askToRefund = ({ id, client, heldCents, status }) =>
         title: "Devolver valor",
         message: `Você recebeu ${formatMoney(heldCents)} de ${client.name} por este horário.`,
         amountCents: heldCents,
-        mayStayOwed: status === "completed",
+        mayStayOwed: status === "completed" && client.id !== NAMELESS.id,
     });
 
 /**

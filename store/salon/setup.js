@@ -4,15 +4,14 @@ import { instantAt } from "../../core/time";
 import * as edits from "../../data/edits/setup";
 import { hasParked } from "../../data/incoming";
 import { serverUrl } from "../../device/serverAddress";
-import { actionOf, useSetup, writeBook } from "../runtime/book";
+import { actionOf, useSetup } from "../runtime/book";
 import { salonClock } from "../runtime/clock";
-import { confirm, confirmThen } from "../runtime/sheets";
+import { confirm } from "../runtime/sheets";
 import { useQuery } from "../runtime/useQuery";
 
 export const openBusiness = actionOf(edits.openBusiness);
 export const updateBusiness = actionOf(edits.updateBusiness);
 export const saveHours = actionOf(edits.saveHours);
-export const saveService = actionOf(edits.saveService);
 
 /** Bookings are instants, so another zone shows each at another hour. Resolves to whether she accepts that. */
 export async function confirmZone(newZone) {
@@ -26,14 +25,6 @@ export async function confirmZone(newZone) {
         "Mudar o fuso",
     );
 }
-
-export const useActiveServices = () => useSetup().services.filter((service) => service.active);
-
-export const removeService = ({ id, name }) =>
-    confirmThen(
-        [`Excluir ${name}?`, "Os agendamentos com este serviço continuam como estão.", "Excluir"],
-        () => writeBook(edits.removeService, id),
-    );
 
 /** `link` is null until the server has given the business its slug. */
 export function useBookingLink() {

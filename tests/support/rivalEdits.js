@@ -18,15 +18,15 @@ export const PARTS = {
     ],
     client: [
         named("name"),
-        named("notes"),
+        named("greeting"),
         (n) => ({ phone: phoneOf(n) }),
         (n) => ({ birthDay: 1 + (n % 28), birthMonth: 1 + (n % 12) }),
     ],
     service: [named("name"), counted("priceCents"), (n) => ({ durationMin: 5 + (n % 400) })],
     appointment: [
         named("clientId"),
-        named("notes"),
-        (n) => ({ start: instantOf(n), end: instantOf(n + 1), serviceIds: [`service ${n}`] }),
+        (n) => ({ start: instantOf(n), end: instantOf(n + 1) }),
+        (n) => ({ serviceIds: [`service ${n}`] }),
         (n) => ({ status: ["scheduled", "completed", "no_show", "cancelled"][n % 4] }),
         counted("priceCents"),
     ],
@@ -54,6 +54,9 @@ export const PARTS = {
     expense: [named("category"), named("description"), counted("amountCents")],
     product: [named("name"), named("unit"), counted("minQuantity"), counted("unitCostCents")],
     stockMovement: [counted("delta"), named("productId")],
+    messageList: [named("name"), (n) => ({ endedAt: instantOf(n) })],
+    timeWish: [named("clientId"), named("serviceId")],
+    visitSeries: [(n) => ({ lastStart: instantOf(n) }), (n) => ({ isEnded: n % 2 === 0 })],
     deviceToken: [named("token"), named("platform")],
 };
 
@@ -68,6 +71,9 @@ const FIXED = {
     },
     messageLog: { kind: "thanks", about: [], sentAt: instantOf(0) },
     payment: { appointmentId: null, cents: 5000, method: "pix", paidAt: instantOf(0) },
+    messageList: { kind: "own", body: "Oi", clientIds: [], createdAt: instantOf(0) },
+    timeWish: { date: "2030-01-01", period: "any", createdAt: instantOf(0) },
+    visitSeries: { everyWeeks: 1 },
     expense: { date: "2030-01-01" },
     stockMovement: { reason: "adjust", createdAt: instantOf(0) },
 };
