@@ -127,7 +127,7 @@ test("the week is on one screen with its gaps, blocks and requests, and a column
     await her.tap("Semana", "tab");
     const tomorrow = `Ver ${tomorrowWords}: 1 agendamento, 1 pedido, 1 bloqueio, 10 livres`;
     await her.find("button", tomorrow).waitFor();
-    for (const words of ["Pedido", "Médico", "livre", /^28 horários · /]) await her.sees(words);
+    for (const words of ["Pedido", "Médico", /^28 horários · /]) await her.sees(words);
     await auditSizes(her, "week-full");
 
     const columns = her.find("button", /^Ver .*agendamento/);

@@ -43,7 +43,7 @@ test("the services that she ticks are saved at the prices that she sees or types
     const { her, stored } = await startFirstRun(t, "11 91234-5678");
     await her.tap(/^Manicure/, "checkbox");
     await her.fill({ "Preço de Pedicure (R$)": "", "Preço de Corte (R$)": "" });
-    await her.tap(/^Corte/, "checkbox");
+    await her.tap(/^Corte ·/, "checkbox");
     await her.tap("Continuar");
     await her.sees("Digite o preço, ou 0 se for de graça.");
     await her.fill({ "Preço de Pedicure (R$)": "47,50" });

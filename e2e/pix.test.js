@@ -116,7 +116,7 @@ test("a deposit waits for its payment, and the rest is owed once the visit is co
     await her.sees("Faltam R$ 49,50");
     await her.tap("Ver cliente");
     await her.find("group", "Deve: R$ 49,50").waitFor();
-    await her.tap("Excluir");
+    await fromMore(her, "Excluir");
     await her.sees(/^Ainda há R\$ 49,50 a receber/);
 });
 

@@ -29,9 +29,9 @@ export default function AgendaRow({ from, until, title, marks = [], detail, amou
                         {until}
                     </AppText>
                     <View style={[styles.words, styles.facts]}>
-                        {marks.map((mark) => (
+                        {marks.map((mark, index) => (
                             <Note key={mark.words} color={tones[mark.tone].ink} style={styles.mark}>
-                                {mark.words}
+                                {index < marks.length - 1 ? `${mark.words} ·` : mark.words}
                             </Note>
                         ))}
                         <Note numberOfLines={LINES} style={styles.detail}>
