@@ -31,6 +31,7 @@ export const SYNC_LIMITS = {
     bytesDown: 2 ** 20,
     recordLength: 100_000,
     fields: 100,
+    unknownFields: 500,
 };
 
 /** What one account may store on the server. The types listed are read whole for each visitor of her public pages. */

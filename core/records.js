@@ -2,6 +2,7 @@
 // The enums are frozen, since an older phone can't read another value: new meaning is a new field or type.
 import * as z from "zod";
 import { isDate, isTime } from "./calendar.js";
+import { refuseField } from "./forms/fields.js";
 import { LIMITS, SLOT_STEPS, SYNC_LIMITS } from "./limits.js";
 import { hasOwnChanges } from "./merge.js";
 import { MAX_CENTS } from "./money.js";
@@ -31,9 +32,39 @@ const date = z.string().refine(isDate, "must be YYYY-MM-DD");
 const paymentMethod = z.enum(["pix", "cash", "card", "other"]);
 const quantity = z.number().min(0).max(LIMITS.quantity);
 
+// The library reports every fault that it finds, and a hostile record can hold hundreds of thousands. So lists and
+// unknown fields are counted first, and checked only up to their first fault.
+
+/** A list of up to `max` of `item`. The first may have a shape of its own. */
+const listOf = (item, max, firstItem = item) =>
+    z
+        .array(z.unknown())
+        .max(max)
+        .transform((values, context) => {
+            const items = [];
+            for (const [index, value] of values.entries()) {
+                const { data, error } = (index === 0 ? firstItem : item).safeParse(value);
+                if (error)
+                    return refuseField(context, [index, ...error.issues[0].path], error.issues[0].message);
+                items.push(data);
+            }
+            return items;
+        });
+
+const flatValue = z.union([text(LIMITS.notes), z.number(), z.boolean(), z.null()]).optional();
+
 /** Flat fields that this release doesn't know are kept, so a newer phone loses nothing through it. */
 const shape = (fields) =>
-    z.object(fields).catchall(z.union([text(LIMITS.notes), z.number(), z.boolean(), z.null()]));
+    z.looseObject(fields).superRefine((data, context) => {
+        const unknown = Object.keys(data).filter((name) => !Object.hasOwn(fields, name));
+        if (unknown.length > SYNC_LIMITS.unknownFields)
+            return refuseField(context, [], `more than ${SYNC_LIMITS.unknownFields} unknown fields`);
+        const wrong = unknown.find((name) => !flatValue.safeParse(data[name]).success);
+        return (
+            wrong !== undefined &&
+            refuseField(context, wrong, "must be a short text, a number, a boolean or null")
+        );
+    });
 
 /** What a row of the log keeps about one visit, list or wish. */
 const subject = shape({
@@ -113,7 +144,7 @@ export const RECORD_SHAPES = {
         clientId: recordId,
         start: instant,
         end: instant,
-        serviceIds: z.array(recordId).max(LIMITS.servicesPerVisit),
+        serviceIds: listOf(recordId, LIMITS.servicesPerVisit),
         priceCents: cents,
         status: z.enum(["scheduled", "completed", "no_show", "cancelled"]),
         bookedAt: instant.nullish(),
@@ -182,7 +213,7 @@ export const RECORD_SHAPES = {
         clientId: recordId.nullish(),
         phone: phone.nullish(),
         isFromTwin: z.boolean().nullish(),
-        about: z.array(subject).max(1000),
+        about: listOf(subject, 1000),
         text: text(LIMITS.loggedText),
         sentAt: instant,
         skipped: z.boolean().nullish(),
@@ -196,7 +227,7 @@ export const RECORD_SHAPES = {
         kind: filled(LIMITS.label),
         name: filled(LIMITS.label),
         body: filled(LIMITS.template),
-        clientIds: z.array(recordId).max(LIMITS.listRecipients),
+        clientIds: listOf(recordId, LIMITS.listRecipients),
         needsVisit: z.boolean().nullish(),
         from: instant.nullish(),
         to: instant.nullish(),
@@ -241,9 +272,12 @@ const envelope = z.object({
     id: recordId,
     updatedAt: z.int().min(0),
     rev: recordId,
-    changes: z
-        .tuple([change], change.extend({ fields: z.array(recordId).max(SYNC_LIMITS.fields) }))
-        .refine((changes) => changes.length <= SYNC_LIMITS.fields, "too many")
+    changes: listOf(
+        change.extend({ fields: listOf(recordId, SYNC_LIMITS.fields) }),
+        SYNC_LIMITS.fields,
+        change,
+    )
+        .refine((changes) => changes.length > 0, "must not be empty")
         .optional(),
     deleted: z.boolean().default(false),
 });

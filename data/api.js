@@ -6,22 +6,11 @@ import { ERROR_SOURCE } from "../core/errorSource.js";
 
 const TIMEOUT_MS = 30_000;
 
-/** A 1.0 server sends no `source`, so its refusals are known by their exact words. This list never grows. */
-const WORDS_OF_1_0 = [
-    "Esta conta foi excluída.",
-    "Entre de novo para continuar.",
-    "E-mail ou senha incorretos.",
-    "Já existe uma conta com este e-mail.",
-    "Código incorreto ou vencido. Confira ou peça outro.",
-    "Muitas tentativas. Espere 15 minutos ou redefina a senha.",
-    "Muitos códigos pedidos. Use o último que chegou ou espere uma hora.",
-    "Muitos acessos seguidos. Espere um minuto.",
-    "Endereço não encontrado.",
-];
-
-const ownError = z
-    .object({ error: z.string(), field: z.string().optional(), source: z.string().optional() })
-    .refine(({ error, source }) => source === ERROR_SOURCE || WORDS_OF_1_0.includes(error));
+const ownError = z.object({
+    error: z.string(),
+    field: z.string().optional(),
+    source: z.literal(ERROR_SOURCE),
+});
 
 const replyOf = (body) => z.object({ status: z.literal(200), data: z.looseObject(body) });
 const emptyReply = z.object({ status: z.literal(204) });

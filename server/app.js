@@ -2,11 +2,13 @@ import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import Fastify from "fastify";
+import { ERROR_SOURCE } from "../core/errorSource.js";
 import { Refusal } from "../core/refusal.js";
 import { resetMailer } from "./accounts/mail.js";
 import { accountRoutes } from "./accounts/routes.js";
 import { answerRoutes } from "./answers/routes.js";
 import { bookingRoutes } from "./booking/routes.js";
+import { isAnswering } from "./database.js";
 import { answerError } from "./errors.js";
 import { exportRoutes } from "./export/routes.js";
 import { fileRoutes } from "./files.js";
@@ -47,7 +49,9 @@ export async function buildApp(db, settings) {
         },
     });
     app.setErrorHandler(answerError);
-    app.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: "Endereço não encontrado." }));
+    app.setNotFoundHandler((_request, reply) =>
+        reply.code(404).send({ error: "Endereço não encontrado.", source: ERROR_SOURCE }),
+    );
 
     app.addHook("onRequest", async (_request, reply) => {
         reply.headers(SECURITY_HEADERS);
@@ -77,5 +81,12 @@ export async function buildApp(db, settings) {
     await app.register(pixRoutes, { db });
     await app.register(exportRoutes, { db });
     await app.register(fileRoutes);
+    app.get("/health", async (_request, reply) => {
+        const ok = await isAnswering(db);
+        return reply
+            .code(ok ? 200 : 503)
+            .header("cache-control", "no-store")
+            .send({ ok });
+    });
     return app;
 }

@@ -1,6 +1,6 @@
 // Copies the database of a server that may be running. It never migrates or changes the original.
 import { spawnSync } from "node:child_process";
-import { existsSync, mkdtempSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, mkdtempSync, renameSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { devNull } from "node:os";
 import { dirname, join, resolve } from "node:path";
 import { mustHaveDatabase, openSqlite, placeOf, sqliteFile } from "./database.js";
@@ -49,9 +49,16 @@ function copyPostgres({ DATABASE_URL }, copy) {
     return rows.split("\n").length - 1;
 }
 
+/** A folder gets a file named after the time, in UTC. */
+function pathFor({ DATABASE_URL }, target) {
+    const name = `salon-${new Date().toISOString().slice(0, 19).replaceAll(":", "")}Z.${DATABASE_URL ? "dump" : "sqlite"}`;
+    const isFolder = target.endsWith("/") || statSync(target, { throwIfNoEntry: false })?.isDirectory();
+    return resolve(target, isFolder ? name : "");
+}
+
 /** Returns the copy's `path` and its number of `accounts`. The file appears only once it has been read back whole. */
-export function backUp(settings, file) {
-    const path = resolve(file);
+export function backUp(settings, target) {
+    const path = pathFor(settings, target);
     if (existsSync(path)) throw new SetupError(`${path} already exists. Name a new file.`);
     mustHaveDatabase(settings);
     let folder;

@@ -12,7 +12,7 @@ import { startServer } from "./start.js";
 
 const HELP = `Usage:
   salon-booking-finance                   serve the web app, the API and the public pages
-  salon-booking-finance backup FILE       copy the database to a new file, and check the copy
+  salon-booking-finance backup PATH       copy the database to a new file, or to a dated one in a folder
   salon-booking-finance reset-code EMAIL  print a password reset code for an account
   salon-booking-finance --help | --version
 
@@ -52,7 +52,8 @@ async function printResetCode(typedEmail) {
 }
 
 function saveBackup(file) {
-    if (!file || file.startsWith("-")) throw new SetupError("backup needs the name of a new file.");
+    if (!file || file.startsWith("-"))
+        throw new SetupError("backup needs the name of a new file, or a folder.");
     const { path, accounts } = backUp(readSettings(process.env), file);
     console.log(`Copied ${countOf(accounts, "account")} to ${path}, and checked the copy.`);
 }

@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
+import { setTimeout as after } from "node:timers/promises";
 import Sqlite from "better-sqlite3";
 import { Kysely, Migrator, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
@@ -96,3 +97,18 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }) {
 export async function dropDeletedPages(db) {
     if (isSqlite(db)) await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
 }
+
+/** Whether the database answers a query within three seconds. */
+export const isAnswering = (db) =>
+    Promise.race([
+        db
+            .selectFrom("accounts")
+            .select("id")
+            .limit(1)
+            .execute()
+            .then(
+                () => true,
+                () => false,
+            ),
+        after(3000, false, { ref: false }),
+    ]);

@@ -2,13 +2,13 @@ import { range } from "../core/lists.js";
 import { Refusal } from "../core/refusal.js";
 
 /**
- * A function that runs heavy work `width` at a time. With `longestQueue` already waiting, it refuses at once: a prompt
- * "busy" is better than a long wait.
+ * A function that runs heavy work `width` at a time. Given `longestQueue` or more already waiting, it refuses at
+ * once: a prompt "busy" is better than a long wait.
  */
-export function lanes({ width, longestQueue }) {
+export function lanes(width) {
     const queues = range(width).map(() => Promise.resolve());
     let unfinished = 0;
-    return async (work) => {
+    return async (longestQueue, work) => {
         if (unfinished >= width + longestQueue)
             throw new Refusal("O servidor está ocupado. Tente de novo em instantes.", { status: 503 });
         unfinished++;

@@ -70,7 +70,12 @@ async function accountWithPassword(db, { email, password }, address) {
         ],
     });
     const account = await findAccount(db, email);
-    if (!(await passwordMatches(password, account?.password_hash))) return null;
+    const matches = await passwordMatches(password, account?.password_hash).catch(async (error) => {
+        // A busy server has checked no guess.
+        await forgetAttempt(db, attempt);
+        throw error;
+    });
+    if (!matches) return null;
     await forgetAttempt(db, attempt);
     return account;
 }

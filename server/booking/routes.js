@@ -3,7 +3,7 @@ import * as z from "zod";
 import { date } from "../../core/forms/fields.js";
 import { recordId } from "../../core/records.js";
 import { MINUTE } from "../../core/time.js";
-import { parseInput } from "../errors.js";
+import { AS_PAGE, parseInput } from "../errors.js";
 import { sendPage } from "../pages.js";
 import { accountBySlug, readOffer } from "./offer.js";
 import { bookingPage } from "./page.js";
@@ -45,7 +45,7 @@ export async function bookingRoutes(app, { db }) {
         return reply.code(201).send(await requestBooking(db, id, body, address));
     });
 
-    app.get("/agendar/:slug", async ({ params }, reply) =>
+    app.get("/agendar/:slug", AS_PAGE, async ({ params }, reply) =>
         sendPage(reply, await bookingPage(db, params.slug)),
     );
 }

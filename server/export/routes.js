@@ -11,6 +11,7 @@ import { countAttempt } from "../throttle.js";
 import { writeWorkbook } from "./workbook.js";
 
 const LINK_MINUTES = 10;
+const LONGEST_QUEUE = 4;
 const TOO_MANY = "Você já baixou os seus dados muitas vezes. Tente de novo em uma hora.";
 
 const countExport = (db, ownerId, step, max) =>
@@ -32,7 +33,7 @@ async function workbookStream(db, ownerId) {
 }
 
 export async function exportRoutes(app, { db }) {
-    const inTurn = lanes({ width: 1, longestQueue: 4 });
+    const inTurn = lanes(1);
 
     app.post("/export", { onRequest: requireSession(db) }, async ({ session }) => {
         await countExport(db, session.owner_id, "link", 10);
@@ -59,7 +60,7 @@ export async function exportRoutes(app, { db }) {
         if (!link)
             throw new Refusal("Este link venceu. Toque de novo em Baixar meus dados.", { status: 404 });
         await countExport(db, link.owner_id, "file", 30);
-        const stream = await inTurn(() => workbookStream(db, link.owner_id));
+        const stream = await inTurn(LONGEST_QUEUE, () => workbookStream(db, link.owner_id));
         return reply
             .headers({
                 "cache-control": "no-store",

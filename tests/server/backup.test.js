@@ -32,7 +32,9 @@ test("a backup of a running server restores its book, over newer data or none", 
     await salon.ask();
     await server.stop("SIGKILL");
 
-    for (const env of [server.env, await defaultStorage()]) {
+    const lost = await defaultStorage();
+    lost.DATABASE_URL = lost.DATABASE_URL.replace("/salon_", "/lost_");
+    for (const env of [server.env, lost]) {
         const { status, stderr } = runIn(folder, { ...env, DATA_DIR: "" }, "sh", "-c", RESTORE);
         assert.equal(status, 0, stderr);
         const restored = await startTestServer(env);
@@ -80,4 +82,18 @@ test("a checkout has backup and reset-code as npm scripts", async (t) => {
     const npmRun = (...args) => runIn(ROOT, server.env, "npm", "run", ...args).stdout;
     assert.match(npmRun("backup", join(tempFolder(), COPY)), /Copied 1 account/);
     assert.match(npmRun("reset-code", email), /\d{8} \(valid/);
+});
+
+test("a folder gets a dated copy", async (t) => {
+    const [folder, server] = [tempFolder(), await startTestServer()];
+    t.after(() => server.stop());
+    assert.equal(runIn(folder, server.env, process.execPath, CLI, "backup", ".").status, 0);
+    assert.match(readdirSync(folder).join(), /^salon-\d{4}-\d\d-\d\dT\d{6}Z\.(sqlite|dump)$/);
+});
+
+test("git ignores a copy in the checkout", () => {
+    const folder = tempFolder();
+    writeFileSync(join(folder, ".gitignore"), readFileSync(join(ROOT, ".gitignore")));
+    runIn(folder, {}, "git", "init");
+    assert.equal(runIn(folder, {}, "git", "check-ignore", COPY).status, 0);
 });
