@@ -9,6 +9,7 @@ import { DEFAULT_TEMPLATES } from "../core/messaging/templates.js";
 import { addMinutes, dateIn, DAY, instantAt, toIso, toMs } from "../core/time.js";
 import { holdsTime, visitTotals } from "../core/visits.js";
 import { seededRandom } from "./random.js";
+import { sampleSeries } from "./sampleSeries.js";
 
 const FIRST_NAMES =
     "Ana Paula,Beatriz,Camila,Débora,Elaine,Fernanda,Gabriela,Helena,Isabela,Jéssica,Kátia,Larissa,Márcia,Natália,Patrícia,Renata,Simone,Tatiane,Vanessa,Dona Cida,Maria Clara,João Pedro".split(
@@ -219,8 +220,17 @@ function* visitsLongAgo(random, today, clients, isOwing) {
 /**
  * Yields `[type, data]`. Days run backwards from ten days ahead, so a larger book has a longer past.
  * Besides its `appointments`, `debts` of the clients owe for an old visit and `lapsed` others haven't been back since one.
+ * `series` of them have a weekly time, after the days that are booked.
  */
-export function* sampleBook({ ownerId, seed, clients: clientCount, appointments, debts = 0, lapsed = 0 }) {
+export function* sampleBook({
+    ownerId,
+    seed,
+    clients: clientCount,
+    appointments,
+    debts = 0,
+    lapsed = 0,
+    series = 0,
+}) {
     const today = dateIn(ZONE, Date.now());
     const [people, diary, chooser] = range(3).map((stream) => seededRandom(seed * 3 + stream));
     const clients = range(clientCount).map((index) => sampleClient(people, index, today));
@@ -228,6 +238,13 @@ export function* sampleBook({ ownerId, seed, clients: clientCount, appointments,
     for (const client of clients) yield ["client", client];
     const regulars = clients.slice(0, clientCount - debts - lapsed);
     yield* visitsLongAgo(people, today, clients.slice(regulars.length), (index) => index < debts);
+    yield* sampleSeries({
+        count: series,
+        clients: regulars,
+        service: SERVICES[0],
+        firstDate: addDays(today, DAYS_BOOKED_AHEAD + 1),
+        zone: ZONE,
+    });
     for (let daysAgo = -DAYS_BOOKED_AHEAD, made = 0; made < appointments; daysAgo++) {
         const date = addDays(today, -daysAgo);
         for (const time of STARTS.filter(() => diary.chance(daysAgo < -1 ? 40 : 75))) {
