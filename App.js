@@ -29,7 +29,8 @@ export default function App() {
                 {canDraw && (
                     <DoubleTapGuard>
                         <CrashBoundary>
-                            <KeyboardProvider>
+                            {/* Preloading shows iOS's keyboard for a moment at launch. */}
+                            <KeyboardProvider preload={false}>
                                 <SheetHost>
                                     <SessionGate />
                                 </SheetHost>

@@ -8,7 +8,11 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export const onConnection = (handler) =>
     NetInfo.addEventListener((state) => handler(state.isConnected !== false));
 
-export function onForeground(handler) {
-    const subscription = AppState.addEventListener("change", (state) => state === "active" && handler());
+const onAppState = (wanted) => (handler) => {
+    const subscription = AppState.addEventListener("change", (state) => state === wanted && handler());
     return () => subscription.remove();
-}
+};
+
+export const onForeground = onAppState("active");
+
+export const onBackground = onAppState("background");

@@ -22,5 +22,10 @@ export async function claimStorage() {
             );
     });
     isHeld = true;
-    navigator.storage.persist();
 }
+
+/** Whether the browser promises to keep the book. It keeps an installed app's, whatever it answers. */
+export const isStorageSafe = async () =>
+    (await navigator.storage.persist()) ||
+    Boolean(navigator.standalone) ||
+    window.matchMedia("(display-mode: standalone)").matches;

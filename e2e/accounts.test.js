@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { range } from "../core/lists.js";
 import { startMailbox } from "../tests/support/mailbox.js";
-import { booked, openSalon, tomorrowAt } from "../tests/support/salon.js";
+import { booked, client, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { dumpDatabase, PASSWORD, withDatabase } from "../tests/support/server.js";
 import { audit } from "./support/audit.js";
 import { addAndBookConceicao, showTomorrow, signUpAndOnboard } from "./support/journeys.js";
@@ -345,4 +345,37 @@ test("Ajustes changes the password, and her unsent work still goes up", async (t
     await other.signIn({ email: salon.email, password: "outra senha boa" });
     await showTomorrow(other);
     await other.find("button", /^9h · Conceição/).waitFor();
+});
+
+test("a deleted account's book leaves a phone on which someone else has since signed in", async (t) => {
+    const { her, salon } = await owner(t, { records: booked() });
+    await server.call(
+        "POST /account/password",
+        { currentPassword: PASSWORD, password: "outra senha longa" },
+        salon,
+    );
+    await her.page.reload();
+    await her.sees(/^Entre de novo/);
+    await her.signIn(await openSalon(server, { records: [client("bia", "Beatriz")] }));
+    assert.match(await deviceContents(her), /Conceição/);
+    await server.call("DELETE /account", undefined, salon);
+    await her.page.reload();
+    await eventually(async () => assert.doesNotMatch(await deviceContents(her), /Conceição/));
+    await her.page.reload();
+    await her.tab("Clientes");
+    await her.sees("Beatriz");
+});
+
+test("when the reply to a change of password is lost, she learns that it may have changed", async (t) => {
+    const { her } = await owner(t);
+    await her.context.route("**/account/password", (route) => route.fetch().then(() => route.abort()), {
+        times: 1,
+    });
+    await her.menu("Ajustes");
+    await her.tap("Trocar senha");
+    await her.fill({ "Senha atual": PASSWORD, "Nova senha": "outra senha longa" });
+    await her.tap("Salvar");
+    await her.sees(/não respondeu, e a senha pode ter sido alterada/);
+    await her.tap("Salvar");
+    await her.sees(/alterada na tentativa anterior/);
 });

@@ -2,10 +2,14 @@
 <html lang="%LANG_ISO_CODE%">
     <head>
         <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, shrink-to-fit=no, interactive-widget=resizes-content"
+        />
         <title>%WEB_TITLE%</title>
         <link rel="manifest" href="/manifest.json" />
         <link rel="apple-touch-icon" href="/icon.png" />
+        <script src="/oldBrowser.js" defer></script>
         <!-- fonts -->
         <style>
             html,

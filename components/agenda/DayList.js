@@ -10,6 +10,7 @@ import { useSalonClock } from "../../store/runtime/clock";
 import { size } from "../../theme";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
+import InstallOffer from "../InstallOffer";
 import Scroll from "../layout/Scroll";
 import AgendaHeading from "./AgendaHeading";
 import AgendaRow from "./AgendaRow";
@@ -125,6 +126,7 @@ export default function DayList({ day, offer, offerId, notice, onAdd, onToday, .
                         onPress={() => askForWish({ date: day.date })}
                     />
                 )}
+                {isToday && <InstallOffer isOnce />}
             </Scroll>
         </>
     );

@@ -2,6 +2,7 @@ import AlertSettings from "../../components/business/AlertSettings";
 import SyncStatus from "../../components/business/SyncStatus";
 import WhatsAppSettings from "../../components/business/WhatsAppSettings";
 import Button from "../../components/Button";
+import InstallOffer from "../../components/InstallOffer";
 import ItemCard from "../../components/ItemCard";
 import Scroll from "../../components/layout/Scroll";
 import StackScreen from "../../components/layout/StackScreen";
@@ -37,6 +38,7 @@ export default function SettingsScreen({ navigation }) {
     return (
         <StackScreen title="Ajustes">
             <Scroll>
+                <InstallOffer />
                 {entries.map(({ screen, ...entry }) => (
                     <ItemCard key={screen} {...entry} onPress={() => navigation.navigate(screen)} />
                 ))}

@@ -13,7 +13,7 @@ import { serverUrl } from "../../device/serverAddress";
 import { emptyVault, readVault, writeVault } from "../../device/sessionVault";
 import { onConnection, onForeground } from "../../device/signals";
 import { hideSplash } from "../../device/splash";
-import { claimStorage } from "../../device/storageClaim";
+import { claimStorage, isStorageSafe } from "../../device/storageClaim";
 import { download } from "../../device/system";
 import { refillAlerts, startAlerts } from "../messages/alerts";
 import { writeWaitingRow } from "../messages/messageLog";
@@ -31,6 +31,9 @@ export { reportFailure, startCrashReports } from "../../device/crashReports";
 
 /** `phase` is "loading", "blocked", "signedOut" or "open". `notice` says why she is blocked or signed out. */
 export const useSession = create(() => ({ phase: "loading", email: "", notice: null }));
+
+/** False when the browser may drop the book, unsent changes included. */
+export const useIsStorageSafe = create(() => true);
 
 const VAULT_KEY = "session";
 const ACCOUNT_GONE = "Esta conta foi excluída.";
@@ -58,30 +61,37 @@ async function erase(session) {
     // Deleting a missing file fails, and an interrupted wipe may have taken this one already.
     await (await openBookFile(fileOf(session))).closeAsync();
     await deleteBookFile(fileOf(session));
-    await emptyVault(VAULT_KEY);
+    // Someone else may be signed in by now, and the phone's settings and alerts are then hers.
+    const isLast = useSession.getState().phase !== "open";
+    if (isLast) await emptyVault(VAULT_KEY);
     await forgetEnded(session.email);
-    await forgetPreferencesOf(session.email);
-    await dismissShownAlerts();
+    await forgetPreferencesOf(session, isLast);
+    if (isLast) await dismissShownAlerts();
 }
 
 /** Erases the books that wait for a sign-in to an account which no longer exists. */
 const eraseDeleted = coalesce(async () => {
     for (const ended of await endedSessions()) {
-        if (!(await wasDeleted(ended)) || useSession.getState().phase !== "signedOut") continue;
+        if (!(await wasDeleted(ended)) || useSession.getState().phase === "loading") continue;
         await erase(ended);
-        useSession.setState({ email: "", notice: ACCOUNT_GONE });
+        if (useSession.getState().phase === "signedOut")
+            useSession.setState({ email: "", notice: ACCOUNT_GONE });
     }
 });
 
-function showSignedOut({ email = "", notice = null } = {}) {
-    useSession.setState({ phase: "signedOut", email, notice });
-    // A failure can wait for the next signal: `enter` asks again before any book goes up.
+/** A failure can wait for the next signal: `enter` asks again before any book goes up. */
+function watchForDeleted() {
     const check = () => eraseDeleted().catch(() => {});
     stops.push(
         onForeground(check),
         onConnection((isConnected) => isConnected && check()),
     );
     check();
+}
+
+function showSignedOut({ email = "", notice = null } = {}) {
+    useSession.setState({ phase: "signedOut", email, notice });
+    watchForDeleted();
 }
 
 function askToSignInAgain({ email, unsent }) {
@@ -124,6 +134,7 @@ async function open(session, prepare) {
     stopListening();
     stops = [startClock(), startAlerts(), await startSync(api, onRejected)];
     useSession.setState({ phase: "open", email: session.email, notice: null });
+    watchForDeleted();
 }
 
 export async function launch() {
@@ -133,6 +144,7 @@ export async function launch() {
     }
     try {
         await Promise.all([watchDatabaseEngine(block), claimStorage(), loadPreferences()]);
+        isStorageSafe().then((isSafe) => useIsStorageSafe.setState(isSafe, true));
         const session = JSON.parse(await readVault(VAULT_KEY));
         const ended = (await endedSessions()).at(-1);
         if (session) await open(session, writeWaitingRow);
@@ -169,8 +181,23 @@ export const resetPassword = (form) => enter(visitorApi.reset, form);
 /** Resolves to whether the server can send mail. */
 export const requestResetCode = async (email) => (await visitorApi.requestCode({ email })).mail;
 
+/** Whether the last change of password got no reply. */
+let isPasswordInDoubt = false;
+
 export async function changePassword(form) {
-    await api.changePassword(form);
+    await api.changePassword(form).catch((error) => {
+        isPasswordInDoubt ||= !error.answer;
+        if (!error.answer)
+            throw new Refusal(
+                "O servidor não respondeu, e a senha pode ter sido alterada. Confira a internet e tente de novo.",
+            );
+        if (!isPasswordInDoubt || error.answer.field !== "currentPassword") throw error;
+        throw new Refusal(
+            "A senha pode ter sido alterada na tentativa anterior. Nesse caso, a nova já está valendo.",
+            { field: "currentPassword" },
+        );
+    });
+    isPasswordInDoubt = false;
     showToast("Senha alterada.");
 }
 

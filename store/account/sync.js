@@ -6,7 +6,7 @@ import { syncBook } from "../../data/syncClient";
 import { readSyncState } from "../../data/writes";
 import { reportFailure } from "../../device/crashReports";
 import { pushGateway } from "../../device/pushGateway";
-import { onConnection, onForeground } from "../../device/signals";
+import { onBackground, onConnection, onForeground } from "../../device/signals";
 import { currentBook, onBookChange, writeBook } from "../runtime/book";
 import { coalesce } from "../runtime/coalesce";
 import { troubleOf } from "../runtime/errors";
@@ -73,6 +73,8 @@ export async function startSync(api, onRejected) {
     const stops = [
         onBookChange(({ isLocal }) => isLocal && !useSync.getState().trouble && runIn(AFTER_CHANGE_MS)),
         onForeground(run),
+        // Android stops timers while WhatsApp is in front, and a link that she has just sent needs its visit on the server.
+        onBackground(run),
         onConnection((isConnected) => (isConnected ? run() : useSync.setState(troubled("offline")))),
         pushGateway.onMessage(run),
     ];

@@ -1,6 +1,7 @@
 // Light settings that belong to this phone and are never synced.
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { without } from "../../core/lists";
 import { SECTIONS } from "../../core/messaging/sections";
 import { keyValueStorage } from "../../device/system";
 
@@ -10,6 +11,7 @@ const DEFAULTS = {
     birthdaysOn: true,
     lowStockOn: true,
     hasAskedToNotify: false,
+    hasSeenInstallSteps: false,
     /** Which WhatsApp opens: a key of WHATSAPP_APPS, or null to let the phone pick. */
     whatsappScheme: null,
     /** The furthest day that she has reached for in Para enviar. */
@@ -50,7 +52,13 @@ export const preferences = usePreferences.getState;
 
 export const setPreferences = (changes) => usePreferences.setState(changes);
 
-export function forgetPreferencesOf(email) {
-    const { [email]: _forgotten, ...bookFiles } = preferences().bookFiles;
-    return setPreferences({ ...DEFAULTS, bookFiles });
+/** Forgets her book's file and her unsaved forms and, if she `isLast` on this phone, its settings too. */
+export function forgetPreferencesOf({ email, ownerId }, isLast) {
+    const { bookFiles, unsaved } = preferences();
+    const hers = Object.keys(unsaved).filter((key) => [email, ownerId].includes(key.split("/")[0]));
+    return setPreferences({
+        unsaved: without(unsaved, hers),
+        ...(isLast && DEFAULTS),
+        bookFiles: without(bookFiles, [email]),
+    });
 }

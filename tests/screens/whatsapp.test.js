@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
 import { appointment, booked, client, tomorrowAt } from "../support/salon.js";
-import { find, menu, openApp, sees, tap } from "./support/app";
+import { changeAppState, find, menu, openApp, sees, tap } from "./support/app";
 import { disk, secrets } from "./support/fakeFiles";
 
 const REMINDER = /^Oi, Conceição! Tudo bem\? .* às 14h \(Manicure\)\.\nPosso confirmar\? .* 😊$/;
@@ -93,4 +93,14 @@ test("the WhatsApp that she chose opens, and the usual link when that one refuse
         "whatsapp-consumer://send",
         "https://wa.me/5521987654321",
     ]);
+});
+
+test("leaving for WhatsApp syncs at once, without a timer", async () => {
+    const api = await openApp(booked());
+    const { currentBook } = require("../../store/runtime/book");
+    await require("../../store/account/sync").syncNow();
+    // A quiet write starts no timer, as if Android had stopped it.
+    await currentBook().writeQuietly(require("../../data/edits/clients").saveClient, { name: "Nova" });
+    await changeAppState("background");
+    await waitFor(async () => expect((await api.sync({})).records.at(-1).data.name).toBe("Nova"));
 });

@@ -63,12 +63,14 @@ export async function menu(entry) {
     await act(async () => void fireEvent.press(control));
 }
 
-export const returnToApp = () =>
+export const changeAppState = (state) =>
     act(async () =>
         AppState.addEventListener.mock.calls.forEach(
-            ([event, listener]) => event === "change" && listener("active"),
+            ([event, listener]) => event === "change" && listener(state),
         ),
     );
+
+export const returnToApp = () => changeAppState("active");
 
 /** Signs in, through the screen, to a new salon that holds `records`. Returns that account's API. */
 export async function openApp(records = []) {
