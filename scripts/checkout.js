@@ -38,7 +38,7 @@ function stamp(file, value) {
 }
 
 /** Output goes to stderr, which leaves stdout to `npm pack`'s own answer. A failure ends this process too, with any `advice`. */
-function run(command, args, { advice, ...options }) {
+function run(command, args, { advice, ...options } = {}) {
     const { status } = spawnSync(command, args, { cwd: ROOT, stdio: ["ignore", 2, 2], ...options });
     if (status === 0) return;
     if (advice) console.error(advice());
