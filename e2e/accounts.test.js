@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { range } from "../core/lists.js";
+import { eventually } from "../tests/support/eventually.js";
 import { startMailbox } from "../tests/support/mailbox.js";
 import { booked, client, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { dumpDatabase, PASSWORD, withDatabase } from "../tests/support/server.js";
 import { audit } from "./support/audit.js";
 import { addAndBookConceicao, showTomorrow, signUpAndOnboard } from "./support/journeys.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const mailbox = await startMailbox();
 after(() => mailbox.stop());

@@ -1,13 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sum } from "../core/lists.js";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, dayFromNow, openSalon } from "../tests/support/salon.js";
 import { at, wire } from "../tests/support/samples.js";
 import { audit } from "./support/audit.js";
 import { startHttpsProxy } from "./support/httpsProxy.js";
 import { goOffline, reminderText, showTomorrow, tomorrowWords } from "./support/journeys.js";
 import { newUser } from "./support/user.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { server, browser, owner } = await startWorld();
 const PUBLIC_URL = await startHttpsProxy(server.url);

@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { wire } from "../tests/support/samples.js";
 import { goOffline, openTomorrows, showTomorrow, tomorrowAsSaid } from "./support/journeys.js";
 import { auditWidths } from "./support/widths.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner, server } = await startWorld();
 

@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "../core/lists.js";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, client, dayFromNow, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { at, wire } from "../tests/support/samples.js";
 import { audit } from "./support/audit.js";
 import { showTomorrow, signUpAndOnboard, tomorrowWords } from "./support/journeys.js";
 import { newUser } from "./support/user.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { server, browser, owner, visitor } = await startWorld();
 const SENT = "Pedido enviado! Aguarde a confirmação.";
@@ -41,7 +42,7 @@ test("acceptance check 1: a new account has an empty agenda, five templates and 
     await her.menu("Modelos de mensagem");
     await her.sees("Resposta a pedido");
     for (const name of ["Lembrete", "Agradecimento", "Aniversário", "Cobrança Pix", "Confirmação", "Recusa"])
-        await her.find("button", new RegExp(`^${name} .*Maria`)).waitFor();
+        await her.scrollTo(new RegExp(`^${name} .*Maria`));
     await her.tap("Voltar");
     await her.menu("Link de agendamento");
     await her.sees(/clientes ainda não conseguem abrir o link/);

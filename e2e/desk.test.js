@@ -2,11 +2,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "../core/lists.js";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at } from "../tests/support/samples.js";
 import { openTomorrows, showTomorrow } from "./support/journeys.js";
 import { auditWidths } from "./support/widths.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 

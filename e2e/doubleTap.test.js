@@ -1,11 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at, wire } from "../tests/support/samples.js";
 import { PASSWORD } from "../tests/support/server.js";
 import { showTomorrow } from "./support/journeys.js";
+import { settled } from "./support/settled.js";
 import { fromMore } from "./support/visit.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { server, owner, visitor } = await startWorld();
 
@@ -14,7 +16,6 @@ const HANDS = [
     { name: "a finger, 450 ms apart", gapMs: 450, browser: { hasTouch: true } },
 ];
 /** Time for a second action to show, had there been one. */
-const SETTLE_MS = 400;
 const LATER = dayFromNow(5);
 
 /** Reminders for Alice (no phone), Bruna, Carla, Dora and Eva; and Zélia's later visits, one for each case. */
@@ -287,7 +288,7 @@ for (const { name, gapMs, browser } of HANDS) {
                 her.chats.length = 0;
                 await her.page.reload();
                 await act(her, twice);
-                await her.page.waitForTimeout(SETTLE_MS);
+                await settled(her.page);
                 await eventually(async () =>
                     assert.deepEqual(
                         {
@@ -315,7 +316,7 @@ for (const { name, gapMs, browser } of HANDS) {
         await her.tap("Entrar");
         await her.fill({ "Nome do negócio": "Studio Bela", "Seu WhatsApp, com DDD": "11 91234-5678" });
         await her.doubleTap("Continuar", gapMs);
-        await her.page.waitForTimeout(SETTLE_MS);
+        await settled(her.page);
         await her.sees("Seus horários");
     });
 }

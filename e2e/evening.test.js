@@ -2,10 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { parsePix } from "pix-utils";
 import { partsOf } from "../core/calendar.js";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at } from "../tests/support/samples.js";
 import { goOffline, openTomorrows, reminderText, showTomorrow } from "./support/journeys.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 

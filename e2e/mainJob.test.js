@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, tomorrowAt } from "../tests/support/salon.js";
 import {
     addAndBookConceicao,
@@ -9,7 +10,7 @@ import {
     signUpAndOnboard,
     tomorrowWords,
 } from "./support/journeys.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { visitor, owner } = await startWorld();
 const STAMP = /^Você abriu o WhatsApp às \d+h/;

@@ -6,9 +6,10 @@ import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test } from "node:test";
+import { eventually } from "../tests/support/eventually.js";
 import { launchProfile } from "./support/browser.js";
 import { newUser } from "./support/user.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { server, browser, owner } = await startWorld();
 const WITH_WORKER = { serviceWorkers: "allow" };

@@ -1,10 +1,11 @@
 // What a phone's browser does differently, imitated in Chromium.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, tomorrowAt } from "../tests/support/salon.js";
 import { openTomorrows, showTomorrow } from "./support/journeys.js";
 import { auditWidths } from "./support/widths.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner, visitor } = await startWorld();
 

@@ -6,6 +6,7 @@ import { sampleBook, uploadRecords } from "../scripts/sampleBook.js";
 import { PASSWORD } from "../tests/support/server.js";
 import { audit } from "./support/audit.js";
 import { showTomorrow } from "./support/journeys.js";
+import { settled } from "./support/settled.js";
 import { fromMore } from "./support/visit.js";
 import { startWorld } from "./support/world.js";
 
@@ -172,8 +173,7 @@ for (const [width, height, books] of [
                 ...tour(her, isEmpty),
             ]) {
                 await getThere();
-                if (book === "large-text")
-                    await her.page.waitForTimeout(300).then(() => her.page.evaluate(enlargeText));
+                if (book === "large-text") await settled(her.page).then(() => her.page.evaluate(enlargeText));
                 if (!name.endsWith("-again"))
                     faults.push(...(await audit(her.page, `${width}-${book}-${name}`)));
             }

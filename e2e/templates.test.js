@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, tomorrowAt } from "../tests/support/salon.js";
 import { reminderText, showTomorrow } from "./support/journeys.js";
 import { auditWidths } from "./support/widths.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 const preview = (her) => her.find("group", "Prévia");
@@ -11,7 +12,8 @@ const preview = (her) => her.find("group", "Prévia");
 async function editing(t, entry, records = booked()) {
     const { her, salon } = await owner(t, { records });
     await her.menu("Modelos de mensagem");
-    await her.tap(entry);
+    await her.find("button", /^Lembrete/).waitFor();
+    await her.tap(await her.scrollTo(entry));
     await preview(her).waitFor({ state: "attached" });
     return { her, salon };
 }

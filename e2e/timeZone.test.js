@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { eventually } from "../tests/support/eventually.js";
 import { booked } from "../tests/support/salon.js";
 import { audit } from "./support/audit.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 

@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pick } from "../core/lists.js";
+import { eventually } from "../tests/support/eventually.js";
 import { booked, tomorrowAt } from "../tests/support/salon.js";
 import { wire } from "../tests/support/samples.js";
 import { openTomorrows } from "./support/journeys.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner } = await startWorld();
 

@@ -5,13 +5,14 @@ import { test } from "node:test";
 import { groupsOf, range } from "../core/lists.js";
 import { oneLine, twoDigits } from "../core/text.js";
 import { toIso } from "../core/time.js";
+import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, dayFromNow, openSalon, tomorrowAt } from "../tests/support/salon.js";
 import { at, wire } from "../tests/support/samples.js";
 import { PASSWORD } from "../tests/support/server.js";
 import { openTomorrows, showTomorrow } from "./support/journeys.js";
 import { fromMore } from "./support/visit.js";
 import { auditWidths } from "./support/widths.js";
-import { eventually, startWorld } from "./support/world.js";
+import { startWorld } from "./support/world.js";
 
 const { owner, visitor, server } = await startWorld();
 

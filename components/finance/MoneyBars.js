@@ -58,6 +58,7 @@ export default function MoneyBars({ groups, label }) {
                         xAxisLabelsHeight={0}
                         rulesColor={colors.line}
                         barBorderRadius={3}
+                        animationDuration={0}
                         disablePress
                         disableScroll
                     />

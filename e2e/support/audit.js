@@ -1,9 +1,9 @@
 import { mkdirSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import axe from "axe-core";
+import { settled } from "./settled.js";
 
 const FOLDER = fileURLToPath(new URL("../../.out/screens/", import.meta.url));
-const SETTLE_MS = 350;
 
 /** Runs in the page: visible text that runs off the side of the screen, and targets too small for a thumb. */
 function layoutFaults() {
@@ -28,7 +28,7 @@ function layoutFaults() {
 
 /** Saves a screenshot under .out/screens, and returns the screen's layout faults and serious axe findings. */
 export async function audit(page, name) {
-    await page.waitForTimeout(SETTLE_MS);
+    await settled(page);
     mkdirSync(FOLDER, { recursive: true });
     await page.screenshot({ path: `${FOLDER}${name}.png` });
     if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);

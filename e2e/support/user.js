@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { eventually } from "../../tests/support/eventually.js";
 import { PASSWORD } from "../../tests/support/server.js";
 import { PHONE } from "./browser.js";
 import { fingerOn, spotOf } from "./finger.js";
@@ -36,6 +37,17 @@ export function actionsOn(page) {
         },
         sees: (words) => text(words).first().waitFor(),
         seesNo: (words) => text(words).first().waitFor({ state: "hidden" }),
+        /** Scrolls a list down until it draws this button, and returns it. */
+        async scrollTo(name) {
+            await eventually(async () => {
+                if (await find("button", name).count()) return;
+                const { width, height } = page.viewportSize();
+                await page.mouse.move(width / 2, height / 2);
+                await page.mouse.wheel(0, height / 4);
+                assert.fail(`no button ${name}`);
+            });
+            return find("button", name);
+        },
         async menu(entry) {
             await user.tap("Menu");
             await user.tap(new RegExp(`^${entry}`));

@@ -25,15 +25,3 @@ export async function startWorld(settings) {
 
     return { server, browser, visitor, owner };
 }
-
-/** Resolves once `check` stops throwing: for what a background sync brings about. */
-export async function eventually(check) {
-    for (let tries = 150; ; tries--) {
-        try {
-            return await check();
-        } catch (error) {
-            if (tries === 0) throw error;
-            await new Promise((resolve) => setTimeout(resolve, 100));
-        }
-    }
-}

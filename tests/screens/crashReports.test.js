@@ -1,3 +1,4 @@
+import { init } from "@sentry/react-native";
 import { act, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { startCrashReports } from "../../device/crashReports";
@@ -24,7 +25,6 @@ const reports = () =>
     mockEnvelopes.map(([, [[, event]]]) => [event.exception.values.at(-1).type, event.tags.status]);
 
 test("Sentry starts once, only with a DSN, and gets failures with no name, phone or text", async () => {
-    const { init } = require("@sentry/react-native");
     startCrashReports();
     expect(init).not.toHaveBeenCalled();
     process.env.EXPO_PUBLIC_SENTRY_DSN = "http://key@127.0.0.1/1";

@@ -53,9 +53,6 @@ test("the report draws, and the booking link goes to the share sheet", async () 
     await act(async () => chart.props.onLayout({ nativeEvent: { layout: { width: 300 } } }));
     expect(screen.getAllByText("200", { includeHiddenElements: true })).toHaveLength(1);
 
-    // The chart starts a timer that it never clears, and that mustn't outlive this file.
-    await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
-
     await menu("Link de agendamento");
     await tap(/Compartilhar/);
     expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/\/agendar\/studio-bela-\w{5}$/) });

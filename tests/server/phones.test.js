@@ -255,5 +255,5 @@ test("her own templates sync, a starter takes edits from both phones, and a dele
     await syncBoth();
     const own = (await second.read(readSetup)).templates.filter(isOwn);
     assert.deepEqual(own.map(labelOf), ["Preços", "Atrasei", "Endereço", "Link de agendamento"]);
-    assert.equal(own[0].body, "Chego já!");
+    assert.equal(own[1].body, "Chego já!");
 });

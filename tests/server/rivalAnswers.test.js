@@ -1,7 +1,6 @@
 // Answers that reach one visit from the link, two phones and a program.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 import { answerOf } from "../../core/answers.js";
 import { answerToken } from "../../core/linkTokens.js";
 import { toIso } from "../../core/time.js";
@@ -10,6 +9,8 @@ import { saveAppointment } from "../../data/edits/appointments.js";
 import { saveClient } from "../../data/edits/clients.js";
 import { visitById } from "../../data/queries/visits.js";
 import { syncBook } from "../../data/syncClient.js";
+import { byServerClock } from "../../data/writes.js";
+import { eventually } from "../support/eventually.js";
 import { booked, dayFromNow, openSalon, tomorrowAt } from "../support/salon.js";
 import { wire } from "../support/samples.js";
 import { startTestServer } from "../support/server.js";
@@ -18,8 +19,13 @@ import { postTo, twoPhones } from "../support/twoPhones.js";
 const server = await startTestServer();
 after(() => server.stop());
 
-/** More than a phone's idea of the server's clock is off by. */
-const A_MOMENT = 200;
+/** A phone's idea of the server's clock is a little off. This waits until all of them agree that now is past. */
+async function aMomentPasses(phones) {
+    const clocks = () =>
+        Promise.all([Date.now(), ...phones.map((phone) => phone.read(byServerClock, Date.now()))]);
+    const latest = Math.max(...(await clocks()));
+    await eventually(async () => assert.ok(Math.min(...(await clocks())) > latest));
+}
 
 async function rivals(records = []) {
     const salon = await openSalon(server, { records: [...booked(), ...records] });
@@ -36,9 +42,9 @@ async function rivals(records = []) {
         move: (time) => a.write(saveAppointment, { id: "visit", start: tomorrowAt(time) }),
         upload: () => syncBook(a, postTo(server, salon)),
         async declines() {
-            await sleep(A_MOMENT);
+            await aMomentPasses([a, b]);
             assert.equal((await server.call(`POST ${await link()}`, { answer: "no" })).status, 200);
-            await sleep(A_MOMENT);
+            await aMomentPasses([a, b]);
         },
         /** Both phones and the page come to show this answer. */
         async agreeOn(expected) {

@@ -4,9 +4,9 @@ import { once } from "node:events";
 import { connect } from "node:net";
 import { text } from "node:stream/consumers";
 import { test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
 import { range } from "../../core/lists.js";
+import { eventually } from "../support/eventually.js";
 import { client } from "../support/salon.js";
 import { startTestServer, withDatabase } from "../support/server.js";
 import { isPostgres } from "../support/storage.js";
@@ -26,7 +26,7 @@ test("syncs that lose PostgreSQL get errors, and the next ones work", { skip: !i
         db.transaction().execute(async (trx) => {
             await sql`LOCK TABLE accounts`.execute(trx);
             const answers = statuses();
-            for (const _try of range(400)) if ((await WAITING.execute(trx)).rows.length < 4) await sleep(50);
+            await eventually(async () => assert.equal((await WAITING.execute(trx)).rows.length, 4));
             await sql`SELECT pg_stat_clear_snapshot()`.execute(trx);
             await DROP_OTHERS.execute(trx);
             return answers;
@@ -58,7 +58,7 @@ test(
         const slow = await beginSync(t, server, owner);
         await beginSync(t, server, owner);
         const stopped = server.stop();
-        await sleep(200);
+        await eventually(() => assert.rejects(server.call("GET /health")));
         slow.write("{}");
         assert.match(await text(slow), /^HTTP\/1.1 200/);
         assert.equal(await stopped, 0);

@@ -13,6 +13,7 @@ import { tray } from "./fakeNotifications";
 const PASSWORD = "uma senha comprida";
 
 let server;
+let App;
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -21,6 +22,12 @@ beforeAll(async () => {
         env: { DATA_DIR: join(folder, "server") },
     });
     process.env.EXPO_PUBLIC_API_URL = server.url;
+});
+
+// Required only now, because the app reads the server's address as it loads. Compiling it with a cold cache can take
+// minutes on a busy machine, and a hook that awaits nothing has no time limit.
+beforeAll(() => {
+    App = require("../../../App").default;
 });
 
 beforeEach(() => {
@@ -80,8 +87,6 @@ export async function openApp(records = []) {
     const all = [...salonRecords(ownerId), ...records];
     while (all.length > 0) await api.sync({ records: all.splice(0, 200) });
 
-    // Required only now, because the app reads the server's address as it loads.
-    const App = require("../../../App").default;
     render(<App />);
     await type("E-mail", email);
     await type("Senha", PASSWORD);
