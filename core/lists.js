@@ -42,3 +42,27 @@ export const chunksOf = (items, size) =>
 
 /** The first item for each key. */
 export const uniqueBy = (items, keyOf) => groupsOf(items, keyOf).map(([first]) => first);
+
+const isObject = (value) => typeof value === "object" && value !== null;
+const keyOf = (item) => item?.key ?? item?.id;
+
+/**
+ * `next`, but with each part that equals its like in `last` replaced by that very object, so that a screen can skip
+ * what hasn't changed. A list's items are matched by `key` or `id`, since they shift.
+ */
+export function sharingEqualParts(last, next) {
+    if (last === next || !isObject(last) || !isObject(next) || Array.isArray(last) !== Array.isArray(next))
+        return next;
+    const lastByKey = Array.isArray(last) && new Map(last.map((item) => [keyOf(item), item]));
+    const shared = lastByKey ? [] : {};
+    let isEqual = Object.keys(last).length === Object.keys(next).length;
+    for (const name of Object.keys(next)) {
+        const hasShifted = lastByKey && keyOf(last[name]) !== keyOf(next[name]);
+        shared[name] = sharingEqualParts(
+            hasShifted ? lastByKey.get(keyOf(next[name])) : last[name],
+            next[name],
+        );
+        isEqual &&= name in last && shared[name] === last[name];
+    }
+    return isEqual ? last : shared;
+}

@@ -6,7 +6,7 @@ export const QUIET_MS = 250;
 /**
  * Keeps the answers of the queries that are being watched on `book`. Watchers of one query and arguments share a read.
  * A change outdates only the answers that it touched. Those in view are read at once, and the others one by one when
- * all is quiet, since the book has one connection. An outcome is `{ data, text }` or `{ error }`.
+ * all is quiet, since the book has one connection. An outcome is `{ data }` or `{ error }`.
  */
 export function liveQueries(book) {
     const entries = new Set();
@@ -26,7 +26,7 @@ export function liveQueries(book) {
                 (sql) => entries.has(entry) && entry.query(recording(sql, texts), ...JSON.parse(entry.args)),
             )
             .then(
-                (data) => ({ data, text: JSON.stringify(data) }),
+                (data) => ({ data }),
                 (error) => ({ error }),
             );
         reading--;

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../components/AppText";
 import CountBadge from "../components/CountBadge";
@@ -36,6 +36,11 @@ const Tab = memo(function Tab({ name, title, icon, count, isCurrent, navigation 
 
 export default function SalonTabBar({ state, descriptors, navigation, insets }) {
     const dueCount = useDueCount();
+    // With something to send she will open Para enviar, so it is drawn ahead, while all is quiet.
+    const hasDue = dueCount > 0;
+    useEffect(() => {
+        if (hasDue) navigation.preload("Messages");
+    }, [hasDue, navigation]);
     return (
         <View style={styles.corners}>
             <View style={[styles.bar, { paddingBottom: insets.bottom }]} role="tablist">

@@ -13,7 +13,7 @@ export function useListProps(gap = space.md) {
             ListFooterComponentStyle: { paddingTop: gap },
             keyboardShouldPersistTaps: "handled",
             keyExtractor: (item) => item.key ?? item.id,
-            windowSize: 5,
+            windowSize: 3,
         }),
         [gap],
     );

@@ -1,9 +1,7 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { countOf } from "../../core/text";
 import { usePendingRequests } from "../../store/agenda/requests";
-import { shadow, space } from "../../theme";
-import Button from "../Button";
 import IconButton from "../IconButton";
 import Wordmark from "../Wordmark";
 import Ground from "./Ground";
@@ -13,8 +11,8 @@ import TopBar from "./TopBar";
 import UndoBar from "./UndoBar";
 import UpdateBanner from "./UpdateBanner";
 
-/** The frame of the four tabs. `add` is the floating button's props, and `footer` stays put under the undo bar. */
-export default function TabScreen({ add, footer, children }) {
+/** The frame of the four tabs. `footer` stays put under the undo bar. */
+export default function TabScreen({ footer, children }) {
     const navigation = useNavigation();
     const count = usePendingRequests()?.length;
     return (
@@ -34,10 +32,7 @@ export default function TabScreen({ add, footer, children }) {
                     onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
                 />
             </TopBar>
-            <View style={inRow.fill}>
-                {children}
-                {add && <Button kind="primary" icon="add" style={styles.floating} {...add} />}
-            </View>
+            <View style={inRow.fill}>{children}</View>
             <UndoBar />
             {footer}
             {/* Below the content, so that nothing moves under her thumb when the signal drops. */}
@@ -46,7 +41,3 @@ export default function TabScreen({ add, footer, children }) {
         </Ground>
     );
 }
-
-const styles = StyleSheet.create({
-    floating: { position: "absolute", right: space.lg, bottom: space.lg, ...shadow.raised },
-});

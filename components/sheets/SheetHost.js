@@ -1,6 +1,5 @@
-import { useEffect, useRef, useState } from "react";
+import { useDeferredValue } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Modalize } from "react-native-modalize";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissSheets, useSheets } from "../../store/runtime/sheets";
 import { radius, space } from "../../theme";
@@ -20,7 +19,7 @@ import PhoneSheet from "./PhoneSheet";
 import PixKeySheet from "./PixKeySheet";
 import ReasonSheet from "./ReasonSheet";
 import RenewalSheet from "./RenewalSheet";
-import Scrim from "./Scrim";
+import SheetPanel from "./SheetPanel";
 import StockSheet from "./StockSheet";
 import WalkInSheet from "./WalkInSheet";
 import WishSheet from "./WishSheet";
@@ -53,36 +52,21 @@ const RISE_MS = 160;
 export default function SheetHost({ children }) {
     const { sheets } = useSheets();
     const { top, bottom } = useSafeAreaInsets();
-    const modal = useRef(null);
-    const [isLeaving, setLeaving] = useState(false);
     const isOpen = sheets.length > 0;
-
-    useEffect(() => {
-        if (!isOpen) return;
-        Keyboard.dismiss();
-        modal.current.open();
-    }, [isOpen]);
+    // A browser styles the whole app again to make it inert, so that waits until the sheet is drawn.
+    const isInert = useDeferredValue(isOpen) && isOpen;
 
     return (
         <>
             {/* If it could be flattened, each change of aria-hidden would move all its native children. */}
-            <View style={styles.app} collapsable={false} aria-hidden={isOpen} inert={isOpen}>
+            <View style={styles.app} collapsable={false} aria-hidden={isOpen} inert={isInert}>
                 {children}
             </View>
-            {isOpen && <Scrim isLeaving={isLeaving} fadeMs={RISE_MS} onPress={() => modal.current.close()} />}
             {isOpen && (
-                <Modalize
-                    ref={modal}
-                    adjustToContentHeight
-                    avoidKeyboardLikeIOS
-                    disableScrollIfPossible={false}
-                    modalTopOffset={top + space.lg}
-                    modalStyle={styles.sheet}
-                    withOverlay={false}
-                    openAnimationConfig={{ timing: { duration: RISE_MS } }}
-                    scrollViewProps={{ keyboardShouldPersistTaps: "handled" }}
-                    onOpen={() => setLeaving(false)}
-                    onClose={() => setLeaving(true)}
+                <SheetPanel
+                    topOffset={top + space.lg}
+                    riseMs={RISE_MS}
+                    style={styles.sheet}
                     onClosed={dismissSheets}
                 >
                     {sheets.map(({ key, name, props, answer }, index) => {
@@ -99,7 +83,7 @@ export default function SheetHost({ children }) {
                             </View>
                         );
                     })}
-                </Modalize>
+                </SheetPanel>
             )}
         </>
     );

@@ -43,3 +43,22 @@ export function withHeadKept(sections, head) {
     const data = [...section.data].sort(ascending(({ key }) => key !== head.row));
     return [{ ...section, data }, ...sections.filter((each) => each !== section)];
 }
+
+/** Para enviar as it will be once `draft` is in the log, so that the next row needn't wait for the database. */
+export function withoutDraft(list, draft) {
+    const section = list.sections.find(({ isDue, data }) => isDue && data.some((row) => row.draft === draft));
+    // Only the book knows what follows a section's last row.
+    if (!section || section.data.length === 1) return list;
+    const shorter = {
+        ...section,
+        data: section.data.filter((row) => row.draft !== draft),
+        list: section.list && { ...section.list, sent: section.list.sent + 1 },
+    };
+    const counted = section.isCounted ? 1 : 0;
+    return {
+        ...list,
+        sections: list.sections.map((each) => (each === section ? shorter : each)),
+        dueCount: list.dueCount - counted,
+        doneCount: list.doneCount + counted,
+    };
+}

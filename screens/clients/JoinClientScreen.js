@@ -15,7 +15,7 @@ export default function JoinClientScreen({ navigation, route }) {
     const { client } = route.params;
     const [typed, setTyped] = useState("");
     const suggested = useSuggestedTwins(client);
-    const [found, loadMore] = useClientList(typed);
+    const { clients: found, loadMore } = useClientList(typed);
 
     async function join(other) {
         const id = await joinClients(client.id, other.id);

@@ -4,6 +4,7 @@ import AppText from "../../components/AppText";
 import ExpenseList from "../../components/finance/ExpenseList";
 import ProfitReport from "../../components/finance/ProfitReport";
 import Takings from "../../components/finance/Takings";
+import FloatingButton from "../../components/FloatingButton";
 import Segments from "../../components/inputs/Segments";
 import { page } from "../../components/layout/page";
 import TabScreen from "../../components/layout/TabScreen";
@@ -31,14 +32,15 @@ export default function FinanceScreen({ navigation, route }) {
     }
 
     return (
-        <TabScreen
-            add={tab === "expenses" && { title: "Despesa", label: "Adicionar despesa", onPress: addExpense }}
-        >
+        <TabScreen>
             <View style={page.heading}>
                 <AppText variant="title">Finanças</AppText>
                 <Segments options={TABS} value={tab} onChange={setTab} />
             </View>
             <Content date={date} onDateChange={(chosen) => navigation.setParams({ date: chosen })} />
+            {tab === "expenses" && (
+                <FloatingButton title="Despesa" label="Adicionar despesa" onPress={addExpense} />
+            )}
         </TabScreen>
     );
 }

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { wishDates } from "../../core/birthday";
 import { daysFrom, weekOf } from "../../core/calendar";
 import { joinOutcome } from "../../core/joins";
@@ -22,10 +23,20 @@ import { readBook, writeBook, writeUndoably } from "../runtime/book";
 import { salonClock, useSalonClock } from "../runtime/clock";
 import { ask, choose, confirmThen } from "../runtime/sheets";
 import { showToast } from "../runtime/toast";
-import { PAGE, readThen, usePagedQuery, usePaging, useQuery } from "../runtime/useQuery";
+import { PAGE, readThen, usePaging, useQuery } from "../runtime/useQuery";
 import { withUnseenNotes } from "./notes";
 
-export const useClientList = (typed) => usePagedQuery(searchClients, typed);
+const readClientList = async (sql, typed, limit) => ({
+    clients: await searchClients(sql, typed, limit),
+    isSearch: typed !== "",
+});
+
+/** The last answer's `clients`, whether it `isSearch`, and `loadMore`. */
+export function useClientList(typed) {
+    const [limit, moreAfter] = usePaging();
+    const { clients, isSearch } = useQuery(readClientList, typed, limit) ?? {};
+    return { clients, isSearch, loadMore: useCallback(() => moreAfter(clients), [moreAfter, clients]) };
+}
 
 export const useClientMatches = (typed, limit) => useQuery(searchClients, typed, limit);
 

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { withoutDraft } from "../../core/messaging/sections";
 import { readDueList, ROWS_READ } from "../../data/queries/due";
 import { readBook } from "../runtime/book";
 import { shownClock, useSalonClock } from "../runtime/clock";
@@ -8,6 +9,7 @@ import { choose } from "../runtime/sheets";
 import { useLateQuery, useQuery } from "../runtime/useQuery";
 import { setAlertPreferences } from "./alerts";
 import { endList } from "./messageLists";
+import { useDraftBeingLogged } from "./messageLog";
 import { skipMessages } from "./send";
 
 const useRowsRead = create(() => ROWS_READ);
@@ -23,7 +25,11 @@ function useDueChoices() {
     return { zone, now, remindThrough, sectionsOff, rowsRead: useRowsRead() };
 }
 
-export const useDueList = () => useQuery(readDueList, useDueChoices());
+export function useDueList() {
+    const list = useQuery(readDueList, useDueChoices());
+    const draft = useDraftBeingLogged();
+    return list && draft ? withoutDraft(list, draft) : list;
+}
 
 /** The tab's badge. Reading it also leaves the list at hand for when she opens the tab. */
 export function useDueCount() {

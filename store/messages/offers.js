@@ -7,14 +7,31 @@ import { busyOn, readOfferableDays } from "../../data/queries/freeTimes";
 import { readSituation } from "../../data/queries/situation";
 import { likelyTakers } from "../../data/queries/wishes";
 import { syncNow } from "../account/sync";
-import { useSetup } from "../runtime/book";
-import { salonClock, useSalonClock } from "../runtime/clock";
+import { currentSetup, useSetup } from "../runtime/book";
+import { salonClock, shownClock, useSalonClock } from "../runtime/clock";
 import { ask } from "../runtime/sheets";
-import { useQuery } from "../runtime/useQuery";
+import { readThen, useQuery } from "../runtime/useQuery";
 
 const DAYS_OFFERED = 7;
 
-export const offerMessages = (clientId, visitId) => ask("messages", { clientId, visitId });
+/** "Mensagem". It is read first, so that the sheet is drawn once. */
+export const offerMessages = (clientId, visitId) =>
+    readThen(
+        () => ask("messages", { clientId, visitId }),
+        readOffers,
+        { clientId, visitId },
+        shortestVisit(currentSetup()),
+        shownClock(),
+    );
+
+async function readOffers(sql, place, durationMin, clock) {
+    const week = spanOfDays(clock.zone, clock.today, addDays(clock.today, DAYS_OFFERED - 1));
+    const [situation, freeDays] = await Promise.all([
+        readSituation(sql, place, clock),
+        readOfferableDays(sql, { ...week, durationMin }, clock),
+    ]);
+    return situation && { ...situation, freeDays, clock };
+}
 
 function offerTimesIn(span) {
     // A request may have just taken one of them. The sheet doesn't wait, and follows whatever arrives.
@@ -44,13 +61,7 @@ export function useFreeDays(dates, durationMin, exceptId) {
 
 /** The drafts for "Mensagem": undefined while they are read, and null once the client or the visit is gone. */
 export function useOffers(place) {
-    const clock = useSalonClock();
-    const { templates, ...setup } = useSetup();
-    const situation = useQuery(readSituation, place, clock);
-    const days = useOfferableDays({
-        ...spanOfDays(clock.zone, clock.today, addDays(clock.today, DAYS_OFFERED - 1)),
-        durationMin: shortestVisit(setup),
-    });
-    if (situation === undefined || !days) return undefined;
-    return situation && offersFor({ ...situation, freeDays: days, clock }, templates);
+    const setup = useSetup();
+    const situation = useQuery(readOffers, place, shortestVisit(setup), useSalonClock());
+    return situation && offersFor(situation, setup.templates);
 }

@@ -1,4 +1,5 @@
 // Bottom sheets, as questions that an action can await. components/sheets/SheetHost.js draws them.
+import { Keyboard } from "react-native";
 import { create } from "zustand";
 
 export const useSheets = create(() => ({ sheets: [] }));
@@ -8,6 +9,7 @@ let opened = 0;
 /** Opens the sheet `name` over any other, and resolves to its answer, or to undefined when she closes it. */
 export function ask(name, props) {
     if (useSheets.getState().sheets.some((sheet) => sheet.name === name)) return Promise.resolve(undefined);
+    if (useSheets.getState().sheets.length === 0) Keyboard.dismiss();
     return new Promise((resolve) => {
         function answer(value) {
             useSheets.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.name !== name) }));

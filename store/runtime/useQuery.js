@@ -1,8 +1,19 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect, useState } from "react";
+import { useCallback, useContext, useEffect, useState } from "react";
+import { sharingEqualParts } from "../../core/lists";
 import { useBook } from "./book";
 
-const isNews = (next, last) => (next.error ? next !== last : next.text !== last.text);
+const shownFor = new WeakMap();
+
+/** What to show when `outcome` follows what is `shown`: that same object if nothing has changed. */
+function following(shown, outcome) {
+    if (outcome.error) return outcome;
+    if (shownFor.get(shown) === outcome) return shown;
+    const data = sharingEqualParts(shown.data, outcome.data);
+    const next = data === shown.data && !shown.error ? shown : { data };
+    shownFor.set(next, outcome);
+    return next;
+}
 
 function useAnswer(query, args, canWait) {
     const queries = useBook((state) => state.queries);
@@ -11,22 +22,23 @@ function useAnswer(query, args, canWait) {
     const argsText = JSON.stringify(args);
     const [outcome, setOutcome] = useState({});
     const atHand = queries?.peek(query, argsText);
-    if (atHand && isNews(atHand, outcome)) setOutcome(atHand);
+    const current = atHand ? following(outcome, atHand) : outcome;
+    if (current !== outcome) setOutcome(current);
 
     useEffect(() => {
         if (!queries) return undefined;
         const stops = [
             queries.watch(query, argsText, {
                 isInView: () => !canWait && (screen?.isFocused() ?? true),
-                onOutcome: (next) => setOutcome((last) => (isNews(next, last) ? next : last)),
+                onOutcome: (next) => setOutcome((last) => following(last, next)),
             }),
             screen?.addListener("focus", queries.refresh),
         ];
         return () => stops.forEach((stop) => stop?.());
     }, [queries, query, argsText, screen, canWait]);
 
-    if (outcome.error) throw outcome.error;
-    return outcome.data;
+    if (current.error) throw current.error;
+    return current.data;
 }
 
 /**
@@ -66,7 +78,7 @@ export const PAGE = 30;
 /** A query's limit, and a function that raises it when the rows that it is given have reached it. */
 export function usePaging() {
     const [limit, setLimit] = useState(PAGE);
-    return [limit, (rows) => rows?.length === limit && setLimit(limit * 2)];
+    return [limit, useCallback((rows) => rows?.length === limit && setLimit(limit * 2), [limit])];
 }
 
 /** For a query whose last argument is a limit: its rows so far, and a function that asks for more. */

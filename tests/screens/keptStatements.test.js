@@ -5,9 +5,10 @@ function open() {
     const database = keepingStatements({
         async prepareAsync() {
             const statement = {
-                async executeAsync([value]) {
+                getColumnNamesAsync: async () => ["value"],
+                async executeForRawResultAsync([value]) {
                     if (value instanceof Error) throw value;
-                    statement.rows = [value];
+                    statement.rows = [[value]];
                     return { getAllAsync: async () => statement.rows };
                 },
                 finalizeAsync: jest.fn(async () => {}),
@@ -17,7 +18,11 @@ function open() {
         },
         async closeAsync() {},
     });
-    return { statements, database, ask: (value) => database.getAllAsync("SELECT ?", [value]) };
+    return {
+        statements,
+        database,
+        ask: async (value) => (await database.getAllAsync("SELECT ?", [value])).map((row) => row.value),
+    };
 }
 
 test("a statement is prepared once, is never shared by calls that overlap, and ends with the database", async () => {
