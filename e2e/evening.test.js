@@ -195,7 +195,7 @@ test("five rows are in view, and neither an undo nor a row from another phone ta
     await her.sees("0 de 13 feitas hoje");
     assert.deepEqual(await her.find("button", "Enviar para Bruna Lima").boundingBox(), thumb);
     await her.tap(her.find("button", "Ver horário").first());
-    await her.sees("Agendamento");
+    await her.sees("Horário");
 });
 
 test("a section can be skipped whole, brought back, and turned off and on", async (t) => {

@@ -1,4 +1,5 @@
 // The undo bar stands for her last action, and for nothing older.
+import assert from "node:assert/strict";
 import { test } from "node:test";
 import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at } from "../tests/support/samples.js";
@@ -36,4 +37,14 @@ test("Desmarcou, Devolvi and Desfazer on a visit's own screen leave its deposit"
     await her.tap("Desfazer");
     await her.sees("Sinal de R$ 30,00");
     await her.seesNo(/^Devolução/);
+});
+
+test("the PIX sheet offers no Desfazer for what she did before opening it", async (t) => {
+    const { her } = await owner(t, { records: booked() });
+    await openTomorrows(her);
+    await her.send("Enviar lembrete");
+    await her.find("button", "Desfazer").waitFor();
+    await her.tap("Cobrar com Pix");
+    await her.find("button", /^Copiar/).waitFor();
+    assert.equal(await her.find("button", "Desfazer").count(), 0);
 });

@@ -1,4 +1,5 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { undoLastAction } from "../../store/runtime/book";
 import { forgetLastAction, useLastAction } from "../../store/runtime/lastAction";
@@ -11,7 +12,7 @@ import { page } from "./page";
 import { inRow } from "./Row";
 
 /** Names her last action, and takes it back. */
-export function UndoCard() {
+function UndoCard() {
     const last = useLastAction();
     if (!last) return null;
     return (
@@ -21,6 +22,13 @@ export function UndoCard() {
             <IconButton icon="close" label="Fechar aviso" onPress={forgetLastAction} />
         </Card>
     );
+}
+
+/** For what she does in a sheet, which covers the bar. */
+export function SheetUndo() {
+    const last = useLastAction();
+    const [beforeSheet] = useState(last);
+    return last !== beforeSheet && <UndoCard />;
 }
 
 /** At the foot of every screen, for what she did on it. It is below the content, so that no row moves when it comes. */

@@ -13,7 +13,7 @@ import { useSetup } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
 import Button from "../Button";
 import Row, { inRow } from "../layout/Row";
-import { UndoCard } from "../layout/UndoBar";
+import { SheetUndo } from "../layout/UndoBar";
 import SendButton from "../messages/SendButton";
 import Note from "../Note";
 import Notice from "../Notice";
@@ -86,7 +86,7 @@ export default function ChargeSheet({ visitId, answer }) {
                     />
                 )}
             </AmountField>
-            <UndoCard />
+            <SheetUndo />
             {amountCents && (
                 <ChargeActions draft={chargeDraft([visit], now, amountCents)} sent={sent} answer={answer} />
             )}

@@ -3,7 +3,7 @@ import { letSeriesEnd, renewSeries, useSeriesToRenew } from "../../store/agenda/
 import { useSalonClock } from "../../store/runtime/clock";
 import Button from "../Button";
 import ItemCard from "../ItemCard";
-import { UndoCard } from "../layout/UndoBar";
+import { SheetUndo } from "../layout/UndoBar";
 import SheetFrame from "./SheetFrame";
 
 export default function RenewalSheet({ answer }) {
@@ -39,7 +39,7 @@ export default function RenewalSheet({ answer }) {
                     }
                 />
             ))}
-            <UndoCard />
+            <SheetUndo />
         </SheetFrame>
     );
 }

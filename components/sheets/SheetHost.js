@@ -1,5 +1,5 @@
 import { useDeferredValue } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissSheets, useSheets } from "../../store/runtime/sheets";
 import { radius, space } from "../../theme";

@@ -26,7 +26,7 @@ import { skipMessages } from "../../store/messages/send";
 import { useZone } from "../../store/runtime/book";
 import { useSalonClock } from "../../store/runtime/clock";
 
-const TITLE = "Agendamento";
+const TITLE = "Horário";
 
 function NextStep({ draft, label, ...button }) {
     return draft ? <SendButton draft={draft} title={label} /> : <Button kind="primary" {...button} />;

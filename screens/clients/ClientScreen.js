@@ -87,7 +87,7 @@ function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
                 {Boolean(client.notes) && <Note>{client.notes}</Note>}
                 <OtherNotes record={client} />
             </Card>
-            <Row wrap style={{ justifyContent: "space-around" }}>
+            <Row wrap style={{ justifyContent: "space-around", alignItems: "flex-start" }}>
                 <Shortcut icon="calendar-outline" title="Agendar" onPress={book} />
                 <Shortcut
                     isChat
