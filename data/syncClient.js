@@ -8,7 +8,7 @@ import { byServerClock, readSyncState } from "./writes.js";
 const TOO_LARGE = 413;
 
 /** Each commit rewrites and flushes much of every index, so a long pull commits this many pages at a time. */
-export const PAGES_A_COMMIT = 10;
+export const PAGES_A_COMMIT = 20;
 
 /** A page commits with its cursor. */
 async function applyPage(tx, { sent, reply, receivedAt }) {
