@@ -48,7 +48,11 @@ async function serverStorageFrom(fixture) {
 }
 
 /** The amounts that each fixture's totals or payments stand for. */
-const AMOUNTS = { "format-1": [8000], "format-2": [1000, 2000, 8000] };
+const AMOUNTS = {
+    "format-1": [8000],
+    "format-2": [1000, 2000, 8000],
+    "format-3": [-1500, 1000, 16000, 2000, 2500, 3500, 4000, 4500, 8000, 8000],
+};
 
 const amountsOn = async (book) => (await contentsOf(book)).payment.map(({ cents }) => cents).sort();
 
@@ -130,7 +134,8 @@ for (const fixture of readdirSync(FIXTURES)) {
     const expected = JSON.parse(readFileSync(join(FIXTURES, fixture, "expected.json")));
 
     // She has rewritten the thank-you. The other templates are her own, or the defaults of their release.
-    for (const template of [...expected.phone.messageTemplate, ...expected.server.map(({ data }) => data)])
+    const onServer = expected.server.filter(({ type }) => type === "messageTemplate");
+    for (const template of [...expected.phone.messageTemplate, ...onServer.map(({ data }) => data)])
         if (template.body && !isOwn(template) && template.kind !== "thanks")
             template.body = kindOf(template).body;
 
@@ -158,7 +163,7 @@ for (const fixture of readdirSync(FIXTURES)) {
         ).body;
         const { records } = (await server.call("POST /sync", { cursor: 0 }, { token })).body;
 
-        const payments = records.filter(({ type }) => type === "payment");
+        const payments = records.filter(({ type, deleted }) => type === "payment" && !deleted);
         assert.deepEqual(byKey(records), { ...byKey(payments), ...byKey(expected.server) });
         assert.deepEqual(payments.map(({ data }) => data.cents).sort(), AMOUNTS[fixture]);
         assert.equal((await server.call(`GET /public/${expected.slug}`)).body.name, "Studio Bela");
