@@ -95,6 +95,20 @@ test("the agenda offers to renew the series that are ending, and she can let one
     );
 });
 
+test("a regular's page leads with her next visits and her history, and keeps the later ones a tap away", async (t) => {
+    const weekly = range(5).map((week) =>
+        appointment(`w${week}`, "conceicao", at(`${dayFromNow(1 + 7 * week)} 09:00`)),
+    );
+    const { her } = await owner(t, { records: [booked()[0], came("09:00"), ...weekly] });
+    await her.tab("Clientes");
+    await her.tap(/^Conceição/);
+    await her.sees("Ontem, às 9h");
+    await her.sees("Amanhã, às 9h");
+    assert.equal(await her.text("Agendado").count(), 2);
+    await her.tap("Ver mais 3 horários à frente");
+    await eventually(async () => assert.equal(await her.text("Agendado").count(), 5));
+});
+
 test("a walk-in paid in cash takes three taps, and Concluir can add a service", async (t) => {
     const beard = wire("service", "beard", { name: "Barba", durationMin: 30, priceCents: 3500 });
     const { her, salon } = await owner(t, {

@@ -95,8 +95,23 @@ export const debtsOf = (sql, clientId) =>
         clientId,
     );
 
-export const clientVisits = (sql, clientId, limit) =>
-    sql.records(`${VISITS} WHERE a.clientId = ? ORDER BY a.start DESC LIMIT ?`, clientId, limit);
+/** Latest first, after skipping some. */
+export const clientVisits = (sql, clientId, limit, skipped = 0) =>
+    sql.records(
+        `${VISITS} WHERE a.clientId = ? ORDER BY a.start DESC LIMIT ? OFFSET ?`,
+        clientId,
+        limit,
+        skipped,
+    );
+
+export const countVisitsFrom = async (sql, clientId, from) =>
+    (
+        await sql.row(
+            "SELECT count(*) AS count FROM appointment WHERE clientId = ? AND start >= ?",
+            clientId,
+            from,
+        )
+    ).count;
 
 export const OF_A_CURRENT_CLIENT =
     "EXISTS (SELECT 1 FROM client c WHERE c.id = a.clientId AND c.deletedAt IS NULL)";

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import VisitTags from "../../components/agenda/VisitTags";
 import AppText from "../../components/AppText";
+import Button from "../../components/Button";
 import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
 import ClientMoney from "../../components/finance/ClientMoney";
@@ -30,7 +31,7 @@ import { labelOf } from "../../core/messaging/kinds";
 import { repeatsOf } from "../../core/messaging/stamps";
 import { formatMoney } from "../../core/money";
 import { phoneWords } from "../../core/phone";
-import { capitalize } from "../../core/text";
+import { capitalize, countOf } from "../../core/text";
 import { serviceWords } from "../../core/visits";
 import { suggestStart } from "../../store/agenda/agenda";
 import { askForWish } from "../../store/agenda/wishes";
@@ -54,7 +55,7 @@ const SentMessage = ({ message, history }) => (
     </Card>
 );
 
-function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
+function ClientPage({ client, debts, visits, laterCount, payments, messages, moreAfter, showLater }) {
     const navigation = useNavigation();
     const { zone, today } = useSalonClock();
     const [tab, setTab] = useState("visits");
@@ -105,6 +106,14 @@ function ClientPage({ client, debts, visits, payments, messages, moreAfter }) {
 
             <StampCard draft={birthday} />
             <Segments options={TABS} value={tab} onChange={setTab} />
+            {tab === "visits" && laterCount > 0 && (
+                <Button
+                    title={`Ver mais ${countOf(laterCount, "horário")} à frente`}
+                    kind="plain"
+                    small
+                    onPress={showLater}
+                />
+            )}
         </Column>
     );
 

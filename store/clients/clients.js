@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { wishDates } from "../../core/birthday";
 import { daysFrom, weekOf } from "../../core/calendar";
 import { joinOutcome } from "../../core/joins";
@@ -6,6 +6,7 @@ import { formatMoney } from "../../core/money";
 import { formatPhone, phoneWords } from "../../core/phone";
 import { Refusal } from "../../core/refusal";
 import { countOf } from "../../core/text";
+import { spanOfDays } from "../../core/time";
 import * as edits from "../../data/edits/clients";
 import { mergeClient } from "../../data/edits/joins";
 import {
@@ -18,7 +19,7 @@ import {
 import { clientPayments } from "../../data/queries/finance";
 import { clientToJoin, suggestedTwins } from "../../data/queries/joins";
 import { clientMessages } from "../../data/queries/messages";
-import { clientVisits, debtsOf } from "../../data/queries/visits";
+import { clientVisits, countVisitsFrom, debtsOf } from "../../data/queries/visits";
 import { readBook, writeBook, writeUndoably } from "../runtime/book";
 import { salonClock, useSalonClock } from "../runtime/clock";
 import { ask, choose, confirmThen } from "../runtime/sheets";
@@ -40,24 +41,35 @@ export function useClientList(typed) {
 
 export const useClientMatches = (typed, limit) => useQuery(searchClients, typed, limit);
 
-async function readClientPage(sql, id, today, limit) {
+/** A fixed time would put six months of visits above her next one and her history. */
+const VISITS_AHEAD = 2;
+
+async function readClientPage(sql, id, { zone, today }, limit, showsLater) {
+    const ahead = showsLater ? 0 : await countVisitsFrom(sql, id, spanOfDays(zone, today).from);
+    const laterCount = Math.max(0, ahead - VISITS_AHEAD);
     const [client, debts, visits, payments, messages] = await Promise.all([
         clientById(sql, id, today),
         debtsOf(sql, id),
-        clientVisits(sql, id, limit),
+        clientVisits(sql, id, limit, laterCount),
         clientPayments(sql, id, limit),
         clientMessages(sql, id, limit),
     ]);
-    return { client, debts, visits, payments, messages };
+    return { client, debts, visits, laterCount, payments, messages };
 }
 
 /** Read at once, so that her page is drawn once. `moreAfter(rows)` asks for more of any of its lists. */
 export function useClientPage(id) {
     const [limit, moreAfter] = usePaging();
-    return { ...useQuery(readClientPage, id, useSalonClock().today, limit), moreAfter };
+    const [showsLater, setShowsLater] = useState(false);
+    const { zone, today } = useSalonClock();
+    const page = useQuery(readClientPage, id, { zone, today }, limit, showsLater);
+    return { ...page, moreAfter, showLater: () => setShowsLater(true) };
 }
 
-export const withClientPage = (id, show) => readThen(show, readClientPage, id, salonClock().today, PAGE);
+export function withClientPage(id, show) {
+    const { zone, today } = salonClock();
+    return readThen(show, readClientPage, id, { zone, today }, PAGE, false);
+}
 
 export const usePhoneOwners = (phone) => useQuery(clientsWithPhone, phone) ?? [];
 
