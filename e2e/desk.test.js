@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "../core/lists.js";
+import { QUIET_MS } from "../data/liveQueries.js";
 import { eventually } from "../tests/support/eventually.js";
 import { appointment, booked, client, dayFromNow, tomorrowAt } from "../tests/support/salon.js";
 import { at } from "../tests/support/samples.js";
@@ -105,4 +106,30 @@ test("a message in her history is taken back however many times she opened it", 
     await her.tap("Mensagens", "tab");
     await her.tap(her.find("button", "Não enviei").first());
     await her.sees("Nenhuma mensagem ainda");
+});
+
+test("a notice made just before she opens the tab is first, not under the row that used to be", async (t) => {
+    const { her } = await owner(t, {
+        records: [
+            ...booked(),
+            client("bia", "Bia", "+5521900000001"),
+            appointment("early", "bia", tomorrowAt("09:00")),
+        ],
+    });
+    await her.tab("Mensagens, 2 para enviar");
+    await her.tab("Agenda");
+    await openTomorrows(her);
+    await her.tap("Remarcar");
+    await her.fill({ Início: "16:00" });
+    // Screens out of view are read again on a timer, which a slow phone may not have reached.
+    await her.page.evaluate((quiet) => {
+        const start = setTimeout;
+        window.setTimeout = (work, ms, ...rest) => start(work, ms === quiet ? 60_000 : ms, ...rest);
+    }, QUIET_MS);
+    await her.tap("Salvar");
+    await her.find("button", "Avisar pelo WhatsApp").waitFor();
+    await her.tap("Voltar");
+    await her.tab("Mensagens");
+    await her.sees("Avisos");
+    assert.match((await her.send(her.find("button", /^Enviar para/).first())).text, /foi remarcado/);
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText";
@@ -27,6 +26,7 @@ import {
     useDueList,
 } from "../../store/messages/due";
 import { usePreferences } from "../../store/runtime/preferences";
+import { useIsCaughtUp } from "../../store/runtime/useQuery";
 import { size, space } from "../../theme";
 
 /** The sections, with the row under her thumb kept first for as long as she stays on this tab. */
@@ -34,10 +34,10 @@ function useSteadySections(sections = [], firstKey) {
     const [head, setHead] = useState(null);
     // The section that she was sent here for may not have been read yet.
     const [awaited, setAwaited] = useState(firstKey);
-    const isFocused = useIsFocused();
+    const isCaughtUp = useIsCaughtUp();
     const steady = withHeadKept(sections, awaited ? { section: awaited } : head);
     const first =
-        isFocused && steady[0]?.isDue ? { section: steady[0].key, row: steady[0].data[0].key } : null;
+        isCaughtUp && steady[0]?.isDue ? { section: steady[0].key, row: steady[0].data[0].key } : null;
     if (first?.row !== head?.row) setHead(first);
     if (awaited && first?.section === awaited) setAwaited(null);
     return steady;

@@ -1,7 +1,7 @@
-import { NavigationContext } from "@react-navigation/native";
+import { NavigationContext, useFocusEffect } from "@react-navigation/native";
 import { useCallback, useContext, useEffect, useState } from "react";
 import { sharingEqualParts } from "../../core/lists";
-import { useBook } from "./book";
+import { readBook, useBook } from "./book";
 
 const shownFor = new WeakMap();
 
@@ -71,6 +71,20 @@ export async function readThen(show, query, ...args) {
     });
     show();
     setTimeout(stop);
+}
+
+/** Whether this screen is in view and has read what changed while it wasn't. Call it after the screen's queries. */
+export function useIsCaughtUp() {
+    const [isCaughtUp, setCaughtUp] = useState(false);
+    useFocusEffect(
+        useCallback(() => {
+            let isInView = true;
+            // Reads take turns, so this one comes after those that the focus has started.
+            readBook(() => setCaughtUp(isInView));
+            return () => setCaughtUp((isInView = false));
+        }, []),
+    );
+    return isCaughtUp;
 }
 
 export const PAGE = 30;
