@@ -2,7 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { NO_BIRTHDAY } from "../../core/birthday.js";
 import { weekOf } from "../../core/calendar.js";
-import { completeVisit, deleteAppointment, saveAppointment, setStatus } from "../../data/edits/appointments.js";
+import {
+    completeVisit,
+    deleteAppointment,
+    saveAppointment,
+    setStatus,
+} from "../../data/edits/appointments.js";
 import { deleteClient, saveClient } from "../../data/edits/clients.js";
 import { mergeClient } from "../../data/edits/joins.js";
 import { removeService, saveService } from "../../data/edits/setup.js";
