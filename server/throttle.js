@@ -42,3 +42,12 @@ export async function countAttempt(db, { subject, windowMs, limits }) {
     await forgetAttempt(db, id);
     throw late;
 }
+
+/** Counts an attempt and runs `work(id)`. One that the server was too busy to try doesn't count. */
+export async function asAttempt(db, limits, work) {
+    const id = await countAttempt(db, limits);
+    return work(id).catch(async (error) => {
+        if (error.status === 503) await forgetAttempt(db, id);
+        throw error;
+    });
+}

@@ -4,7 +4,7 @@ import { Refusal } from "../../core/refusal.js";
 import { HOUR, MINUTE } from "../../core/time.js";
 import { dropDeletedPages } from "../database.js";
 import { hashPassword, passwordMatches } from "../secrets.js";
-import { countAttempt, forgetAttempt, forgetSubjects } from "../throttle.js";
+import { asAttempt, forgetAttempt, forgetSubjects } from "../throttle.js";
 import { accountGone, endOtherSessions, retireTokens, startSession } from "./sessions.js";
 
 const TOO_MANY = "Muitas tentativas. Espere 15 minutos ou redefina a senha.";
@@ -28,18 +28,17 @@ export const withAccountLock = (db, ownerId, work) =>
         return work(trx, account);
     });
 
-export const countSignUp = (db, address) =>
-    countAttempt(db, {
-        subject: address,
-        windowMs: HOUR,
-        limits: [
-            {
-                key: `signup ${address}`,
-                max: 40,
-                message: "Muitas contas foram criadas desta conexão. Tente de novo em uma hora.",
-            },
-        ],
-    });
+export const signUpLimits = (address) => ({
+    subject: address,
+    windowMs: HOUR,
+    limits: [
+        {
+            key: `signup ${address}`,
+            max: 40,
+            message: "Muitas contas foram criadas desta conexão. Tente de novo em uma hora.",
+        },
+    ],
+});
 
 export async function signUp(db, { email, password }) {
     const account = await db
@@ -59,8 +58,8 @@ export async function signUp(db, { email, password }) {
 }
 
 /** The account, if this is its password. Wrong guesses share one set of limits, wherever they are made. */
-async function accountWithPassword(db, { email, password }, address) {
-    const attempt = await countAttempt(db, {
+function accountWithPassword(db, { email, password }, address) {
+    const limits = {
         subject: email,
         windowMs: 15 * MINUTE,
         limits: [
@@ -68,16 +67,13 @@ async function accountWithPassword(db, { email, password }, address) {
             { key: `signin ${email}`, max: 50, message: TOO_MANY },
             { key: `signin ${address}`, max: 100, message: TOO_MANY },
         ],
-    });
-    const account = await findAccount(db, email);
-    const matches = await passwordMatches(password, account?.password_hash).catch(async (error) => {
-        // A busy server has checked no guess.
+    };
+    return asAttempt(db, limits, async (attempt) => {
+        const account = await findAccount(db, email);
+        if (!(await passwordMatches(password, account?.password_hash))) return null;
         await forgetAttempt(db, attempt);
-        throw error;
+        return account;
     });
-    if (!matches) return null;
-    await forgetAttempt(db, attempt);
-    return account;
 }
 
 export async function signIn(db, credentials, address) {

@@ -6,7 +6,8 @@ import {
     signUpForm,
 } from "../../core/forms/account.js";
 import { loggable, parseInput } from "../errors.js";
-import { changePassword, countSignUp, deleteAccount, signIn, signUp } from "./accounts.js";
+import { asAttempt } from "../throttle.js";
+import { changePassword, deleteAccount, signIn, signUp, signUpLimits } from "./accounts.js";
 import { completeReset, countResetRequest, issueResetCode } from "./reset.js";
 import { endSession, requireSession } from "./sessions.js";
 
@@ -15,8 +16,8 @@ export async function accountRoutes(app, { db, mailCode, limitsSignUps }) {
 
     app.post("/auth/signup", async (request) => {
         const form = parseInput(signUpForm, request.body);
-        if (limitsSignUps) await countSignUp(db, request.address);
-        return signUp(db, form);
+        const create = () => signUp(db, form);
+        return limitsSignUps ? asAttempt(db, signUpLimits(request.address), create) : create();
     });
 
     app.post("/auth/signin", (request) => signIn(db, parseInput(signInForm, request.body), request.address));

@@ -7,19 +7,18 @@ import { requireSession } from "../accounts/sessions.js";
 import { AS_PAGE } from "../errors.js";
 import { lanes } from "../lanes.js";
 import { digest, newToken } from "../secrets.js";
-import { countAttempt } from "../throttle.js";
+import { asAttempt, countAttempt } from "../throttle.js";
 import { writeWorkbook } from "./workbook.js";
 
 const LINK_MINUTES = 10;
 const LONGEST_QUEUE = 4;
 const TOO_MANY = "Você já baixou os seus dados muitas vezes. Tente de novo em uma hora.";
 
-const countExport = (db, ownerId, step, max) =>
-    countAttempt(db, {
-        subject: ownerId,
-        windowMs: HOUR,
-        limits: [{ key: `export ${step} ${ownerId}`, max, message: TOO_MANY }],
-    });
+const exportLimits = (ownerId, step, max) => ({
+    subject: ownerId,
+    windowMs: HOUR,
+    limits: [{ key: `export ${step} ${ownerId}`, max, message: TOO_MANY }],
+});
 
 /** It goes through a file, so that a slow download holds neither memory nor the next salon's turn. */
 async function workbookStream(db, ownerId) {
@@ -36,7 +35,7 @@ export async function exportRoutes(app, { db }) {
     const inTurn = lanes(1);
 
     app.post("/export", { onRequest: requireSession(db) }, async ({ session }) => {
-        await countExport(db, session.owner_id, "link", 10);
+        await countAttempt(db, exportLimits(session.owner_id, "link", 10));
         const token = newToken();
         await db.deleteFrom("export_links").where("expires_at", "<=", Date.now()).execute();
         await db
@@ -59,8 +58,9 @@ export async function exportRoutes(app, { db }) {
             .executeTakeFirst();
         if (!link)
             throw new Refusal("Este link venceu. Toque de novo em Baixar meus dados.", { status: 404 });
-        await countExport(db, link.owner_id, "file", 30);
-        const stream = await inTurn(LONGEST_QUEUE, () => workbookStream(db, link.owner_id));
+        const stream = await asAttempt(db, exportLimits(link.owner_id, "file", 30), () =>
+            inTurn(LONGEST_QUEUE, () => workbookStream(db, link.owner_id)),
+        );
         return reply
             .headers({
                 "cache-control": "no-store",

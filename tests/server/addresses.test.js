@@ -53,11 +53,11 @@ test("one address gets 40 sign-ups an hour, however many it sends at once", asyn
             )
         ).status;
     const statuses = await Promise.all(range(300).map((index) => signUp(`flood${index}`, "192.0.2.1")));
-    // Simultaneous attempts may refuse each other below the limit, and a refused one doesn't count.
+    // Simultaneous attempts may refuse each other below the limit, or find the server busy. Neither counts.
     for (const index of range(41)) statuses.push(await signUp(`later${index}`, "::ffff:192.0.2.1"));
     assert.deepEqual(
-        [200, 429].map((wanted) => statuses.filter((status) => status === wanted).length),
-        [40, 301],
+        [statuses.filter((status) => ![429, 503].includes(status)), statuses.at(-1)],
+        [Array(40).fill(200), 429],
     );
     assert.equal(await signUp("neighbour", "192.0.2.2"), 200);
 });
