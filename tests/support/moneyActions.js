@@ -36,11 +36,15 @@ export async function bookRegulars(book) {
 /** `[edit, ...args]` for each thing that she might do next: those with a Desfazer, and the `final` ones. */
 export async function possibleActions(book, random) {
     const { client: clients, payment: payments } = await contentsOf(book);
-    const anyClient = () => random.pick(clients.filter(({ deletedAt }) => !deletedAt)).id;
+    // By name, since ids are random and a seed must replay.
+    const current = sortedBy(
+        clients.filter(({ deletedAt }) => !deletedAt),
+        ({ name }) => name,
+    );
     const visits = await allVisits(book);
     const { id, clientId } = random.pick(visits);
     const hers = visits.filter((visit) => visit.clientId === clientId).map((visit) => visit.id);
-    const other = anyClient();
+    const other = random.pick(current).id;
     const sum = { method: random.pick(["pix", "cash"]), amountCents: random.pick([1000, 3000, 8000, 12000]) };
     const money = random.pick(["credit", "kept", "returned"]);
     return {
