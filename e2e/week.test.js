@@ -163,12 +163,14 @@ test("Maria Silva is found among her namesakes, and a repeated name is asked abo
     await her.tap("Agendar às 9h");
     await her.fill({ Cliente: "maria silva" });
     await her.sees(/^Há mais/);
-    assert.match(
-        await her
-            .find("button", /^Maria/)
-            .first()
-            .innerText(),
-        /\sMaria Silva$/,
+    await eventually(async () =>
+        assert.match(
+            await her
+                .find("button", /^Maria/)
+                .first()
+                .innerText(),
+            /\sMaria Silva$/,
+        ),
     );
     await her.tap(/^Adicionar “/);
     await her.tap("Novo serviço");
