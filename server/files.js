@@ -11,7 +11,6 @@ const PAGE_FILES = [
     ["/paginas/style.css", own("public/style.css"), "text/css; charset=utf-8"],
     ["/paginas/booking.js", own("public/booking.js"), SCRIPT],
     ["/paginas/pix.js", own("public/pix.js"), SCRIPT],
-
     [
         "/paginas/montserrat.woff2",
         ofPackage("@fontsource/montserrat/files/montserrat-latin-600-normal.woff2"),

@@ -1,31 +1,23 @@
-<!doctype html>
-<html lang="pt-BR">
-    <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="theme-color" content="#F79489" />
-        <meta name="robots" content="noindex" />
-        <title>{{name}} · Seu horário</title>
-        <link rel="icon" href="data:," />
-        <link rel="stylesheet" href="/paginas/style.css" />
-    </head>
-    <body>
-        <header>
-            <p>Seu horário</p>
-            <h1>{{name}}</h1>
-        </header>
-        <main>
-            <h2>{{heading}}</h2>
-            <p class="centered lines">{{details}}</p>
-            <form method="post" class="stack">
-                <input type="hidden" name="shown" value="{{shown}}" />
-                <button class="{{hideYes}}" name="answer" value="yes">Confirmo</button>
-                <button class="second {{hideNo}}" name="answer" value="no">Não vou poder</button>
-            </form>
-            <nav class="stack">
-                <a class="second {{hideChat}}" href="{{chat}}">Falar no WhatsApp</a>
-                <a class="second {{hideBooking}}" href="{{booking}}">Escolher outro horário</a>
-            </nav>
-        </main>
-    </body>
-</html>
+<head>
+    <meta name="robots" content="noindex" />
+    <title>{{name}} · Seu horário</title>
+</head>
+<body>
+    <header>
+        <p>Seu horário</p>
+        <h1>{{name}}</h1>
+    </header>
+    <main>
+        <h2>{{heading}}</h2>
+        <p class="centered lines">{{details}}</p>
+        <form method="post" class="stack">
+            <input type="hidden" name="shown" value="{{shown}}" />
+            <button class="{{hideYes}}" name="answer" value="yes">Confirmo</button>
+            <button class="second {{hideNo}}" name="answer" value="no">Não vou poder</button>
+        </form>
+        <nav class="stack">
+            <a class="second {{hideChat}}" href="{{chat}}">Falar no WhatsApp</a>
+            <a class="second {{hideBooking}}" href="{{booking}}">Escolher outro horário</a>
+        </nav>
+    </main>
+</body>
