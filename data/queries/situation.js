@@ -22,36 +22,37 @@ import {
     visitsDuring,
 } from "./visits.js";
 
+/** `{ visit, sameDay }`: the visit with the `repeats` of its series and its client's `next`, and the visits of its day. */
+async function withItsDay(sql, visit, { zone, now }) {
+    const [sameDay, later] = await Promise.all([
+        visitsDuring(sql, spanOfDays(zone, dateIn(zone, visit.start))),
+        followsSeries(visit) ? laterInSeries(sql, visit) : [],
+        addNextVisits(sql, [visit.client], now),
+    ]);
+    return { visit: { ...visit, repeats: later.filter(followsSeries) }, sameDay };
+}
+
 /**
  * A visit with its `payments` as she entered them, the `notices` about it, and the others that a message may also
  * name: those of its day, and those charged with it.
  */
-export async function visitInContext(sql, id, { zone, now }) {
+export async function visitInContext(sql, id, clock) {
     const visit = await visitById(sql, id);
     if (!visit) return { visit };
     const clientIds = [visit.client, ...visit.formerClients].map((client) => client.id);
-    const [payments, sameDay, namedWith, notices, later] = await Promise.all([
+    const [day, payments, namedWith, notices] = await Promise.all([
+        withItsDay(sql, visit, clock),
         paymentsAsEntered(
             sql,
             visit.payments.map((payment) => payment.id),
         ),
-        visitsDuring(sql, spanOfDays(zone, dateIn(zone, visit.start))),
         visitsByIds(
             sql,
             visit.messages.filter(isCharge).flatMap(({ about }) => about.map((subject) => subject.id)),
         ),
-        noticesOfClients(sql, clientIds, now),
-        laterInSeries(sql, visit),
-        addNextVisits(sql, [visit.client], now),
+        noticesOfClients(sql, clientIds, clock.now),
     ]);
-    visit.repeats = followsSeries(visit) ? later.filter(followsSeries) : [];
-    return {
-        visit,
-        payments,
-        sameDay,
-        namedWith,
-        notices: notices.filter((draft) => subjectIn(draft, visit)),
-    };
+    return { ...day, payments, namedWith, notices: notices.filter((draft) => subjectIn(draft, visit)) };
 }
 
 /** The next visit or else the latest, in its context, to fill a template's preview. */
@@ -62,29 +63,23 @@ export async function exampleVisit(sql, clock) {
     return visit ? visitInContext(sql, visit.id, clock) : {};
 }
 
-/** What "Mensagem" needs to know of a client, from her page or from the visit `visitId`. */
-export async function readSituation(sql, { clientId, visitId }, clock) {
-    const [client, last] = await Promise.all([
-        clientById(sql, clientId, clock.today),
-        lastVisitOf(sql, clientId, clock),
+async function situationOfClient(sql, { client, last }, clock) {
+    const [next, notices, unpaid] = await Promise.all([
+        client.next && visitById(sql, client.next.id),
+        noticesOfClients(sql, [client.id], clock.now),
+        debtsOf(sql, client.id),
     ]);
-    if (!client) return null;
-    await addNextVisits(sql, [client], clock.now);
-    const { visit, sameDay, notices } = await visitInContext(sql, visitId ?? client.next?.id ?? null, clock);
-    if (!visitId) {
-        const [hers, unpaid] = await Promise.all([
-            noticesOfClients(sql, [clientId], clock.now),
-            debtsOf(sql, clientId),
-        ]);
-        return {
-            client,
-            visit,
-            sameDay,
-            served: last && { ...last, client },
-            unpaid,
-            notices: hers.filter((draft) => !settlingStamp(draft)),
-        };
-    }
+    return {
+        client,
+        ...(next ? await withItsDay(sql, next, clock) : { visit: null }),
+        served: last && { ...last, client },
+        unpaid,
+        notices: notices.filter((draft) => !settlingStamp(draft)),
+    };
+}
+
+async function situationOfVisit(sql, id, { client, last }, clock) {
+    const { visit, sameDay, notices } = await visitInContext(sql, id, clock);
     if (!visit) return null;
     const isServed = isOn(visit) && !isUpcoming(visit, clock.now);
     return {
@@ -93,6 +88,19 @@ export async function readSituation(sql, { clientId, visitId }, clock) {
         sameDay,
         served: isServed ? { ...(last?.id === visit.id && last), ...visit } : undefined,
         unpaid: [visit].filter((each) => isChargeable(each) && each.status !== "cancelled"),
-        notices: notices.filter((draft) => draft.client.id === clientId),
+        notices: notices.filter((draft) => draft.client.id === client.id),
     };
+}
+
+/** What "Mensagem" needs to know of a client, from her page or from the visit `visitId`. */
+export async function readSituation(sql, { clientId, visitId }, clock) {
+    const [client, last] = await Promise.all([
+        clientById(sql, clientId, clock.today),
+        lastVisitOf(sql, clientId, clock),
+    ]);
+    if (!client) return null;
+    await addNextVisits(sql, [client], clock.now);
+    return visitId
+        ? situationOfVisit(sql, visitId, { client, last }, clock)
+        : situationOfClient(sql, { client, last }, clock);
 }

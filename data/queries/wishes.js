@@ -27,9 +27,7 @@ export async function wishesOn(sql, zone, first, last = "9999") {
     return wishes.filter((wish) => !wish.starts.some((start) => isWished(wish, start, zone)));
 }
 
-/** The Vagou drafts, due or not, from the date `first` to `last`. */
-export async function readVacancies(sql, clock, first = clock.today, last) {
-    const wishes = await wishesOn(sql, clock.zone, first, last);
+async function vacanciesOf(sql, wishes, clock) {
     const days = [...groupBy(wishes, ({ date }) => date)].map(async ([date, ofDay]) => {
         const { from, to } = spanOfDays(clock.zone, date);
         const [salon, freed] = await Promise.all([
@@ -46,14 +44,18 @@ export async function readVacancies(sql, clock, first = clock.today, last) {
     return (await Promise.all(days)).flat();
 }
 
+/** The Vagou drafts, due or not, from the date `first` to `last`. */
+export const readVacancies = async (sql, clock, first = clock.today, last) =>
+    vacanciesOf(sql, await wishesOn(sql, clock.zone, first, last), clock);
+
 /** Whom to offer free times to, as `{ client, why, about }`: those who wait for these days, then those who are due back. */
 export async function likelyTakers(sql, { from, to }, clock, limit) {
     const dates = [from, toMs(to) - 1].map((instant) => dateIn(clock.zone, instant));
-    const [vacancies, wishes, lapsed] = await Promise.all([
-        readVacancies(sql, clock, ...dates),
+    const [wishes, lapsed] = await Promise.all([
         wishesOn(sql, clock.zone, ...dates),
         lapsedVisits(sql, clock, limit),
     ]);
+    const vacancies = await vacanciesOf(sql, wishes, clock);
     // Her free times say what Vagou would, so they settle it.
     const aboutOf = (wish) => vacancies.find((draft) => subjectIn(draft, wish))?.about ?? [];
     return uniqueBy(
