@@ -85,9 +85,9 @@ export function useWeekBirthdays() {
 }
 
 /** "É a mesma pessoa?" Resolves to one of the `clients`, to `someoneElse`, to the value of one of `more`, or to undefined. */
-export const askWhichOf = (clients, message, someoneElse, more = []) =>
+export const askWhichOf = (clients, message, someoneElse, { more = [], nameOf = ({ name }) => name } = {}) =>
     choose("É a mesma pessoa?", message, [
-        ...clients.map((client) => ({ label: `Sim, é ${client.name}`, value: client })),
+        ...clients.map((client) => ({ label: `Sim, é ${nameOf(client)}`, value: client })),
         { label: "Não, é outra pessoa", value: someoneElse },
         ...more,
     ]);
@@ -101,18 +101,17 @@ export async function askSamePerson(typed, { name = typed.name, isObvious = () =
     const others = sharing.filter(({ id }) => id !== typed.id);
     if (others.length === 0) return typed;
     const [owner] = others;
+    const toOwner = {
+        label: `Não, mas as mensagens vão para ${owner.name}`,
+        value: { ...typed, messagesTo: owner.id },
+    };
     return (
         others.find(isObvious) ??
         askWhichOf(
             others,
             `O telefone ${formatPhone(typed.phone)} já é de ${owner.name}, e você está salvando ${name} com ele.`,
             typed,
-            [
-                {
-                    label: `Não, mas as mensagens vão para ${owner.name}`,
-                    value: { ...typed, messagesTo: owner.id },
-                },
-            ],
+            { more: [toOwner] },
         )
     );
 }
@@ -121,13 +120,9 @@ export async function askSamePerson(typed, { name = typed.name, isObvious = () =
 async function askSameName(typed) {
     const namesakes = (await readBook(clientsNamed, typed.name)).filter(({ id }) => id !== typed.id);
     if (namesakes.length === 0) return typed;
-    return choose("É a mesma pessoa?", `Você já tem ${typed.name} na sua lista.`, [
-        ...namesakes.map((client) => ({
-            label: `Sim, é ${client.name} · ${phoneWords(client.phone)}`,
-            value: client,
-        })),
-        { label: "Não, é outra pessoa", value: typed },
-    ]);
+    return askWhichOf(namesakes, `Você já tem ${typed.name} na sua lista.`, typed, {
+        nameOf: ({ name, phone }) => `${name} · ${phoneWords(phone)}`,
+    });
 }
 
 /** Asks at most once: about her phone or, if nobody has it, about her name. */
