@@ -4,7 +4,7 @@ import { toIso, toMs } from "./time.js";
 import { isUpcoming } from "./visits.js";
 
 /** A visit may have many `answers`, under any ids. The one that stands is the latest for its present client and time. */
-export const standingAnswer = ({ answers = [], clientId, start }) =>
+const standingAnswer = ({ answers = [], clientId, start }) =>
     answers
         .filter((answer) => answer.clientId === clientId && answer.start === start)
         .sort(ascending(({ answeredAt, id }) => `${answeredAt} ${id}`))

@@ -1,6 +1,6 @@
 // The one undo. The write path lists what each record was before an action, and this puts it back.
 import { digestOf } from "../core/digest.js";
-import { groupsOf, pick } from "../core/lists.js";
+import { groupsOf, pick, without } from "../core/lists.js";
 import { keyOf } from "../core/merge.js";
 import { asParts, changedFields, fromParts } from "../core/parts.js";
 import { Refusal } from "../core/refusal.js";
@@ -29,9 +29,8 @@ async function restore(tx, { type, id, before, after }) {
         throw new Refusal("Não dá para desfazer: isso já foi alterado depois. Nada mudou agora.");
     if (!before) return remove(tx, type, [id]);
     const fields = changedFields(type, before, after);
-    const untouched = Object.keys(current).filter((field) => !fields.includes(field));
     const restored = fromParts(type, {
-        ...pick(asParts(type, current), untouched),
+        ...without(asParts(type, current), fields),
         ...pick(asParts(type, before), fields),
     });
     if (type === "appointment" && !holdsTime(current))

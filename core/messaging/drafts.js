@@ -49,7 +49,7 @@ export const missedDraft = (visit) => ({
 /** With no client and no number: she picks the chat in WhatsApp. */
 export const ANYONE = { name: "", phone: null, isPickedInChat: true };
 
-export const tellingTime = (kind, visits, counts) => ({
+const tellingTime = (kind, visits, counts) => ({
     ...aboutVisits(
         kind,
         visits,

@@ -39,7 +39,6 @@ export function logEntry(draft, text, now, template = { body: "" }) {
         clientId: client.id ?? null,
         phone: client.phone ?? null,
         about: subjectsOf(draft, body, now),
-
         text: cut(text ?? "", LIMITS.loggedText),
         sentAt: toIso(now),
         after: seen.sort().at(-1),

@@ -6,7 +6,7 @@ import { endOf, findClash, holdsTime, isOn } from "../../core/visits.js";
 import { visitsDuring } from "../queries/visits.js";
 import { byServerClock, mustFind, patch, put, remove } from "../writes.js";
 import { clearAnswer } from "./answers.js";
-import { saveClient } from "./clients.js";
+import { clientIdOf } from "./clients.js";
 import { keepExpectedTime, logCalledOff } from "./messages.js";
 import { decideMoney, receivePayment, reprice } from "./payments.js";
 
@@ -48,7 +48,7 @@ export async function saveAppointment(tx, { id, client, money, ...fields }) {
         ...(saved ?? NEW_APPOINTMENT),
         ...(money === "kept" && { id: tx.newId(), bookingRequestId: null }),
         ...fields,
-        ...(client && { clientId: client.id ?? (await saveClient(tx, client)) }),
+        ...(client && { clientId: await clientIdOf(tx, client) }),
     };
     appointment.end = endOf(appointment, await tx.records("SELECT data FROM service"), saved);
     const isNewTime = saved?.start !== appointment.start;

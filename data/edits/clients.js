@@ -27,6 +27,9 @@ export async function saveClient(tx, { id, ...fields }) {
     return id;
 }
 
+/** For a form's client: one from the book or, without an id, a quick-add, which is saved. */
+export const clientIdOf = async (tx, client) => client.id ?? saveClient(tx, client);
+
 /**
  * Always a soft delete, since another phone may have booked her offline. Without history, only the name stays.
  * The twins known here go with her; one joined elsewhere meanwhile takes her place.

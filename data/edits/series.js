@@ -4,7 +4,7 @@ import { toIso } from "../../core/time.js";
 import { plannedChange, plannedRepeats, seriesToRenew } from "../queries/series.js";
 import { byServerClock, mustFind, patch, put, putBorn } from "../writes.js";
 import { deleteAppointment, NEW_APPOINTMENT, saveAppointment, setStatus } from "./appointments.js";
-import { saveClient } from "./clients.js";
+import { clientIdOf } from "./clients.js";
 
 /** Books the next six months, less the dates that are past or taken, and returns the taken ones. */
 async function bookRepeats(tx, series, model) {
@@ -51,8 +51,8 @@ export const endSeries = (tx, id) => patch(tx, "visitSeries", id, { isEnded: tru
 export async function changeFollowing(tx, id, { client, ...changes }) {
     const { timezone } = await tx.find("business", tx.ownerId);
     const { seriesId, seriesStart: from } = await mustFind(tx, "appointment", id);
-    const { visits } = await plannedChange(tx, id, changes);
-    const newClient = client && { client: { id: client.id ?? (await saveClient(tx, client)) }, seriesId };
+    const visits = await plannedChange(tx, id, changes);
+    const newClient = client && { client: { id: await clientIdOf(tx, client) }, seriesId };
     // Each moves into a time that its neighbour has already left.
     for (const { inTheWay, start, seriesStart, ...visit } of changes.start > from
         ? visits.reverse()
@@ -69,7 +69,7 @@ export async function changeFollowing(tx, id, { client, ...changes }) {
 }
 
 async function endFrom(tx, id, end) {
-    const { visits } = await plannedChange(tx, id);
+    const visits = await plannedChange(tx, id);
     for (const visit of visits) await end(visit.id);
     await endSeries(tx, visits[0].seriesId);
 }

@@ -22,7 +22,7 @@ export const laterInSeries = async (sql, { seriesId, seriesStart }) =>
  * These visits, each with what is `inTheWay` of its time, in words, if anything is. They aren't in each other's way,
  * since they move together.
  */
-export async function withObstacles(sql, visits) {
+async function withObstacles(sql, visits) {
     const [near, blocks] = await Promise.all([
         sql.records(
             `SELECT json_set(a.data, '$.name', c.data ->> 'name') AS data FROM json_each(?) AS span
@@ -56,7 +56,7 @@ export async function plannedRepeats(sql, model, start, everyWeeks) {
     );
 }
 
-/** What "Este e os próximos" would do with `changes`: the visits as changed, that one first, and how many are `leftAlone`. */
+/** What "Este e os próximos" would do with `changes`: the visits as changed, that one first. */
 export async function plannedChange(sql, id, changes = {}) {
     const [first, { timezone }, services] = await Promise.all([
         mustFind(sql, "appointment", id),
@@ -77,12 +77,9 @@ export async function plannedChange(sql, id, changes = {}) {
         return { ...next, end: endOf(next, services, visit) };
     });
     const takesNewTime = (visit, before) => visit.start !== before.start || visit.end > before.end;
-    return {
-        visits: (await withObstacles(sql, changed)).map((visit, index) =>
-            takesNewTime(visit, saved[index]) ? visit : { ...visit, inTheWay: null },
-        ),
-        leftAlone: later.length - following.length,
-    };
+    return (await withObstacles(sql, changed)).map((visit, index) =>
+        takesNewTime(visit, saved[index]) ? visit : { ...visit, inTheWay: null },
+    );
 }
 
 /** The series that are about to run out, each with its client's `name` and the `model` visit to repeat. */

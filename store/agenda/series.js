@@ -19,7 +19,7 @@ async function acceptsSkipping(visits, outcome) {
     return (
         taken.length === 0 ||
         choose(
-            `${countOf(taken.length, "data ocupada", "datas ocupadas")}`,
+            countOf(taken.length, "data ocupada", "datas ocupadas"),
             `${taken.map(dateLine).join("\n")}\n\n${outcome}`,
             [
                 { label: "Salvar as outras", value: true, kind: "primary" },
@@ -38,7 +38,7 @@ export async function bookSeries(fields, end) {
 }
 
 export async function changeFollowing({ id }, fields) {
-    const { visits } = await readBook(plannedChange, id, fields);
+    const visits = await readBook(plannedChange, id, fields);
     return (await acceptsSkipping(visits.slice(1), "Nessas datas, o horário fica como está."))
         ? writeBook(edits.changeFollowing, id, fields)
         : undefined;
