@@ -25,3 +25,14 @@ test("a moved checkout stays installed, until its lock file changes", () => {
     writeFileSync(join(there, "package-lock.json"), "{ }");
     assert.throws(() => call(there, "ensureInstalled"), /Installing dependencies/);
 });
+
+test("a failed install names the build tools that are missing", () => {
+    const folder = tempFolder();
+    cpSync(join(ROOT, "scripts"), join(folder, "scripts"), { recursive: true });
+    writeFileSync(join(folder, "package-lock.json"), "{}");
+    const addTool = (name) => writeFileSync(join(folder, name), "#!/bin/sh\n", { mode: 0o755 });
+    addTool("make");
+    assert.throws(() => call(folder, "ensureInstalled"), /this machine lacks: python3, c\+\+\./);
+    for (const name of ["python3", "c++"]) addTool(name);
+    assert.throws(() => call(folder, "ensureInstalled"), /npm gives the reason above/);
+});
